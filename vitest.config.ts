@@ -1,0 +1,25 @@
+import { defineConfig } from 'vitest/config';
+
+/** Suites that need more than the README's prerequisites. Their files end in `.<suite>.test.ts`. */
+const SEPARATE_SUITES = ['corpus', 'browser', 'webkit', 'sandbox', 'redis'];
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{apps,packages}/*/test/**/*.test.ts'],
+          exclude: SEPARATE_SUITES.map((suite) => `**/*.${suite}.test.ts`),
+        },
+      },
+      ...SEPARATE_SUITES.map((suite) => ({
+        extends: true as const,
+        test: { name: suite, include: [`{apps,packages}/*/test/**/*.${suite}.test.ts`] },
+      })),
+    ],
+  },
+});
