@@ -1,0 +1,1 @@
+export const INSTALL_ID_HEADER = 'X-Install-Id';
