@@ -1,0 +1,3 @@
+export function ConversionScreen(): null {
+  return null;
+}

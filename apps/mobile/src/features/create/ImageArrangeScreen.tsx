@@ -1,0 +1,3 @@
+export function ImageArrangeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignaturePadScreen(): null {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AnnotateScreen } from '../features/annotate/AnnotateScreen';
+import { ConversionScreen } from '../features/convert/ConversionScreen';
+import { CreateScreen } from '../features/create/CreateScreen';
+import { ImageArrangeScreen } from '../features/create/ImageArrangeScreen';
+import { FilesScreen } from '../features/files/FilesScreen';
+import { SignaturePadScreen } from '../features/sign/SignaturePadScreen';
+import { SignScreen } from '../features/sign/SignScreen';
+import { ToolsScreen } from '../features/tools/ToolsScreen';
+import { ViewerScreen } from '../features/viewer/ViewerScreen';
+import { useColors } from '../ui/theme';
+import type { StackParams, TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** On these screens a horizontal drag edits content, so it must not start iOS's back swipe. */
+const EDITOR_OPTIONS = { gestureEnabled: false };
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Files" component={FilesScreen} />
+      <Tab.Screen name="Create" component={CreateScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Conversion" component={ConversionScreen} />
+        <Stack.Screen
+          name="Viewer"
+          component={ViewerScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Group screenOptions={EDITOR_OPTIONS}>
+          <Stack.Screen name="ImageArrange" component={ImageArrangeScreen} />
+          <Stack.Screen name="Annotate" component={AnnotateScreen} />
+          <Stack.Screen name="Sign" component={SignScreen} />
+          <Stack.Screen name="SignaturePad" component={SignaturePadScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

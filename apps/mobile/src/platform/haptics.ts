@@ -1,0 +1,5 @@
+export type HapticEvent = 'dragStart' | 'drop' | 'success' | 'error';
+
+export interface Haptics {
+  playFeedback(event: HapticEvent): void;
+}

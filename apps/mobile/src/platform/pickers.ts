@@ -1,0 +1,27 @@
+/** A temporary copy of a file that the user chose. `FileSystem.importFile` takes it over. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
+
+export type PickResult =
+  | { status: 'picked'; files: PickedFile[] }
+  | { status: 'cancelled' }
+  | { status: 'permission_denied' };
+
+export interface ImagePicker {
+  /** Returns at most `maxCount` photos, in the order of selection. */
+  pickPhotos(maxCount: number): Promise<PickResult>;
+  /** `jpgQuality` is 1 to 100. */
+  takePhoto(jpgQuality: number): Promise<PickResult>;
+  /** Returns the photos that arrived after Android terminated the app with the picker open. */
+  getPendingPhotos(): Promise<PickedFile[]>;
+}
+
+export interface FilePicker {
+  /** Returns an empty array if the user cancels. */
+  pickFiles(options: {
+    mimeTypes: readonly string[];
+    allowMultiple: boolean;
+  }): Promise<PickedFile[]>;
+}

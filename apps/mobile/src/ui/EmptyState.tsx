@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { FileTab } from './FileTab';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { CORNER_RADIUS, EDGE_WIDTH, spacing, useColors } from './theme';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that has no content to show, or that failed to load it. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <View style={styles.illustration}>
+        <FileTab color={colors.chrome} height={spacing.lg} />
+        <View style={[styles.file, { backgroundColor: colors.chrome, borderColor: colors.border }]}>
+          <Icon name={icon} size={48} color="textMuted" />
+        </View>
+      </View>
+      <Text role="heading" variant="title" style={styles.text}>
+        {title}
+      </Text>
+      <Text color="textMuted" style={styles.text}>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  illustration: { alignSelf: 'center', marginBottom: spacing.lg },
+  file: {
+    width: 144,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADIUS,
+    borderTopLeftRadius: 0,
+    borderBottomWidth: EDGE_WIDTH,
+  },
+  text: { textAlign: 'center' },
+  actions: { gap: spacing.md, marginTop: spacing.lg },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, spacing, useColors } from './theme';
+
+interface StackScreenProps {
+  title: string;
+  headerActions?: ReactNode;
+  /** A Footer or Toolbar. It stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a pushed screen: safe areas, header with Back, content and footer. */
+export function StackScreen({
+  title,
+  headerActions,
+  footer,
+  children,
+}: StackScreenProps): ReactElement {
+  const colors = useColors();
+  const navigation = useNavigation();
+  return (
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.chrome }]}>
+      {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.header}>
+          <IconButton
+            icon="arrow-left"
+            accessibilityLabel="Back"
+            onPress={() => navigation.goBack()}
+          />
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          {headerActions}
+        </View>
+        <View style={[styles.fill, { backgroundColor: colors.surface }]}>{children}</View>
+        {footer}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+});

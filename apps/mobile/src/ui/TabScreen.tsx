@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { FileTab } from './FileTab';
+import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, spacing, useColors } from './theme';
+
+const TITLE_TAB_HEIGHT = 52;
+
+interface TabScreenProps {
+  title: string;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a top-level screen. The tab bar below it covers the bottom safe area. */
+export function TabScreen({ title, headerActions, children }: TabScreenProps): ReactElement {
+  const colors = useColors();
+  return (
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[styles.fill, { backgroundColor: colors.chrome }]}
+    >
+      <View style={styles.header}>
+        <FileTab color={colors.surface} height={TITLE_TAB_HEIGHT}>
+          <Text
+            role="heading"
+            variant="display"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        </FileTab>
+        <View style={styles.actions}>{headerActions}</View>
+      </View>
+      <View style={[styles.fill, { backgroundColor: colors.surface }]}>{children}</View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  actions: { flexDirection: 'row', alignItems: 'flex-start' },
+});

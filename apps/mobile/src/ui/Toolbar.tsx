@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { CORNER_RADIUS, MAX_BAR_FONT_SCALE, MAX_FORM_WIDTH, spacing, useColors } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+interface ToolbarButtonProps extends Pick<TouchableProps, 'disabled' | 'role'> {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isSelected?: boolean;
+}
+
+export function ToolbarButton({
+  label,
+  icon,
+  onPress,
+  isSelected,
+  ...props
+}: ToolbarButtonProps): ReactElement {
+  const colors = useColors();
+  const color = isSelected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onPress()}
+      style={[styles.button, isSelected && { backgroundColor: colors.accent }]}
+      {...props}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="toolbar" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    alignSelf: 'center',
+    padding: spacing.xs,
+  },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: CORNER_RADIUS,
+  },
+});

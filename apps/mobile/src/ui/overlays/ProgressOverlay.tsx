@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from '../Button';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+import { CORNER_RADIUS, SCRIM_COLOR, spacing, useColors } from '../theme';
+import { useProgressDelay } from '../useProgressDelay';
+import type { TaskProgress } from './overlayContext';
+import { useBackButton } from './useBackButton';
+
+/** Blocks input immediately, and becomes visible if the task is not short. */
+export function ProgressOverlay({ label, count, onCancel }: TaskProgress): ReactElement {
+  const colors = useColors();
+  const isVisible = useProgressDelay();
+  useBackButton(onCancel);
+
+  if (!isVisible) return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+        <View style={styles.heading}>
+          <ActivityIndicator color={colors.accent} />
+          <Text variant="label" aria-live="polite" style={styles.label}>
+            {label}
+          </Text>
+        </View>
+        {count && count.totalCount > 1 && (
+          <>
+            <ProgressBar
+              accessibilityLabel={label}
+              fraction={count.completedCount / count.totalCount}
+            />
+            <Text color="textMuted">
+              {count.completedCount.toLocaleString()} of {count.totalCount.toLocaleString()}
+            </Text>
+          </>
+        )}
+        {onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: SCRIM_COLOR,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: CORNER_RADIUS,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import type { Progress } from '@paperdesk/contracts';
+import { createContext, useContext, type ReactNode } from 'react';
+
+export interface TaskProgress {
+  label: string;
+  count?: Progress;
+  onCancel?: () => void;
+}
+
+/** Renders a sheet's content. Calling `close` dismisses the sheet with a result. */
+export type RenderSheet<Result> = (close: (result: Result | null) => void) => ReactNode;
+
+/** The layers that are drawn above every screen. */
+export interface Overlays {
+  /** Resolves with the sheet's result, or with null if the user dismisses it. */
+  showSheet<Result>(renderSheet: RenderSheet<Result>): Promise<Result | null>;
+  showToast(message: string): void;
+  /** Blocks input and shows `progress`, until it is called with null. */
+  setProgress(progress: TaskProgress | null): void;
+  /** Passes a failure to the log. */
+  reportError(error: unknown): void;
+}
+
+export const OverlayContext = createContext<Overlays | null>(null);
+
+export function useOverlays(): Overlays {
+  const overlays = useContext(OverlayContext);
+  if (overlays === null) throw new Error('useOverlays was called outside OverlayProvider');
+  return overlays;
+}

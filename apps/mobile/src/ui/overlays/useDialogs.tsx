@@ -1,0 +1,94 @@
+import { getErrorCode } from '@paperdesk/contracts';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { errorMessages } from '../errorMessages';
+import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { useOverlays, type Overlays } from './overlayContext';
+import { Sheet } from './Sheet';
+
+interface Message {
+  title: string;
+  message: string;
+}
+
+interface Confirmation extends Message {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  description?: string;
+  isDestructive?: boolean;
+}
+
+export interface Dialogs {
+  showMessage(message: Message): Promise<void>;
+  /** Logs `error` and shows the message for its code. Ignores a cancellation. */
+  showError(error: unknown): Promise<void>;
+  confirmAction(confirmation: Confirmation): Promise<boolean>;
+  showMenu(title: string, items: readonly MenuItem[]): void;
+}
+
+function createDialogs({ showSheet, reportError }: Overlays): Dialogs {
+  async function showMessage({ title, message }: Message): Promise<void> {
+    await showSheet((close) => (
+      <Sheet title={title} onDismiss={() => close(null)}>
+        <Text>{message}</Text>
+        <Button label="OK" onPress={() => close(null)} />
+      </Sheet>
+    ));
+  }
+
+  async function showError(error: unknown): Promise<void> {
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'cancelled') return;
+    reportError(error);
+    await showMessage(errorMessages[errorCode]);
+  }
+
+  async function confirmAction(confirmation: Confirmation): Promise<boolean> {
+    const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+    const isConfirmed = await showSheet<boolean>((close) => (
+      <Sheet title={title} onDismiss={() => close(false)}>
+        <Text>{message}</Text>
+        <ButtonRow>
+          <Button label={cancelLabel} variant="secondary" onPress={() => close(false)} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => close(true)}
+          />
+        </ButtonRow>
+      </Sheet>
+    ));
+    return isConfirmed === true;
+  }
+
+  function showMenu(title: string, items: readonly MenuItem[]): void {
+    void showSheet<MenuItem>((close) => (
+      <Sheet title={title} onDismiss={() => close(null)}>
+        <View>
+          {items.map((item) => (
+            <ListRow key={item.label} {...item} onPress={() => close(item)} />
+          ))}
+        </View>
+      </Sheet>
+    )).then((item) => item?.onPress());
+  }
+
+  return { showMessage, showError, confirmAction, showMenu };
+}
+
+export function useDialogs(): Dialogs {
+  const overlays = useOverlays();
+  return useMemo(() => createDialogs(overlays), [overlays]);
+}
