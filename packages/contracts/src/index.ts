@@ -11,5 +11,6 @@ export * from './engine/signatureMethods';
 export * from './errors';
 export * from './files';
 export * from './httpApi';
+export * from './imageFormat';
 export * from './limits';
 export * from './password';
