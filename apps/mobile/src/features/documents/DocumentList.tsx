@@ -1,0 +1,38 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { DocumentRow } from '../../library/schema';
+import { getColumnCount } from '../../ui/theme';
+import { DocumentListItem, type DocumentCallbacks } from './DocumentListItem';
+
+interface DocumentListProps extends DocumentCallbacks {
+  documents: readonly DocumentRow[];
+  /** If defined, the rows are check boxes. */
+  selectedIds?: ReadonlySet<string>;
+  ref?: Ref<FlashListRef<DocumentRow>>;
+}
+
+export function DocumentList({
+  documents,
+  selectedIds,
+  ref,
+  ...callbacks
+}: DocumentListProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <FlashList
+      ref={ref}
+      data={documents}
+      keyExtractor={({ id }) => id}
+      numColumns={getColumnCount(width / Math.max(fontScale, 1), 1)}
+      // The default keeps the former first row in view, which hides a new document above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item }) => (
+        <DocumentListItem document={item} isSelected={selectedIds?.has(item.id)} {...callbacks} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { AppError, MAX_NAME_LENGTH } from '@paperdesk/contracts';
+
+const FALLBACK_NAME = 'Document';
+/** File systems allow 255 bytes. The remainder is for a " (2)" that the destination may append. */
+const MAX_FILE_NAME_BYTES = 245;
+
+const LINE_BREAKS_AND_TABS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
+/** Also control characters, unpaired surrogates, zero-width spaces and direction overrides. */
+const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
+const PDF_EXTENSIONS = /(\.pdf\s*)+$/i;
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+
+function getUtf8Length(character: string): number {
+  const codePoint = character.codePointAt(0) ?? 0;
+  if (codePoint < 0x80) return 1;
+  if (codePoint < 0x800) return 2;
+  return codePoint < 0x10000 ? 3 : 4;
+}
+
+/** Appends `suffix` to as many code points of `name` as fit in MAX_NAME_LENGTH. */
+function appendWithinLimit(name: string, suffix: string): string {
+  const characters = Array.from(name).slice(0, MAX_NAME_LENGTH - suffix.length);
+  return characters.join('').trimEnd() + suffix;
+}
+
+/** Applies the name rules to typed text. Returns an empty string if nothing visible remains. */
+export function normalizeName(text: string): string {
+  const allowedText = text
+    .replace(LINE_BREAKS_AND_TABS, ' ')
+    .replace(FORBIDDEN_CHARACTERS, '')
+    .normalize('NFC')
+    .replace(PDF_EXTENSIONS, '')
+    .trim();
+  const name = appendWithinLimit(allowedText, '');
+  return VISIBLE_CHARACTER.test(name) ? name : '';
+}
+
+/** Returns the normalized name. Throws `invalid_name` if it is empty. */
+export function parseName(text: string): string {
+  const name = normalizeName(text);
+  if (name === '') throw new AppError('invalid_name', 'name is empty after normalization');
+  return name;
+}
+
+/** Returns the document name for a picked file: `fileName` without its extension, never empty. */
+export function getNameFromFileName(fileName: string): string {
+  return normalizeName(fileName.replace(/\.(docx?|xlsx?)$/i, '')) || FALLBACK_NAME;
+}
+
+/**
+ * Returns a function that makes each name unique among `existingNames` and its own earlier results,
+ * ignoring case, by appending " (2)", " (3)" and so on.
+ */
+export function createNameAllocator(
+  existingNames: readonly string[],
+  appendSuffix: (name: string, suffix: string) => string = appendWithinLimit,
+): (name: string) => string {
+  const usedNames = new Set(existingNames.map((name) => name.toLowerCase()));
+  return (name) => {
+    let uniqueName = appendSuffix(name, '');
+    for (let copyNumber = 2; usedNames.has(uniqueName.toLowerCase()); copyNumber++) {
+      uniqueName = appendSuffix(name, ` (${copyNumber})`);
+    }
+    usedNames.add(uniqueName.toLowerCase());
+    return uniqueName;
+  };
+}
+
+/** Returns a file name for other apps: `name`, shortened if necessary, and the ASCII `suffix`. */
+export function getExportFileName(name: string, suffix: string): string {
+  let stem = '';
+  let byteCount = suffix.length;
+  // A leading period would hide the file.
+  for (const character of name.replace(/^[.\s]+/, '') || FALLBACK_NAME) {
+    byteCount += getUtf8Length(character);
+    if (byteCount > MAX_FILE_NAME_BYTES) break;
+    stem += character;
+  }
+  return stem.trimEnd() + suffix;
+}
