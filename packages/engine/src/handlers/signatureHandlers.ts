@@ -1,1 +1,15 @@
-export const signatureHandlers = {};
+import { editDocument } from '@paperdesk/pdf/document/editDocument';
+import { drawSignatures } from '@paperdesk/pdf/signatures/drawSignatures';
+
+import type { Handlers } from '../requestContext';
+import { readPdfSource } from './readPdfSource';
+
+export const signatureHandlers: Handlers<'applySignatures'> = {
+  async applySignatures({ inputFile, signatures, outputPath }, context) {
+    const source = await readPdfSource(inputFile, context);
+    const chunks = await editDocument(source, 'additive', (document) =>
+      drawSignatures(document, signatures),
+    );
+    return { sizeBytes: await context.writeFile(outputPath, chunks) };
+  },
+};

@@ -1,0 +1,110 @@
+import {
+  mergeUint8Arrays,
+  PDFCrossRefSection,
+  PDFCrossRefStream,
+  type PDFDict,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  PDFRef,
+  PDFStream,
+  typedArrayFor,
+} from '@cantoo/pdf-lib';
+
+import { ChunkedStream } from './chunkedStream';
+import type { SectionKind } from './crossReference';
+
+/** Shorter writes are coalesced. Longer ones become chunks of their own, without a copy. */
+const MIN_CHUNK_BYTES = 16 * 1024;
+
+/** ISO 32000-2, table 18. */
+const ENTRY_TYPE = { free: 0, uncompressed: 1, compressed: 2 } as const;
+const FREE_LIST_HEAD = PDFRef.of(0, 65535);
+
+type CrossReferenceEntry = Parameters<typeof PDFCrossRefStream.of>[1][number];
+
+/** Serializes objects and their cross-reference section into a queue of chunks. */
+export class FileWriter {
+  private offset: number;
+  private readonly chunks: Uint8Array[] = [];
+  private readonly shortWrites: Uint8Array[] = [];
+  private readonly entries: CrossReferenceEntry[] = [
+    { type: ENTRY_TYPE.free, ref: FREE_LIST_HEAD, nextFreeObjectNumber: 0 },
+  ];
+
+  /** `offset` is the position of the first written byte, relative to the file header. */
+  constructor(offset: number) {
+    this.offset = offset;
+  }
+
+  /** Returns what was written since the previous call. */
+  takeChunks(): Uint8Array[] {
+    this.coalesceShortWrites();
+    return this.chunks.splice(0);
+  }
+
+  /** Writes one byte for each character. */
+  writeText(text: string): void {
+    this.writeBytes(typedArrayFor(text));
+  }
+
+  writeObject(ref: PDFRef, object: PDFObject): void {
+    this.entries.push({ type: ENTRY_TYPE.uncompressed, ref, offset: this.offset });
+    this.writeDefinition(ref, object);
+  }
+
+  /** Lists `memberRefs`, in order, as the contents of the object stream `objectStreamRef`. */
+  addCompressedEntries(objectStreamRef: PDFRef, memberRefs: readonly PDFRef[]): void {
+    memberRefs.forEach((ref, index) => {
+      this.entries.push({ type: ENTRY_TYPE.compressed, ref, objectStreamRef, index });
+    });
+  }
+
+  /** Ends the file. `nextObjectNumber` is the lowest number that no revision has used. */
+  writeCrossReference(kind: SectionKind, trailer: PDFDict, nextObjectNumber: number): void {
+    const { entries, offset } = this;
+    entries.sort((first, second) => first.ref.objectNumber - second.ref.objectNumber);
+
+    if (kind === 'stream') {
+      const ref = PDFRef.of(nextObjectNumber);
+      entries.push({ type: ENTRY_TYPE.uncompressed, ref, offset });
+      trailer.set(PDFName.of('Size'), PDFNumber.of(nextObjectNumber + 1));
+      this.writeDefinition(ref, PDFCrossRefStream.of(trailer, entries));
+    } else {
+      const table = PDFCrossRefSection.create();
+      for (const entry of entries) {
+        if ('offset' in entry) table.addEntry(entry.ref, entry.offset);
+      }
+      trailer.set(PDFName.of('Size'), PDFNumber.of(nextObjectNumber));
+      this.writeText(`${table.toString()}trailer\n${trailer.toString()}\n`);
+    }
+    this.writeText(`startxref\n${offset}\n%%EOF\n`);
+  }
+
+  private writeDefinition(ref: PDFRef, object: PDFObject): void {
+    const header = `${ref.objectNumber} ${ref.generationNumber} obj\n`;
+    if (!(object instanceof PDFStream)) {
+      this.writeText(`${header}${object.toString()}\nendobj\n`);
+      return;
+    }
+    object.updateDict();
+    this.writeText(`${header}${object.dict.toString()}\nstream\n`);
+    const contents = object instanceof ChunkedStream ? object.chunks : [object.getContents()];
+    for (const chunk of contents) this.writeBytes(chunk);
+    this.writeText('\nendstream\nendobj\n');
+  }
+
+  private writeBytes(bytes: Uint8Array): void {
+    this.offset += bytes.length;
+    if (bytes.length < MIN_CHUNK_BYTES) {
+      this.shortWrites.push(bytes);
+      return;
+    }
+    this.coalesceShortWrites();
+    this.chunks.push(bytes);
+  }
+
+  private coalesceShortWrites(): void {
+    if (this.shortWrites.length > 0) this.chunks.push(mergeUint8Arrays(this.shortWrites.splice(0)));
+  }
+}

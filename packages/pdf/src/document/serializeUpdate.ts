@@ -1,0 +1,53 @@
+import {
+  type PDFDocument,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  PDFRawStream,
+  PDFStream,
+} from '@cantoo/pdf-lib';
+
+import { FileWriter } from './fileWriter';
+import type { IndexedFile } from './loadDocument';
+import { createTrailer } from './trailer';
+
+function isSameView(first: Uint8Array, second: Uint8Array): boolean {
+  return (
+    first.buffer === second.buffer &&
+    first.byteOffset === second.byteOffset &&
+    first.length === second.length
+  );
+}
+
+/** pdf-lib's own change tracking scans all objects on every mutation, which is quadratic. */
+function isUnchanged(current: PDFObject, stored: PDFObject | undefined): boolean {
+  if (current instanceof PDFRawStream && stored instanceof PDFRawStream) {
+    return isSameView(current.contents, stored.contents) && isUnchanged(current.dict, stored.dict);
+  }
+  if (current instanceof PDFStream || stored instanceof PDFStream) return false;
+  return current.toString() === stored?.toString();
+}
+
+/**
+ * Yields the original bytes, then an incremental update (ISO 32000-2, 7.5.6) with the new and
+ * changed objects and the original's kind of cross-reference section.
+ */
+export async function* serializeUpdate(
+  document: PDFDocument,
+  { bytes, crossReference, loadObject }: IndexedFile,
+): AsyncGenerator<Uint8Array> {
+  await document.flush();
+  const { context } = document;
+  const trailer = createTrailer(context);
+  trailer.set(PDFName.of('Prev'), PDFNumber.of(crossReference.offset));
+  yield bytes;
+
+  const writer = new FileWriter(bytes.length - crossReference.headerOffset);
+  writer.writeText('\n');
+  // Loading is lazy, so this lists only the objects that the edit read or created.
+  for (const [ref, object] of context.enumerateIndirectObjects()) {
+    if (!isUnchanged(object, loadObject(ref.objectNumber))) writer.writeObject(ref, object);
+  }
+  writer.writeCrossReference(crossReference.kind, trailer, context.largestObjectNumber + 1);
+  yield* writer.takeChunks();
+}

@@ -1,0 +1,43 @@
+import {
+  colorString,
+  LineCapStyle,
+  LineJoinStyle,
+  type PDFDocument,
+  type PDFOperator,
+  setLineCap,
+  setLineJoin,
+  setLineWidth,
+  setStrokingColor,
+  stroke,
+} from '@cantoo/pdf-lib';
+import type { SignaturePlacement } from '@paperdesk/contracts';
+
+import { appendPageContent } from '../document/appendPageContent';
+import { getPage, readPageGeometry } from '../document/pages';
+import { traceSignaturePath } from './signaturePath';
+
+function strokeSignature(signature: SignaturePlacement, rotationDegrees: number): PDFOperator[] {
+  return [
+    setStrokingColor(colorString(signature.color).rgb),
+    setLineWidth(signature.strokeWidth),
+    setLineCap(LineCapStyle.Round),
+    setLineJoin(LineJoinStyle.Round),
+    ...traceSignaturePath(signature.svgPath, signature.rect, rotationDegrees),
+    stroke(),
+  ];
+}
+
+/** Adds `signatures` as vectors. Throws `invalid_request` for a bad `svgPath` or `pageIndex`. */
+export function drawSignatures(
+  document: PDFDocument,
+  signatures: readonly SignaturePlacement[],
+): void {
+  for (const pageIndex of new Set(signatures.map((signature) => signature.pageIndex))) {
+    const page = getPage(document, pageIndex);
+    const { rotationDegrees } = readPageGeometry(page);
+    const operators = signatures
+      .filter((signature) => signature.pageIndex === pageIndex)
+      .flatMap((signature) => strokeSignature(signature, rotationDegrees));
+    appendPageContent(page, operators);
+  }
+}
