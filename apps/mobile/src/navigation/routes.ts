@@ -17,8 +17,8 @@ export type StackParams = {
   Conversion: { kind: 'word' | 'excel'; inputPath: string; inputName: string };
   Viewer: { documentId: string };
   Annotate: { documentId: string; pageIndex: number };
-  Sign: { documentId: string; pageIndex: number };
-  SignaturePad: undefined;
+  Sign: { documentId: string; pageIndex: number; newSignatureId?: string };
+  SignaturePad: { documentId: string; pageIndex: number } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
