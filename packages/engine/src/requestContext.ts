@@ -1,16 +1,33 @@
-import type { EngineMethod, EngineResult, ParsedEngineParams } from '@paperdesk/contracts';
+import type {
+  EngineMethod,
+  EngineResult,
+  InputFile,
+  ParsedEngineParams,
+} from '@paperdesk/contracts';
+import type { PdfiumDocument } from '@paperdesk/pdf/pdfium/openDocument';
+import type { PageRenderer } from '@paperdesk/pdf/pdfium/pageRenderer';
 import type { Pdfium } from '@paperdesk/pdf/pdfium/pdfium';
 
 /** What a handler can use while it serves one request. */
 export interface RequestContext {
   pdfium: Pdfium;
+  pageRenderer: PageRenderer;
+  /**
+   * Returns the cached document, which stays open until the request ends. The caller must neither
+   * modify nor close it. Its `bytes` count as a `readFile` result.
+   */
+  openDocument(inputFile: InputFile): Promise<PdfiumDocument>;
+  /** Removes the file at `path` from the cache of open documents. */
+  evictDocument(path: string): void;
+  getFileSize(path: string): Promise<number>;
   /** Reads a file under the root directory. The caller must not modify the returned bytes. */
   readFile(path: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Reads a bundled engine asset, such as a font. */
   readAsset(assetName: string): Promise<Uint8Array<ArrayBuffer>>;
   /**
    * Writes the concatenation of `chunks` to `path` and returns its size in bytes. A chunk that is
-   * a `subarray` of a `readFile` result is copied natively and does not cross the bridge.
+   * a `subarray` of a `readFile` result is copied natively and does not cross the bridge. The file
+   * appears at `path` only after the request has succeeded.
    */
   writeFile(
     path: string,

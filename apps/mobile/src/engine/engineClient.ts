@@ -1,11 +1,21 @@
-import type { EngineMethod, EngineParams, EngineResult, Progress } from '@paperdesk/contracts';
+import {
+  AppError,
+  type EngineMethod,
+  engineMethods,
+  type EngineParams,
+  type EngineResult,
+  type Progress,
+} from '@paperdesk/contracts';
+
+import type { Priority } from './requestQueue';
+import { type EngineDependencies, type EngineRequest, RequestRunner } from './requestRunner';
 
 export interface CallOptions {
   /** Aborting rejects the call with the code `cancelled`. */
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
   /** `high` for visible pages, `low` for thumbnails and prefetching. Defaults to `normal`. */
-  priority?: 'high' | 'normal' | 'low';
+  priority?: Priority;
 }
 
 export interface EngineClient {
@@ -15,4 +25,50 @@ export interface EngineClient {
     params: EngineParams<M>,
     options?: CallOptions,
   ): Promise<EngineResult<M>>;
+}
+
+function parseResult<M extends EngineMethod>(method: M, result: unknown): EngineResult<M> {
+  const { data, error } = engineMethods[method].result.safeParse(result);
+  if (error) throw new AppError('internal_error', `invalid ${method} result: ${error.message}`);
+  return data as EngineResult<M>;
+}
+
+/** The engine's page is loaded by the first call that needs it. */
+export function createEngineClient(dependencies: EngineDependencies): EngineClient {
+  const runner = new RequestRunner(dependencies);
+  dependencies.lifecycle.addMemoryWarningListener(() =>
+    runner.supervisor.sendMessage({ type: 'evictDocuments' }),
+  );
+
+  return {
+    async call(method, params, { signal, onProgress, priority = 'normal' } = {}) {
+      if (signal?.aborted) throw new AppError('cancelled', `${method} was cancelled`);
+      // A page that is not running has no open document.
+      if (method === 'closeDocument' && !runner.supervisor.isReady) return parseResult(method, {});
+
+      let request: EngineRequest;
+      const cancelRequest = (): void => void runner.cancelRequest(request);
+      signal?.addEventListener('abort', cancelRequest);
+      try {
+        return await new Promise((resolve, reject) => {
+          request = {
+            method,
+            params,
+            priority,
+            onProgress,
+            failureCount: 0,
+            hasReportedProgress: false,
+            validateResult(result) {
+              const parsedResult = parseResult(method, result);
+              return () => resolve(parsedResult);
+            },
+            reject,
+          };
+          runner.addRequest(request);
+        });
+      } finally {
+        signal?.removeEventListener('abort', cancelRequest);
+      }
+    },
+  };
 }

@@ -1,7 +1,7 @@
 export interface EngineListener {
   onMessage(message: string): void;
-  /** The page's process ended, or the page failed to load. */
-  onTerminated(): void;
+  /** The page's process ended, or the page failed to load. An AppError `cause` is passed to callers. */
+  onTerminated(cause?: unknown): void;
 }
 
 /** Carries strings to and from the page that runs the engine bundle. */

@@ -1,0 +1,126 @@
+import {
+  AppError,
+  type AppMessage,
+  type EngineMethod,
+  engineMethods,
+  type FileLocation,
+  fileLocationSchema,
+  type ParsedEngineParams,
+  serializeError,
+} from '@paperdesk/contracts';
+import { createPageRenderer } from '@paperdesk/pdf/pdfium/pageRenderer';
+import type { Pdfium } from '@paperdesk/pdf/pdfium/pdfium';
+import { z } from 'zod';
+
+import { sendMessage } from './bridge';
+import { DocumentCache } from './documentCache';
+import { completeFileOperation, runFileOperation } from './files/fileOperations';
+import { sendInBatches } from './files/outputBatches';
+import { readUri } from './files/readUri';
+import { getSourcePath, readSourceFile } from './files/sourceFiles';
+import { handlerTable } from './handlers/handlerTable';
+import { createProgressReporter } from './progressReporter';
+import type { RequestContext } from './requestContext';
+
+interface RunningRequest {
+  requestId: number;
+  abortController: AbortController;
+  locateFile(path: string): Promise<FileLocation>;
+}
+
+function isEngineMethod(method: string): method is EngineMethod {
+  return Object.hasOwn(engineMethods, method);
+}
+
+function parseParams<M extends EngineMethod>(method: M, params: unknown): ParsedEngineParams<M> {
+  const { data, error } = engineMethods[method].params.safeParse(params);
+  if (error) throw new AppError('invalid_request', z.prettifyError(error));
+  return data as ParsedEngineParams<M>;
+}
+
+function callHandler<M extends EngineMethod>(
+  method: M,
+  params: ParsedEngineParams<M>,
+  context: RequestContext,
+): Promise<unknown> {
+  return handlerTable[method](params, context);
+}
+
+/** Returns the function that serves the app's messages. The app schedules the requests. */
+export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void {
+  const pageRenderer = createPageRenderer(pdfium, readUri);
+  const documentCache = new DocumentCache(pdfium, readSourceFile);
+  const runningRequests = new Map<number, RunningRequest>();
+
+  function createContext(request: RunningRequest): RequestContext {
+    const { requestId, abortController, locateFile } = request;
+    const outputPaths = new Set<string>();
+    return {
+      pdfium,
+      pageRenderer,
+      openDocument: (inputFile) => documentCache.openDocument(inputFile, request),
+      evictDocument: (path) => documentCache.evictFiles([path]),
+      getFileSize: async (path) => (await locateFile(path)).sizeBytes,
+      readFile: async (path) =>
+        documentCache.getCachedBytes(path) ?? readSourceFile(path, await locateFile(path)),
+      readAsset: readUri,
+      async writeFile(path, chunks) {
+        if (outputPaths.has(path))
+          throw new AppError('invalid_request', `duplicate output ${path}`);
+        outputPaths.add(path);
+        return sendInBatches(chunks, getSourcePath, (batch) =>
+          runFileOperation(requestId, { name: 'appendOutput', path, batch }),
+        );
+      },
+      reportProgress: createProgressReporter(requestId, abortController.signal),
+    };
+  }
+
+  async function serveRequest(requestId: number, method: string, params: unknown): Promise<void> {
+    const abortController = new AbortController();
+    const request: RunningRequest = {
+      requestId,
+      abortController,
+      async locateFile(path) {
+        const location = await runFileOperation(requestId, { name: 'locateFile', path });
+        abortController.signal.throwIfAborted();
+        return fileLocationSchema.parse(location);
+      },
+    };
+    runningRequests.set(requestId, request);
+    try {
+      if (!isEngineMethod(method))
+        throw new AppError('invalid_request', `unknown method ${method}`);
+      const result = await callHandler(method, parseParams(method, params), createContext(request));
+      sendMessage({ type: 'result', requestId, result });
+    } catch (error) {
+      // A trap leaves PDFium's heap in an undefined state, so the page must be replaced.
+      const type = error instanceof WebAssembly.RuntimeError ? 'fatalError' : 'error';
+      sendMessage({ type, requestId, error: serializeError(error) });
+    } finally {
+      // Stops the concurrent work that a failed handler left behind.
+      abortRequest(requestId);
+      runningRequests.delete(requestId);
+      documentCache.releaseClient(request);
+    }
+  }
+
+  function abortRequest(requestId: number): void {
+    const reason = new AppError('cancelled', `requestId ${requestId} was cancelled`);
+    runningRequests.get(requestId)?.abortController.abort(reason);
+  }
+
+  return (message) => {
+    switch (message.type) {
+      case 'request':
+        return void serveRequest(message.requestId, message.method, message.params);
+      case 'cancel':
+        return abortRequest(message.requestId);
+      case 'fileResult':
+      case 'fileError':
+        return completeFileOperation(message);
+      case 'evictDocuments':
+        return documentCache.evictFiles(message.paths);
+    }
+  };
+}

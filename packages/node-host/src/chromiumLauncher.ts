@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { AppError } from '@paperdesk/contracts';
+import type * as Playwright from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const MACOS_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+const WINDOWS_DIRECTORY_VARIABLES = ['LOCALAPPDATA', 'PROGRAMFILES', 'PROGRAMFILES(X86)'];
+const WINDOWS_PATHS = [
+  'Chromium/Application/chrome.exe',
+  'Google/Chrome/Application/chrome.exe',
+  'Microsoft/Edge/Application/msedge.exe',
+];
+
+/**
+ * Node's own `require`. Jest has no `import.meta`, and its module loader would run Playwright with
+ * React Native's globals and export conditions.
+ */
+export const nodeRequire = process
+  .getBuiltinModule('module')
+  .createRequire(path.resolve('package.json'));
+
+function joinAll(directories: string[], relativePaths: string[]): string[] {
+  return relativePaths.flatMap((relativePath) =>
+    directories.map((directory) => path.join(directory, relativePath)),
+  );
+}
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const windowsDirectories = WINDOWS_DIRECTORY_VARIABLES.flatMap((name) => process.env[name] ?? []);
+  const candidatePaths = [
+    ...joinAll(PATH.split(path.delimiter), EXECUTABLE_NAMES),
+    ...MACOS_PATHS,
+    ...joinAll(windowsDirectories, WINDOWS_PATHS),
+  ];
+  const executablePath = CHROMIUM_PATH || candidatePaths.find((candidate) => existsSync(candidate));
+  if (executablePath === undefined) throw new Error('no executable found; set CHROMIUM_PATH');
+  return executablePath;
+}
+
+/** Launches the installed Chromium without a window. */
+export async function launchChromium(args: string[] = []): Promise<Playwright.Browser> {
+  const { chromium } = nodeRequire('playwright-core') as typeof Playwright;
+  try {
+    return await chromium.launch({ executablePath: findChromium(), args });
+  } catch (cause) {
+    throw new AppError('internal_error', `Chromium failed to launch: ${String(cause)}`, { cause });
+  }
+}

@@ -1,0 +1,29 @@
+import { createEngineClient, type EngineClient } from '@paperdesk/mobile/engine/engineClient';
+import type { Lifecycle } from '@paperdesk/mobile/platform/lifecycle';
+
+import {
+  type ChromiumControls,
+  type ChromiumOptions,
+  createChromiumTransport,
+} from './chromiumTransport';
+import { createNodeFileSystem } from './nodeFileSystem';
+
+export type EngineHost = EngineClient & ChromiumControls;
+
+const foregroundLifecycle: Lifecycle = {
+  getState: () => 'active',
+  addStateListener: () => () => undefined,
+  addMemoryWarningListener: () => () => undefined,
+};
+
+/** Connects the app's engine client to Chromium. As in the app, the first call loads the page. */
+export async function startEngine(
+  rootDirectory: string,
+  options?: ChromiumOptions,
+): Promise<EngineHost> {
+  const transport = createChromiumTransport(rootDirectory, options);
+  const fileSystem = createNodeFileSystem(rootDirectory);
+  const { call } = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
+  const { getRendererPid, terminatePage, close } = transport;
+  return { call, getRendererPid, terminatePage, close };
+}

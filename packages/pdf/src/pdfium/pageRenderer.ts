@@ -1,0 +1,122 @@
+import { AppError, getRenderSize, type Rect } from '@paperdesk/contracts';
+
+import { installFallbackFonts, type ReadAsset } from './fallbackFonts';
+import type { PdfiumDocument } from './openDocument';
+import { getPageGeometry } from './pageGeometry';
+import { type LoadedPage, PageLoader } from './pageLoader';
+import type { Pdfium } from './pdfium';
+
+const FPDF_ANNOT = 0x01;
+const FPDF_REVERSE_BYTE_ORDER = 0x10;
+const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+const OPAQUE_WHITE = 0xffffffff;
+const BYTES_PER_PIXEL = 4;
+const MAX_INT32 = 2 ** 31 - 1;
+
+interface RenderOptions {
+  pageIndex: number;
+  /** Pixels per point. */
+  scale: number;
+  /** Part of the displayed page, in points from its top left. */
+  region?: Rect;
+}
+
+/** Opaque RGBA pixels. `pixels` is a view of PDFium's heap. */
+export interface PageBitmap {
+  width: number;
+  height: number;
+  pixels: Uint8ClampedArray<ArrayBuffer>;
+}
+
+export interface PageRenderer {
+  /**
+   * Draws a page on white, with its annotations and form values, and returns the result of
+   * `consumeBitmap`. The bitmap is valid only during that synchronous call.
+   */
+  renderPage<T>(
+    document: PdfiumDocument,
+    options: RenderOptions,
+    consumeBitmap: (bitmap: PageBitmap) => T,
+  ): Promise<T>;
+}
+
+/** The bitmap's size, and the whole page's rectangle in the bitmap's pixel coordinates. */
+interface Viewport {
+  width: number;
+  height: number;
+  pageRect: [left: number, top: number, width: number, height: number];
+}
+
+function getViewport(document: PdfiumDocument, options: RenderOptions): Viewport {
+  const page = getPageGeometry(document, options.pageIndex);
+  const region = options.region ?? { x: 0, y: 0, width: page.width, height: page.height };
+  const { width, height } = getRenderSize(region, options.scale);
+  const scaleX = (points: number): number => Math.round((points * width) / region.width);
+  const scaleY = (points: number): number => Math.round((points * height) / region.height);
+  const pageRect: Viewport['pageRect'] = [
+    scaleX(-region.x),
+    scaleY(-region.y),
+    scaleX(page.width),
+    scaleY(page.height),
+  ];
+  if (pageRect.some((value) => Math.abs(value) > MAX_INT32)) {
+    throw new AppError('invalid_request', `region at scale ${options.scale} overflows int32`);
+  }
+  return { width, height, pageRect };
+}
+
+/** Returns an FPDF_BITMAP that the caller destroys. */
+function drawPage(pdfium: Pdfium, page: LoadedPage, { width, height, pageRect }: Viewport): number {
+  const bitmap = pdfium.FPDFBitmap_Create(width, height, 0);
+  if (bitmap === 0) {
+    throw new AppError('limit_exceeded', `FPDFBitmap_Create failed for ${width}x${height} pixels`);
+  }
+  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+  pdfium.FPDF_RenderPageBitmap(bitmap, page.pageHandle, ...pageRect, 0, RENDER_FLAGS);
+  pdfium.FPDF_FFLDraw(page.formHandle, bitmap, page.pageHandle, ...pageRect, 0, RENDER_FLAGS);
+  return bitmap;
+}
+
+function viewBitmap(pdfium: Pdfium, bitmap: number, { width, height }: Viewport): PageBitmap {
+  const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
+  const heap = pdfium.pdfium.HEAPU8.buffer as ArrayBuffer;
+  return {
+    width,
+    height,
+    pixels: new Uint8ClampedArray(heap, pointer, width * height * BYTES_PER_PIXEL),
+  };
+}
+
+/** Create one renderer for each PDFium instance. `readAsset` supplies the fallback fonts. */
+export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRenderer {
+  const fallbackFonts = installFallbackFonts(pdfium, readAsset);
+  const pageLoaders = new WeakMap<PdfiumDocument, PageLoader>();
+  let activeLoader: PageLoader | undefined;
+
+  /** A parsed page holds its decoded images, so only one document keeps one. */
+  function activateLoader(document: PdfiumDocument): PageLoader {
+    const loader = pageLoaders.get(document) ?? new PageLoader(document);
+    pageLoaders.set(document, loader);
+    if (loader !== activeLoader) activeLoader?.closePage();
+    activeLoader = loader;
+    return loader;
+  }
+
+  const renderPage: PageRenderer['renderPage'] = async (document, options, consumeBitmap) => {
+    const viewport = getViewport(document, options);
+    const loader = activateLoader(document);
+    const bitmap = drawPage(pdfium, loader.loadPage(options.pageIndex), viewport);
+    try {
+      if (!fallbackFonts.hasMissingFonts()) {
+        return consumeBitmap(viewBitmap(pdfium, bitmap, viewport));
+      }
+    } finally {
+      pdfium.FPDFBitmap_Destroy(bitmap);
+    }
+    loader.closePageAndForm();
+    await fallbackFonts.loadMissingFonts();
+    return renderPage(document, options, consumeBitmap);
+  };
+
+  return { renderPage };
+}
