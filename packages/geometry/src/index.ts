@@ -1,3 +1,6 @@
+export * from './annotationShapes';
+export * from './imagePageLayout';
 export * from './matrix';
 export * from './pageTransform';
+export * from './rect';
 export * from './stroke';
