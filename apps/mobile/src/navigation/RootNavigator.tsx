@@ -7,6 +7,7 @@ import { AnnotateScreen } from '../features/annotate/AnnotateScreen';
 import { ConversionScreen } from '../features/convert/ConversionScreen';
 import { CreateScreen } from '../features/create/CreateScreen';
 import { ImageArrangeScreen } from '../features/create/ImageArrangeScreen';
+import { useDraftRecovery } from '../features/create/useDraftRecovery';
 import { FilesScreen } from '../features/files/FilesScreen';
 import { SignaturePadScreen } from '../features/sign/SignaturePadScreen';
 import { SignScreen } from '../features/sign/SignScreen';
@@ -23,6 +24,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 const EDITOR_OPTIONS = { gestureEnabled: false };
 
 function TabNavigator(): ReactElement {
+  useDraftRecovery();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Files" component={FilesScreen} />
