@@ -1,1 +1,26 @@
-export const annotationHandlers = {};
+import { drawAnnotations } from '@paperdesk/pdf/annotations/drawAnnotations';
+import { editDocument } from '@paperdesk/pdf/document/editDocument';
+import { convertLayoutToSvgPath, layoutText } from '@paperdesk/pdf/text/layoutText';
+
+import type { Handlers } from '../requestContext';
+import { loadFont } from './loadFont';
+import { readPdfSource } from './readPdfSource';
+
+export const annotationHandlers: Handlers<'flattenAnnotations' | 'layoutText'> = {
+  async flattenAnnotations({ inputFile, annotations, outputPath }, context) {
+    const source = await readPdfSource(inputFile, context);
+    const chunks = await editDocument(source, 'additive', (document) =>
+      drawAnnotations(document, annotations, {
+        loadFont: (assetName) => loadFont(assetName, context),
+        reportProgress: (...counts) => context.reportProgress(...counts),
+      }),
+    );
+    return { sizeBytes: await context.writeFile(outputPath, chunks) };
+  },
+
+  async layoutText(block, context) {
+    const layout = await layoutText((assetName) => loadFont(assetName, context), block);
+    const { width, height, unsupportedCharacters } = layout;
+    return { svgPath: convertLayoutToSvgPath(layout), width, height, unsupportedCharacters };
+  },
+};

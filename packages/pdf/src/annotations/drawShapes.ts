@@ -1,0 +1,70 @@
+/** Each function returns operators in PDF user space that change the graphics state. */
+import {
+  colorString,
+  concatTransformationMatrix,
+  fill,
+  fillAndStroke,
+  LineCapStyle,
+  LineJoinStyle,
+  rectangle,
+  setFillingColor,
+  setGraphicsState,
+  setLineCap,
+  setLineJoin,
+  setLineWidth,
+  setStrokingColor,
+  stroke,
+  type PDFOperator,
+} from '@cantoo/pdf-lib';
+import type { AnnotationContent } from '@paperdesk/contracts';
+import {
+  convertStrokesToSvgPath,
+  DEFAULT_STROKE_WIDTH,
+  getNotePinMatrix,
+  HIGHLIGHT_OPACITY,
+  NOTE_PIN,
+  type UprightFrame,
+} from '@paperdesk/geometry';
+
+import { convertSvgPathToOperators } from '../document/drawing';
+
+/** The /ExtGState resources that `drawHighlight` refers to. */
+export const HIGHLIGHT_GRAPHICS_STATES = { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } };
+
+function setRoundStroke(color: string, strokeWidth: number): PDFOperator[] {
+  return [
+    setStrokingColor(colorString(color).rgb),
+    setLineWidth(strokeWidth),
+    setLineCap(LineCapStyle.Round),
+    setLineJoin(LineJoinStyle.Round),
+  ];
+}
+
+export function drawHighlight({ rect, color }: AnnotationContent): PDFOperator[] {
+  return [
+    setGraphicsState('Highlight'),
+    setFillingColor(colorString(color).rgb),
+    rectangle(rect.x, rect.y, rect.width, rect.height),
+    fill(),
+  ];
+}
+
+export function drawInk({ points, color, strokeWidth }: AnnotationContent): PDFOperator[] {
+  return [
+    ...setRoundStroke(color, strokeWidth ?? DEFAULT_STROKE_WIDTH),
+    ...convertSvgPathToOperators(convertStrokesToSvgPath([points ?? []])),
+    stroke(),
+  ];
+}
+
+export function drawNotePin({ color }: AnnotationContent, frame: UprightFrame): PDFOperator[] {
+  return [
+    concatTransformationMatrix(...getNotePinMatrix(frame)),
+    setFillingColor(colorString(color).rgb),
+    ...setRoundStroke(NOTE_PIN.strokeColor, NOTE_PIN.strokeWidth),
+    ...convertSvgPathToOperators(NOTE_PIN.bodySvgPath),
+    fillAndStroke(),
+    ...convertSvgPathToOperators(NOTE_PIN.detailSvgPath),
+    stroke(),
+  ];
+}

@@ -1,0 +1,95 @@
+import type { Path } from '@cantoo/fontkit';
+import { AppError, MAX_ANNOTATION_TEXT_LENGTH, type TextBlock } from '@paperdesk/contracts';
+
+import { breakLines, reorderRuns } from './breakLines';
+import type { LoadFont } from './fonts';
+import { itemizeParagraph } from './itemizeParagraph';
+import { splitParagraphs } from './segmentText';
+import { getTotalWidth, type ShapedGlyph, type ShapedRun } from './shapeText';
+
+const LINE_HEIGHT_EM = 1.4;
+const ASCENT_EM = 1.05;
+/** Absorbs the rounding error of a `width` that comes back as `maxWidth`. */
+const WIDTH_TOLERANCE_EM = 1e-6;
+
+/** `x` and `baselineY` are in points from the top left of the text, y downward. */
+interface PositionedRun extends ShapedRun {
+  x: number;
+  baselineY: number;
+}
+
+export interface TextLayout {
+  /** In logical order. */
+  runs: PositionedRun[];
+  fontSize: number;
+  width: number;
+  height: number;
+  unsupportedCharacters: string[];
+}
+
+/** Shapes and wraps text. Right-to-left paragraphs align with the right end of the longest line. */
+export async function layoutText(loadFont: LoadFont, block: TextBlock): Promise<TextLayout> {
+  const { text, fontSize, maxWidth } = block;
+  if (text.length > MAX_ANNOTATION_TEXT_LENGTH) {
+    throw new AppError(
+      'limit_exceeded',
+      `text length ${text.length} exceeds ${MAX_ANNOTATION_TEXT_LENGTH}`,
+    );
+  }
+
+  const paragraphs = [];
+  for (const paragraph of splitParagraphs(text)) {
+    paragraphs.push(await itemizeParagraph(loadFont, paragraph));
+  }
+  const lines = paragraphs.flatMap(({ words, isRightToLeft }) =>
+    breakLines(words, maxWidth / fontSize + WIDTH_TOLERANCE_EM).map((runs) => ({
+      runs,
+      isRightToLeft,
+      width: getTotalWidth(runs) * fontSize,
+    })),
+  );
+  const width = Math.max(...lines.map((line) => line.width));
+
+  const runs = lines.flatMap((line, lineIndex) => {
+    const baselineY = (lineIndex * LINE_HEIGHT_EM + ASCENT_EM) * fontSize;
+    const lineRuns = line.runs.map((run) => ({ ...run, x: 0, baselineY }));
+    let x = line.isRightToLeft ? width - line.width : 0;
+    for (const run of reorderRuns(lineRuns)) {
+      run.x = x;
+      x += run.width * fontSize;
+    }
+    return lineRuns;
+  });
+  return {
+    runs,
+    fontSize,
+    width,
+    height: lines.length * LINE_HEIGHT_EM * fontSize,
+    unsupportedCharacters: [
+      ...new Set(paragraphs.flatMap((paragraph) => paragraph.unsupportedCharacters)),
+    ],
+  };
+}
+
+/** Returns the outline of one glyph of `run`, in the coordinates of the layout. */
+export function getGlyphOutline(
+  { glyph, x, y }: ShapedGlyph,
+  run: PositionedRun,
+  fontSize: number,
+): Path {
+  const scale = fontSize / run.font.unitsPerEm;
+  return glyph.path.transform(
+    scale,
+    0,
+    0,
+    -scale,
+    run.x + x * fontSize,
+    run.baselineY - y * fontSize,
+  );
+}
+
+export function convertLayoutToSvgPath({ runs, fontSize }: TextLayout): string {
+  return runs
+    .flatMap((run) => run.glyphs.map((glyph) => getGlyphOutline(glyph, run, fontSize).toSVG()))
+    .join('');
+}
