@@ -1,0 +1,68 @@
+import {
+  getErrorCode,
+  type DocumentInfo,
+  type ErrorCode,
+  type InputFile,
+} from '@paperdesk/contracts';
+import { useEffect, useMemo, useState } from 'react';
+
+import type { DocumentRow } from '../../library/schema';
+import { useInputFile, useRow } from '../../services/libraryHooks';
+import { useServices } from '../../services/services';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+
+/** A document that is open for display. */
+export interface DocumentSource {
+  document: DocumentRow;
+  inputFile: InputFile;
+  info: DocumentInfo;
+}
+
+type DocumentState =
+  | { status: 'loading' | 'locked' }
+  | { status: 'failed'; errorCode: ErrorCode; retry?: () => void }
+  | { status: 'open'; source: DocumentSource };
+
+type Inspection = Omit<DocumentSource, 'document'> | { errorCode: ErrorCode };
+
+/** After an edit, the previous file remains the source until the new one has been inspected. */
+export function useDocumentSource(documentId: string): DocumentState {
+  const { engine } = useServices();
+  const { reportError } = useOverlays();
+  const document = useRow('documents', documentId);
+  const inputFile = useInputFile(documentId);
+  const [inspection, setInspection] = useState<Inspection | null>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    if (inputFile === null) {
+      setInspection(null);
+      return;
+    }
+    const controller = new AbortController();
+    const { signal } = controller;
+    engine.call('inspectDocument', { inputFile }, { signal, priority: 'high' }).then(
+      (info) => {
+        if (!signal.aborted) setInspection({ inputFile, info });
+      },
+      (error: unknown) => {
+        if (signal.aborted) return;
+        reportError(error);
+        setInspection({ errorCode: getErrorCode(error) });
+      },
+    );
+    return () => controller.abort();
+  }, [engine, inputFile, attemptCount, reportError]);
+
+  return useMemo((): DocumentState => {
+    function retry(): void {
+      setInspection(null);
+      setAttemptCount((count) => count + 1);
+    }
+    if (document === undefined) return { status: 'failed', errorCode: 'file_not_found' };
+    if (inputFile === null) return { status: 'locked' };
+    if (inspection === null) return { status: 'loading' };
+    if ('errorCode' in inspection) return { status: 'failed', ...inspection, retry };
+    return { status: 'open', source: { document, ...inspection } };
+  }, [document, inputFile, inspection]);
+}

@@ -1,0 +1,108 @@
+import type { Point } from '@paperdesk/contracts';
+import { clampValue } from '@paperdesk/geometry';
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getPageFrame, type PagePoint } from './pageLayout';
+import { convertToPagePoint, type SharedViewport } from './sharedViewport';
+import { useDragGesture, type DragHandlers } from './useDragGesture';
+import {
+  createDoubleTapGesture,
+  createPinchGesture,
+  createScrollGesture,
+} from './viewportGestures';
+
+const MAX_TAP_DISTANCE = 10;
+
+export interface PageGestureOptions {
+  /** Receives one-finger drags, clamped to the page where they start. Two fingers then scroll. */
+  tool?: DragHandlers<PagePoint>;
+  /** Called on the JavaScript thread for a tap on a page. */
+  onTap?: (pagePoint: PagePoint) => void;
+  /** Defaults to true, which delays `onTap`. A tool disables the double tap. */
+  isDoubleTapEnabled?: boolean;
+}
+
+interface PageGestures {
+  /** Scrolls and zooms, also from a view that is anchored to a page. */
+  viewportGesture: ComposedGesture;
+  /** The tool and the taps, which act on the pages only. */
+  contentGesture: ComposedGesture;
+}
+
+function clampToPage(shared: SharedViewport, pagePoint: PagePoint): PagePoint {
+  'worklet';
+  const { width, height } = getPageFrame(shared.layout.get(), pagePoint.pageIndex).pageSize;
+  const [x, y] = pagePoint.point;
+  return { ...pagePoint, point: [clampValue(x, 0, width), clampValue(y, 0, height)] };
+}
+
+/** Returns null if no page is under `viewportPoint`. */
+function findPagePoint(shared: SharedViewport, viewportPoint: Point): PagePoint | null {
+  'worklet';
+  const pagePoint = convertToPagePoint(shared, viewportPoint);
+  const [x, y] = clampToPage(shared, pagePoint).point;
+  return x === pagePoint.point[0] && y === pagePoint.point[1] ? pagePoint : null;
+}
+
+function useToolHandlers(
+  shared: SharedViewport,
+  tool: DragHandlers<PagePoint> | undefined,
+): DragHandlers<Point> | undefined {
+  const activePageIndex = useSharedValue<number | null>(null);
+  return useMemo((): DragHandlers<Point> | undefined => {
+    if (tool === undefined) return undefined;
+    return {
+      onStart: (point) => {
+        'worklet';
+        const pagePoint = findPagePoint(shared, point);
+        activePageIndex.set(pagePoint?.pageIndex ?? null);
+        if (pagePoint) tool.onStart(pagePoint);
+      },
+      onMove: (point) => {
+        'worklet';
+        const pageIndex = activePageIndex.get();
+        if (pageIndex === null) return;
+        tool.onMove(clampToPage(shared, convertToPagePoint(shared, point, pageIndex)));
+      },
+      onEnd: () => {
+        'worklet';
+        if (activePageIndex.get() !== null) tool.onEnd();
+      },
+      onCancel: () => {
+        'worklet';
+        if (activePageIndex.get() !== null) tool.onCancel();
+      },
+    };
+  }, [shared, tool, activePageIndex]);
+}
+
+export function usePageGestures(
+  shared: SharedViewport,
+  { tool, onTap, isDoubleTapEnabled = true }: PageGestureOptions,
+): PageGestures {
+  const toolGesture = useDragGesture(useToolHandlers(shared, tool));
+  const hasTool = tool !== undefined;
+
+  return useMemo(() => {
+    const scroll = createScrollGesture(shared, hasTool ? 2 : 1);
+    const pinch = createPinchGesture(shared);
+    const doubleTap = createDoubleTapGesture(shared).enabled(isDoubleTapEnabled && !hasTool);
+    const tap = Gesture.Tap()
+      .enabled(onTap !== undefined)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(({ x, y }) => {
+        const pagePoint = findPagePoint(shared, [x, y]);
+        if (pagePoint && onTap) scheduleOnRN(onTap, pagePoint);
+      });
+    return {
+      viewportGesture: Gesture.Simultaneous(
+        scroll.simultaneousWithExternalGesture(toolGesture),
+        pinch.simultaneousWithExternalGesture(toolGesture),
+      ),
+      contentGesture: Gesture.Simultaneous(toolGesture, Gesture.Exclusive(doubleTap, tap)),
+    };
+  }, [shared, toolGesture, hasTool, onTap, isDoubleTapEnabled]);
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+
+import { saveLastPageIndex } from '../../library/readingPositions';
+import { useServices } from '../../services/services';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import type { PageViewController } from './usePageView';
+
+const SAVE_DELAY_MS = 1_000;
+
+/** Stores the current page once scrolling has paused, and when the view is closed. */
+export function useReadingPosition(documentId: string, { scheduler }: PageViewController): void {
+  const { library } = useServices();
+  const { reportError } = useOverlays();
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function savePosition(): void {
+      saveLastPageIndex(library, documentId, scheduler.getCurrentPageIndex()).catch(reportError);
+    }
+    const removeListener = scheduler.addListener(() => {
+      clearTimeout(timer);
+      timer = setTimeout(savePosition, SAVE_DELAY_MS);
+    });
+    return () => {
+      removeListener();
+      clearTimeout(timer);
+      savePosition();
+    };
+  }, [library, documentId, scheduler, reportError]);
+}

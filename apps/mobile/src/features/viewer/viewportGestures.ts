@@ -1,0 +1,59 @@
+import {
+  Gesture,
+  type PanGesture,
+  type PinchGesture,
+  type TapGesture,
+} from 'react-native-gesture-handler';
+import { cancelAnimation, ReduceMotion, withDecay } from 'react-native-reanimated';
+
+import { animateViewport, getViewport, setViewport, type SharedViewport } from './sharedViewport';
+import { getOffsetRange, MIN_ZOOM, scrollViewport, zoomViewport } from './viewport';
+
+const DOUBLE_TAP_ZOOM = 2.5;
+/** Above this zoom a double tap zooms out. */
+const ZOOM_OUT_THRESHOLD = 1.2;
+
+function createDecay(fingerVelocity: number, clamp: [number, number]): number {
+  'worklet';
+  // The system's scroll views keep their momentum under Reduce Motion too.
+  return withDecay({ velocity: -fingerVelocity, clamp, reduceMotion: ReduceMotion.Never });
+}
+
+export function createScrollGesture(shared: SharedViewport, minPointerCount: number): PanGesture {
+  return Gesture.Pan()
+    .minPointers(minPointerCount)
+    .averageTouches(true)
+    .onTouchesDown(() => {
+      cancelAnimation(shared.zoom);
+      cancelAnimation(shared.offsetX);
+      cancelAnimation(shared.offsetY);
+    })
+    .onChange(({ changeX, changeY }) => {
+      const viewport = getViewport(shared);
+      setViewport(shared, scrollViewport(shared.layout.get(), viewport, [-changeX, -changeY]));
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      const layout = shared.layout.get();
+      const { zoom, width, height } = getViewport(shared);
+      shared.offsetX.set(createDecay(velocityX, getOffsetRange(layout.width * zoom, width)));
+      shared.offsetY.set(createDecay(velocityY, getOffsetRange(layout.height * zoom, height)));
+    });
+}
+
+export function createPinchGesture(shared: SharedViewport): PinchGesture {
+  return Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const viewport = getViewport(shared);
+    const zoom = viewport.zoom * scaleChange;
+    setViewport(shared, zoomViewport(shared.layout.get(), viewport, zoom, [focalX, focalY]));
+  });
+}
+
+export function createDoubleTapGesture(shared: SharedViewport): TapGesture {
+  return Gesture.Tap()
+    .numberOfTaps(2)
+    .onStart(({ x, y }) => {
+      const viewport = getViewport(shared);
+      const zoom = viewport.zoom > ZOOM_OUT_THRESHOLD ? MIN_ZOOM : DOUBLE_TAP_ZOOM;
+      animateViewport(shared, zoomViewport(shared.layout.get(), viewport, zoom, [x, y]));
+    });
+}

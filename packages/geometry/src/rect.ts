@@ -1,0 +1,41 @@
+import type { Point, Rect } from '@paperdesk/contracts';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Limits `value` to the range from `min` to `max`. Returns `max` if the range is empty. */
+export function clampValue(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  'worklet';
+  return [x + width / 2, y + height / 2];
+}
+
+/** Moves each edge of the rectangle outward by `distance`. */
+export function inflateRect({ x, y, width, height }: Rect, distance: number): Rect {
+  'worklet';
+  return {
+    x: x - distance,
+    y: y - distance,
+    width: width + 2 * distance,
+    height: height + 2 * distance,
+  };
+}
+
+/** Returns the part of `rect` between the origin and `bounds`, which may have no area. */
+export function clipRect(rect: Rect, bounds: Size): Rect {
+  'worklet';
+  const x = clampValue(rect.x, 0, bounds.width);
+  const y = clampValue(rect.y, 0, bounds.height);
+  return {
+    x,
+    y,
+    width: clampValue(rect.x + rect.width, 0, bounds.width) - x,
+    height: clampValue(rect.y + rect.height, 0, bounds.height) - y,
+  };
+}
