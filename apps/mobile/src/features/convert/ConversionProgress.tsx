@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { ConversionInput } from '../../conversion/conversionClient';
+import { EmptyState } from '../../ui/EmptyState';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { spacing, useColors } from '../../ui/theme';
+import { OFFICE_KINDS } from './officeKinds';
+
+interface ConversionProgressProps {
+  input: ConversionInput;
+  uploadFraction: number;
+}
+
+export function ConversionProgress({
+  input,
+  uploadFraction,
+}: ConversionProgressProps): ReactElement {
+  const colors = useColors();
+  const isUploading = uploadFraction < 1;
+  return (
+    <EmptyState
+      icon={OFFICE_KINDS[input.kind].icon}
+      title={input.inputName}
+      message="Keep Paperdesk open. The server deletes its copy as soon as your PDF is ready."
+    >
+      <View style={styles.status}>
+        <Text variant="bodyStrong" aria-live="polite" style={styles.label}>
+          {isUploading ? 'Uploading…' : 'Converting…'}
+        </Text>
+        {isUploading ? (
+          <Text color="textMuted">{Math.floor(uploadFraction * 100)}%</Text>
+        ) : (
+          <ActivityIndicator color={colors.accent} />
+        )}
+      </View>
+      <ProgressBar accessibilityLabel="Upload" fraction={uploadFraction} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+import { prepareInput } from '../input/prepareInput';
+import { defineThreadTask } from '../threads/threadTask';
+
+export default defineThreadTask(prepareInput);

@@ -1,0 +1,51 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { AppError } from '@paperdesk/contracts';
+
+import { assertArchiveLimits } from './archiveLimits';
+import { decodeText } from './decodeText';
+import { normalizeTextExport, type TextFormat } from './textExport';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const OLE_SIGNATURE = '\xD0\xCF\x11\xE0';
+const RTF_PATTERN = /^(\xEF\xBB\xBF)?\s*(?=\{\\rtf)/;
+const HEADER_BYTES = 256;
+
+/** A `container` is a ZIP or OLE file: the four native formats and their encrypted forms. */
+export type InputFormat = 'container' | 'rtf' | TextFormat;
+
+export interface InputRequest {
+  filePath: string;
+  fileName: string;
+  locale: string;
+}
+
+/**
+ * Detects the format of an upload by its content, and rewrites a text export in place in a form
+ * that LibreOffice imports without loss. Throws `unsupported` or `too_large`.
+ */
+export async function prepareInput(request: InputRequest): Promise<InputFormat> {
+  const { filePath, fileName, locale } = request;
+  const bytes = await readFile(filePath);
+  const header = bytes.toString('latin1', 0, HEADER_BYTES);
+  if (header.startsWith(OLE_SIGNATURE)) return 'container';
+  if (header.startsWith(ZIP_SIGNATURE)) {
+    await assertArchiveLimits(bytes);
+    return 'container';
+  }
+  const rtfPrefix = RTF_PATTERN.exec(header)?.[0];
+  if (rtfPrefix !== undefined) {
+    await writeFile(filePath, bytes.subarray(rtfPrefix.length));
+    return 'rtf';
+  }
+
+  // Word and Excel open text under these two extensions only.
+  const extension = path.extname(fileName).toLowerCase();
+  if (extension !== '.doc' && extension !== '.xls') {
+    throw new AppError('unsupported', 'content is not a Word or Excel format');
+  }
+  const { format, content } = normalizeTextExport(decodeText(bytes, locale), extension);
+  await writeFile(filePath, content);
+  return format;
+}

@@ -1,0 +1,95 @@
+import { constants, copyFile, open } from 'node:fs/promises';
+import path from 'node:path';
+
+import { AppError, MAX_PDF_BYTES } from '@paperdesk/contracts';
+import { z } from 'zod';
+
+import type { InputFormat } from '../input/prepareInput';
+import { clearDirectory } from '../temporaryFiles';
+import type { OfficeWorker } from './officeWorker';
+import { layOutSheets } from './sheetLayout';
+
+/** With an empty filter name, LibreOffice selects the filter by content. */
+const IMPORT_FILTERS: Record<InputFormat, [filterName: string, filterOptions: string]> = {
+  container: ['', ''],
+  rtf: ['Rich Text Format', ''],
+  html: ['HTML (StarWriter)', ''],
+  text: ['Text (encoded)', 'UTF8'],
+  wordXml: ['MS Word 2003 XML', ''],
+  excelXml: ['MS Excel 2003 XML Orcus', ''],
+  flatSpreadsheet: ['OpenDocument Spreadsheet Flat XML', ''],
+};
+
+/** LibreOffice also opens presentations, and reads a damaged container as plain text. */
+const CONTAINER_FILTER_PATTERN = /Word|Excel|Office Open XML (Text|Spreadsheet)|^Calc Office/;
+const SPREADSHEET_FILTER_PATTERN = /Excel|Calc|Spreadsheet/;
+
+const loadResultSchema = z.object({ filterName: z.string(), isPasswordRequested: z.boolean() });
+
+export interface OfficeInput {
+  filePath: string;
+  /** A sanitized name, which file name fields in the document display. */
+  fileName: string;
+  format: InputFormat;
+}
+
+/** Returns the name of the filter that loaded the document. */
+async function loadDocument(worker: OfficeWorker, input: OfficeInput): Promise<string> {
+  const inputPath = path.join(worker.documentDirectory, input.fileName);
+  await copyFile(input.filePath, inputPath, constants.COPYFILE_EXCL);
+  const url = worker.getDocumentUrl(input.fileName);
+  const { filterName, isPasswordRequested } = loadResultSchema.parse(
+    await worker.runCommand('loadDocument', url, ...IMPORT_FILTERS[input.format]),
+  );
+  if (isPasswordRequested) throw new AppError('encrypted_input', 'document needs a password');
+  const isLoaded =
+    input.format === 'container' ? CONTAINER_FILTER_PATTERN.test(filterName) : filterName !== '';
+  if (!isLoaded) {
+    throw new AppError('unsupported', `format ${input.format} loaded with filter "${filterName}"`);
+  }
+  return filterName;
+}
+
+async function readOutput(outputPath: string): Promise<Buffer> {
+  // A compromised worker could leave a FIFO, or a link to a file outside its sandbox.
+  const file = await open(outputPath, constants.O_NOFOLLOW | constants.O_NONBLOCK);
+  try {
+    const { size } = await file.stat();
+    if (size > MAX_PDF_BYTES) throw new AppError('too_large', `output has ${size} bytes`);
+    return await file.readFile();
+  } finally {
+    await file.close();
+  }
+}
+
+/** Converts `input` and leaves nothing of it in `worker`. */
+export async function exportPdf(worker: OfficeWorker, input: OfficeInput): Promise<Buffer> {
+  const outputName = `${input.fileName}.pdf`;
+  const outputUrl = worker.getDocumentUrl(outputName);
+  try {
+    const filterName = await loadDocument(worker, input);
+    if (SPREADSHEET_FILTER_PATTERN.test(filterName)) {
+      // Excel fits the columns of this format when it opens it, so exports omit their widths.
+      if (input.format === 'excelXml') await worker.runCommand('widenColumns');
+      await layOutSheets(worker.runCommand);
+      await worker.runCommand('exportDocument', outputUrl, 'calc_pdf_Export');
+    } else {
+      await worker.runCommand('acceptChanges');
+      await worker.runCommand('exportDocument', outputUrl, 'writer_pdf_Export');
+    }
+    return await readOutput(path.join(worker.documentDirectory, outputName));
+  } finally {
+    await resetWorker(worker);
+  }
+}
+
+async function resetWorker(worker: OfficeWorker): Promise<void> {
+  try {
+    await worker.runCommand('closeDocument');
+    await clearDirectory(worker.documentDirectory);
+  } catch {
+    // A worker that may still hold the document must not serve another client.
+    worker.terminate();
+    await worker.exit;
+  }
+}
