@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { startEngine } from '@paperdesk/node-host/engineHost';
+import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { afterAll, expect } from 'vitest';
+
+/** Starts an engine for the calling test file. Input files have no extension. */
+export async function setUpImageEngine() {
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-images-'));
+  const engine = await startEngine(rootDirectory);
+  afterAll(async () => {
+    await engine.close();
+    rmSync(rootDirectory, { recursive: true });
+  });
+
+  function writeImage(bytes) {
+    const imagePath = randomUUID();
+    writeFileSync(path.join(rootDirectory, imagePath), bytes);
+    return imagePath;
+  }
+
+  /** Returns the absolute path of the PDF. */
+  async function createPdf(params, options = {}) {
+    const outputPath = `${randomUUID()}.pdf`;
+    const defaults = { pageSize: 'Fit', marginPoints: 0, outputPath };
+    await engine.call('createFromImages', { ...defaults, ...params }, options);
+    return path.join(rootDirectory, outputPath);
+  }
+
+  /** Returns the absolute path of a one-page PDF that has passed `qpdf --check`. */
+  async function convertImage(bytes, { rotationDegrees = 0, ...params } = {}) {
+    const images = [{ path: writeImage(bytes), rotationDegrees }];
+    const pdfPath = await createPdf({ images, ...params });
+    expect(getQpdfWarnings(pdfPath)).toEqual([]);
+    return pdfPath;
+  }
+
+  async function createPreview(bytes) {
+    const params = { imagePath: writeImage(bytes), outputPath: randomUUID() };
+    const size = await engine.call('createImagePreview', params);
+    return { size, previewPath: path.join(rootDirectory, params.outputPath) };
+  }
+
+  /** Returns the first page as the app shows it: a PNG rendered by PDFium. */
+  async function renderWithEngine(pdfPath) {
+    const inputFile = { path: path.relative(rootDirectory, pdfPath) };
+    const params = { inputFile, pageIndex: 0, scale: 1, imageFormat: 'png' };
+    return Buffer.from((await engine.call('renderPage', params)).imageBase64, 'base64');
+  }
+
+  return { writeImage, createPdf, convertImage, createPreview, renderWithEngine };
+}
