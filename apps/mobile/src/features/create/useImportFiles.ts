@@ -1,0 +1,85 @@
+import { getErrorCode } from '@paperdesk/contracts';
+
+import { throwIfAborted } from '../../library/cancellation';
+import type { RejectedFile } from '../../library/images/prepareImages';
+import { withStagedFiles, type DetectedFile } from '../../library/images/stagedFiles';
+import { useStackNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/services';
+import { formatCount } from '../../ui/format';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useTask, type Task } from '../../ui/overlays/useTask';
+import { useImportPdf } from '../documents/useImportPdf';
+import { getRejectionMessage } from './importMessages';
+import { useArrangeImages } from './useArrangeImages';
+
+const MIME_TYPES = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'image/webp',
+  'image/heic',
+  'image/heif',
+];
+
+/**
+ * Returns the action that picks files and sorts them by content. Images go to Image Arrange, and
+ * the other files are imported as PDFs. A single PDF opens in the Viewer.
+ */
+export function useImportFiles(): () => void {
+  const { library, platform } = useServices();
+  const navigation = useStackNavigation();
+  const dialogs = useDialogs();
+  const { showToast, reportError } = useOverlays();
+  const runTask = useTask();
+  const importPdf = useImportPdf();
+  const arrangeImages = useArrangeImages();
+
+  /** Returns the new document ids. A failure or a dismissed password prompt skips only its file. */
+  async function importPdfs(
+    files: readonly DetectedFile[],
+    task: Task,
+    options: { staysUnlocked: boolean },
+  ): Promise<string[]> {
+    const documentIds: string[] = [];
+    const rejectedFiles: RejectedFile[] = [];
+    for (const [index, file] of files.entries()) {
+      if (task.signal.aborted) break;
+      task.onProgress({ completedCount: index, totalCount: files.length });
+      try {
+        documentIds.push((await importPdf(file, task, options)).id);
+      } catch (error) {
+        const errorCode = getErrorCode(error);
+        if (errorCode === 'cancelled') continue;
+        reportError(error);
+        rejectedFiles.push({ name: file.name, errorCode });
+      }
+    }
+    if (rejectedFiles.length > 0) void dialogs.showMessage(getRejectionMessage(rejectedFiles));
+    return documentIds;
+  }
+
+  async function importFiles(files: readonly DetectedFile[], task: Task): Promise<void> {
+    const pdfFiles = files.filter(({ imageFormat }) => imageFormat === null);
+    const imageFiles = files.filter(({ imageFormat }) => imageFormat !== null);
+    const opensViewer = files.length === 1;
+    const documentIds = await importPdfs(pdfFiles, task, { staysUnlocked: opensViewer });
+    const [documentId] = documentIds;
+    if (documentId !== undefined && opensViewer) {
+      navigation.navigate('Viewer', { documentId });
+    } else if (documentId !== undefined) {
+      navigation.navigate('Tabs', { screen: 'Files' });
+      showToast(`${formatCount(documentIds.length, 'PDF')} imported`);
+    }
+    throwIfAborted(task.signal);
+    if (imageFiles.length > 0) await arrangeImages(imageFiles, task);
+  }
+
+  return () =>
+    runTask(async (task) => {
+      const options = { mimeTypes: MIME_TYPES, allowMultiple: true };
+      const pickedFiles = await platform.filePicker.pickFiles(options);
+      task.showProgress('Importing', { isCancellable: true });
+      await withStagedFiles(library, pickedFiles, (files) => importFiles(files, task));
+    });
+}

@@ -1,0 +1,69 @@
+import { pageSizeSchema, relativePathSchema, rotationDegreesSchema } from '@paperdesk/contracts';
+import { z } from 'zod';
+
+import { deleteDraft, getDraftId, readDraft, saveDraft, type DraftKey } from '../drafts';
+import type { Library } from '../library';
+import { getSettings } from '../settings';
+
+const DRAFT_KEY: DraftKey = { kind: 'images', documentId: null };
+export const IMAGE_DRAFT_ID = getDraftId(DRAFT_KEY);
+
+/** `path` identifies the image within the draft. */
+const draftImageSchema = z.object({
+  path: relativePathSchema,
+  previewPath: relativePathSchema,
+  width: z.int().positive(),
+  height: z.int().positive(),
+  rotationDegrees: rotationDegreesSchema,
+});
+export type DraftImage = z.infer<typeof draftImageSchema>;
+
+const imageDraftSchema = z.object({
+  images: z.array(draftImageSchema),
+  /** As typed. The name rules are applied when the document is created. */
+  name: z.string(),
+  pageSize: pageSizeSchema,
+  marginPoints: z.literal([0, 18, 36]),
+});
+/** The photos and options of a PDF that has not been created yet. There is at most one. */
+export type ImageDraft = z.infer<typeof imageDraftSchema>;
+
+/** Returns the fields to change in the current draft. */
+export type DraftEdit = (draft: ImageDraft) => Partial<ImageDraft>;
+
+/** Returns "Scan YYYY-MM-DD HHmm" in local time. */
+export function getDefaultScanName(date: Date): string {
+  const parts = [date.getMonth() + 1, date.getDate(), date.getHours(), date.getMinutes()];
+  const [month, day, hours, minutes] = parts.map((part) => String(part).padStart(2, '0'));
+  return `Scan ${date.getFullYear()}-${month}-${day} ${hours}${minutes}`;
+}
+
+export function readImageDraft(library: Library): ImageDraft | undefined {
+  return readDraft(library, DRAFT_KEY, imageDraftSchema);
+}
+
+export function countDraftImages(library: Library): number {
+  return readImageDraft(library)?.images.length ?? 0;
+}
+
+/**
+ * Applies `edit` after all earlier edits, to a new draft if there is none. Deletes the files of
+ * the images that it removes.
+ */
+export function editImageDraft(library: Library, edit: DraftEdit): Promise<void> {
+  return library.queue.runExclusive([IMAGE_DRAFT_ID], () => {
+    const currentDraft: ImageDraft = readImageDraft(library) ?? {
+      images: [],
+      name: getDefaultScanName(new Date()),
+      pageSize: getSettings(library).defaultPageSize,
+      marginPoints: 0,
+    };
+    const draft = { ...currentDraft, ...edit(currentDraft) };
+    const filePaths = draft.images.flatMap(({ path, previewPath }) => [path, previewPath]);
+    return saveDraft(library, DRAFT_KEY, draft, filePaths);
+  });
+}
+
+export function discardImageDraft(library: Library): Promise<void> {
+  return library.queue.runExclusive([IMAGE_DRAFT_ID], () => deleteDraft(library, DRAFT_KEY));
+}
