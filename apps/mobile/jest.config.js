@@ -1,0 +1,40 @@
+const PLATFORMS = ['ios', 'android'];
+
+/** Packages that are published as untranspiled source. */
+const SOURCE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+  'tinybase',
+];
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const otherPlatforms = PLATFORMS.filter((name) => name !== platform);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    testPathIgnorePatterns: otherPlatforms.map((name) => `\\.${name}\\.test\\.tsx$`),
+    testEnvironment: '<rootDir>/test/support/jest/environment.cjs',
+    resolver: '<rootDir>/test/support/jest/resolver.cjs',
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SOURCE_PACKAGES.join('|')})`,
+      '/node_modules/(@react-native/babel-preset|react-native-(worklets|reanimated)/plugin)/',
+    ],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: PLATFORMS.map(createProject),
+  testTimeout: 180_000,
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
+};

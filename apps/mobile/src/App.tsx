@@ -1,0 +1,59 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { InterruptedConversionNotice } from './features/convert/InterruptedConversionNotice';
+import { PageViewProvider } from './features/viewer/PageViewProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Platform } from './platform/platform';
+import { ServicesContext } from './services/services';
+import { ErrorBoundary } from './startup/ErrorBoundary';
+import { FailureScreen } from './startup/FailureScreen';
+import { useStartup } from './startup/useStartup';
+import { OverlayProvider } from './ui/overlays/OverlayProvider';
+import { useColors } from './ui/theme';
+import { useAppFonts } from './ui/useAppFonts';
+
+interface AppProps {
+  platform: Platform;
+  /** The base URL of the conversion server. */
+  serverUrl: string;
+  /** Called when the first screen, or the start-up error, has rendered. */
+  onReady?: () => void;
+}
+
+export function App({ platform, serverUrl, onReady }: AppProps): ReactElement {
+  const colors = useColors();
+  const startup = useStartup(platform, serverUrl);
+  const isReady = useAppFonts() && startup.status !== 'loading';
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.chrome }]}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        {isReady && startup.status === 'failed' && (
+          <FailureScreen errorCode={startup.errorCode} onRetry={startup.retry} />
+        )}
+        {isReady && startup.status === 'ready' && (
+          <ErrorBoundary>
+            <ServicesContext value={startup.services}>
+              <OverlayProvider onError={console.warn}>
+                <PageViewProvider lifecycle={platform.lifecycle}>
+                  <RootNavigator />
+                </PageViewProvider>
+                <InterruptedConversionNotice />
+              </OverlayProvider>
+            </ServicesContext>
+          </ErrorBoundary>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

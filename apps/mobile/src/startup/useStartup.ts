@@ -1,0 +1,39 @@
+import { getErrorCode, type ErrorCode } from '@paperdesk/contracts';
+import { useEffect, useState } from 'react';
+
+import type { Platform } from '../platform/platform';
+import type { Services } from '../services/services';
+import { openServices } from './openServices';
+
+type Startup =
+  | { status: 'loading' }
+  | { status: 'ready'; services: Services }
+  | { status: 'failed'; errorCode: ErrorCode; retry: () => void };
+
+/**
+ * Android mounts the app again in the same process when it recreates the activity. A second library
+ * would delete, as unreferenced, the files that the first one is still writing.
+ */
+const servicesByPlatform = new WeakMap<Platform, Promise<Services>>();
+
+export function useStartup(platform: Platform, serverUrl: string): Startup {
+  const [startup, setStartup] = useState<Startup>({ status: 'loading' });
+
+  useEffect(() => {
+    function loadServices(): void {
+      const attempt = servicesByPlatform.get(platform) ?? openServices(platform, serverUrl);
+      servicesByPlatform.set(platform, attempt);
+      attempt.then(
+        (services) => setStartup({ status: 'ready', services }),
+        (error) => {
+          console.warn(error);
+          servicesByPlatform.delete(platform);
+          setStartup({ status: 'failed', errorCode: getErrorCode(error), retry: loadServices });
+        },
+      );
+    }
+    loadServices();
+  }, [platform, serverUrl]);
+
+  return startup;
+}

@@ -1,0 +1,57 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { getFixturePath } from '@paperdesk/test-support/fixtures';
+import { render, screen } from '@testing-library/react-native';
+
+import { DATABASE_PATH } from '../src/library/paths';
+import { ErrorBoundary } from '../src/startup/ErrorBoundary';
+import { Text } from '../src/ui/Text';
+import { pressButton } from './support/actions';
+import { renderApp } from './support/renderApp';
+
+const LEASE = { sourcePath: getFixturePath('geometry-matrix.pdf'), name: 'Lease' };
+
+test('a restart lists the documents while the engine is not responding', async () => {
+  const app = await renderApp({ documents: [LEASE] });
+  jest.spyOn(app.platform.engineTransport, 'loadPage').mockImplementation(() => {});
+
+  await app.restart();
+
+  expect(await screen.findByText('Lease')).toBeVisible();
+});
+
+test('an unreadable database is explained and left unchanged', async () => {
+  const app = await renderApp();
+  const databasePath = path.join(app.documentDirectory, DATABASE_PATH);
+  const damagedContent = 'not a database'.repeat(1_000);
+  writeFileSync(databasePath, damagedContent);
+
+  await app.restart();
+
+  expect(screen.getByRole('heading')).toHaveTextContent("Your file list couldn't be read");
+  expect(readFileSync(databasePath, 'utf8')).toBe(damagedContent);
+});
+
+test('Try again opens the library after a transient failure', async () => {
+  const app = await renderApp();
+  jest.spyOn(app.platform, 'openDatabase').mockRejectedValueOnce(new Error('EIO'));
+  await app.restart();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('tab', { name: 'Files' })).toBeVisible();
+});
+
+test('Try again renders the screens after a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const Screen = jest.fn(() => {
+    throw new Error('render failed');
+  });
+  render(<Screen />, { wrapper: ErrorBoundary });
+  Screen.mockImplementation(() => <Text>Recovered</Text>);
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Recovered')).toBeVisible();
+});

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { ExportedFile, FileExporter } from '../../src/platform/fileExporter';
+import type { HapticEvent, Haptics } from '../../src/platform/haptics';
+import type { Lifecycle, LifecycleState } from '../../src/platform/lifecycle';
+import type { FilePicker, ImagePicker, PickResult } from '../../src/platform/pickers';
+
+/** An absolute path, optionally with the name that the picker reports. */
+type SourceFile = string | { path: string; name: string };
+
+interface ReceivedFile {
+  fileName: string;
+  mimeType: string;
+  absolutePath: string;
+}
+
+/** Stand-ins for the capabilities that need a person or a phone. Tests queue input and read output. */
+export class FakeDevice {
+  isConnected = true;
+  isPermissionGranted = true;
+  pendingPhotos: SourceFile[] = [];
+  hasShareCopies = false;
+  settingsOpenCount = 0;
+  readonly sharedFiles: ReceivedFile[] = [];
+  readonly savedFiles: ReceivedFile[] = [];
+  readonly savedPhotos: ReceivedFile[] = [];
+  readonly hapticEvents: HapticEvent[] = [];
+
+  private readonly photoSelections: SourceFile[][] = [];
+  private readonly cameraSelections: SourceFile[][] = [];
+  private readonly fileSelections: SourceFile[][] = [];
+  private lifecycleState: LifecycleState = 'active';
+  private readonly stateListeners = new Set<(state: LifecycleState) => void>();
+  private readonly memoryWarningListeners = new Set<() => void>();
+
+  /** Picked and exported copies are written to `cacheDirectory`. */
+  constructor(private readonly cacheDirectory: string) {}
+
+  readonly imagePicker: ImagePicker = {
+    pickPhotos: (maxCount) => this.pickImages(this.photoSelections, maxCount),
+    takePhoto: () => this.pickImages(this.cameraSelections, 1),
+    getPendingPhotos: () => this.createPickedFiles(this.pendingPhotos.splice(0)),
+  };
+
+  readonly filePicker: FilePicker = {
+    pickFiles: () => this.createPickedFiles(this.fileSelections.shift() ?? []),
+  };
+
+  readonly haptics: Haptics = { playFeedback: (event) => this.hapticEvents.push(event) };
+
+  readonly lifecycle: Lifecycle = {
+    getState: () => this.lifecycleState,
+    addStateListener: (listener) => addListener(this.stateListeners, listener),
+    addMemoryWarningListener: (listener) => addListener(this.memoryWarningListeners, listener),
+  };
+
+  createFileExporter(documentDirectory: string): FileExporter {
+    const receiveFiles = async (files: readonly ExportedFile[], destination: ReceivedFile[]) => {
+      const copies = files.map(async ({ fileName, mimeType, path: relativePath }) => ({
+        fileName,
+        mimeType,
+        absolutePath: await this.copyToCache(path.join(documentDirectory, relativePath)),
+      }));
+      destination.push(...(await Promise.all(copies)));
+      return 'saved' as const;
+    };
+    return {
+      shareFiles: async (files) => {
+        this.hasShareCopies = true;
+        await receiveFiles(files, this.sharedFiles);
+      },
+      deleteShareCopies: async () => {
+        this.hasShareCopies = false;
+      },
+      saveToDevice: (file) => receiveFiles([file], this.savedFiles),
+      saveToPhotos: async (files) =>
+        this.isPermissionGranted ? receiveFiles(files, this.savedPhotos) : 'permission_denied',
+    };
+  }
+
+  /** Sets the result of one photo picker. A picker with no queued result is cancelled. */
+  queuePhotos(...files: SourceFile[]) {
+    this.photoSelections.push(files);
+  }
+
+  queueCameraPhoto(file: SourceFile) {
+    this.cameraSelections.push([file]);
+  }
+
+  queueFiles(...files: SourceFile[]) {
+    this.fileSelections.push(files);
+  }
+
+  setLifecycleState(state: LifecycleState) {
+    this.lifecycleState = state;
+    this.stateListeners.forEach((listener) => listener(state));
+  }
+
+  emitMemoryWarning() {
+    this.memoryWarningListeners.forEach((listener) => listener());
+  }
+
+  removeAllListeners() {
+    this.stateListeners.clear();
+    this.memoryWarningListeners.clear();
+  }
+
+  /** Returns temporary copies, as a picker does, because the app moves them. */
+  createPickedFiles(files: SourceFile[]) {
+    return Promise.all(
+      files.map(async (file) => {
+        const source = typeof file === 'string' ? { path: file, name: path.basename(file) } : file;
+        return { uri: pathToFileURL(await this.copyToCache(source.path)).href, name: source.name };
+      }),
+    );
+  }
+
+  private async pickImages(selections: SourceFile[][], maxCount: number): Promise<PickResult> {
+    if (!this.isPermissionGranted) return { status: 'permission_denied' };
+    const selection = selections.shift();
+    if (selection === undefined) return { status: 'cancelled' };
+    return { status: 'picked', files: await this.createPickedFiles(selection.slice(0, maxCount)) };
+  }
+
+  private async copyToCache(sourcePath: string) {
+    const copyPath = path.join(this.cacheDirectory, randomUUID() + path.extname(sourcePath));
+    await cp(sourcePath, copyPath, { dereference: true });
+    return copyPath;
+  }
+}
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}

@@ -1,0 +1,62 @@
+import { act } from '@testing-library/react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+/** Relative to the view that the gesture is attached to. */
+interface TouchPoint {
+  x: number;
+  y: number;
+}
+
+/** Returns the enabled gesture of type `handlerName` that is attached closest above `element`. */
+function findGesture(element: ReactTestInstance, handlerName: string, tapCount = 1) {
+  for (let ancestor = element; ancestor; ancestor = ancestor.parent) {
+    if (ancestor.type !== GestureDetector) continue;
+    const match = ancestor.props.gesture
+      .toGestureArray()
+      .find(
+        (gesture) =>
+          gesture.handlerName === handlerName &&
+          gesture.config.enabled !== false &&
+          (gesture.config.numberOfTaps ?? 1) === tapCount,
+      );
+    if (match) return match;
+  }
+  throw new Error(`No ancestor of the element has an enabled ${handlerName}`);
+}
+
+function getPosition({ x, y }: TouchPoint) {
+  return { x, y, absoluteX: x, absoluteY: y };
+}
+
+/** Touches down at the first point, moves through the others, and lifts with no velocity. */
+export function drag(element: ReactTestInstance, points: TouchPoint[]) {
+  const [start] = points;
+  const events = points.map((point) => ({
+    ...getPosition(point),
+    translationX: point.x - start.x,
+    translationY: point.y - start.y,
+    velocityX: 0,
+    velocityY: 0,
+  }));
+  act(() => fireGestureHandler(findGesture(element, 'PanGestureHandler'), events));
+}
+
+export function pinch(
+  element: ReactTestInstance,
+  { scale, focalPoint }: { scale: number; focalPoint: TouchPoint },
+) {
+  const events = [1, scale].map((value) => ({
+    scale: value,
+    focalX: focalPoint.x,
+    focalY: focalPoint.y,
+    velocity: 0,
+  }));
+  act(() => fireGestureHandler(findGesture(element, 'PinchGestureHandler'), events));
+}
+
+export function tap(element: ReactTestInstance, point: TouchPoint, { tapCount = 1 } = {}) {
+  const events = [State.BEGAN, State.ACTIVE].map((state) => ({ ...getPosition(point), state }));
+  act(() => fireGestureHandler(findGesture(element, 'TapGestureHandler', tapCount), events));
+}

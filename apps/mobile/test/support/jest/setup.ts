@@ -1,0 +1,25 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { installLayoutSimulation } from './layoutSimulation';
+
+// These are the real packages. Outside Jest's sandbox they load once per worker, and see Node's
+// globals instead of React Native's polyfills.
+jest.mock('heic-convert', () => globalThis.requireOutsideSandbox('heic-convert'));
+jest.mock('libsql', () => globalThis.requireOutsideSandbox('libsql'));
+jest.mock('sharp', () => globalThis.requireOutsideSandbox('sharp'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 30_000 });
+setUpTests();
+installLayoutSimulation();
+
+beforeEach(() => {
+  // Real I/O completes at any time, so React schedules those updates itself, as on a phone.
+  // Testing Library still wraps its own events in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+import { openNodeDatabase } from '@paperdesk/node-host/nodeDatabase';
+import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
+import { createNodeImageConverter } from '@paperdesk/node-host/nodeImageConverter';
+import { createNodeNetwork } from '@paperdesk/node-host/nodeNetwork';
+
+import type { EngineTransport } from '../../src/platform/engineTransport';
+import type { Platform } from '../../src/platform/platform';
+import type { FakeDevice } from './fakeDevice';
+
+/** Combines the Node adapters for `documentDirectory` with the stand-ins of `device`. */
+export function createTestPlatform(
+  documentDirectory: string,
+  device: FakeDevice,
+  engineTransport: EngineTransport,
+): Platform {
+  return {
+    // A new object, so that a test's spy does not outlive the test on a shared transport.
+    engineTransport: {
+      loadPage: (listener) => engineTransport.loadPage(listener),
+      sendMessage: (message) => engineTransport.sendMessage(message),
+    },
+    fileExporter: device.createFileExporter(documentDirectory),
+    filePicker: device.filePicker,
+    fileSystem: createNodeFileSystem(documentDirectory),
+    haptics: device.haptics,
+    imageConverter: createNodeImageConverter(documentDirectory),
+    imagePicker: device.imagePicker,
+    lifecycle: device.lifecycle,
+    network: createNodeNetwork(documentDirectory, () => device.isConnected),
+    openDatabase: (databasePath) => openNodeDatabase(documentDirectory, databasePath),
+    generateUuid: randomUUID,
+    getLocale: () => ({ languageTag: 'en-GB', regionCode: 'GB' }),
+    openSystemSettings: async () => void device.settingsOpenCount++,
+  };
+}
