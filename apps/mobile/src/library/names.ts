@@ -7,14 +7,14 @@ const MAX_FILE_NAME_BYTES = 245;
 const LINE_BREAKS_AND_TABS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
 /** Also control characters, unpaired surrogates, zero-width spaces and direction overrides. */
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
-const PDF_EXTENSIONS = /(\.pdf\s*)+$/i;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
-function getUtf8Length(character: string): number {
-  const codePoint = character.codePointAt(0) ?? 0;
-  if (codePoint < 0x80) return 1;
-  if (codePoint < 0x800) return 2;
-  return codePoint < 0x10000 ? 3 : 4;
+function getUtf8Length(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+function removePdfExtension(name: string): string {
+  return name.replace(/(\.pdf\s*)+$/i, '').trimEnd();
 }
 
 /** Appends `suffix` to as many code points of `name` as fit in MAX_NAME_LENGTH. */
@@ -29,9 +29,9 @@ export function normalizeName(text: string): string {
     .replace(LINE_BREAKS_AND_TABS, ' ')
     .replace(FORBIDDEN_CHARACTERS, '')
     .normalize('NFC')
-    .replace(PDF_EXTENSIONS, '')
     .trim();
-  const name = appendWithinLimit(allowedText, '');
+  // Truncation can expose another extension.
+  const name = removePdfExtension(appendWithinLimit(removePdfExtension(allowedText), ''));
   return VISIBLE_CHARACTER.test(name) ? name : '';
 }
 
@@ -72,7 +72,8 @@ export function getExportFileName(name: string, suffix: string): string {
   let byteCount = suffix.length;
   // A leading period would hide the file.
   for (const character of name.replace(/^[.\s]+/, '') || FALLBACK_NAME) {
-    byteCount += getUtf8Length(character);
+    // iOS decomposes file names, and Android stores them as given.
+    byteCount += Math.max(getUtf8Length(character), getUtf8Length(character.normalize('NFD')));
     if (byteCount > MAX_FILE_NAME_BYTES) break;
     stem += character;
   }

@@ -1,4 +1,4 @@
-import { AppError, MAX_PAGE_COUNT, MAX_PDF_BYTES } from '@paperdesk/contracts';
+import { AppError, MAX_PDF_BYTES } from '@paperdesk/contracts';
 
 import { throwIfAborted } from './cancellation';
 import { requireFileSize, type AllocatePath } from './files';
@@ -33,8 +33,8 @@ export async function prepareFile(
   const sizeBytes = await checkPdfSize(library, inputFile.path);
   const info = await library.engine.call('inspectDocument', { inputFile }, { signal });
   const { pageCount, needsPassword: isProtected } = info;
-  if (pageCount > MAX_PAGE_COUNT) {
-    throw new AppError('limit_exceeded', `pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
+  if (inputFile.password !== undefined && !isProtected) {
+    throw new Error(`the file at path ${inputFile.path} opens without its password`);
   }
   if (isProtected && annotations.length > 0) {
     const message = `a protected file cannot keep ${annotations.length} unflattened annotations`;

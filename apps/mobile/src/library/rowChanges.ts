@@ -9,7 +9,9 @@ export interface RowChange<T extends TableName = TableName> {
 
 /** Returns the change that inserts or replaces `row`. Throws if `row` violates its schema. */
 export function putRow<T extends TableName>(tableName: T, row: Row<T>): RowChange<T> {
-  return { tableName, id: row.id, row: rowSchemas[tableName].parse(row) };
+  // Validated as it will be read back, because one invalid row makes the database unreadable.
+  const storedRow = rowSchemas[tableName].parse(JSON.parse(JSON.stringify(row)));
+  return { tableName, id: row.id, row: storedRow };
 }
 
 export function deleteRow(tableName: TableName, id: string): RowChange {

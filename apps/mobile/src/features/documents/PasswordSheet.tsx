@@ -1,15 +1,13 @@
-import { getErrorCode } from '@paperdesk/contracts';
-import { useState, type ReactElement } from 'react';
+import { AppError } from '@paperdesk/contracts';
+import type { ReactElement } from 'react';
 
 import type { VerifyPassword } from '../../library/importPdf';
-import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { errorMessages } from '../../ui/errorMessages';
-import { useOverlays } from '../../ui/overlays/overlayContext';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PasswordField } from '../../ui/PasswordField';
 import { Text } from '../../ui/Text';
+import { useTextForm } from './useTextForm';
 
 interface PasswordSheetProps {
   documentName: string;
@@ -23,51 +21,22 @@ export function PasswordSheet({
   verifyPassword,
   onClose,
 }: PasswordSheetProps): ReactElement {
-  const { haptics } = useServices().platform;
-  const { reportError } = useOverlays();
-  const [password, setPassword] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const [isVerifying, setIsVerifying] = useState(false);
-  const canSubmit = password !== '' && !isVerifying;
-
-  async function submitPassword(): Promise<void> {
-    if (!canSubmit) return;
-    setIsVerifying(true);
-    setErrorMessage(undefined);
-    try {
-      await verifyPassword(password);
-      onClose(password);
-    } catch (error) {
-      const errorCode = getErrorCode(error);
-      if (errorCode !== 'incorrect_password') reportError(error);
-      haptics.playFeedback('error');
-      setErrorMessage(errorMessages[errorCode].title);
-      setIsVerifying(false);
-    }
-  }
-
+  const { fieldProps, isSubmitting, submitForm } = useTextForm('', async (password) => {
+    // The engine takes an empty password as a missing one.
+    if (password === '') throw new AppError('incorrect_password', 'password is empty');
+    await verifyPassword(password);
+    onClose(password);
+  });
   return (
     <Sheet title="Enter password" hasTextInput onDismiss={() => onClose(null)}>
       <Text>“{documentName}” is protected.</Text>
-      <PasswordField
-        label="Password"
-        autoFocus
-        returnKeyType="go"
-        submitBehavior="submit"
-        value={password}
-        error={errorMessage}
-        onChangeText={(text) => {
-          setPassword(text);
-          setErrorMessage(undefined);
-        }}
-        onSubmitEditing={() => void submitPassword()}
-      />
+      <PasswordField label="Password" autoFocus returnKeyType="go" {...fieldProps} />
       <ButtonRow>
         <Button label="Cancel" variant="secondary" onPress={() => onClose(null)} />
         <Button
-          label={isVerifying ? 'Opening…' : 'Open'}
-          disabled={!canSubmit}
-          onPress={() => void submitPassword()}
+          label={isSubmitting ? 'Opening…' : 'Open'}
+          disabled={isSubmitting}
+          onPress={submitForm}
         />
       </ButtonRow>
     </Sheet>

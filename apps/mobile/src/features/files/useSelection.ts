@@ -1,0 +1,34 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import type { DocumentRow } from '../../library/schema';
+
+export interface Selection {
+  /** Undefined outside selection mode. */
+  selectedIds: ReadonlySet<string> | undefined;
+  /** Enters selection mode with exactly `documents` selected. */
+  selectDocuments: (documents: readonly DocumentRow[]) => void;
+  toggleDocument: (document: DocumentRow) => void;
+  endSelection: () => void;
+}
+
+/** The selection mode of the Files screen. It ends when the screen loses focus. */
+export function useSelection(): Selection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
+  const endSelection = useCallback(() => setSelectedIds(undefined), []);
+  const toggleDocument = useCallback(({ id }: DocumentRow) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (!ids.delete(id)) ids.add(id);
+      return ids;
+    });
+  }, []);
+  useFocusEffect(useCallback(() => endSelection, [endSelection]));
+
+  return {
+    selectedIds,
+    selectDocuments: (documents) => setSelectedIds(new Set(documents.map(({ id }) => id))),
+    toggleDocument,
+    endSelection,
+  };
+}

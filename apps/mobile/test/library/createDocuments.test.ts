@@ -1,0 +1,137 @@
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
+
+import { MAX_PDF_BYTES } from '@paperdesk/contracts';
+import { decodeImage } from '@paperdesk/test-support/decodeImage';
+import { getFixturePath } from '@paperdesk/test-support/fixtures';
+import { describe, expect, test, vi } from 'vitest';
+
+import { createDocument, createDocuments } from '../../src/library/createDocuments';
+import { putRow } from '../../src/library/rowChanges';
+import { DEFAULT_PDF_PATH, PASSWORD, setUpTestLibrary } from './testLibrary';
+
+const context = setUpTestLibrary();
+const pdfBytes = readFileSync(DEFAULT_PDF_PATH);
+const EMPTY_STATE = { documents: [], files: [] };
+
+describe('importPdf', () => {
+  function writeSourceFile(content: Buffer | string) {
+    const sourcePath = path.join(context.testDirectory, 'source.pdf');
+    writeFileSync(sourcePath, content);
+    return sourcePath;
+  }
+
+  test('stores the unchanged file with its row', async () => {
+    const document = await context.addDocument({ name: 'Lease: 2026.PDF' });
+
+    expect(document).toMatchObject({
+      name: 'Lease 2026',
+      pageCount: 3,
+      sizeBytes: pdfBytes.length,
+      source: 'import',
+      isProtected: false,
+    });
+    expect(readFileSync(context.resolvePath(document.filePath))).toEqual(pdfBytes);
+    expect(context.listFiles()).toEqual([document.filePath, document.thumbnailPath]);
+  });
+
+  test('writes a thumbnail that is 240 pixels long', async () => {
+    const { thumbnailPath } = await context.addDocument();
+
+    const { width, height } = await decodeImage(context.resolvePath(thumbnailPath));
+    expect(Math.max(width, height)).toBe(240);
+  });
+
+  test('gives concurrent imports of one name distinct names', async () => {
+    const documents = await Promise.all([1, 2, 3].map(() => context.addDocument()));
+
+    expect(documents.map(({ name }) => name).sort()).toEqual(['Lease', 'Lease (2)', 'Lease (3)']);
+  });
+
+  test.each([
+    ['an empty file', ''],
+    ['a truncated PDF', pdfBytes.subarray(0, 60)],
+    ['an HTML page', '<html>Sign in</html>'],
+    ['a Word file', readFileSync(getFixturePath('letter.docx'))],
+  ])('refuses %s and leaves nothing behind', async (_, content) => {
+    const result = context.addDocument({ sourcePath: writeSourceFile(content) });
+
+    await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
+  test('refuses a file past the size limit without opening it', async () => {
+    const sourcePath = writeSourceFile(pdfBytes);
+    truncateSync(sourcePath, MAX_PDF_BYTES + 1);
+    vi.spyOn(context.engine, 'call').mockRejectedValue(new Error('the engine is unavailable'));
+
+    const result = context.addDocument({ sourcePath });
+
+    await expect(result).rejects.toMatchObject({ code: 'limit_exceeded' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
+  test('stores a protected file without a thumbnail or its password', async () => {
+    const document = await context.addProtectedDocument();
+
+    expect(document).toMatchObject({ isProtected: true, pageCount: 3, thumbnailPath: null });
+    expect(context.listFiles()).toEqual([document.filePath]);
+    expect(context.findFilesContaining(PASSWORD)).toEqual([]);
+  });
+
+  test('leaves nothing behind if the password prompt is dismissed', async () => {
+    const result = context.addDocument({ sourcePath: context.createProtectedPdf() });
+
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
+  test.each(['moveFile', 'writeFile'])('gives storage_full if %s fails', async (methodName) => {
+    vi.spyOn(context.platform.fileSystem, methodName).mockRejectedValue(new Error('ENOSPC'));
+
+    await expect(context.addDocument()).rejects.toMatchObject({ code: 'storage_full' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+});
+
+describe('createDocuments', () => {
+  const PART = { name: 'Part', source: 'split' } as const;
+  const writePdf = (outputPath: string) => cp(DEFAULT_PDF_PATH, context.resolvePath(outputPath));
+
+  test('adds several documents in order', async () => {
+    const documents = await createDocuments(context.library, [PART, PART], (outputs) =>
+      Promise.all(outputs.map(({ outputPath }) => writePdf(outputPath))),
+    );
+
+    expect(documents.map(({ name }) => name)).toEqual(['Part', 'Part (2)']);
+  });
+
+  test('adds none if the last file is damaged', async () => {
+    const result = createDocuments(context.library, [PART, PART], async ([first, second]) => {
+      await writePdf(first.outputPath);
+      writeFileSync(context.resolvePath(second.outputPath), 'damaged');
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
+  test('adds none if it is cancelled after the files are written', async () => {
+    const controller = new AbortController();
+    const writeAndCancel = (outputPath) => writePdf(outputPath).then(() => controller.abort());
+
+    const result = createDocument(context.library, PART, writeAndCancel, controller);
+
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
+  test('commits other changes with the document', async () => {
+    const getChanges = (id) => [putRow('readingPositions', { id, pageIndex: 2 })];
+
+    const { id } = await createDocument(context.library, { ...PART, getChanges }, writePdf);
+
+    expect(context.getState().readingPositions).toEqual([{ id, pageIndex: 2 }]);
+  });
+});
