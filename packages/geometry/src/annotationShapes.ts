@@ -7,6 +7,7 @@ import { getRotatedSize, getUprightToPdfMatrix } from './pageTransform';
 export const HIGHLIGHT_OPACITY = 0.5;
 export const DEFAULT_STROKE_WIDTH = 2;
 export const DEFAULT_FONT_SIZE = 12;
+export const LINE_HEIGHT_EM = 1.4;
 
 /** A note's pin, in a square of `size` units with y downward. */
 export const NOTE_PIN = {

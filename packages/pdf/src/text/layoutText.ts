@@ -1,5 +1,6 @@
 import type { Path } from '@cantoo/fontkit';
 import { AppError, MAX_ANNOTATION_TEXT_LENGTH, type TextBlock } from '@paperdesk/contracts';
+import { LINE_HEIGHT_EM } from '@paperdesk/geometry';
 
 import { breakLines, reorderRuns } from './breakLines';
 import type { LoadFont } from './fonts';
@@ -7,7 +8,6 @@ import { itemizeParagraph } from './itemizeParagraph';
 import { splitParagraphs } from './segmentText';
 import { getTotalWidth, type ShapedGlyph, type ShapedRun } from './shapeText';
 
-const LINE_HEIGHT_EM = 1.4;
 const ASCENT_EM = 1.05;
 /** Absorbs the rounding error of a `width` that comes back as `maxWidth`. */
 const WIDTH_TOLERANCE_EM = 1e-6;

@@ -1,5 +1,5 @@
-/** One line in each script that typed text supports, and lines that mix them. */
-export const SAMPLE_TEXTS = {
+/** One line in each script that typed text supports. */
+export const SAMPLE_TEXTS = Object.entries({
   Latin: 'Zoë façade, Łódź, Ærø, İstanbul: official waffle',
   Greek: 'Καλημέρα κόσμε, ευχαριστώ πολύ',
   Cyrillic: 'Съешь ещё этих мягких булок, Україна',
@@ -17,9 +17,25 @@ export const SAMPLE_TEXTS = {
   Thai: 'กรุณาลงชื่อที่หน้าสุดท้ายสำหรับผู้เช่าน้ำ',
   symbols: '“Total” – €1.234,50 £20 ¥300 ₹40 ₪5 ฿6 ₩7 it’s ½ ✓ ☐ →',
   'left-to-right scripts mixed': 'Invoice 42: Привет 你好 안녕 नमस्ते สวัสดี $9.99',
-  'English with Hebrew': 'Please pay דוד כהן the sum of $25',
-  'English with Arabic': 'Please pay محمد علي the sum of $25',
+});
+
+/** Readers insert their own spaces and line breaks where the direction changes. */
+export const BIDIRECTIONAL_TEXTS = Object.entries({
+  'English with Hebrew': 'Please pay דוד the sum of $25',
+  'English with Arabic': 'Please pay محمد the sum of $25',
   'Hebrew with digits': 'חשבונית מספר 1234 שולמה',
   'Arabic with digits': 'المبلغ 250 دولار فقط',
   'Arabic with Latin': 'أرسل الملف PDF إلى المدير',
-};
+});
+
+/** Removes the embedding marks that pdftotext puts around right-to-left text. */
+export function cleanText(text: string) {
+  return text
+    .replace(/\p{Bidi_Control}/gu, '')
+    .trim()
+    .normalize();
+}
+
+export function removeWhitespace(text: string) {
+  return cleanText(text).replace(/\s/g, '');
+}

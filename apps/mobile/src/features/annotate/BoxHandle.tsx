@@ -1,0 +1,131 @@
+import type { PageGeometry, Point, Rect } from '@paperdesk/contracts';
+import { moveInsidePage } from '@paperdesk/geometry';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { convertToPdfRect, getDisplayRect } from '../../library/annotations/annotationContent';
+import type { AnnotationRow } from '../../library/schema';
+import { useServices } from '../../services/services';
+import { pageColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { PageAnchor } from '../viewer/PageAnchor';
+import { getPageMatrix } from '../viewer/sharedViewport';
+import type { PageViewController } from '../viewer/usePageView';
+import { describeBox, NOTE_TOUCH_OUTSET, TEXT_TOUCH_OUTSET } from './boxTargets';
+import { getCurrentRect, type DraggedBox } from './draggedBox';
+
+/** In dp: more than the jitter of a tap, and less than the distance at which scrolling starts. */
+const DRAG_ACTIVATION_DISTANCE = 4;
+
+/** Each screen reader action is the equivalent of a short drag. */
+const MOVE_ACTIONS: { name: string; label: string; translation: Point }[] = [
+  { name: 'moveUp', label: 'Move up', translation: [0, -spacing.lg] },
+  { name: 'moveDown', label: 'Move down', translation: [0, spacing.lg] },
+  { name: 'moveLeft', label: 'Move left', translation: [-spacing.lg, 0] },
+  { name: 'moveRight', label: 'Move right', translation: [spacing.lg, 0] },
+];
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate', label: 'Edit' },
+  ...MOVE_ACTIONS.map(({ name, label }) => ({ name, label })),
+];
+
+interface BoxHandleProps {
+  annotation: AnnotationRow;
+  page: PageGeometry;
+  controller: PageViewController;
+  draggedBox: DraggedBox;
+  isOpen: boolean;
+  onPress: () => void;
+  /** `rect` is in PDF user space. */
+  onMove: (rect: Rect) => void;
+}
+
+/** The frame around a text box or note. A tap opens it, and a drag moves it on the UI thread. */
+export function BoxHandle({
+  annotation,
+  page,
+  controller,
+  draggedBox,
+  isOpen,
+  onPress,
+  onMove,
+}: BoxHandleProps): ReactElement {
+  const { haptics } = useServices().platform;
+  const { sharedViewport } = controller;
+  const { id, pageIndex } = annotation;
+  const storedRect = getDisplayRect(annotation, page);
+  const target = useDerivedValue(() => ({
+    pageIndex,
+    rect: getCurrentRect(draggedBox, id, storedRect),
+  }));
+
+  function getMovedRect(translation: Point): Rect {
+    'worklet';
+    const [scale] = getPageMatrix(sharedViewport, pageIndex);
+    const x = storedRect.x + translation[0] / scale;
+    const y = storedRect.y + translation[1] / scale;
+    return moveInsidePage({ ...storedRect, x, y }, page);
+  }
+
+  function startDrag(): void {
+    haptics.playFeedback('dragStart');
+  }
+
+  function dropBox(displayRect: Rect): void {
+    haptics.playFeedback('drop');
+    onMove(convertToPdfRect(displayRect, page));
+  }
+
+  function runAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const action = MOVE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
+    if (action) dropBox(getMovedRect(action.translation));
+    else onPress();
+  }
+
+  const pan = Gesture.Pan()
+    .minDistance(DRAG_ACTIVATION_DISTANCE)
+    .maxPointers(1)
+    .onStart(() => scheduleOnRN(startDrag))
+    .onUpdate(({ translationX, translationY }) => {
+      draggedBox.set({ id, rect: getMovedRect([translationX, translationY]) });
+    })
+    .onEnd(({ translationX, translationY }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(dropBox, getMovedRect([translationX, translationY]));
+      else draggedBox.set(null);
+    });
+  const tap = Gesture.Tap().onStart(() => scheduleOnRN(onPress));
+
+  const closedOutset = annotation.type === 'note' ? NOTE_TOUCH_OUTSET : TEXT_TOUCH_OUTSET;
+  const outset = isOpen ? TOUCH_TARGET_SIZE / 2 : closedOutset;
+  return (
+    <PageAnchor controller={controller} target={target} outset={outset}>
+      <GestureDetector gesture={Gesture.Race(pan, tap)}>
+        <View
+          accessible
+          role="button"
+          accessibilityLabel={describeBox(annotation)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={runAction}
+          collapsable={false}
+          style={[styles.body, { padding: outset - spacing.xs }]}
+        >
+          <View style={[styles.frame, isOpen && styles.openFrame]} />
+        </View>
+      </GestureDetector>
+    </PageAnchor>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  frame: {
+    flex: 1,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: spacing.xs,
+    borderColor: pageColors.outline,
+  },
+  openFrame: { borderWidth: 1.5, borderStyle: 'solid', borderColor: pageColors.accent },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { useTask } from '../../ui/overlays/useTask';
+import { Text } from '../../ui/Text';
+import { CORNER_RADIUS, MAX_BAR_FONT_SCALE, spacing, useColors } from '../../ui/theme';
+import { Touchable, type TouchableProps } from '../../ui/Touchable';
+import { STROKE_WIDTHS } from './toolSettings';
+
+function WidthSample({
+  strokeWidth,
+  style,
+  ...props
+}: TouchableProps & { strokeWidth: number }): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      style={[styles.sample, { backgroundColor: colors.card, borderColor: colors.border }, style]}
+      {...props}
+    >
+      <View style={[styles.line, { height: strokeWidth, backgroundColor: colors.text }]} />
+      <Text variant="toolbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {strokeWidth} pt
+      </Text>
+    </Touchable>
+  );
+}
+
+interface StrokeWidthButtonProps {
+  value: number;
+  onChange: (strokeWidth: number) => void;
+}
+
+export function StrokeWidthButton({ value, onChange }: StrokeWidthButtonProps): ReactElement {
+  const colors = useColors();
+  const { showSheet } = useOverlays();
+  const runTask = useTask();
+  const selectedStyle = {
+    backgroundColor: colors.accentTint,
+    borderColor: colors.accent,
+    borderWidth: 3,
+  };
+
+  async function chooseWidth(): Promise<void> {
+    const chosenWidth = await showSheet<number>((close) => (
+      <Sheet title="Pen width" onDismiss={() => close(null)}>
+        <View role="radiogroup" style={styles.grid}>
+          {STROKE_WIDTHS.map((strokeWidth) => (
+            <WidthSample
+              key={strokeWidth}
+              strokeWidth={strokeWidth}
+              role="radio"
+              aria-checked={strokeWidth === value}
+              accessibilityLabel={`${strokeWidth} pt`}
+              onPress={() => close(strokeWidth)}
+              style={[styles.cell, strokeWidth === value && selectedStyle]}
+            />
+          ))}
+        </View>
+      </Sheet>
+    ));
+    if (chosenWidth !== null) onChange(chosenWidth);
+  }
+
+  return (
+    <WidthSample
+      strokeWidth={value}
+      accessibilityLabel={`Pen width, ${value} pt`}
+      onPress={() => runTask(chooseWidth)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS,
+  },
+  line: { width: spacing.xxl, borderRadius: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, flexBasis: '21%', minHeight: 64 },
+});

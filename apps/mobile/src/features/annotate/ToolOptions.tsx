@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ColorPicker } from '../../ui/ColorPicker';
+import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { StrokeWidthButton } from './StrokeWidthButton';
+import { HIGHLIGHT_COLORS, PEN_COLORS, type ToolSettings } from './toolSettings';
+
+const TOOL_HINTS = {
+  highlighter: 'Drag to highlight.\nScroll with two fingers.',
+  text: 'Tap the page to add text.\nTap text to edit it, or drag to move it.',
+  note: 'Tap the page to pin a note.\nTap a pin to edit it, or drag to move it.',
+  eraser: 'Tap an annotation to remove it.',
+};
+
+interface ToolOptionsProps {
+  settings: ToolSettings;
+  onChange: (changes: Partial<ToolSettings>) => void;
+}
+
+/** Has one height for every tool, so that the page does not move when the tool changes. */
+export function ToolOptions({ settings, onChange }: ToolOptionsProps): ReactElement {
+  const { toolName } = settings;
+  if (toolName === 'pen') {
+    return (
+      <View style={styles.row}>
+        <ScrollView horizontal alwaysBounceHorizontal={false} style={styles.swatches}>
+          <ColorPicker
+            label="Pen color"
+            options={PEN_COLORS}
+            value={settings.penColor}
+            onChange={(penColor) => onChange({ penColor })}
+          />
+        </ScrollView>
+        <StrokeWidthButton
+          value={settings.strokeWidth}
+          onChange={(strokeWidth) => onChange({ strokeWidth })}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      {toolName === 'highlighter' && (
+        <ColorPicker
+          label="Highlighter color"
+          options={HIGHLIGHT_COLORS}
+          value={settings.highlightColor}
+          onChange={(highlightColor) => onChange({ highlightColor })}
+        />
+      )}
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={[styles.hint, toolName !== 'highlighter' && styles.centeredHint]}
+      >
+        {TOOL_HINTS[toolName]}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  swatches: { flexGrow: 0 },
+  hint: { flexShrink: 1 },
+  centeredHint: { textAlign: 'center' },
+});

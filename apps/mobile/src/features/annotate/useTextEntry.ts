@@ -1,0 +1,92 @@
+import type { PageGeometry } from '@paperdesk/contracts';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getPageGeometry } from '../../library/annotations/annotationContent';
+import type { AnnotationSession } from '../../library/annotations/annotationSession';
+import { fitText, type TextProblem } from '../../library/annotations/fitText';
+import type { AnnotationRow } from '../../library/schema';
+import { useServices } from '../../services/services';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useTask } from '../../ui/overlays/useTask';
+
+export type EntryChanges = Partial<Pick<AnnotationRow, 'text' | 'color' | 'fontSize' | 'rect'>>;
+
+/** The text box or note that is being typed. */
+export interface TextEntry {
+  /** As typed, so it may be invalid. Null while nothing is open. */
+  annotation: AnnotationRow | null;
+  problem: TextProblem | null;
+  openEntry: (annotation: AnnotationRow) => void;
+  updateEntry: (changes: EntryChanges) => void;
+  /** Stores and closes the entry, unless it has a problem. */
+  commitEntry: () => void;
+  deleteEntry: () => void;
+}
+
+/** `target` receives only valid annotations: the preview stays at the last valid text. */
+export function useTextEntry(
+  pages: readonly PageGeometry[],
+  target: Pick<AnnotationSession, 'setPreview' | 'putAnnotation' | 'deleteAnnotation'>,
+): TextEntry {
+  const { engine, platform } = useServices();
+  const { reportError } = useOverlays();
+  const runTask = useTask();
+  const [annotation, setAnnotation] = useState<AnnotationRow | null>(null);
+  const [problem, setProblem] = useState<TextProblem | null>(null);
+  // A layout result applies only if no keystroke has arrived since its request.
+  const latestAnnotation = useRef<AnnotationRow | null>(null);
+  const openedAnnotation = useRef<AnnotationRow | null>(null);
+
+  function setEntry(entry: AnnotationRow | null): void {
+    latestAnnotation.current = entry;
+    setAnnotation(entry);
+  }
+
+  function closeEntry(): void {
+    setEntry(null);
+    setProblem(null);
+    Keyboard.dismiss();
+  }
+
+  async function previewEntry(entry: AnnotationRow): Promise<void> {
+    const result = await fitText(engine, entry, getPageGeometry(pages, entry.pageIndex));
+    if (latestAnnotation.current !== entry) return;
+    setProblem('problem' in result ? result.problem : null);
+    if ('annotation' in result) target.setPreview(result.annotation);
+  }
+
+  async function storeEntry(): Promise<void> {
+    const entry = latestAnnotation.current;
+    if (entry === null) return;
+    const isUnchanged = entry === openedAnnotation.current;
+    const result = isUnchanged
+      ? { annotation: entry }
+      : await fitText(engine, entry, getPageGeometry(pages, entry.pageIndex));
+    if (latestAnnotation.current !== entry) return storeEntry();
+    if ('problem' in result) return platform.haptics.playFeedback('error');
+    target.putAnnotation(result.annotation);
+    closeEntry();
+  }
+
+  return {
+    annotation,
+    problem,
+    openEntry(entry) {
+      openedAnnotation.current = entry;
+      setEntry(entry);
+      target.setPreview(entry);
+    },
+    updateEntry(changes) {
+      if (latestAnnotation.current === null) return;
+      const entry = { ...latestAnnotation.current, ...changes };
+      setEntry(entry);
+      previewEntry(entry).catch(reportError);
+    },
+    commitEntry: () => runTask(storeEntry),
+    deleteEntry() {
+      if (annotation) target.deleteAnnotation(annotation.id);
+      closeEntry();
+    },
+  };
+}

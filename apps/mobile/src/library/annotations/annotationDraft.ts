@@ -1,0 +1,47 @@
+import { deleteDraft, readDraft, saveDraft, type DraftKey } from '../drafts';
+import type { Library } from '../library';
+import { annotationChangesSchema, hasChanges, type AnnotationChanges } from './annotationChanges';
+
+export interface DraftWriter {
+  /** Replaces any changes that are still waiting for an earlier write. */
+  scheduleWrite(changes: AnnotationChanges): void;
+  /** Resolves when no write is running or waiting. Never rejects. */
+  waitUntilIdle(): Promise<void>;
+}
+
+export function getAnnotationDraftKey(documentId: string): DraftKey {
+  return { kind: 'annotations', documentId };
+}
+
+export function readAnnotationDraft(
+  library: Library,
+  documentId: string,
+): AnnotationChanges | undefined {
+  return readDraft(library, getAnnotationDraftKey(documentId), annotationChangesSchema);
+}
+
+/** Writes without a delay, because the system can terminate the process without notice. */
+export function createDraftWriter(
+  library: Library,
+  documentId: string,
+  onError: (error: unknown) => void,
+): DraftWriter {
+  const key = getAnnotationDraftKey(documentId);
+  let pendingChanges: AnnotationChanges | null = null;
+  let lastWrite = Promise.resolve();
+
+  async function writePendingChanges(): Promise<void> {
+    const changes = pendingChanges;
+    pendingChanges = null;
+    if (changes === null) return;
+    await (hasChanges(changes) ? saveDraft(library, key, changes) : deleteDraft(library, key));
+  }
+
+  return {
+    scheduleWrite(changes) {
+      pendingChanges = changes;
+      lastWrite = lastWrite.then(writePendingChanges).catch(onError);
+    },
+    waitUntilIdle: () => lastWrite,
+  };
+}

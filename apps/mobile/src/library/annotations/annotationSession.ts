@@ -1,0 +1,132 @@
+import type { CallOptions } from '../../engine/engineClient';
+import type { Library } from '../library';
+import type { AnnotationRow } from '../schema';
+import { refreshThumbnail } from '../thumbnails';
+import {
+  applyChanges,
+  diffAnnotations,
+  hasChanges,
+  type AnnotationChanges,
+  type Annotations,
+} from './annotationChanges';
+import { createDraftWriter, readAnnotationDraft } from './annotationDraft';
+import { createHistory, pushState, redoStep, undoStep, type History } from './history';
+import { flattenDocument, saveAnnotations } from './saveAnnotations';
+
+export interface SessionState {
+  /** Includes the previewed annotation. */
+  annotations: Annotations;
+  unsavedChanges: AnnotationChanges;
+  canUndo: boolean;
+  canRedo: boolean;
+}
+
+/** One visit to Annotate mode. It ends when `save`, `flatten` or `discard` succeeds. */
+export interface AnnotationSession {
+  /** The result keeps its identity until the state changes. */
+  getState: () => SessionState;
+  addListener: (listener: () => void) => () => void;
+  /** Adds or replaces the annotation as one undo step. Blank text deletes it. */
+  putAnnotation: (annotation: AnnotationRow) => void;
+  deleteAnnotation: (id: string) => void;
+  /** Shows an annotation that is being typed and includes it in the draft, with no undo step. */
+  setPreview: (annotation: AnnotationRow | null) => void;
+  undo: () => void;
+  redo: () => void;
+  save: () => Promise<void>;
+  flatten: (options?: CallOptions) => Promise<void>;
+  discard: () => Promise<void>;
+}
+
+function isBlank({ text }: AnnotationRow): boolean {
+  return text?.trim() === '';
+}
+
+function isOnFirstPage({ pageIndex }: AnnotationRow): boolean {
+  return pageIndex === 0;
+}
+
+/**
+ * Starts from the saved annotations, with the document's draft applied as one undo step.
+ * `onBackgroundError` receives the failures of draft and thumbnail writes.
+ */
+export function createAnnotationSession(
+  library: Library,
+  documentId: string,
+  onBackgroundError: (error: unknown) => void,
+): AnnotationSession {
+  const saved = library.store.getDocumentRows('annotations', documentId);
+  const draft = readAnnotationDraft(library, documentId);
+  const draftWriter = createDraftWriter(library, documentId, onBackgroundError);
+  const listeners = new Set<() => void>();
+
+  let history = createHistory(saved);
+  if (draft) history = pushState(history, applyChanges(saved, draft));
+  let state = computeState(null);
+
+  function computeState(preview: AnnotationRow | null): SessionState {
+    const { past, present, future } = history;
+    const annotations = preview ? applyChanges(present, { changedRows: [preview] }) : present;
+    return {
+      annotations,
+      unsavedChanges: diffAnnotations(
+        saved,
+        annotations.filter((annotation) => !isBlank(annotation)),
+      ),
+      canUndo: past.length > 0,
+      canRedo: future.length > 0,
+    };
+  }
+
+  function updateState(
+    nextHistory: History<Annotations>,
+    preview: AnnotationRow | null = null,
+  ): void {
+    history = nextHistory;
+    state = computeState(preview);
+    draftWriter.scheduleWrite(state.unsavedChanges);
+    listeners.forEach((listener) => listener());
+  }
+
+  function pushChanges(changes: Partial<AnnotationChanges>): void {
+    const annotations = applyChanges(history.present, changes);
+    const isStep = hasChanges(diffAnnotations(history.present, annotations));
+    updateState(isStep ? pushState(history, annotations) : history);
+  }
+
+  return {
+    getState: () => state,
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    putAnnotation: (annotation) =>
+      pushChanges(
+        isBlank(annotation) ? { deletedIds: [annotation.id] } : { changedRows: [annotation] },
+      ),
+    deleteAnnotation: (id) => pushChanges({ deletedIds: [id] }),
+    setPreview: (annotation) => updateState(history, annotation),
+    undo: () => updateState(undoStep(history)),
+    redo: () => updateState(redoStep(history)),
+    async save() {
+      await draftWriter.waitUntilIdle();
+      if (!hasChanges(state.unsavedChanges)) return;
+      await saveAnnotations(library, documentId, state.unsavedChanges);
+      const firstPageChanges = diffAnnotations(
+        saved.filter(isOnFirstPage),
+        state.annotations.filter(isOnFirstPage),
+      );
+      if (hasChanges(firstPageChanges))
+        refreshThumbnail(library, documentId).catch(onBackgroundError);
+    },
+    async flatten(options) {
+      // A draft written after the transaction would offer the flattened annotations again.
+      await draftWriter.waitUntilIdle();
+      await flattenDocument(library, documentId, history.present, options);
+    },
+    discard() {
+      updateState(createHistory(saved));
+      return draftWriter.waitUntilIdle();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { CallOptions } from '../../engine/engineClient';
+import { commitChanges } from '../commitChanges';
+import { getDocument } from '../documents';
+import { getDraftId } from '../drafts';
+import type { Library } from '../library';
+import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';
+import { deleteRow, putRow, type RowChange } from '../rowChanges';
+import type { AnnotationChanges, Annotations } from './annotationChanges';
+import { getAnnotationDraftKey } from './annotationDraft';
+
+function getDraftDeletion(documentId: string): RowChange {
+  return deleteRow('drafts', getDraftId(getAnnotationDraftKey(documentId)));
+}
+
+/** Writes only the changed rows, and deletes the draft in the same transaction. */
+export function saveAnnotations(
+  library: Library,
+  documentId: string,
+  { changedRows, deletedIds }: AnnotationChanges,
+): Promise<void> {
+  return library.queue.runExclusive([documentId], () =>
+    commitChanges(library, () => [
+      ...changedRows.map((row) => putRow('annotations', row)),
+      ...deletedIds.map((id) => deleteRow('annotations', id)),
+      putRow('documents', {
+        ...getDocument(library, documentId),
+        updatedAt: new Date().toISOString(),
+      }),
+      getDraftDeletion(documentId),
+    ]),
+  );
+}
+
+/** Draws `annotations` into a new file, and deletes the rows and the draft in its transaction. */
+export async function flattenDocument(
+  library: Library,
+  documentId: string,
+  annotations: Annotations,
+  options?: CallOptions,
+): Promise<void> {
+  const edit: DocumentEdit = {
+    operation: 'flatten',
+    writeFile: ({ inputFile, outputPath }) =>
+      library.engine.call(
+        'flattenAnnotations',
+        { inputFile, annotations: [...annotations], outputPath },
+        options,
+      ),
+    mapAnnotations: () => [],
+    getChanges: () => [getDraftDeletion(documentId)],
+  };
+  await replaceDocumentFile(library, documentId, edit, options);
+}
