@@ -19,7 +19,7 @@ const USAGE_EXIT_CODE = 2;
 /** The engine itself validates the method name and its parameters. */
 const requestSchema = z.object({
   method: z.string().pipe(z.custom<EngineMethod>()),
-  params: z.custom<EngineParams<EngineMethod>>(),
+  params: z.unknown().default({}).pipe(z.custom<EngineParams<EngineMethod>>()),
 });
 
 function parseRequest(line: string): z.infer<typeof requestSchema> {

@@ -1,4 +1,5 @@
 import { createEngineClient, type EngineClient } from '@paperdesk/mobile/engine/engineClient';
+import type { FileSystem } from '@paperdesk/mobile/platform/fileSystem';
 import type { Lifecycle } from '@paperdesk/mobile/platform/lifecycle';
 
 import {
@@ -10,7 +11,12 @@ import { createNodeFileSystem } from './nodeFileSystem';
 
 export type EngineHost = EngineClient & ChromiumControls;
 
-const foregroundLifecycle: Lifecycle = {
+interface HostOptions extends ChromiumOptions {
+  /** Replaces the Node adapter, to count or to fail its operations. */
+  fileSystem?: FileSystem;
+}
+
+export const foregroundLifecycle: Lifecycle = {
   getState: () => 'active',
   addStateListener: () => () => undefined,
   addMemoryWarningListener: () => () => undefined,
@@ -19,10 +25,9 @@ const foregroundLifecycle: Lifecycle = {
 /** Connects the app's engine client to Chromium. As in the app, the first call loads the page. */
 export async function startEngine(
   rootDirectory: string,
-  options?: ChromiumOptions,
+  { fileSystem = createNodeFileSystem(rootDirectory), ...options }: HostOptions = {},
 ): Promise<EngineHost> {
   const transport = createChromiumTransport(rootDirectory, options);
-  const fileSystem = createNodeFileSystem(rootDirectory);
   const { call } = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
   const { getRendererPid, terminatePage, close } = transport;
   return { call, getRendererPid, terminatePage, close };

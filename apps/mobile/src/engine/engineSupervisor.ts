@@ -70,9 +70,9 @@ export class EngineSupervisor {
       onMessage: (text) => {
         if (this.page === page) this.handleMessage(parseMessage(text));
       },
-      onTerminated: (cause) => {
+      onTerminated: (cause = 'its process ended') => {
         if (this.page !== page) return;
-        const error = new AppError('engine_terminated', 'the page was terminated', { cause });
+        const error = new AppError('engine_terminated', `the page stopped: ${String(cause)}`);
         this.handleFailure(cause instanceof AppError ? cause : error);
       },
     });

@@ -8,7 +8,7 @@ import { locateFile } from './locateFile';
 import { OutputTransaction } from './outputTransaction';
 import { RequestQueue, type Schedulable } from './requestQueue';
 
-export const PARTIAL_OUTPUT_DIRECTORY = 'engine/partial';
+const PARTIAL_OUTPUT_DIRECTORY = 'engine/partial';
 const MAX_ATTEMPT_COUNT = 3;
 
 export interface EngineDependencies {
@@ -162,8 +162,8 @@ export class RequestRunner {
       if (isRepeatable && request.failureCount < MAX_ATTEMPT_COUNT) this.queue.addRequest(request);
       else void cleanup.then(() => request.reject(error));
     }
-    // Replacing the page ends the computation that timed out.
-    if (error.code === 'engine_timeout') this.supervisor.startPage();
+    // A page that failed without terminating keeps its work and its documents until it is replaced.
+    if (error.code !== 'engine_terminated') this.supervisor.startPage();
     this.startRequests();
   }
 }

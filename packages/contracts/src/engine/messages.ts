@@ -1,7 +1,7 @@
 /** The messages on the WebView bridge. Each crosses it as one JSON string. */
 import { z } from 'zod';
 
-import { errorCodeSchema, getErrorCode } from '../errors';
+import { errorCodeSchema } from '../errors';
 import { relativePathSchema } from '../files';
 
 export const progressSchema = z.object({ completedCount: z.int(), totalCount: z.int() });
@@ -9,9 +9,10 @@ export type Progress = z.infer<typeof progressSchema>;
 
 const serializedErrorSchema = z.object({ code: errorCodeSchema, message: z.string() });
 
+/** Recognizes an AppError by its shape, because Node can load its class as both ESM and CommonJS. */
 export function serializeError(error: unknown): z.infer<typeof serializedErrorSchema> {
   const message = error instanceof Error ? error.message : String(error);
-  return { code: getErrorCode(error), message };
+  return serializedErrorSchema.safeParse(error).data ?? { code: 'internal_error', message };
 }
 
 /** Consecutive bytes of an output file: the concatenation of `ranges`. */

@@ -4,55 +4,80 @@ import type { Pdfium } from './pdfium';
 
 export type ReadAsset = (assetName: string) => Promise<Uint8Array>;
 
-/** Font assets by FXFONT_*_CHARSET. PDFium has its own substitutes for Latin text. */
-const ASSET_NAMES_BY_CHARSET = new Map<number, FontAssetName>([
+/** Font assets by FXFONT_*_CHARSET. */
+const CJK_ASSET_NAMES = new Map<number, FontAssetName>([
   [128, 'NotoSansSC.ttf'], // Shift JIS
   [129, 'NotoSansKR.ttf'], // Hangul
   [134, 'NotoSansSC.ttf'], // GB 2312
   [136, 'NotoSansSC.ttf'], // Big5
 ]);
 
-interface FallbackFonts {
+/**
+ * PDFium's own substitutes have the standard fonts' metrics but only Western European letters. For
+ * any other glyph it requests this face, as it draws. A PDF's fonts are requested earlier, as
+ * content is parsed.
+ */
+const MISSING_GLYPH_FACE_NAME = 'Helvetica';
+const MISSING_GLYPH_ASSET_NAME: FontAssetName = 'NotoSans.ttf';
+
+export interface FallbackFonts {
+  /** Supplies missing glyphs while `draw` runs. It must draw only content that is already parsed. */
+  withGlyphFallback(draw: () => void): void;
   /** True if PDFium has requested a font that is not loaded, so that text is missing. */
   hasMissingFonts(): boolean;
   loadMissingFonts(): Promise<void>;
 }
 
 /**
- * Supplies fonts for CJK text that a PDF does not embed. PDFium requests them synchronously, so a
- * first request is only recorded; the caller then loads the font and parses the page again.
+ * Supplies fonts for text whose font a PDF does not embed. PDFium requests them synchronously, so a
+ * first request is only recorded; the caller then loads the font and opens the file again.
  */
 export function installFallbackFonts(pdfium: Pdfium, readAsset: ReadAsset): FallbackFonts {
   const runtime = pdfium.pdfium;
-  const loadedFonts = new Map<string, Uint8Array>();
-  const missingAssetNames = new Set<string>();
+  /** A font's handle is its index plus 1. */
+  const loadedFonts: { assetName: FontAssetName; bytes: Uint8Array }[] = [];
+  const missingAssetNames = new Set<FontAssetName>();
+  let isDrawing = false;
 
-  /** Returns `charset` as the font handle, or 0 if there is no font. */
-  function mapFont(_self: number, _weight: number, _isItalic: number, charset: number): number {
-    const assetName = ASSET_NAMES_BY_CHARSET.get(charset);
+  function mapFont(
+    _self: number,
+    _weight: number,
+    _isItalic: number,
+    charset: number,
+    _pitchFamily: number,
+    facePointer: number,
+  ): number {
+    const isMissingGlyph =
+      isDrawing && runtime.UTF8ToString(facePointer) === MISSING_GLYPH_FACE_NAME;
+    const assetName = isMissingGlyph ? MISSING_GLYPH_ASSET_NAME : CJK_ASSET_NAMES.get(charset);
     if (assetName === undefined) return 0;
-    if (loadedFonts.has(assetName)) return charset;
-    missingAssetNames.add(assetName);
-    return 0;
+    const fontHandle = loadedFonts.findIndex((font) => font.assetName === assetName) + 1;
+    if (fontHandle === 0) missingAssetNames.add(assetName);
+    return fontHandle;
   }
 
   /** `tableTag` 0 requests the whole file. PDFium's only other request probes for a collection. */
   function getFontData(
     _self: number,
-    charset: number,
+    fontHandle: number,
     tableTag: number,
     pointer: number,
     capacity: number,
   ): number {
-    const font = loadedFonts.get(ASSET_NAMES_BY_CHARSET.get(charset) ?? '');
-    if (font === undefined || tableTag !== 0) return 0;
-    if (capacity >= font.length) runtime.HEAPU8.set(font, pointer);
-    return font.length;
+    const bytes = loadedFonts[fontHandle - 1]?.bytes;
+    if (bytes === undefined || tableTag !== 0) return 0;
+    if (capacity >= bytes.length) runtime.HEAPU8.set(bytes, pointer);
+    return bytes.length;
   }
 
   /** PDFium shares one copy of the font data among the fonts with the same face name. */
-  function getFaceName(_self: number, charset: number, pointer: number, capacity: number): number {
-    const faceName = ASSET_NAMES_BY_CHARSET.get(charset) ?? '';
+  function getFaceName(
+    _self: number,
+    fontHandle: number,
+    pointer: number,
+    capacity: number,
+  ): number {
+    const faceName = loadedFonts[fontHandle - 1]?.assetName ?? '';
     runtime.stringToUTF8(faceName, pointer, capacity);
     return faceName.length + 1;
   }
@@ -72,11 +97,21 @@ export function installFallbackFonts(pdfium: Pdfium, readAsset: ReadAsset): Fall
   pdfium.FPDF_SetSystemFontInfo(allocateStruct(pdfium, Object.values(systemFontInfo)));
 
   return {
+    withGlyphFallback(draw) {
+      isDrawing = true;
+      try {
+        draw();
+      } finally {
+        isDrawing = false;
+      }
+    },
     hasMissingFonts: () => missingAssetNames.size > 0,
     async loadMissingFonts() {
       const assetNames = [...missingAssetNames];
       missingAssetNames.clear();
-      for (const assetName of assetNames) loadedFonts.set(assetName, await readAsset(assetName));
+      for (const assetName of assetNames) {
+        loadedFonts.push({ assetName, bytes: await readAsset(assetName) });
+      }
     },
   };
 }

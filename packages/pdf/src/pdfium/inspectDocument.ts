@@ -1,8 +1,9 @@
 import type { DocumentInfo } from '@paperdesk/contracts';
 
 import { supportsIncrementalUpdate } from '../document/crossReference';
+import { hasEndMarker } from './fileStructure';
 import type { PdfiumDocument } from './openDocument';
-import { getPageGeometry } from './pageGeometry';
+import { getPageGeometry, hasPageDictionary } from './pageGeometry';
 
 /** 1-based bit positions in /P (ISO 32000-2, table 22). */
 const PERMISSION_BITS = { modify: 4, annotate: 6, fillForms: 9, assemble: 11 };
@@ -29,16 +30,24 @@ function countSignatures({ pdfium, handle }: PdfiumDocument): number {
   return fields.filter((field) => pdfium.FPDFSignatureObj_GetByteRange(field, 0, 0) > 0).length;
 }
 
+/** PDFium trusts /Count. In a complete file, pages missing from the end mean that it is too high. */
+function countPages(document: PdfiumDocument): number {
+  let { pageCount } = document;
+  if (!hasEndMarker(document.bytes)) return pageCount;
+  while (pageCount > 1 && !hasPageDictionary(document, pageCount - 1)) pageCount--;
+  return pageCount;
+}
+
 /** Throws `corrupt_file` if a page is missing. Parses no page content. */
 export function inspectDocument(document: PdfiumDocument): DocumentInfo {
-  const { pdfium, handle, pageCount, needsPassword } = document;
-  const isEncrypted = pdfium.EPDF_IsEncrypted(handle);
+  const { pdfium, handle, needsPassword } = document;
+  const pageCount = countPages(document);
   return {
     pageCount,
     pages: Array.from({ length: pageCount }, (_, pageIndex) =>
       getPageGeometry(document, pageIndex),
     ),
-    isEncrypted,
+    isEncrypted: pdfium.EPDF_IsEncrypted(handle),
     needsPassword,
     permissions: readPermissions(document),
     signatureCount: countSignatures(document),

@@ -1,6 +1,7 @@
 import { AppError, MAX_PAGE_COUNT, MAX_PDF_BYTES } from '@paperdesk/contracts';
 
 import { preparePassword } from '../encryption/preparePassword';
+import { addMissingHeader, endsInsideObject, hasEndMarker } from './fileStructure';
 import { allocateStruct } from './memory';
 import type { Pdfium } from './pdfium';
 
@@ -66,6 +67,7 @@ function loadProtectedHandle(pdfium: Pdfium, fileAccess: number, password: strin
 export function openDocument(pdfium: Pdfium, bytes: Uint8Array, password = ''): PdfiumDocument {
   assertPdfSize(bytes.length);
   const runtime = pdfium.pdfium;
+  const content = addMissingHeader(bytes);
   const closeListeners: (() => void)[] = [];
   const addCloseListener = (callback: () => void): void => void closeListeners.unshift(callback);
   const close = (): void => closeListeners.splice(0).forEach((callback) => callback());
@@ -73,14 +75,14 @@ export function openDocument(pdfium: Pdfium, bytes: Uint8Array, password = ''): 
   try {
     const getBlock = runtime.addFunction(
       (_param: number, offset: number, pointer: number, length: number) => {
-        runtime.HEAPU8.set(bytes.subarray(offset, offset + length), pointer);
+        runtime.HEAPU8.set(content.subarray(offset, offset + length), pointer);
         return 1;
       },
       'iiiii',
     );
     addCloseListener(() => runtime.removeFunction(getBlock));
     // FPDF_FILEACCESS: m_FileLen, m_GetBlock, m_Param.
-    const fileAccess = allocateStruct(pdfium, [bytes.length, getBlock, 0]);
+    const fileAccess = allocateStruct(pdfium, [content.length, getBlock, 0]);
     addCloseListener(() => runtime.wasmExports.free(fileAccess));
 
     const unprotectedHandle = loadHandle(pdfium, fileAccess, '');
@@ -88,6 +90,9 @@ export function openDocument(pdfium: Pdfium, bytes: Uint8Array, password = ''): 
     const handle = unprotectedHandle || loadProtectedHandle(pdfium, fileAccess, password);
     addCloseListener(() => pdfium.FPDF_CloseDocument(handle));
 
+    if (!hasEndMarker(bytes) && endsInsideObject(bytes)) {
+      throw new AppError('corrupt_file', `the file is truncated at offset ${bytes.length}`);
+    }
     const pageCount = pdfium.FPDF_GetPageCount(handle);
     assertPageCount(pageCount);
     return { pdfium, handle, bytes, pageCount, needsPassword, password, addCloseListener, close };

@@ -9,6 +9,12 @@ const EPDF_PAGE_BOX_CROP = 1;
 const FS_RECTF_BYTES = 16;
 const FLOAT_SIGNIFICANT_DIGITS = 7;
 
+export function hasPageDictionary({ pdfium, handle }: PdfiumDocument, pageIndex: number): boolean {
+  return withMemory(pdfium, FS_RECTF_BYTES, (pointer) =>
+    pdfium.EPDF_GetPageBoxByIndex(handle, pageIndex, EPDF_PAGE_BOX_MEDIA, pointer),
+  );
+}
+
 function readPageBox({ pdfium, handle }: PdfiumDocument, pageIndex: number, boxType: number): Rect {
   return withMemory(pdfium, FS_RECTF_BYTES, (pointer) => {
     if (!pdfium.EPDF_GetPageBoxByIndex(handle, pageIndex, boxType, pointer)) {

@@ -1,65 +1,44 @@
 import { AppError } from '@paperdesk/contracts';
 
+import { generateMissingAppearances } from './annotationAppearances';
 import type { PdfiumDocument } from './openDocument';
-
-const FORMTYPE_NONE = 0;
-
-export interface LoadedPage {
-  /** The FPDF_PAGE. */
-  pageHandle: number;
-  /** The FPDF_FORMHANDLE, or 0 for a document without a form, which PDFium's functions accept. */
-  formHandle: number;
-}
 
 /** Keeps one page of a document parsed, so that a zoom does not decode its images again. */
 export class PageLoader {
-  private form: { infoPointer: number; handle: number } | null = null;
-  private page: (LoadedPage & { pageIndex: number }) | null = null;
+  /** The FPDF_FORMHANDLE, which draws widgets, also in a document without /AcroForm. */
+  readonly formHandle: number;
+  private page: { pageIndex: number; handle: number } | null = null;
 
   constructor(private readonly document: PdfiumDocument) {
-    document.addCloseListener(() => this.closePageAndForm());
+    const { pdfium, handle } = document;
+    const formFillInfo = pdfium.PDFiumExt_OpenFormFillInfo();
+    this.formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(handle, formFillInfo);
+    document.addCloseListener(() => {
+      this.closePage();
+      pdfium.PDFiumExt_ExitFormFillEnvironment(this.formHandle);
+      pdfium.PDFiumExt_CloseFormFillInfo(formFillInfo);
+    });
   }
 
-  /** The result is valid until the next call of any method. */
-  loadPage(pageIndex: number): LoadedPage {
-    if (this.page?.pageIndex === pageIndex) return this.page;
+  /** Returns an FPDF_PAGE, which is valid until the next call of either method. */
+  loadPage(pageIndex: number): number {
+    if (this.page?.pageIndex === pageIndex) return this.page.handle;
     this.closePage();
-    const { pdfium, handle } = this.document;
-    const formHandle = this.loadForm();
-    const pageHandle = pdfium.FPDF_LoadPage(handle, pageIndex);
-    if (pageHandle === 0) {
+    const { pdfium } = this.document;
+    const handle = pdfium.FPDF_LoadPage(this.document.handle, pageIndex);
+    if (handle === 0) {
       throw new AppError('corrupt_file', `FPDF_LoadPage failed for pageIndex ${pageIndex}`);
     }
-    pdfium.FORM_OnAfterLoadPage(pageHandle, formHandle);
-    this.page = { pageIndex, pageHandle, formHandle };
-    return this.page;
+    this.page = { pageIndex, handle };
+    generateMissingAppearances(pdfium, handle);
+    pdfium.FORM_OnAfterLoadPage(handle, this.formHandle);
+    return handle;
   }
 
   closePage(): void {
     if (this.page === null) return;
-    this.document.pdfium.FORM_OnBeforeClosePage(this.page.pageHandle, this.page.formHandle);
-    this.document.pdfium.FPDF_ClosePage(this.page.pageHandle);
+    this.document.pdfium.FORM_OnBeforeClosePage(this.page.handle, this.formHandle);
+    this.document.pdfium.FPDF_ClosePage(this.page.handle);
     this.page = null;
-  }
-
-  /** Also releases the document's fonts, which PDFium keeps only while they are referenced. */
-  closePageAndForm(): void {
-    this.closePage();
-    if (this.form === null) return;
-    this.document.pdfium.PDFiumExt_ExitFormFillEnvironment(this.form.handle);
-    this.document.pdfium.PDFiumExt_CloseFormFillInfo(this.form.infoPointer);
-    this.form = null;
-  }
-
-  private loadForm(): number {
-    const { pdfium, handle } = this.document;
-    if (this.form === null && pdfium.FPDF_GetFormType(handle) !== FORMTYPE_NONE) {
-      const infoPointer = pdfium.PDFiumExt_OpenFormFillInfo();
-      this.form = {
-        infoPointer,
-        handle: pdfium.PDFiumExt_InitFormFillEnvironment(handle, infoPointer),
-      };
-    }
-    return this.form?.handle ?? 0;
   }
 }

@@ -1,9 +1,9 @@
 import { AppError, getRenderSize, type Rect } from '@paperdesk/contracts';
 
 import { installFallbackFonts, type ReadAsset } from './fallbackFonts';
-import type { PdfiumDocument } from './openDocument';
+import { openDocument, type PdfiumDocument } from './openDocument';
 import { getPageGeometry } from './pageGeometry';
-import { type LoadedPage, PageLoader } from './pageLoader';
+import { PageLoader } from './pageLoader';
 import type { Pdfium } from './pdfium';
 
 const FPDF_ANNOT = 0x01;
@@ -11,6 +11,7 @@ const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 const OPAQUE_WHITE = 0xffffffff;
 const BYTES_PER_PIXEL = 4;
+const RECT_OUTSIDE_BITMAP: Viewport['pageRect'] = [-1000, -1000, 1, 1];
 const MAX_INT32 = 2 ** 31 - 1;
 
 interface RenderOptions {
@@ -65,15 +66,13 @@ function getViewport(document: PdfiumDocument, options: RenderOptions): Viewport
   return { width, height, pageRect };
 }
 
-/** Returns an FPDF_BITMAP that the caller destroys. */
-function drawPage(pdfium: Pdfium, page: LoadedPage, { width, height, pageRect }: Viewport): number {
+/** Returns a white FPDF_BITMAP that the caller destroys. */
+function createBitmap(pdfium: Pdfium, { width, height }: Viewport): number {
   const bitmap = pdfium.FPDFBitmap_Create(width, height, 0);
   if (bitmap === 0) {
     throw new AppError('limit_exceeded', `FPDFBitmap_Create failed for ${width}x${height} pixels`);
   }
   pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-  pdfium.FPDF_RenderPageBitmap(bitmap, page.pageHandle, ...pageRect, 0, RENDER_FLAGS);
-  pdfium.FPDF_FFLDraw(page.formHandle, bitmap, page.pageHandle, ...pageRect, 0, RENDER_FLAGS);
   return bitmap;
 }
 
@@ -102,18 +101,33 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
     return loader;
   }
 
+  /** A handle keeps the substitute that it first chose for a font, so a new one takes over. */
+  function replaceLoader(document: PdfiumDocument): void {
+    const reopenedDocument = openDocument(pdfium, document.bytes, document.password);
+    document.addCloseListener(reopenedDocument.close);
+    pageLoaders.set(document, new PageLoader(reopenedDocument));
+  }
+
   const renderPage: PageRenderer['renderPage'] = async (document, options, consumeBitmap) => {
     const viewport = getViewport(document, options);
     const loader = activateLoader(document);
-    const bitmap = drawPage(pdfium, loader.loadPage(options.pageIndex), viewport);
+    const pageHandle = loader.loadPage(options.pageIndex);
+    const bitmap = createBitmap(pdfium, viewport);
+    const drawPage = (pageRect: Viewport['pageRect']): void => {
+      pdfium.FPDF_RenderPageBitmap(bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
+      pdfium.FPDF_FFLDraw(loader.formHandle, bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
+    };
     try {
+      // Annotations are parsed when they are first drawn, which must precede the glyph fallback.
+      drawPage(RECT_OUTSIDE_BITMAP);
+      fallbackFonts.withGlyphFallback(() => drawPage(viewport.pageRect));
       if (!fallbackFonts.hasMissingFonts()) {
         return consumeBitmap(viewBitmap(pdfium, bitmap, viewport));
       }
     } finally {
       pdfium.FPDFBitmap_Destroy(bitmap);
     }
-    loader.closePageAndForm();
+    replaceLoader(document);
     await fallbackFonts.loadMissingFonts();
     return renderPage(document, options, consumeBitmap);
   };

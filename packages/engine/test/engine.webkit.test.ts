@@ -1,0 +1,79 @@
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { createEngineClient } from '@paperdesk/mobile/engine/engineClient';
+import { foregroundLifecycle } from '@paperdesk/node-host/engineHost';
+import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
+import { findChangedRect, getMeanDifference } from '@paperdesk/test-support/bitmap';
+import { decodeImage } from '@paperdesk/test-support/decodeImage';
+import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
+import {
+  createQuadrantImage,
+  getQuadrantColors,
+  QUADRANT_COLORS,
+} from '@paperdesk/test-support/testImages';
+import { afterAll, expect, test } from 'vitest';
+
+import { startWebKitTransport } from './support/webkitTransport';
+
+const inputFile = { path: 'geometry-matrix.pdf' };
+const rootDirectory = createTemporaryDirectory(inputFile.path);
+const resolvePath = (name) => path.join(rootDirectory, name);
+const originalBitmap = renderWithPoppler(resolvePath(inputFile.path));
+const transport = await startWebKitTransport(rootDirectory);
+const fileSystem = createNodeFileSystem(rootDirectory);
+const engine = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
+
+afterAll(async () => {
+  await transport.close();
+  rmSync(rootDirectory, { recursive: true });
+});
+
+test.each(['png', 'jpg'])('WebKit renders a page as %s', async (imageFormat) => {
+  const { imageBase64 } = await engine.call('renderPage', {
+    inputFile,
+    pageIndex: 0,
+    scale: 1,
+    imageFormat,
+  });
+
+  const bitmap = await decodeImage(Buffer.from(imageBase64, 'base64'));
+  expect(getMeanDifference(bitmap, originalBitmap)).toBeLessThan(0.5);
+});
+
+test('WebKit writes a signature', async () => {
+  const rect = { x: 100, y: 100, width: 120, height: 40 };
+  const signatures = [
+    { pageIndex: 0, rect, svgPath: 'M0 0V10H30', color: '#0000ff', strokeWidth: 1.5 },
+  ];
+
+  await engine.call('applySignatures', { inputFile, signatures, outputPath: 'signed.pdf' });
+
+  const changedRect = findChangedRect(originalBitmap, renderWithPoppler(resolvePath('signed.pdf')));
+  expect(changedRect).toEqual({ x: 99, y: 459, width: 122, height: 42 });
+  expect(getQpdfWarnings(resolvePath('signed.pdf'))).toEqual([]);
+});
+
+test('WebKit encrypts a document', async () => {
+  await engine.call('encryptDocument', {
+    inputFile,
+    newPassword: 'secret',
+    outputPath: 'protected.pdf',
+  });
+
+  const bitmap = renderWithPoppler(resolvePath('protected.pdf'), { password: 'secret' });
+  expect(findChangedRect(originalBitmap, bitmap)).toBeNull();
+  expect(() => renderWithPoppler(resolvePath('protected.pdf'))).toThrow('Incorrect password');
+});
+
+test.each(['jpg', 'png', 'webp'])('WebKit converts a %s image', async (extension) => {
+  const images = [{ path: `image.${extension}` }];
+  const outputPath = `${extension}.pdf`;
+  await createQuadrantImage().toFile(resolvePath(images[0].path));
+
+  await engine.call('createFromImages', { images, pageSize: 'Fit', marginPoints: 0, outputPath });
+
+  expect(getQuadrantColors(renderWithPoppler(resolvePath(outputPath)))).toEqual(QUADRANT_COLORS);
+});

@@ -1,0 +1,47 @@
+import { rmSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+
+import { startEngine } from '@paperdesk/node-host/engineHost';
+import { getCorpusPath, listCorpusFiles } from '@paperdesk/test-support/corpus';
+import { decodeImage } from '@paperdesk/test-support/decodeImage';
+import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
+import { getCoarseDifference } from '@paperdesk/test-support/testImages';
+import { afterAll, describe, expect, test } from 'vitest';
+
+const rootDirectory = createTemporaryDirectory();
+symlinkSync(getCorpusPath('pdf'), path.join(rootDirectory, 'pdf'), 'junction');
+const engine = await startEngine(rootDirectory);
+
+afterAll(async () => {
+  await engine.close();
+  rmSync(rootDirectory, { recursive: true });
+});
+
+const isBlank = (bitmap) => bitmap.data.every((value) => value === 255);
+
+describe.each(listCorpusFiles('pdf'))('$path', (file) => {
+  const { password, pageCount, isEncrypted, needsPassword, signatureCount } = file;
+  const inputFile = { path: file.path, password };
+
+  test('inspectDocument agrees with the manifest', async () => {
+    const info = await engine.call('inspectDocument', { inputFile });
+
+    expect(info).toMatchObject({ pageCount, isEncrypted, needsPassword, signatureCount });
+  });
+
+  test.each([...new Set([0, pageCount - 1])])('pageIndex %i matches Poppler', async (pageIndex) => {
+    const { imageBase64 } = await engine.call('renderPage', {
+      inputFile,
+      pageIndex,
+      scale: 1,
+      imageFormat: 'png',
+    });
+
+    const bitmap = await decodeImage(Buffer.from(imageBase64, 'base64'));
+    const expected = renderWithPoppler(file.absolutePath, { pageIndex, password });
+    expect([bitmap.width, bitmap.height]).toEqual([expected.width, expected.height]);
+    expect(isBlank(bitmap)).toBe(isBlank(expected));
+    expect(await getCoarseDifference(bitmap, expected)).toBeLessThan(8);
+  });
+});
