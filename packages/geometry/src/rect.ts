@@ -39,3 +39,13 @@ export function clipRect(rect: Rect, bounds: Size): Rect {
     height: clampValue(rect.y + rect.height, 0, bounds.height) - y,
   };
 }
+
+/** Moves `rect`, in display points, by the least distance that puts it on the page. */
+export function moveInsidePage(rect: Rect, page: Size): Rect {
+  'worklet';
+  return {
+    ...rect,
+    x: clampValue(rect.x, 0, page.width - rect.width),
+    y: clampValue(rect.y, 0, page.height - rect.height),
+  };
+}

@@ -8,6 +8,7 @@ import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
+import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
 import { PageView } from '../viewer/PageView';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { usePageView } from '../viewer/usePageView';
@@ -28,6 +29,7 @@ export function SignEditor({ source, route, navigation }: SignEditorProps): Reac
   const { showSheet } = useOverlays();
   const runTask = useTask();
   const pageView = usePageView(source, pageIndex);
+  const annotationLayer = useSavedAnnotationLayer(source, pageView);
   const editor = usePlacements(source.info.pages, pageView);
   const { placements, editedBoxes, addPlacement } = editor;
 
@@ -79,6 +81,7 @@ export function SignEditor({ source, route, navigation }: SignEditorProps): Reac
     >
       <PageView
         controller={pageView}
+        {...annotationLayer}
         viewportOverlay={placements.map((placement) => (
           <PlacementInk
             key={placement.id}

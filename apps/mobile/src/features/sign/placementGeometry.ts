@@ -1,6 +1,6 @@
 /** Size and position rules for a placed signature. All values are in display points. */
 import { MIN_SIGNATURE_WIDTH_POINTS, type Point, type Rect } from '@paperdesk/contracts';
-import { clampValue, getRectCenter, type Size } from '@paperdesk/geometry';
+import { clampValue, getRectCenter, moveInsidePage, type Size } from '@paperdesk/geometry';
 
 /** The initial size limits, as fractions of the visible part of the page. */
 const INITIAL_WIDTH_FRACTION = 0.3;
@@ -21,15 +21,6 @@ function scaleToWidth(size: Size, width: number, page: Size): Size {
   const maxWidth = Math.min(page.width, page.height / heightRatio);
   const allowedWidth = clampValue(width, MIN_SIGNATURE_WIDTH_POINTS, maxWidth);
   return { width: allowedWidth, height: allowedWidth * heightRatio };
-}
-
-function moveInsidePage(rect: Rect, page: Size): Rect {
-  'worklet';
-  return {
-    ...rect,
-    x: clampValue(rect.x, 0, page.width - rect.width),
-    y: clampValue(rect.y, 0, page.height - rect.height),
-  };
 }
 
 /** Centers a signature of `size` as near `center` as the page allows. */

@@ -6,6 +6,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useRow } from '../../services/libraryHooks';
 import { useServices } from '../../services/services';
 import { StackScreen } from '../../ui/StackScreen';
+import { useDraftOffer } from '../annotate/useDraftOffer';
+import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
 import { DocumentLoader } from './DocumentLoader';
 import { PageView } from './PageView';
 import type { DocumentSource } from './useDocumentSource';
@@ -18,7 +20,9 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
   const { library } = useServices();
   const { document } = source;
   const pageView = usePageView(source, getLastPageIndex(library, document.id));
+  const annotationLayer = useSavedAnnotationLayer(source, pageView);
   useReadingPosition(document.id, pageView);
+  useDraftOffer(document.id);
 
   return (
     <StackScreen
@@ -26,7 +30,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
       headerActions={<ViewerMenu document={document} />}
       footer={<ViewerToolbar documentId={document.id} controller={pageView} />}
     >
-      <PageView controller={pageView} />
+      <PageView controller={pageView} {...annotationLayer} />
     </StackScreen>
   );
 }

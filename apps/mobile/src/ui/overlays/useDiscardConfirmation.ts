@@ -11,6 +11,7 @@ import { useTask } from './useTask';
 export function useDiscardConfirmation(
   hasChanges: boolean,
   question: { title: string; message: string },
+  onDiscard?: () => Promise<void>,
 ): () => void {
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -29,7 +30,9 @@ export function useDiscardConfirmation(
         cancelLabel: 'Keep editing',
         isDestructive: true,
       });
-      if (isConfirmed) navigation.dispatch(data.action);
+      if (!isConfirmed) return;
+      navigation.dispatch(data.action);
+      await onDiscard?.();
     });
   });
 

@@ -1,0 +1,67 @@
+/** Gestures on, and measurements of, the page view of the focused screen. */
+import type { Point } from '@paperdesk/contracts';
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+import { drag, pinch, tap } from '../support/gestures';
+
+const PROPAGATION_FRAME_COUNT = 5;
+
+/** Waits until a change of a shared value has reached the animated styles and React. */
+export async function waitForFrames() {
+  for (let frameIndex = 0; frameIndex < PROPAGATION_FRAME_COUNT; frameIndex++) {
+    await new Promise(requestAnimationFrame);
+  }
+}
+
+export function getPageView() {
+  return screen.getByLabelText('Document pages');
+}
+
+/** Returns the viewport rectangle of an animated view that is positioned by its transform. */
+export function getDisplayedRect(element: ReactTestInstance) {
+  const style = { ...StyleSheet.flatten(element.props.style), ...getAnimatedStyle(element) };
+  const { translateX, translateY, scale = 1 } = Object.assign({}, ...style.transform);
+  return { x: translateX, y: translateY, width: style.width * scale, height: style.height * scale };
+}
+
+/** Converts a display point of a mounted page that is `pageWidthPoints` wide. */
+export function getViewportPoint(pageIndex: number, [x, y]: Point, pageWidthPoints: number): Point {
+  const page = getDisplayedRect(screen.getByTestId(`page-${pageIndex}`));
+  const scale = page.width / pageWidthPoints;
+  return [page.x + x * scale, page.y + y * scale];
+}
+
+export async function dragThrough(element: ReactTestInstance, points: Point[]) {
+  drag(
+    element,
+    points.map(([x, y]) => ({ x, y })),
+  );
+  await waitForFrames();
+}
+
+/** The first two points begin and activate the pan. */
+export function dragBy(element: ReactTestInstance, translation: Point) {
+  return dragThrough(element, [[0, 0], [0, 0], translation]);
+}
+
+export function dragTool(viewportPoints: Point[]) {
+  return dragThrough(getPageView(), [viewportPoints[0], ...viewportPoints]);
+}
+
+/** A positive `deltaY` scrolls towards the end of the document. */
+export function scrollBy(deltaX: number, deltaY: number) {
+  return dragBy(screen.getByTestId('page-viewport'), [-deltaX, -deltaY]);
+}
+
+export async function pinchBy(scale: number, [x, y]: Point) {
+  pinch(getPageView(), { scale, focalPoint: { x, y } });
+  await waitForFrames();
+}
+
+export async function tapViewport([x, y]: Point, tapCount = 1) {
+  tap(getPageView(), { x, y }, { tapCount });
+  await waitForFrames();
+}

@@ -1,0 +1,236 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { runCommand } from '@paperdesk/test-support/command';
+import { getFixturePath } from '@paperdesk/test-support/fixtures';
+import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '../support/actions';
+import { renderApp } from '../support/renderApp';
+import {
+  dragBy,
+  getDisplayedRect,
+  getPageView,
+  getViewportPoint,
+  pinchBy,
+  scrollBy,
+  tapViewport,
+  waitForFrames,
+} from './pageViewDriver';
+import {
+  enterPageNumber,
+  findPageIndicator,
+  goToPage,
+  openDocument,
+  pressDocument,
+} from './viewerActions';
+
+const FORM_PATH = getFixturePath('linked-form-a.pdf');
+const FORM_WIDTH = 612;
+const FITTED_WIDTH = 374;
+const PASSWORD = 'abcd1234';
+const inputDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-viewer-'));
+
+afterAll(() => rmSync(inputDirectory, { recursive: true }));
+
+async function openViewer(sourcePath = FORM_PATH) {
+  const app = await renderApp({ documents: [{ sourcePath, name: 'Lease' }] });
+  await openDocument('Lease');
+  return app;
+}
+
+function getPageRect(pageIndex) {
+  return getDisplayedRect(screen.getByTestId(`page-${pageIndex}`));
+}
+
+/** Makes the engine fail `method`, by pointing its requests at a file that does not exist. */
+function injectEngineFailure({ platform: { engineTransport } }, method) {
+  const sendMessage = engineTransport.sendMessage.bind(engineTransport);
+  return jest
+    .spyOn(engineTransport, 'sendMessage')
+    .mockImplementation((message) =>
+      sendMessage(message.includes(method) ? message.replace('.pdf', '.missing') : message),
+    );
+}
+
+describe('scrolling', () => {
+  test('the page indicator follows a drag', async () => {
+    await openViewer();
+
+    await scrollBy(0, 400);
+
+    expect(await findPageIndicator(2)).toHaveTextContent('2 of 3');
+  });
+
+  test('a screen reader can scroll', async () => {
+    await openViewer();
+
+    fireEvent(getPageView(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(getPageView()).toHaveAccessibilityValue({ text: 'Page 3 of 3' });
+  });
+
+  test('Go to page refuses a number past the end', async () => {
+    await openViewer();
+
+    await enterPageNumber(4);
+
+    expect(screen.getByText('Enter a number from 1 to 3')).toBeOnTheScreen();
+  });
+
+  test('the thumb reaches page 1,000 with only nearby pages mounted', async () => {
+    const longPath = path.join(inputDirectory, 'long.pdf');
+    const pageRange = Array(1000).fill('1').join(',');
+    runCommand('qpdf', ['--empty', '--pages', FORM_PATH, pageRange, '--', longPath]);
+    await openViewer(longPath);
+
+    await dragBy(screen.getByTestId('scroll-thumb', { includeHiddenElements: true }), [0, 900]);
+
+    await findPageIndicator(1000);
+    await screen.findByTestId('page-image-999');
+    expect(screen.getAllByTestId(/^page-\d+$/).length).toBeLessThanOrEqual(6);
+  });
+
+  test('rotation keeps the page at the top', async () => {
+    await openViewer();
+    await goToPage(2);
+
+    fireEvent(getPageView(), 'layout', { nativeEvent: { layout: { width: 844, height: 280 } } });
+    await waitForFrames();
+
+    expect(getPageRect(1)).toMatchObject({ y: expect.closeTo(8), width: expect.closeTo(828) });
+  });
+
+  test('the last page read is restored after a restart, without reordering Files', async () => {
+    const documents = ['Older', 'Newer'].map((name) => ({ sourcePath: FORM_PATH, name }));
+    const app = await renderApp({ documents });
+    await openDocument('Older');
+    await goToPage(3);
+    await pressButton('Back');
+    await waitForFrames();
+
+    await app.restart();
+
+    const [firstRow] = await screen.findAllByLabelText(/, 3 pages, /);
+    expect(firstRow).toHaveAccessibleName(/^Newer/);
+    await openDocument('Older', 2);
+    expect(await findPageIndicator(3)).toBeOnTheScreen();
+  });
+});
+
+describe('zooming', () => {
+  test('a pinch keeps the content under the focal point', async () => {
+    await openViewer();
+    const focalPoint = getViewportPoint(0, [400, 300], FORM_WIDTH);
+
+    await pinchBy(3, focalPoint);
+
+    expect(getPageRect(0).width).toBeCloseTo(3 * FITTED_WIDTH);
+    expect(getViewportPoint(0, [400, 300], FORM_WIDTH)).toEqual(
+      focalPoint.map((value) => expect.closeTo(value)),
+    );
+  });
+
+  test('a double tap zooms in and renders a sharp image of the visible region', async () => {
+    await openViewer();
+
+    await tapViewport([100, 100], 2);
+
+    await waitFor(() => expect(getPageRect(0).width).toBeCloseTo(2.5 * FITTED_WIDTH));
+    expect(await screen.findAllByTestId('page-detail-0')).not.toEqual([]);
+  });
+
+  test('a double tap in a zoomed view fits the page again', async () => {
+    await openViewer();
+    await pinchBy(4, [300, 300]);
+
+    await tapViewport([100, 100], 2);
+
+    await waitFor(() => expect(getPageRect(0).width).toBeCloseTo(FITTED_WIDTH));
+  });
+});
+
+describe('a protected document', () => {
+  async function showPasswordPrompt() {
+    const sourcePath = path.join(inputDirectory, 'protected.pdf');
+    encryptWithQpdf(FORM_PATH, sourcePath, PASSWORD);
+    const app = await renderApp({ documents: [{ sourcePath, name: 'Lease', password: PASSWORD }] });
+    await pressDocument('Lease');
+    return app;
+  }
+
+  async function enterPassword() {
+    fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
+    await pressButton('Open');
+    return screen.findByTestId('page-image-0');
+  }
+
+  test('stays locked after Cancel, and opens from the locked state', async () => {
+    await showPasswordPrompt();
+
+    await pressButton('Cancel');
+    await screen.findByText('This document is locked');
+    await pressButton('Enter password');
+
+    expect(await enterPassword()).toBeOnTheScreen();
+  });
+
+  test('is shown without writing a page image to disk', async () => {
+    const app = await showPasswordPrompt();
+    const filesBefore = app.listStoredFiles();
+
+    const pageImage = await enterPassword();
+
+    expect(pageImage).toHaveProp('cachePolicy', 'none');
+    expect(app.listStoredFiles()).toEqual(filesBefore);
+  });
+
+  test('locks again when the Viewer is closed', async () => {
+    await showPasswordPrompt();
+    await enterPassword();
+
+    await pressButton('Back');
+    await pressDocument('Lease');
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  { method: 'inspectDocument', message: "This file couldn't be found" },
+  { method: 'renderPage', message: "Page 1 couldn't be shown" },
+])('after a failure of $method, Try again shows the page', async ({ method, message }) => {
+  const app = await renderApp({ documents: [{ sourcePath: FORM_PATH, name: 'Lease' }] });
+  const failure = injectEngineFailure(app, method);
+  await pressDocument('Lease');
+  await screen.findByText(message);
+  failure.mockRestore();
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
+
+  expect(await screen.findByTestId('page-image-0')).toBeOnTheScreen();
+});
+
+describe('the header menu', () => {
+  test('Rename changes the title', async () => {
+    await openViewer();
+
+    await pressButton('More actions');
+    await pressButton('Rename');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Flat 4');
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+    expect(await screen.findByRole('heading', { name: 'Flat 4' })).toBeOnTheScreen();
+  });
+
+  test('Save to device exports the document under its name', async () => {
+    const { device } = await openViewer();
+
+    await pressButton('More actions');
+    await pressButton('Save to device');
+
+    await waitFor(() => expect(device.savedFiles).toMatchObject([{ fileName: 'Lease.pdf' }]));
+  });
+});
