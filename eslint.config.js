@@ -87,7 +87,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/{metro,babel}.config.js'],
+    files: ['apps/mobile/{metro,babel}.config.*'],
     rules: {
       'no-restricted-syntax': [
         'error',

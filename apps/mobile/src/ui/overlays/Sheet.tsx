@@ -66,7 +66,7 @@ export function Sheet({ title, onDismiss, hasTextInput, children }: SheetProps):
         >
           <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.fill}>
+              <Text role="heading" variant="title" style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
@@ -92,9 +92,10 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
+  title: { flex: 1, paddingVertical: spacing.md },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
 });
