@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

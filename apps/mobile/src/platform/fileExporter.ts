@@ -12,7 +12,7 @@ export interface FileExporter {
   shareFiles(files: readonly ExportedFile[]): Promise<void>;
   /** Deletes the copies that `shareFiles` left for receiving apps to read. */
   deleteShareCopies(): Promise<void>;
-  /** Asks for a location with the system's picker. Never overwrites an existing file. */
+  /** Opens the system's save dialog, which replaces a file only if the user confirms that. */
   saveToDevice(file: ExportedFile): Promise<'saved' | 'cancelled'>;
   /** Asks for add-only permission first. */
   saveToPhotos(files: readonly ExportedFile[]): Promise<'saved' | 'permission_denied'>;

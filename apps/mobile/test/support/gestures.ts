@@ -7,6 +7,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 interface TouchPoint {
   x: number;
   y: number;
+  numberOfPointers?: number;
 }
 
 /** Returns the enabled gesture of type `handlerName` that is attached closest above `element`. */
@@ -26,15 +27,15 @@ function findGesture(element: ReactTestInstance, handlerName: string, tapCount =
   throw new Error(`No ancestor of the element has an enabled ${handlerName}`);
 }
 
-function getPosition({ x, y }: TouchPoint) {
-  return { x, y, absoluteX: x, absoluteY: y };
+function getTouchFields({ x, y, numberOfPointers = 1 }: TouchPoint) {
+  return { x, y, absoluteX: x, absoluteY: y, numberOfPointers };
 }
 
 /** Touches down at the first point, moves through the others, and lifts with no velocity. */
 export function drag(element: ReactTestInstance, points: TouchPoint[]) {
   const [start] = points;
   const events = points.map((point) => ({
-    ...getPosition(point),
+    ...getTouchFields(point),
     translationX: point.x - start.x,
     translationY: point.y - start.y,
     velocityX: 0,
@@ -57,6 +58,6 @@ export function pinch(
 }
 
 export function tap(element: ReactTestInstance, point: TouchPoint, { tapCount = 1 } = {}) {
-  const events = [State.BEGAN, State.ACTIVE].map((state) => ({ ...getPosition(point), state }));
+  const events = [State.BEGAN, State.ACTIVE].map((state) => ({ ...getTouchFields(point), state }));
   act(() => fireGestureHandler(findGesture(element, 'TapGestureHandler', tapCount), events));
 }

@@ -13,6 +13,20 @@ module.exports = class ScreenTestEnvironment extends ReactNativeEnvironment {
     canvasKit ??= await initializeCanvasKit();
     this.global.CanvasKit = canvasKit;
     this.global.requireOutsideSandbox = require;
+    this.timers = [];
+    for (const name of ['setTimeout', 'setInterval']) {
+      this.global[name] = (...args) => {
+        const timer = globalThis[name](...args);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
+  }
+
+  /** The timers of a terminated app would otherwise keep the worker alive. */
+  async teardown() {
+    this.timers.splice(0).forEach(clearTimeout);
+    await super.teardown();
   }
 
   /** The app logs expected failures as warnings, so they are shown only if the test fails. */

@@ -3,7 +3,6 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
-import { pathToFileURL } from 'node:url';
 
 import fastifyProxy from '@fastify/http-proxy';
 import fastifyStatic from '@fastify/static';
@@ -12,8 +11,8 @@ import { getEnginePageDirectory } from '@paperdesk/node-host/enginePage';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { CallEvent, PreviewConfig } from '../protocol';
-import { createNodeAdapters, type NodeAdapters } from './nodeAdapters.mjs';
-import { rejectOtherOrigins } from './sameOriginGuard.mjs';
+import { createNodeAdapters, type NodeAdapters } from './nodeAdapters';
+import { rejectOtherOrigins } from './sameOriginGuard';
 
 const MAX_CALL_BYTES = 2 ** 26;
 
@@ -57,9 +56,9 @@ function addCallRoute(app: FastifyInstance, adapters: NodeAdapters): void {
 function addPickedFileRoute(app: FastifyInstance, cacheDirectory: string): void {
   app.addContentTypeParser('application/octet-stream', (_request, _payload, done) => done(null));
   app.post('/api/picked-files', async (request) => {
-    const filePath = path.join(cacheDirectory, randomUUID());
-    await writeFile(filePath, request.raw);
-    return pathToFileURL(filePath).href;
+    const fileName = randomUUID();
+    await writeFile(path.join(cacheDirectory, fileName), request.raw);
+    return fileName;
   });
 }
 
@@ -82,7 +81,7 @@ export async function startPreviewServer(options: PreviewOptions): Promise<Previ
   await rm(cacheDirectory, { recursive: true, force: true });
   await mkdir(cacheDirectory, { recursive: true });
   await mkdir(documentDirectory, { recursive: true });
-  const adapters = createNodeAdapters(documentDirectory);
+  const adapters = createNodeAdapters(documentDirectory, cacheDirectory);
 
   const app = Fastify({ bodyLimit: MAX_CALL_BYTES, forceCloseConnections: true });
   app.addHook('onRequest', rejectOtherOrigins);

@@ -9,7 +9,7 @@ import { setTimeout } from 'node:timers/promises';
 import { startDevServer } from '@paperdesk/server/dev';
 import getPort, { portNumbers } from 'get-port';
 
-import { startPreviewServer } from './server/previewServer.mjs';
+import { startPreviewServer } from './server/previewServer';
 
 const APP_DIRECTORY = path.join(import.meta.dirname, '..');
 

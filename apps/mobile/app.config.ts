@@ -1,0 +1,84 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.paperdesk.mobile';
+
+// The light `accent` and dark `surface` of src/ui/theme.ts, which only React Native can import.
+const ACCENT_COLOR = '#17553B';
+const DARK_SURFACE_COLOR = '#1B1812';
+
+/** The app never asks to read the library, but the App Store requires this text of linked APIs. */
+const PHOTOS_PURPOSE = 'Paperdesk turns the photos that you choose into a PDF.';
+
+/** Added by the template or by a library, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+const config: ExpoConfig = {
+  name: 'Paperdesk',
+  slug: 'paperdesk',
+  version,
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: ACCENT_COLOR,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: true,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: ACCENT_COLOR,
+    },
+  },
+  plugins: [
+    './plugins/withBackupRules.cjs',
+    // The interface is in English, and page coordinates must not be mirrored.
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Paperdesk uses the camera to photograph the pages of your PDF.',
+        photosPermission: PHOTOS_PURPOSE,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PHOTOS_PURPOSE,
+        savePhotosPermission: 'Paperdesk saves the pages that you export as photos.',
+        granularPermissions: [],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        // Android masks the splash image with a circle, as it does the adaptive icon.
+        image: './assets/adaptive-icon.png',
+        imageWidth: 280,
+        backgroundColor: ACCENT_COLOR,
+        dark: { backgroundColor: DARK_SURFACE_COLOR },
+      },
+    ],
+  ],
+};
+
+export default function getConfig(): ExpoConfig {
+  // Expo CLI sets NODE_ENV for a release bundle, but only after it has loaded this module.
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^/\s]\S*$/.test(serverUrl)) {
+    throw new Error(`A release needs an https URL in EXPO_PUBLIC_SERVER_URL, got "${serverUrl}"`);
+  }
+  return config;
+}

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import configPlugins from 'expo/config-plugins.js';
+import plist from 'plist';
+
+import { APP_DIRECTORY, runExpoTool } from './expoCli';
+
+const { Manifest } = configPlugins.AndroidConfig;
+
+const CONFIGURATION_FILES = ['app.config.ts', 'package.json', 'assets', 'plugins'];
+
+const EXPECTED_IOS_PURPOSES = [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.CAMERA',
+  'android.permission.INTERNET',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+function verifyIosProject(iosDirectory: string): void {
+  const readText = (file: string): string => readFileSync(path.join(iosDirectory, file), 'utf8');
+  const info = plist.parse(readText('Paperdesk/Info.plist'));
+
+  // expo-dev-client needs this key, and adds the build phase that removes it from a release.
+  assert.match(readText('Paperdesk.xcodeproj/project.pbxproj'), /Strip Local Network Keys/);
+  delete info.NSLocalNetworkUsageDescription;
+
+  const purposes = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+  assert.deepEqual(purposes.sort(), EXPECTED_IOS_PURPOSES);
+  assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+  assert.notEqual(info.UIFileSharingEnabled, true, 'The Files app must not see private storage');
+  console.log(`Info.plist: ${purposes.join(', ')}`);
+}
+
+/** Returns the manifests that Gradle merges into the app's own in a release build. */
+function listLibraryManifests(): string[] {
+  const runAutolinking = (command: string) =>
+    JSON.parse(runExpoTool('autolinking', [command, '--platform', 'android', '--json']));
+  const libraries: { sourceDir: string }[] = [
+    ...runAutolinking('resolve').modules.flatMap((module) => module.projects ?? []),
+    ...Object.values(runAutolinking('react-native-config').dependencies).flatMap(
+      (dependency) => dependency.platforms.android ?? [],
+    ),
+  ];
+  return libraries
+    .flatMap(({ sourceDir }) =>
+      ['main', 'release'].map((variant) =>
+        path.join(sourceDir, 'src', variant, 'AndroidManifest.xml'),
+      ),
+    )
+    .filter((manifestPath) => existsSync(manifestPath));
+}
+
+async function verifyAndroidProject(androidDirectory: string): Promise<void> {
+  const sourceDirectory = path.join(androidDirectory, 'app/src/main');
+  const manifestPaths = [
+    path.join(sourceDirectory, 'AndroidManifest.xml'),
+    ...listLibraryManifests(),
+  ];
+  const manifests = await Promise.all(manifestPaths.map(Manifest.readAndroidManifestAsync));
+
+  const declarations = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+  const permissions = new Set(declarations.map(({ $ }) => $['android:name']));
+  for (const { $ } of declarations) {
+    if ($['tools:node'] === 'remove') permissions.delete($['android:name']);
+  }
+  assert.deepEqual([...permissions].sort(), EXPECTED_ANDROID_PERMISSIONS);
+
+  const attributes = Manifest.getMainApplicationOrThrow(manifests[0]).$;
+  assert.notEqual(attributes['android:usesCleartextTraffic'], 'true');
+  assert.equal(attributes['android:allowBackup'], 'true');
+  for (const name of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+    const rulesPath = path.join(sourceDirectory, `${attributes[name]?.replace('@', 'res/')}.xml`);
+    assert.match(readFileSync(rulesPath, 'utf8'), /<include domain="file" path="library" \/>/);
+  }
+  console.log(
+    `AndroidManifest.xml, with ${manifests.length - 1} libraries: ${[...permissions].join(', ')}`,
+  );
+}
+
+/** Generates the native projects in a temporary directory and checks their configuration. */
+export async function verifyNativeProjects(): Promise<void> {
+  const projectDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-prebuild-'));
+  try {
+    for (const name of CONFIGURATION_FILES) {
+      cpSync(path.join(APP_DIRECTORY, name), path.join(projectDirectory, name), {
+        recursive: true,
+      });
+    }
+    const moduleDirectory = path.join(APP_DIRECTORY, '../../node_modules');
+    symlinkSync(moduleDirectory, path.join(projectDirectory, 'node_modules'), 'junction');
+    runExpoTool('cli', ['prebuild', '--no-install'], { projectDirectory });
+
+    verifyIosProject(path.join(projectDirectory, 'ios'));
+    await verifyAndroidProject(path.join(projectDirectory, 'android'));
+  } finally {
+    rmSync(projectDirectory, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,6 @@
+import { verifyBundles, verifyHttpsRequirement } from './release/verifyBundles';
+import { verifyNativeProjects } from './release/verifyNativeProjects';
+
+verifyHttpsRequirement();
+await verifyNativeProjects();
+verifyBundles();
