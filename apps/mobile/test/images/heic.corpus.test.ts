@@ -1,0 +1,31 @@
+import { readFileSync } from 'node:fs';
+
+import { listCorpusFiles } from '@paperdesk/test-support/corpus';
+import { decodeImage } from '@paperdesk/test-support/decodeImage';
+import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { getCoarseDifference } from '@paperdesk/test-support/testImages';
+import convertHeic from 'heic-convert';
+import { expect, test } from 'vitest';
+
+import { createDocumentFromDraft } from '../../src/library/images/createFromDraft';
+import { updateSettings } from '../../src/library/settings';
+import { setUpTestLibrary } from '../library/testLibrary';
+import { addPhotos } from './addPhotos';
+
+const context = setUpTestLibrary();
+const heicFiles = listCorpusFiles('images').filter(({ traits }) => traits.includes('heic'));
+
+test.each(heicFiles)('$path becomes an upright page under a .jpeg name', async (file) => {
+  await updateSettings(context.library, { defaultPageSize: 'Fit' });
+  await addPhotos(context, [{ path: file.absolutePath, name: 'photo.jpeg' }]);
+
+  const { filePath } = await createDocumentFromDraft(context.library);
+
+  const pdfPath = context.resolvePath(filePath);
+  expect(getQpdfWarnings(pdfPath)).toEqual([]);
+  const page = renderWithPoppler(pdfPath, { scale: 1 / 8 });
+  expect(8 * page.width).toBe(file.exifOrientation > 4 ? file.height : file.width);
+  const source = await convertHeic({ buffer: readFileSync(file.absolutePath), format: 'JPEG' });
+  expect(await getCoarseDifference(page, await decodeImage(source))).toBeLessThan(4);
+});
