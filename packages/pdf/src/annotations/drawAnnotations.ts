@@ -10,6 +10,7 @@ import type { AnnotationContent } from '@paperdesk/contracts';
 import { getTextBlock, getUprightFrame, type UprightFrame } from '@paperdesk/geometry';
 
 import { appendPageContent } from '../document/appendPageContent';
+import { lowerFieldBackgrounds } from '../document/lowerFieldBackgrounds';
 import { getPage, readPageGeometry } from '../document/pages';
 import type { LoadFont } from '../text/fonts';
 import { layoutText } from '../text/layoutText';
@@ -76,7 +77,8 @@ export async function drawAnnotations(
     await reportProgress(groupIndex, groups.length);
     const page = getPage(document, pageIndex);
     const { rotationDegrees } = readPageGeometry(page);
-    const drawings: PDFOperator[][] = [];
+    const drawnRects = pageAnnotations.map(({ rect }) => rect);
+    const drawings = [lowerFieldBackgrounds(page, drawnRects)];
     for (const annotation of pageAnnotations) {
       const frame = getUprightFrame(annotation, rotationDegrees);
       const operators = await drawAnnotation(annotation, frame, loadFont, textWriter);

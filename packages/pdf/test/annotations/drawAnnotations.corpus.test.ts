@@ -19,8 +19,8 @@ import { pdfium } from '../support/pdfFiles';
 import { flattenPdf, flattenText } from './flattenPdf';
 import { BIDIRECTIONAL_TEXTS, cleanText, removeWhitespace, SAMPLE_TEXTS } from './sampleTexts';
 
-/** Pages are rendered so that their shorter side has this length. */
-const PAGE_SIZE_PIXELS = 400;
+/** The shorter side of a rendered page. At a whole number, float error could change the size. */
+const PAGE_SIZE_PIXELS = 400.5;
 /** The pixels that the annotations cover. The highlight fills them. */
 const REGION = { x: 60, y: 80, width: 160, height: 60 };
 const TEXT = 'Zoë签名';

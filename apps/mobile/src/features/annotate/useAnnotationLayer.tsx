@@ -1,8 +1,8 @@
 import type { PageGeometry } from '@paperdesk/contracts';
+import { getPageGeometry } from '@paperdesk/geometry';
 import { useMemo, type ReactElement } from 'react';
 
 import type { Annotations } from '../../library/annotations/annotationChanges';
-import { getPageGeometry } from '../../library/annotations/annotationContent';
 import type { DraggedBox } from './draggedBox';
 import { PageHighlights, PageMarks } from './PageAnnotations';
 import { useTextOutlines } from './useTextOutlines';

@@ -1,7 +1,8 @@
+import { getPageGeometry } from '@paperdesk/geometry';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDisplayRect, getPageGeometry } from '../../library/annotations/annotationContent';
+import { getDisplayRect } from '../../library/annotations/annotationContent';
 import type { AnnotationRow } from '../../library/schema';
 import { useDocumentRows } from '../../services/libraryHooks';
 import { useOverlays } from '../../ui/overlays/overlayContext';

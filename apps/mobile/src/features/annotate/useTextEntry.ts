@@ -1,8 +1,8 @@
 import type { PageGeometry } from '@paperdesk/contracts';
+import { getPageGeometry } from '@paperdesk/geometry';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { getPageGeometry } from '../../library/annotations/annotationContent';
 import type { AnnotationSession } from '../../library/annotations/annotationSession';
 import { fitText, type TextProblem } from '../../library/annotations/fitText';
 import type { AnnotationRow } from '../../library/schema';

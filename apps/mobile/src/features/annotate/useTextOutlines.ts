@@ -1,10 +1,9 @@
 import type { PageGeometry } from '@paperdesk/contracts';
-import { getTextBlock, getUprightFrame } from '@paperdesk/geometry';
+import { getPageGeometry, getTextBlock, getUprightFrame } from '@paperdesk/geometry';
 import { useEffect, useState } from 'react';
 
 import type { EngineClient } from '../../engine/engineClient';
 import type { Annotations } from '../../library/annotations/annotationChanges';
-import { getPageGeometry } from '../../library/annotations/annotationContent';
 import type { AnnotationRow } from '../../library/schema';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
