@@ -22,6 +22,9 @@ export async function openNodeDatabase(
       return [];
     },
     async close() {
+      if (!connection.open) return;
+      // libsql holds a transaction's lock until its statements are garbage-collected.
+      if (connection.inTransaction) connection.exec('ROLLBACK');
       connection.close();
     },
   };
