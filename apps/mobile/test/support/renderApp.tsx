@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createChromiumTransport } from '@paperdesk/node-host/chromiumTransport';
-import { cleanup, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/services';
@@ -29,7 +29,7 @@ const chromiumTransport = createChromiumTransport(documentDirectory);
 let appProcess: ReturnType<typeof startAppProcess> | undefined;
 
 async function terminateApp() {
-  cleanup();
+  await cleanupAsync();
   await appProcess?.terminate();
   appProcess = undefined;
 }
