@@ -37,6 +37,8 @@ export interface CrossReference extends Section {
   header: PDFHeader;
   /** The number of bytes before `%PDF`. All other offsets are relative to it. */
   headerOffset: number;
+  /** The lowest object number above all that the file has used. */
+  size: number;
 }
 
 function readStreamSection(reader: ObjectReader, offset: number): Section {
@@ -76,9 +78,8 @@ function readTableLocations(reader: ObjectReader): Section['locations'] {
           offset > 0 ? { kind: 'uncompressed', offset } : { kind: 'free' },
         );
       } else {
+        // PDFium ignores a table's free entries: it still displays such an object if referenced.
         reader.expectKeyword('f');
-        // PDFium ignores a free entry whose generation number was not incremented.
-        if (generationNumber > 0) locations.set(objectNumber, { kind: 'free' });
       }
     }
   }
@@ -130,6 +131,12 @@ function verifyOffsets(reader: ObjectReader, { locations }: Section): void {
   }
 }
 
+function computeSize({ trailer, locations }: Section): number {
+  let size = lookupNumber(trailer, 'Size') ?? 0;
+  for (const objectNumber of locations.keys()) size = Math.max(size, objectNumber + 1);
+  return size;
+}
+
 /** Returns null if the file is encrypted or its cross-reference sections are damaged. */
 export function readCrossReference(bytes: Uint8Array, context: PDFContext): CrossReference | null {
   const header = /%PDF-(\d)\.(\d)/.exec(arrayAsString(bytes.subarray(0, HEADER_SEARCH_BYTES)));
@@ -149,6 +156,7 @@ export function readCrossReference(bytes: Uint8Array, context: PDFContext): Cros
       ...section,
       header: PDFHeader.forVersion(Number(header[1]), Number(header[2])),
       headerOffset: header.index,
+      size: computeSize(section),
     };
   } catch {
     return null;

@@ -19,7 +19,7 @@ const MIN_CHUNK_BYTES = 16 * 1024;
 
 /** ISO 32000-2, table 18. */
 const ENTRY_TYPE = { free: 0, uncompressed: 1, compressed: 2 } as const;
-const FREE_LIST_HEAD = PDFRef.of(0, 65535);
+const MAX_GENERATION_NUMBER = 65535;
 
 type CrossReferenceEntry = Parameters<typeof PDFCrossRefStream.of>[1][number];
 
@@ -28,13 +28,12 @@ export class FileWriter {
   private offset: number;
   private readonly chunks: Uint8Array[] = [];
   private readonly shortWrites: Uint8Array[] = [];
-  private readonly entries: CrossReferenceEntry[] = [
-    { type: ENTRY_TYPE.free, ref: FREE_LIST_HEAD, nextFreeObjectNumber: 0 },
-  ];
+  private readonly entries: CrossReferenceEntry[] = [];
 
   /** `offset` is the position of the first written byte, relative to the file header. */
   constructor(offset: number) {
     this.offset = offset;
+    this.addFreeEntry(0);
   }
 
   /** Returns what was written since the previous call. */
@@ -51,6 +50,12 @@ export class FileWriter {
   writeObject(ref: PDFRef, object: PDFObject): void {
     this.entries.push({ type: ENTRY_TYPE.uncompressed, ref, offset: this.offset });
     this.writeDefinition(ref, object);
+  }
+
+  /** Marks `objectNumber` as free and never to be reused. */
+  addFreeEntry(objectNumber: number): void {
+    const ref = PDFRef.of(objectNumber, MAX_GENERATION_NUMBER);
+    this.entries.push({ type: ENTRY_TYPE.free, ref, nextFreeObjectNumber: 0 });
   }
 
   /** Lists `memberRefs`, in order, as the contents of the object stream `objectStreamRef`. */
@@ -74,6 +79,7 @@ export class FileWriter {
       const table = PDFCrossRefSection.create();
       for (const entry of entries) {
         if ('offset' in entry) table.addEntry(entry.ref, entry.offset);
+        else if (entry.ref.objectNumber > 0) table.addDeletedEntry(entry.ref, 0);
       }
       trailer.set(PDFName.of('Size'), PDFNumber.of(nextObjectNumber));
       this.writeText(`${table.toString()}trailer\n${trailer.toString()}\n`);

@@ -1,14 +1,18 @@
-import { type PDFContext, PDFDict, PDFDocument, PDFName, PDFRef } from '@cantoo/pdf-lib';
+import { PDFDict, PDFDocument, PDFName, PDFRef } from '@cantoo/pdf-lib';
 import { AppError } from '@paperdesk/contracts';
 
 import type { Protection } from '../encryption/securityHandler';
 import { withDocument } from '../pdfium/openDocument';
 import type { Pdfium } from '../pdfium/pdfium';
-import { saveAsCopy } from '../pdfium/saveAsCopy';
-import { type CrossReference, readCrossReference } from './crossReference';
-import { lookupNumber } from './lookup';
-import { createObjectLoader, enableLazyLoading, type ObjectLoader } from './objectLoader';
+import { type IndexedFile, openOriginal, openRepairedCopy, type OriginalFile } from './indexedFile';
+import { enableLazyLoading } from './objectLoader';
 import { normalizePageTree } from './pageTree';
+
+/**
+ * Some producers refer to objects just beyond /Size that they never wrote. New objects skip this
+ * many numbers, so that they do not become the targets of such references.
+ */
+export const RESERVED_OBJECT_COUNT = 64;
 
 export interface PdfSource {
   pdfium: Pdfium;
@@ -17,19 +21,12 @@ export interface PdfSource {
   password?: string;
 }
 
-/** An unencrypted file whose objects can be loaded by number. */
-export interface IndexedFile {
-  bytes: Uint8Array;
-  crossReference: CrossReference;
-  loadObject: ObjectLoader;
-}
-
 interface LoadedDocument {
   document: PDFDocument;
   /** Undefined if the source is not encrypted. */
   protection?: Protection;
   /** Undefined if the source had to be decrypted or repaired. */
-  original?: IndexedFile;
+  original?: OriginalFile;
 }
 
 /** Opening the file in PDFium also checks the password, the size and the page count. */
@@ -43,60 +40,14 @@ function readProtection({ pdfium, bytes, password = '' }: PdfSource): Protection
   });
 }
 
-/** Returns PDFium's decrypted and repaired copy, which has the source's object numbers. */
-function openRepairedCopy(source: PdfSource, context: PDFContext): IndexedFile {
-  const bytes = withDocument(source.pdfium, source.bytes, source.password, (document) =>
-    saveAsCopy(document, { removeSecurity: true }),
-  );
-  const crossReference = readCrossReference(bytes, context);
-  if (crossReference === null) throw new AppError('corrupt_file', 'the repaired copy is damaged');
-  const loadObject = createObjectLoader(bytes, crossReference);
-  return {
-    bytes,
-    crossReference,
-    loadObject(objectNumber) {
-      try {
-        return loadObject(objectNumber);
-      } catch (cause) {
-        throw new AppError('corrupt_file', `object ${objectNumber} is malformed`, { cause });
-      }
-    },
-  };
-}
-
-/** Returns undefined for an encrypted or damaged file. Only malformed objects come from PDFium. */
-function openOriginal(source: PdfSource, context: PDFContext): IndexedFile | undefined {
-  const { bytes } = source;
-  const crossReference = readCrossReference(bytes, context);
-  if (crossReference === null) return undefined;
-  const loadObject = createObjectLoader(bytes, crossReference);
-  let repairedCopy: IndexedFile | undefined;
-  return {
-    bytes,
-    crossReference,
-    loadObject(objectNumber) {
-      try {
-        return loadObject(objectNumber);
-      } catch {
-        repairedCopy ??= openRepairedCopy(source, context);
-        return repairedCopy.loadObject(objectNumber);
-      }
-    },
-  };
-}
-
 /** Replaces the contents of the empty `document` with those of the file. */
 function attachFile(document: PDFDocument, file: IndexedFile): void {
   const { context, catalog } = document;
-  const { header, trailer, locations } = file.crossReference;
+  const { header, trailer, size } = file.crossReference;
   for (const [ref] of context.enumerateIndirectObjects()) context.delete(ref);
   enableLazyLoading(context, file.loadObject);
 
-  // New objects never reuse a number, not even that of a free object.
-  context.largestObjectNumber = (lookupNumber(trailer, 'Size') ?? 1) - 1;
-  for (const objectNumber of locations.keys()) {
-    context.largestObjectNumber = Math.max(context.largestObjectNumber, objectNumber);
-  }
+  context.largestObjectNumber = size - 1 + RESERVED_OBJECT_COUNT;
 
   const [Root, Info, ID] = ['Root', 'Info', 'ID'].map((key) => trailer.get(PDFName.of(key)));
   const storedCatalog = context.lookup(Root);

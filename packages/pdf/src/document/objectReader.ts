@@ -11,7 +11,7 @@ import {
 
 /**
  * Gives pdf-lib's parser random access. By itself it reads a file front to back and ignores the
- * cross-reference sections, so it revives freed objects, and it copies every stream.
+ * cross-reference sections, so it can pick a stale object, and it copies every stream.
  * Methods throw on malformed input: recovery is left to PDFium.
  */
 export class ObjectReader extends PDFParser {

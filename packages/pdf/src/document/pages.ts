@@ -8,7 +8,9 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import { AppError, type PageGeometry, type Rect } from '@paperdesk/contracts';
-import { getBoundingRect, getRotatedSize, normalizeRotation } from '@paperdesk/geometry';
+import { getBoundingRect } from '@paperdesk/geometry';
+
+import { computePageGeometry } from './pageBoxes';
 
 /** What PDFium assumes for a missing or empty /MediaBox. */
 const LETTER_BOX: Rect = { x: 0, y: 0, width: 612, height: 792 };
@@ -41,34 +43,20 @@ function convertToNumber(object: PDFObject | undefined): number {
   return object instanceof PDFNumber ? object.asNumber() : 0;
 }
 
-function discardEmptyRect(rect: Rect): Rect | undefined {
-  return rect.width > 0 && rect.height > 0 ? rect : undefined;
-}
-
 function readBox(page: PDFPage, key: PDFName): Rect | undefined {
   const box = lookupInherited(page, key);
   if (!(box instanceof PDFArray) || box.size() !== 4) return undefined;
-  return discardEmptyRect(
-    getBoundingRect([
-      [convertToNumber(box.lookup(0)), convertToNumber(box.lookup(1))],
-      [convertToNumber(box.lookup(2)), convertToNumber(box.lookup(3))],
-    ]),
-  );
-}
-
-function intersectRects(first: Rect, second: Rect): Rect | undefined {
-  const x = Math.max(first.x, second.x);
-  const y = Math.max(first.y, second.y);
-  const width = Math.min(first.x + first.width, second.x + second.width) - x;
-  const height = Math.min(first.y + first.height, second.y + second.height) - y;
-  return discardEmptyRect({ x, y, width, height });
+  const rect = getBoundingRect([
+    [convertToNumber(box.lookup(0)), convertToNumber(box.lookup(1))],
+    [convertToNumber(box.lookup(2)), convertToNumber(box.lookup(3))],
+  ]);
+  return rect.width > 0 && rect.height > 0 ? rect : undefined;
 }
 
 /** Returns the geometry with which PDFium displays `page`. */
 export function readPageGeometry(page: PDFPage): PageGeometry {
   const mediaBox = readBox(page, PDFName.MediaBox) ?? LETTER_BOX;
-  const cropBox = intersectRects(mediaBox, readBox(page, PDFName.CropBox) ?? mediaBox) ?? mediaBox;
+  const cropBox = readBox(page, PDFName.CropBox) ?? mediaBox;
   const quarterTurnCount = Math.trunc(convertToNumber(lookupInherited(page, PDFName.Rotate)) / 90);
-  const rotationDegrees = normalizeRotation(quarterTurnCount * 90);
-  return { ...getRotatedSize(cropBox, rotationDegrees), rotationDegrees, cropBox };
+  return computePageGeometry(mediaBox, cropBox, quarterTurnCount);
 }

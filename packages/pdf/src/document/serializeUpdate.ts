@@ -4,11 +4,13 @@ import {
   PDFNumber,
   type PDFObject,
   PDFRawStream,
+  PDFRef,
   PDFStream,
 } from '@cantoo/pdf-lib';
 
 import { FileWriter } from './fileWriter';
-import type { IndexedFile } from './loadDocument';
+import type { OriginalFile } from './indexedFile';
+import { RESERVED_OBJECT_COUNT } from './loadDocument';
 import { createTrailer } from './trailer';
 
 function isSameView(first: Uint8Array, second: Uint8Array): boolean {
@@ -29,12 +31,12 @@ function isUnchanged(current: PDFObject, stored: PDFObject | undefined): boolean
 }
 
 /**
- * Yields the original bytes, then an incremental update (ISO 32000-2, 7.5.6) with the new and
- * changed objects and the original's kind of cross-reference section.
+ * Yields the original bytes, then an incremental update (ISO 32000-2, 7.5.6) with the new,
+ * changed and repaired objects and the original's kind of cross-reference section.
  */
 export async function* serializeUpdate(
   document: PDFDocument,
-  { bytes, crossReference, loadObject }: IndexedFile,
+  { bytes, crossReference, loadObject, repairedObjectNumbers }: OriginalFile,
 ): AsyncGenerator<Uint8Array> {
   await document.flush();
   const { context } = document;
@@ -46,7 +48,14 @@ export async function* serializeUpdate(
   writer.writeText('\n');
   // Loading is lazy, so this lists only the objects that the edit read or created.
   for (const [ref, object] of context.enumerateIndirectObjects()) {
-    if (!isUnchanged(object, loadObject(ref.objectNumber))) writer.writeObject(ref, object);
+    const isRepaired = repairedObjectNumbers.has(ref.objectNumber);
+    if (isRepaired || !isUnchanged(object, loadObject(ref.objectNumber))) {
+      writer.writeObject(ref, object);
+    }
+  }
+  for (let index = 0; index < RESERVED_OBJECT_COUNT; index++) {
+    const objectNumber = crossReference.size + index;
+    if (context.lookup(PDFRef.of(objectNumber)) === undefined) writer.addFreeEntry(objectNumber);
   }
   writer.writeCrossReference(crossReference.kind, trailer, context.largestObjectNumber + 1);
   yield* writer.takeChunks();

@@ -11,8 +11,10 @@ import {
   stroke,
 } from '@cantoo/pdf-lib';
 import type { SignaturePlacement } from '@paperdesk/contracts';
+import { inflateRect } from '@paperdesk/geometry';
 
 import { appendPageContent } from '../document/appendPageContent';
+import { lowerFieldBackgrounds } from '../document/lowerFieldBackgrounds';
 import { getPage, readPageGeometry } from '../document/pages';
 import { traceSignaturePath } from './signaturePath';
 
@@ -35,9 +37,13 @@ export function drawSignatures(
   for (const pageIndex of new Set(signatures.map((signature) => signature.pageIndex))) {
     const page = getPage(document, pageIndex);
     const { rotationDegrees } = readPageGeometry(page);
-    const operators = signatures
-      .filter((signature) => signature.pageIndex === pageIndex)
-      .flatMap((signature) => strokeSignature(signature, rotationDegrees));
-    appendPageContent(page, operators);
+    const pageSignatures = signatures.filter((signature) => signature.pageIndex === pageIndex);
+    const inkRects = pageSignatures.map(({ rect, strokeWidth }) =>
+      inflateRect(rect, strokeWidth / 2),
+    );
+    appendPageContent(page, [
+      ...lowerFieldBackgrounds(page, inkRects),
+      ...pageSignatures.flatMap((signature) => strokeSignature(signature, rotationDegrees)),
+    ]);
   }
 }

@@ -12,12 +12,18 @@ const COORDINATE_DECIMAL_COUNT = 3;
 /** A smaller width or height is rounding error in the bounds of a straight line. */
 const MIN_EXTENT = 1e-9;
 
+/** svgpath does not throw: it keeps the segments that precede a syntax error. */
+function parseStrictly(svgPath: string): SvgPath {
+  const path = parseSvgPath(svgPath);
+  if ('err' in path && path.err) throw new AppError('invalid_request', String(path.err));
+  return path;
+}
+
 /** Returns absolute M, L, H, V, Q, C and Z segments, without the moves that draw nothing. */
 function normalizePath(svgPath: string): SvgPath {
   const segments: string[] = [];
   let pendingMove = '';
-  // svgpath yields no segments for a path with a syntax error.
-  parseSvgPath(svgPath)
+  parseStrictly(svgPath)
     .abs()
     .unshort()
     .unarc()
@@ -30,9 +36,9 @@ function normalizePath(svgPath: string): SvgPath {
       }
     });
   if (segments.length === 0) {
-    throw new AppError('invalid_request', 'svgPath is malformed or has no drawing command');
+    throw new AppError('invalid_request', 'svgPath has no drawing command');
   }
-  return parseSvgPath(segments.join(''));
+  return parseStrictly(segments.join(''));
 }
 
 /** Maps the interval from `min` to `max` onto 0 to `length`, or an empty one onto the midpoint. */

@@ -1,0 +1,153 @@
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { getDisplayToPdfMatrix, transformRect } from '@paperdesk/geometry';
+import { startEngine } from '@paperdesk/node-host/engineHost';
+import { findChangedRect } from '@paperdesk/test-support/bitmap';
+import { runCommand } from '@paperdesk/test-support/command';
+import { listCorpusFiles } from '@paperdesk/test-support/corpus';
+import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+const NEW_PASSWORD = 'clé secrète';
+/** Not an integer: decryption rounds page boxes to 32-bit floats, and Poppler rounds sizes up. */
+const SHORT_SIDE_PIXELS = 199.37;
+const SIGNATURE_PIXEL_RECT = { x: 10, y: 10, width: 150, height: 60 };
+/** The stroke's overhang and antialiasing, on both sides. */
+const TOLERANCE_PIXELS = 4;
+
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-write-'));
+const engine = await startEngine(rootDirectory);
+afterAll(async () => {
+  await engine.close();
+  rmSync(rootDirectory, { recursive: true });
+});
+
+function resolvePath(file) {
+  return path.join(rootDirectory, file.path);
+}
+
+/** Omits file names, offsets and object numbers, which a rewrite changes. */
+function listWarningKinds(file) {
+  return getQpdfWarnings(resolvePath(file), file).map((warning) =>
+    warning.replace(/^.*: /, '').replace(/\d+/g, 'N'),
+  );
+}
+
+function readStructure(file) {
+  const keyArgs = ['pages', 'acroform', 'outlines', 'encrypt'].map((key) => `--json-key=${key}`);
+  const args = [`--password=${file.password ?? ''}`, '--warning-exit-0', '--json', ...keyArgs];
+  const json = JSON.parse(runCommand('qpdf', [...args, resolvePath(file)]).stdout.toString());
+  const listTitles = (items) => items.flatMap(({ title, kids }) => [title, ...listTitles(kids)]);
+  return {
+    encrypt: json.encrypt,
+    contents: {
+      pageCount: json.pages.length,
+      fieldNames: json.acroform.fields.map((field) => field.fullname),
+      outlineTitles: listTitles(json.outlines),
+    },
+  };
+}
+
+function listSignatureStatuses(file) {
+  const { stdout } = runCommand('pdfsig', ['-nocert', resolvePath(file)], [0, 1]);
+  return stdout.toString().match(/Signature Validation: .*/g);
+}
+
+describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
+  const { absolutePath, password, isEncrypted, needsPassword, signatureCount } = corpusFile;
+  const inputFile = { path: path.basename(absolutePath), password };
+  const signedFile = { path: `signed-${inputFile.path}`, password };
+  const protectedFile = { path: `protected-${inputFile.path}`, password: NEW_PASSWORD };
+  const unprotectedFile = { path: `unprotected-${inputFile.path}` };
+  let scale, info, source;
+
+  function renderPage(file) {
+    return renderWithPoppler(resolvePath(file), { scale, password: file.password });
+  }
+
+  function compareWithSource(file) {
+    return {
+      ...readStructure(file),
+      newWarnings: listWarningKinds(file).filter((kind) => !source.warningKinds.includes(kind)),
+      changedRect: findChangedRect(source.page, renderPage(file)),
+    };
+  }
+
+  beforeAll(async () => {
+    copyFileSync(absolutePath, resolvePath(inputFile));
+    info = await engine.call('inspectDocument', { inputFile });
+    const [page] = info.pages;
+    scale = SHORT_SIDE_PIXELS / Math.min(page.width, page.height);
+    source = {
+      ...readStructure(inputFile),
+      page: renderPage(inputFile),
+      warningKinds: listWarningKinds(inputFile),
+    };
+
+    const displayRect = transformRect(SIGNATURE_PIXEL_RECT, [1 / scale, 0, 0, 1 / scale, 0, 0]);
+    const signature = {
+      pageIndex: 0,
+      rect: transformRect(displayRect, getDisplayToPdfMatrix(page)),
+      svgPath: 'M0 0V10H30V0Q15 10 0 0',
+      color: '#c000c0',
+      strokeWidth: 2 / scale,
+    };
+    await engine.call('applySignatures', {
+      inputFile,
+      signatures: [signature],
+      outputPath: signedFile.path,
+    });
+    await engine.call('encryptDocument', {
+      inputFile,
+      newPassword: NEW_PASSWORD,
+      outputPath: protectedFile.path,
+    });
+    await engine.call('decryptDocument', {
+      inputFile: protectedFile,
+      outputPath: unprotectedFile.path,
+    });
+  });
+
+  test('signing changes only the pixels of the signature', () => {
+    const { changedRect, ...result } = compareWithSource(signedFile);
+
+    expect(result).toMatchObject({ contents: source.contents, newWarnings: [] });
+    for (const [key, expected] of Object.entries(SIGNATURE_PIXEL_RECT)) {
+      expect(Math.abs(changedRect[key] - expected), key).toBeLessThanOrEqual(TOLERANCE_PIXELS);
+    }
+  });
+
+  test.each([
+    ['protected', protectedFile, { encrypted: true, parameters: { R: 6 } }],
+    ['unprotected', unprotectedFile, { encrypted: false }],
+  ])('the %s copy matches the source', (_name, file, encrypt) => {
+    expect(compareWithSource(file)).toMatchObject({
+      encrypt,
+      contents: source.contents,
+      newWarnings: [],
+      changedRect: null,
+    });
+  });
+
+  if (isEncrypted) {
+    test('signing keeps the protection', async () => {
+      const signedInfo = await engine.call('inspectDocument', { inputFile: signedFile });
+
+      expect(signedInfo).toMatchObject({
+        isEncrypted,
+        needsPassword,
+        permissions: info.permissions,
+      });
+    });
+  } else if (signatureCount > 0) {
+    test('signing keeps the validity of certificate signatures', () => {
+      const statuses = listSignatureStatuses(signedFile);
+
+      expect(statuses).not.toBeNull();
+      expect(statuses).toEqual(listSignatureStatuses(inputFile));
+    });
+  }
+});
