@@ -82,7 +82,16 @@ test.each([
 ])('a color profile that %s is ignored', (_name, profile) => {
   const bytes = insertSegment(0xe2, `ICC_PROFILE\0\x01\x01${profile}`);
 
-  expect(parseImage(bytes).embeddable.colorProfile).toBeUndefined();
+  expect(parseImage(bytes).embeddable.profileChunks).toBeUndefined();
+});
+
+test('an RGB profile in a grayscale PNG is ignored', async () => {
+  const colorPng = await createQuadrantImage().withIccProfile('p3').png().toBuffer();
+  const grayPng = await createQuadrantImage().toColorspace('b-w').png().toBuffer();
+  const profileChunk = parseImage(colorPng).fileChunks.find((chunk) => chunk.includes('iCCP'));
+  const bytes = Buffer.concat(parseImage(grayPng).fileChunks.toSpliced(2, 0, profileChunk));
+
+  expect(parseImage(bytes).embeddable.profileChunks).toBeUndefined();
 });
 
 test('a PNG with damaged image data is unreadable', () => {
@@ -97,4 +106,11 @@ test('an arithmetic-coded JPEG, which PDF readers cannot draw, is unreadable', (
   bytes[bytes.indexOf(Buffer.of(0xff, 0xc0)) + 1] = 0xc9;
 
   expect(() => parseImage(bytes)).toThrow(UNREADABLE);
+});
+
+test('a JPEG with more pixels than a phone can decode exceeds the limit', () => {
+  const sizeOffset = jpeg.indexOf(Buffer.of(0xff, 0xc0)) + 5;
+  const bytes = Buffer.from(jpeg).fill(0x7f, sizeOffset, sizeOffset + 4);
+
+  expect(() => parseImage(bytes)).toThrow(expect.objectContaining({ code: 'limit_exceeded' }));
 });

@@ -102,6 +102,14 @@ test('the name rules apply to the typed name', async () => {
   expect(screen.getByRole('heading', { name: 'Lease May' })).toBeOnTheScreen();
 });
 
+test('a name without an allowed character is flagged beside its field', async () => {
+  await arrangePhotos(photos.red);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), ' ?: ');
+
+  expect(await screen.findByText(/^Use 1 to 120 characters/)).toBeOnTheScreen();
+});
+
 test('the camera adds one shot after another', async () => {
   app.device.queueCameraPhoto(photos.red);
   app.device.queueCameraPhoto(photos.green);

@@ -1,12 +1,12 @@
-import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { createSolidImage } from '@paperdesk/test-support/testImages';
 
 /** Writes 60 by 80 pixel photos in a new `directory`, which the caller deletes. */
 export async function writeSamplePhotos() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'paperdesk-photos-'));
+  const directory = createTemporaryDirectory();
   const [red, green, blue, truncated] = ['red.jpg', 'green.png', 'blue.jpg', 'truncated.jpg'].map(
     (fileName) => path.join(directory, fileName),
   );

@@ -5,7 +5,7 @@ import { serializeImagePages } from '@paperdesk/pdf/images/serializeImagePages';
 import { withDecodedImage } from '../images/decodeImage';
 import { encodePreview } from '../images/encodeJpeg';
 import { generateImagePages } from '../images/imagePages';
-import { withSourceImage } from '../images/readImage';
+import { readImage } from '../images/readImage';
 import type { Handlers } from '../requestContext';
 
 export const imageHandlers: Handlers<keyof typeof imageMethods> = {
@@ -18,12 +18,10 @@ export const imageHandlers: Handlers<keyof typeof imageMethods> = {
     return { sizeBytes: await context.writeFile(params.outputPath, chunks) };
   },
 
-  createImagePreview({ imagePath, outputPath }, context) {
-    return withSourceImage(imagePath, context, async (source) => {
-      const { orientation } = source;
-      const jpeg = await withDecodedImage(source, (bitmap) => encodePreview(bitmap, orientation));
-      await context.writeFile(outputPath, [jpeg]);
-      return getUprightSize(source, orientation);
-    });
+  async createImagePreview({ imagePath, outputPath }, context) {
+    const file = await readImage(imagePath, context);
+    const jpeg = await withDecodedImage(file, (bitmap) => encodePreview(bitmap, file.orientation));
+    await context.writeFile(outputPath, [jpeg]);
+    return getUprightSize(file, file.orientation);
   },
 };

@@ -1,14 +1,17 @@
 import { AppError } from '@paperdesk/contracts';
-import type { SourceImage } from '@paperdesk/pdf/images/sourceImage';
+
+import type { ImageFile } from './readImage';
 
 /** Runs `useBitmap` on the pixels as stored, before the orientation, and then releases them. */
 export async function withDecodedImage<Result>(
-  { fileChunks, mimeType }: SourceImage,
+  { path, fileChunks, mimeType }: ImageFile,
   useBitmap: (bitmap: ImageBitmap) => Result | Promise<Result>,
 ): Promise<Result> {
   const blob = new Blob(fileChunks, { type: mimeType });
   const bitmap = await createImageBitmap(blob).catch((cause: unknown) => {
-    throw new AppError('unreadable_image', `the ${mimeType} data cannot be decoded`, { cause });
+    throw new AppError('unreadable_image', `${path}: the ${mimeType} data cannot be decoded`, {
+      cause,
+    });
   });
   try {
     return await useBitmap(bitmap);

@@ -4,13 +4,13 @@ import { getUprightSize, rotateOrientation } from '@paperdesk/pdf/images/orienta
 import { parseJpeg } from '@paperdesk/pdf/images/parseJpeg';
 import type { ImagePage } from '@paperdesk/pdf/images/serializeImagePages';
 import { getEmbeddedSize, getImageSizeLimit } from '@paperdesk/pdf/images/sizeBudget';
-import type { EmbeddableImage, SourceImage } from '@paperdesk/pdf/images/sourceImage';
+import type { EmbeddableImage } from '@paperdesk/pdf/images/sourceImage';
 
 import type { RequestContext } from '../requestContext';
 import { withDecodedImage } from './decodeImage';
 import { encodeJpeg } from './encodeJpeg';
 import { encodeLossless } from './encodeLossless';
-import { withSourceImage } from './readImage';
+import { readImages, type ImageFile } from './readImage';
 
 type Params = ParsedEngineParams<'createFromImages'>;
 
@@ -18,13 +18,10 @@ type Params = ParsedEngineParams<'createFromImages'>;
 const IMAGE_BUDGET_BYTES = 0.99 * MAX_PDF_BYTES;
 
 /** Returns the image at full quality. Decodes it only if a PDF cannot store its data. */
-async function toEmbeddableImage(
-  source: SourceImage,
-  jpgQuality: number,
-): Promise<EmbeddableImage> {
-  if (source.embeddable) return source.embeddable;
-  return withDecodedImage(source, (bitmap) =>
-    source.isLossy ? parseJpeg(encodeJpeg(bitmap, jpgQuality)).embeddable : encodeLossless(bitmap),
+async function toEmbeddableImage(file: ImageFile, jpgQuality: number): Promise<EmbeddableImage> {
+  if (file.embeddable) return file.embeddable;
+  return withDecodedImage(file, (bitmap) =>
+    file.isLossy ? parseJpeg(encodeJpeg(bitmap, jpgQuality)).embeddable : encodeLossless(bitmap),
   );
 }
 
@@ -34,11 +31,8 @@ async function measureSizeLimit(
   context: RequestContext,
 ): Promise<number> {
   const imageSizes: number[] = [];
-  for (const { path } of images) {
-    const image = await withSourceImage(path, context, (source) =>
-      toEmbeddableImage(source, jpgQuality),
-    );
-    imageSizes.push(getEmbeddedSize(image));
+  for await (const file of readImages(images, context)) {
+    imageSizes.push(getEmbeddedSize(await toEmbeddableImage(file, jpgQuality)));
     await context.reportProgress(completedCount, images.length);
   }
   return getImageSizeLimit(imageSizes, IMAGE_BUDGET_BYTES);
@@ -50,26 +44,25 @@ export async function* generateImagePages(
   context: RequestContext,
 ): AsyncGenerator<ImagePage> {
   const { images, jpgQuality } = params;
+  let completedCount = 0;
   let sizeLimit: number | undefined;
 
-  async function fitImage(source: SourceImage, imageIndex: number): Promise<EmbeddableImage> {
-    const image = await toEmbeddableImage(source, jpgQuality);
+  async function fitImage(file: ImageFile): Promise<EmbeddableImage> {
+    const image = await toEmbeddableImage(file, jpgQuality);
     // An image within an equal share always fits, so most conversions read each file only once.
     if (getEmbeddedSize(image) <= IMAGE_BUDGET_BYTES / images.length) return image;
-    sizeLimit ??= await measureSizeLimit(params, imageIndex, context);
+    sizeLimit ??= await measureSizeLimit(params, completedCount, context);
     if (getEmbeddedSize(image) <= sizeLimit) return image;
-    const jpeg = await withDecodedImage(source, (bitmap) =>
+    const jpeg = await withDecodedImage(file, (bitmap) =>
       encodeJpeg(bitmap, jpgQuality, sizeLimit),
     );
     return parseJpeg(jpeg).embeddable;
   }
 
-  for (const [imageIndex, { path, rotationDegrees }] of images.entries()) {
-    yield await withSourceImage(path, context, async (source) => {
-      const orientation = rotateOrientation(source.orientation, rotationDegrees);
-      const layout = layOutImagePage(getUprightSize(source, orientation), params);
-      return { image: await fitImage(source, imageIndex), orientation, layout };
-    });
-    await context.reportProgress(imageIndex + 1, images.length);
+  for await (const file of readImages(images, context)) {
+    const orientation = rotateOrientation(file.orientation, file.rotationDegrees);
+    const layout = layOutImagePage(getUprightSize(file, orientation), params);
+    yield { image: await fitImage(file), orientation, layout };
+    await context.reportProgress(++completedCount, images.length);
   }
 }

@@ -4,24 +4,36 @@ import type { SourceImage } from '@paperdesk/pdf/images/sourceImage';
 
 import type { RequestContext } from '../requestContext';
 
-/** Above the 200 megapixels of the largest phone cameras. Decoded, it takes 1 GB. */
-const MAX_IMAGE_PIXELS = 2 ** 28;
+/** A file read has the latency of a bridge round trip, which concurrent reads hide. */
+const READ_AHEAD_COUNT = 3;
 
-/** Runs `useImage` on the parsed file. The message of an expected failure starts with `path`. */
-export async function withSourceImage<Result>(
-  path: string,
-  context: RequestContext,
-  useImage: (image: SourceImage) => Promise<Result>,
-): Promise<Result> {
+/** `path` identifies the image in error messages. */
+export interface ImageFile extends SourceImage {
+  path: string;
+}
+
+export async function readImage(path: string, context: RequestContext): Promise<ImageFile> {
+  const bytes = await context.readFile(path);
   try {
-    const image = parseImage(await context.readFile(path));
-    const pixelCount = image.width * image.height;
-    if (pixelCount > MAX_IMAGE_PIXELS) {
-      throw new AppError('limit_exceeded', `pixelCount ${pixelCount} exceeds ${MAX_IMAGE_PIXELS}`);
-    }
-    return await useImage(image);
+    return { ...parseImage(bytes), path };
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     throw new AppError(error.code, `${path}: ${error.message}`, { cause: error });
   }
+}
+
+/** Yields each of `items` in order, with the image at its `path`. */
+export async function* readImages<Item extends { path: string }>(
+  items: readonly Item[],
+  context: RequestContext,
+): AsyncGenerator<Item & ImageFile> {
+  const pendingReads: Promise<Item & ImageFile>[] = [];
+  for (const item of items) {
+    const read = readImage(item.path, context).then((image) => ({ ...item, ...image }));
+    // A rejection is rethrown when the read is yielded.
+    read.catch(() => undefined);
+    pendingReads.push(read);
+    yield* pendingReads.splice(0, pendingReads.length - READ_AHEAD_COUNT);
+  }
+  yield* pendingReads;
 }

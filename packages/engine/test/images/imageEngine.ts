@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { afterAll, expect } from 'vitest';
 
 /** Starts an engine for the calling test file. Input files have no extension. */
 export async function setUpImageEngine() {
-  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-images-'));
+  const rootDirectory = createTemporaryDirectory();
   const engine = await startEngine(rootDirectory);
   afterAll(async () => {
     await engine.close();

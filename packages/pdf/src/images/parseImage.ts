@@ -8,18 +8,29 @@ import type { SourceImage } from './sourceImage';
 
 const PARSERS = { jpeg: parseJpeg, png: parsePng, webp: parseWebp };
 
-/** Reads the structure of an image without decoding it. Throws `unreadable_image`. */
-export function parseImage(bytes: Bytes): SourceImage {
+/** Above the 200 megapixels of the largest phone cameras. Decoded, it takes 1 GB. */
+const MAX_IMAGE_PIXELS = 2 ** 28;
+
+function parseByContent(bytes: Bytes): SourceImage {
   const format = detectImageFormat(bytes);
   if (format === null || format === 'heic') {
     throw new AppError('unreadable_image', 'expected JPEG, PNG or WebP content');
   }
   try {
-    const image = PARSERS[format](bytes);
-    if (image.width === 0 || image.height === 0) throw new RangeError('width or height is 0');
-    return image;
+    return PARSERS[format](bytes);
   } catch (cause) {
     const message = `the ${format} data is truncated or invalid (${String(cause)})`;
     throw new AppError('unreadable_image', message, { cause });
   }
+}
+
+/** Reads an image's structure without decoding it. Throws `unreadable_image` or `limit_exceeded`. */
+export function parseImage(bytes: Bytes): SourceImage {
+  const image = parseByContent(bytes);
+  const pixelCount = image.width * image.height;
+  if (pixelCount === 0) throw new AppError('unreadable_image', 'width or height is 0');
+  if (pixelCount > MAX_IMAGE_PIXELS) {
+    throw new AppError('limit_exceeded', `pixelCount ${pixelCount} exceeds ${MAX_IMAGE_PIXELS}`);
+  }
+  return image;
 }

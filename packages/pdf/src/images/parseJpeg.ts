@@ -1,6 +1,7 @@
 import type { Size } from '@paperdesk/geometry';
 
-import { countBytes, createDataView, hasPrefix, readAscii, type Bytes } from './imageBytes';
+import { isUsableProfile } from './colorProfile';
+import { createDataView, hasPrefix, type Bytes } from './imageBytes';
 import {
   END_OF_IMAGE,
   readJpegSegments,
@@ -34,11 +35,9 @@ const APPLICATION_SEGMENTS = {
 /** Declares YCbCr. It replaces the file's own JFIF segment, which can hold a thumbnail. */
 const JFIF_SEGMENT = Uint8Array.of(0xff, 0xe0, 0, 16, 74, 70, 73, 70, 0, 1, 1, 0, 0, 1, 0, 1, 0, 0);
 
-/** Offsets in a profile segment's payload (ICC.1, B.4) and in the profile header (ICC.1, 7.2). */
+/** Offsets in a profile segment's payload (ICC.1, B.4). */
 const SEQUENCE_NUMBER_OFFSET = 12;
 const PROFILE_DATA_OFFSET = 14;
-const PROFILE_COLOR_SPACE_OFFSET = 16;
-const PROFILE_COLOR_SPACES = { 1: 'GRAY', 3: 'RGB ', 4: 'CMYK' };
 
 function findSegments(
   segments: JpegSegment[],
@@ -64,22 +63,16 @@ function readFrameHeader(segments: JpegSegment[]): Size & { componentCount: Comp
   return { height: view.getUint16(1), width: view.getUint16(3), componentCount };
 }
 
-/** Ignores a profile that is incomplete or for another color space, as image viewers do. */
 function readColorProfile(
   profileSegments: JpegSegment[],
   componentCount: ComponentCount,
-): EmbeddableImage['colorProfile'] {
+): Bytes[] | undefined {
   const getSequenceNumber = (payload: Bytes): number => payload[SEQUENCE_NUMBER_OFFSET] ?? 0;
   const chunks = profileSegments
     .map(({ payload }) => payload)
     .sort((first, second) => getSequenceNumber(first) - getSequenceNumber(second))
     .map((payload) => payload.subarray(PROFILE_DATA_OFFSET));
-  const [header] = chunks;
-  const isValid =
-    header !== undefined &&
-    readAscii(header, PROFILE_COLOR_SPACE_OFFSET, 4) === PROFILE_COLOR_SPACES[componentCount] &&
-    createDataView(header).getUint32(0) <= countBytes(chunks);
-  return isValid ? { chunks, isDeflated: false } : undefined;
+  return isUsableProfile(chunks, componentCount) ? chunks : undefined;
 }
 
 /** Keeps an allowlist of segments: those that determine the pixels and their colors. */
@@ -109,7 +102,7 @@ export function parseJpeg(bytes: Bytes): SourceImage & { embeddable: EmbeddableI
       chunks,
       bitsPerComponent: 8,
       componentCount,
-      colorProfile: readColorProfile(profileSegments, componentCount),
+      profileChunks: readColorProfile(profileSegments, componentCount),
       // Files with Adobe's segment store CMYK and YCCK with 0 as full ink coverage.
       isInvertedCmyk: componentCount === 4 && adobeSegments.length > 0,
     },

@@ -1,8 +1,10 @@
 import crc32 from 'crc-32';
+import { unzlibSync } from 'fflate';
 
+import { isUsableProfile } from './colorProfile';
 import { createDataView, readAscii, readRange, type Bytes } from './imageBytes';
 import { readExifOrientation } from './orientation';
-import type { EmbeddableImage, SourceImage } from './sourceImage';
+import type { ComponentCount, EmbeddableImage, SourceImage } from './sourceImage';
 
 interface PngChunk {
   type: string;
@@ -41,6 +43,18 @@ function findPayload(chunks: PngChunk[], type: string): Bytes | undefined {
   return chunks.find((chunk) => chunk.type === type && hasValidCrc(chunk))?.payload;
 }
 
+function readColorProfile(chunks: PngChunk[], componentCount: ComponentCount): Bytes[] | undefined {
+  const payload = findPayload(chunks, 'iCCP');
+  if (payload === undefined) return undefined;
+  try {
+    // The profile follows its null-terminated name and the compression method.
+    const profileChunks = [unzlibSync(payload.subarray(payload.indexOf(0) + 2))];
+    return isUsableProfile(profileChunks, componentCount) ? profileChunks : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 /** Returns null for transparency and interlacing, which FlateDecode cannot express. */
 function toEmbeddableImage(chunks: PngChunk[], header: DataView): EmbeddableImage | null {
   const colorType = header.getUint8(9);
@@ -49,20 +63,16 @@ function toEmbeddableImage(chunks: PngChunk[], header: DataView): EmbeddableImag
   const hasOnlyColors = colorType === GRAYSCALE || colorType === TRUECOLOR || palette !== undefined;
   if (!hasOnlyColors || isInterlaced || findPayload(chunks, 'tRNS')) return null;
 
-  const profile = findPayload(chunks, 'iCCP');
+  const componentCount = colorType === GRAYSCALE ? 1 : 3;
   return {
     width: header.getUint32(0),
     height: header.getUint32(4),
     compression: 'png',
     chunks: chunks.filter(({ type }) => type === 'IDAT').map(({ payload }) => payload),
     bitsPerComponent: header.getUint8(8),
-    componentCount: colorType === GRAYSCALE ? 1 : 3,
+    componentCount,
     palette,
-    // The profile follows its null-terminated name and the compression method.
-    colorProfile: profile && {
-      chunks: [profile.subarray(profile.indexOf(0) + 2)],
-      isDeflated: true,
-    },
+    profileChunks: readColorProfile(chunks, componentCount),
   };
 }
 

@@ -37,12 +37,11 @@ const MAX_PAGE_UNITS = 14_400;
 
 function writeColorSpace(output: ObjectOutput, image: EmbeddableImage): PDFObject {
   const { context } = output;
-  const { componentCount, colorProfile, palette } = image;
+  const { componentCount, profileChunks, palette } = image;
   let colorSpace: PDFObject = PDFName.of(DEVICE_COLOR_SPACES[componentCount]);
-  if (colorProfile) {
-    const Filter = colorProfile.isDeflated ? 'FlateDecode' : undefined;
-    const dictionary: PDFDict = context.obj({ N: componentCount, Alternate: colorSpace, Filter });
-    const profileRef = output.writeObject(new ChunkedStream(dictionary, colorProfile.chunks));
+  if (profileChunks) {
+    const dictionary: PDFDict = context.obj({ N: componentCount, Alternate: colorSpace });
+    const profileRef = output.writeObject(new ChunkedStream(dictionary, profileChunks));
     colorSpace = context.obj(['ICCBased', profileRef]);
   }
   if (palette === undefined) return colorSpace;

@@ -1,8 +1,8 @@
 import { countBytes } from './imageBytes';
 import type { EmbeddableImage } from './sourceImage';
 
-export function getEmbeddedSize({ chunks, colorProfile }: EmbeddableImage): number {
-  return countBytes(chunks) + countBytes(colorProfile?.chunks ?? []);
+export function getEmbeddedSize({ chunks, profileChunks = [] }: EmbeddableImage): number {
+  return countBytes(chunks) + countBytes(profileChunks);
 }
 
 /**

@@ -14,7 +14,8 @@ export interface EmbeddableImage extends Size {
   /** Components per color. With a `palette`, each sample is one index into it. */
   componentCount: ComponentCount;
   palette?: Bytes;
-  colorProfile?: { chunks: Bytes[]; isDeflated: boolean };
+  /** The ICC profile. */
+  profileChunks?: Bytes[];
   isInvertedCmyk?: boolean;
 }
 

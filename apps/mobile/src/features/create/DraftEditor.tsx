@@ -82,7 +82,7 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
       >
         <Text variant="caption" color="textMuted">
           {formatCount(pageCount, 'page')}
-          {pageCount > 1 && ' · Tap or drag a page to move it'}
+          {pageCount > 1 && ' · To move one, tap it or hold and drag'}
         </Text>
         <ImageGrid draft={draft} scrollableRef={scrollViewRef} />
         <View style={styles.form}>

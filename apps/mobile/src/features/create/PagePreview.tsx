@@ -51,6 +51,11 @@ export function PagePreview({ image, ...layoutOptions }: PagePreviewProps): Reac
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: FRAME_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    pointerEvents: 'none',
+    aspectRatio: FRAME_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   page: { alignItems: 'center', justifyContent: 'center', backgroundColor: pageColors.paper },
 });

@@ -1,4 +1,4 @@
-import { MAX_IMAGE_COUNT } from '@paperdesk/contracts';
+import { getErrorCode, MAX_IMAGE_COUNT } from '@paperdesk/contracts';
 
 import type { RejectedFile } from '../../library/images/prepareImages';
 import { errorMessages } from '../../ui/errorMessages';
@@ -25,10 +25,10 @@ export function getExcessMessage(excessCount: number): Message {
 
 /** Names each of `rejectedFiles`, which must not be empty, with the advice for its cause. */
 export function getRejectionMessage(rejectedFiles: readonly RejectedFile[]): Message {
-  const errorCodes = [...new Set(rejectedFiles.map(({ errorCode }) => errorCode))];
+  const errorCodes = [...new Set(rejectedFiles.map(({ error }) => getErrorCode(error)))];
   const paragraphs = errorCodes.map((errorCode) => {
     const names = rejectedFiles
-      .filter((file) => file.errorCode === errorCode)
+      .filter(({ error }) => getErrorCode(error) === errorCode)
       .map(({ name }) => `“${name}”`);
     const verb = names.length === 1 ? 'was' : 'were';
     return `${names.join(', ')} ${verb} not added. ${errorMessages[errorCode].message}`;

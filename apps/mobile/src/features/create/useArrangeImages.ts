@@ -16,7 +16,7 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
   const { library } = useServices();
   const navigation = useStackNavigation();
   const dialogs = useDialogs();
-  const { showToast } = useOverlays();
+  const { showToast, reportError } = useOverlays();
   return useCallback(
     async (files, task) => {
       const previousCount = countDraftImages(library);
@@ -26,9 +26,10 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
       if (addedCount > 0 && previousCount > 0) {
         showToast(`${formatCount(addedCount, 'photo')} added after page ${previousCount}`);
       }
+      for (const { error } of rejectedFiles) reportError(error);
       if (rejectedFiles.length > 0) void dialogs.showMessage(getRejectionMessage(rejectedFiles));
       if (excessCount > 0) void dialogs.showMessage(getExcessMessage(excessCount));
     },
-    [library, navigation, dialogs, showToast],
+    [library, navigation, dialogs, showToast, reportError],
   );
 }

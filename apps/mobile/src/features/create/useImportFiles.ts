@@ -49,10 +49,9 @@ export function useImportFiles(): () => void {
       try {
         documentIds.push((await importPdf(file, task, options)).id);
       } catch (error) {
-        const errorCode = getErrorCode(error);
-        if (errorCode === 'cancelled') continue;
+        if (getErrorCode(error) === 'cancelled') continue;
         reportError(error);
-        rejectedFiles.push({ name: file.name, errorCode });
+        rejectedFiles.push({ name: file.name, error });
       }
     }
     if (rejectedFiles.length > 0) void dialogs.showMessage(getRejectionMessage(rejectedFiles));

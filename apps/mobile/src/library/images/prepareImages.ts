@@ -1,4 +1,4 @@
-import { AppError, getErrorCode, type ErrorCode } from '@paperdesk/contracts';
+import { AppError } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
 import { throwIfAborted } from '../cancellation';
@@ -8,7 +8,7 @@ import { getSettings } from '../settings';
 import type { DetectedFile } from './stagedFiles';
 
 /** A JPEG, PNG or WebP file that the engine has decoded. The size is upright, in pixels. */
-export interface PreparedImage {
+interface PreparedImage {
   path: string;
   previewPath: string;
   width: number;
@@ -17,7 +17,7 @@ export interface PreparedImage {
 
 export interface RejectedFile {
   name: string;
-  errorCode: ErrorCode;
+  error: unknown;
 }
 
 /** A JPEG takes up to about this many times the size of the HEIC that it was converted from. */
@@ -73,7 +73,7 @@ export async function prepareImages(
     try {
       images.push(await prepareImage(library, file, allocatePath, signal));
     } catch (error) {
-      rejectedFiles.push({ name: file.name, errorCode: getErrorCode(error) });
+      rejectedFiles.push({ name: file.name, error });
     }
     throwIfAborted(signal);
     onProgress?.({ completedCount: index + 1, totalCount: files.length });
