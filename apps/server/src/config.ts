@@ -17,7 +17,7 @@ const configSchema = z.object({
   WORKER_COUNT: defineInteger(1).default(availableParallelism()),
   SPARE_WORKER_COUNT: defineInteger(0).default(4),
   QUEUE_SIZE: defineInteger(0).default(32),
-  JOB_TIMEOUT_SECONDS: defineInteger(1).lt(CLIENT_TIMEOUT_SECONDS).default(75),
+  JOB_TIMEOUT_SECONDS: defineInteger(1).lt(CLIENT_TIMEOUT_SECONDS).default(60),
   RATE_LIMIT_PER_INSTALL: defineInteger(1).default(30),
   RATE_LIMIT_PER_IP: defineInteger(1).default(600),
   TRUSTED_PROXIES: z

@@ -1,9 +1,11 @@
-import { AppError, RetryLaterError } from '@paperdesk/contracts';
+import { AppError, CLIENT_TIMEOUT_SECONDS, RetryLaterError } from '@paperdesk/contracts';
 import PQueue from 'p-queue';
 
 import type { Config } from './config';
 
 const BUSY_RETRY_AFTER_SECONDS = 5;
+/** Includes the time in the queue. */
+const RESPONSE_DEADLINE_SECONDS = CLIENT_TIMEOUT_SECONDS - 5;
 
 type QueueConfig = Pick<Config, 'WORKER_COUNT' | 'QUEUE_SIZE' | 'JOB_TIMEOUT_SECONDS'>;
 
@@ -11,8 +13,8 @@ export interface JobQueue {
   /** Throws `server_busy` if the queue is full. */
   assertCapacity(): void;
   /**
-   * Runs `job` with a signal that aborts on `cancelSignal` or the job timeout, which includes the
-   * time in the queue. Settles only after `job` has, so the caller can then delete its files.
+   * Runs `job` with a signal that aborts on `cancelSignal` or a timeout. Settles only after
+   * `job` has, so the caller can then delete its files.
    */
   runJob<Result>(
     job: (signal: AbortSignal) => Promise<Result>,
@@ -20,6 +22,12 @@ export interface JobQueue {
   ): Promise<Result>;
   getWaitingCount(): number;
   getRunningCount(): number;
+}
+
+function scheduleTimeout(controller: AbortController, seconds: number): NodeJS.Timeout {
+  return setTimeout(() => {
+    controller.abort(new AppError('conversion_timeout', `job exceeded ${seconds} s`));
+  }, seconds * 1_000);
 }
 
 export function createJobQueue(config: QueueConfig): JobQueue {
@@ -39,16 +47,19 @@ export function createJobQueue(config: QueueConfig): JobQueue {
       const controller = new AbortController();
       const { signal } = controller;
       cancelSignal.addEventListener('abort', () => controller.abort(cancelSignal.reason));
-      const timer = setTimeout(() => {
-        const message = `job exceeded JOB_TIMEOUT_SECONDS ${config.JOB_TIMEOUT_SECONDS}`;
-        controller.abort(new AppError('conversion_timeout', message));
-      }, config.JOB_TIMEOUT_SECONDS * 1_000);
-
+      const timers = [scheduleTimeout(controller, RESPONSE_DEADLINE_SECONDS)];
       let runningJob: ReturnType<typeof job> | undefined;
+
+      function startJob(): ReturnType<typeof job> {
+        timers.push(scheduleTimeout(controller, config.JOB_TIMEOUT_SECONDS));
+        runningJob = job(signal);
+        return runningJob;
+      }
+
       try {
-        return await queue.add(() => (runningJob = job(signal)), { signal });
+        return await queue.add(startJob, { signal });
       } finally {
-        clearTimeout(timer);
+        timers.forEach(clearTimeout);
         await Promise.allSettled([runningJob]);
       }
     },

@@ -46,8 +46,11 @@ function enableGracefulShutdown(app: FastifyInstance): void {
   });
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
-      if (!isClosing) void app.close();
+      if (isClosing) return;
       isClosing = true;
+      void app.close();
+      // A closing server no longer applies `requestTimeout` to a stalled upload.
+      setTimeout(() => app.server.closeAllConnections(), CLIENT_TIMEOUT_SECONDS * 1_000).unref();
     });
   }
 }

@@ -20,8 +20,9 @@ export function serializeError(error: FastifyError): {
   return { type, code, message: '', stack: frames.join('\n') };
 }
 
-export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const errorCode = getErrorCode(error);
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  // Fastify sets `statusCode` when it refuses a request before the route runs.
+  const errorCode = (error.statusCode ?? 500) < 500 ? 'invalid_request' : getErrorCode(error);
   const failure = HTTP_FAILURES.find((candidate) => candidate.errorCode === errorCode);
   const status = failure?.status ?? 500;
   const body: ErrorResponse = { code: failure?.code ?? 'failed' };

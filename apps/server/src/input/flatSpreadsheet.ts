@@ -65,12 +65,13 @@ function measureColumns(rows: Row[], columnCount: number): number[] {
   return widths.map((width) => Math.ceil(width) + 2 * CELL_PADDING_POINTS);
 }
 
-/** A row with a single cell is a title or a note, and spans the table. */
+/** A row with text in its first cell only is a title or a note, and spans the table. */
 function normalizeRow(row: Row, columnCount: number): Row {
-  return row.map((cell) => ({
+  const isTitle = row.slice(1).every((cell) => cell.text.trim() === '');
+  return (isTitle ? row.slice(0, 1) : row).map((cell) => ({
     ...cell,
-    text: cell.text.trim().replace(TEXT_FORMULA_PATTERN, '$1').normalize(),
-    columnSpan: row.length === 1 ? columnCount - cell.columnIndex : cell.columnSpan,
+    text: cell.text.trim().replaceAll('\t', ' ').replace(TEXT_FORMULA_PATTERN, '$1').normalize(),
+    columnSpan: isTitle ? columnCount - cell.columnIndex : cell.columnSpan,
   }));
 }
 

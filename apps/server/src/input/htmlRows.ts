@@ -1,5 +1,7 @@
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils } from 'htmlparser2';
+import { parse } from 'parse5';
+import { adapter } from 'parse5-htmlparser2-tree-adapter';
 
 import { assertTableSize, getColumnCount, type Row } from './table';
 
@@ -73,7 +75,8 @@ export function parseHtmlRows(html: string): Row[] {
   const rows: Row[] = [];
   const spanEndsBySection = new Map<AnyNode | null, number[]>();
   let pendingText = '';
-  for (const block of parseDocument(html).children.flatMap(listBlocks)) {
+  // parse5 repairs unclosed and missing tags as a browser does.
+  for (const block of parse(html, { treeAdapter: adapter }).children.flatMap(listBlocks)) {
     if (typeof block === 'string') {
       pendingText += block;
       continue;

@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { AppError } from '@paperdesk/contracts';
 
-import { assertArchiveLimits } from './archiveLimits';
+import { inspectArchive } from './archive';
 import { decodeText } from './decodeText';
+import { findHiddenSheets } from './hiddenSheets';
 import { normalizeTextExport, type TextFormat } from './textExport';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -21,23 +22,28 @@ export interface InputRequest {
   locale: string;
 }
 
+export interface PreparedInput {
+  format: InputFormat;
+  hiddenSheetIndexes?: number[];
+}
+
 /**
  * Detects the format of an upload by its content, and rewrites a text export in place in a form
  * that LibreOffice imports without loss. Throws `unsupported` or `too_large`.
  */
-export async function prepareInput(request: InputRequest): Promise<InputFormat> {
+export async function prepareInput(request: InputRequest): Promise<PreparedInput> {
   const { filePath, fileName, locale } = request;
   const bytes = await readFile(filePath);
   const header = bytes.toString('latin1', 0, HEADER_BYTES);
-  if (header.startsWith(OLE_SIGNATURE)) return 'container';
+  if (header.startsWith(OLE_SIGNATURE)) return { format: 'container' };
   if (header.startsWith(ZIP_SIGNATURE)) {
-    await assertArchiveLimits(bytes);
-    return 'container';
+    const { workbookXml } = await inspectArchive(bytes);
+    return { format: 'container', hiddenSheetIndexes: findHiddenSheets(workbookXml) };
   }
   const rtfPrefix = RTF_PATTERN.exec(header)?.[0];
   if (rtfPrefix !== undefined) {
     await writeFile(filePath, bytes.subarray(rtfPrefix.length));
-    return 'rtf';
+    return { format: 'rtf' };
   }
 
   // Word and Excel open text under these two extensions only.
@@ -47,5 +53,5 @@ export async function prepareInput(request: InputRequest): Promise<InputFormat> 
   }
   const { format, content } = normalizeTextExport(decodeText(bytes, locale), extension);
   await writeFile(filePath, content);
-  return format;
+  return { format, hiddenSheetIndexes: format === 'excelXml' ? findHiddenSheets(content) : [] };
 }

@@ -9,26 +9,28 @@ export type TextFormat = 'html' | 'text' | 'wordXml' | 'excelXml' | 'flatSpreads
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** An ASCII control character other than white space. */
-const CONTROL_CHARACTER_PATTERN = /[^\s -\uFFFF]/;
-/** NUL padding or a DOS end-of-file character. */
-const PADDING_PATTERN = /^[^ -\uFFFF]*$/;
+const CONTROL_CHARACTER_PATTERN = /[^\s -\uFFFF]/g;
+/** A tenth of random or compressed bytes are control characters. Exports have a few at most. */
+const MAX_CONTROL_CHARACTER_FRACTION = 0.04;
 /** PDF and MIME (web archive) files can be pure ASCII, and would print as source text. */
 const OTHER_FORMAT_PATTERN = /^%PDF-|^MIME-Version:/im;
 const HTML_PATTERN = /<(!doctype html|html|head|body|meta|style|table|div|p|h[1-6])[\s>]/i;
 const XML_DECLARATION_PATTERN = /^<\?xml[^>]*>/;
+/** LibreOffice prefers a declared charset to the byte order mark. */
+const CHARSET_PATTERN = /<meta[^<>]*charset[^<>]*>|<\?xml[^<>]*>/gi;
 /** A number cell whose leading zeros or last digits the General format would drop. */
-const LONG_NUMBER_CELL_PATTERN = /(Type=["'])Number(["']\s*>\s*(?:0\d+|\d{12,})\s*<)/g;
+const LONG_NUMBER_CELL_PATTERN =
+  /(Type=["'])Number(["']\s*>\s*(?:0\d+|-?(?=[\d.]{12})\d+(?:\.\d{1,4})?)\s*<)/g;
 
 interface TextExport {
   format: TextFormat;
   content: string;
 }
 
-/** Returns `text` without padding. Throws `unsupported` if it is empty or not a text export. */
+/** Returns `text` without control characters. Throws `unsupported` unless it is a text export. */
 function validateText(text: string): string {
-  const controlIndex = text.search(CONTROL_CHARACTER_PATTERN);
-  const content = controlIndex === -1 ? text : text.slice(0, controlIndex);
-  const isBinary = !PADDING_PATTERN.test(text.slice(content.length));
+  const content = text.replace(CONTROL_CHARACTER_PATTERN, '');
+  const isBinary = content.length < text.length * (1 - MAX_CONTROL_CHARACTER_FRACTION);
   if (isBinary || content.trim() === '' || OTHER_FORMAT_PATTERN.test(content.slice(0, 512))) {
     throw new AppError('unsupported', 'content is empty, binary or of another format');
   }
@@ -57,8 +59,8 @@ export function normalizeTextExport(decodedText: string, extension: '.doc' | '.x
     throw new AppError('unsupported', 'XML is neither a Word 2003 nor an Excel 2003 document');
   }
   if (extension === '.doc') {
-    // The byte order mark overrides the charset that the HTML declares.
-    return { format: isHtml ? 'html' : 'text', content: BYTE_ORDER_MARK + text };
+    if (!isHtml) return { format: 'text', content: text };
+    return { format: 'html', content: BYTE_ORDER_MARK + text.replace(CHARSET_PATTERN, '') };
   }
   const rows = isHtml ? parseHtmlRows(text) : parseDelimitedText(text);
   return { format: 'flatSpreadsheet', content: formatFlatSpreadsheet(rows) };

@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 
 import type { Config } from '../config';
-import type { InputFormat, InputRequest } from '../input/prepareInput';
+import type { InputRequest, PreparedInput } from '../input/prepareInput';
 import { createThreadPool } from '../threads/threadPool';
 import { exportPdf, type OfficeInput } from './exportPdf';
 import type { Launcher } from './launcher';
@@ -43,7 +43,7 @@ async function listLocales(workers: WorkerPool): Promise<Set<string>> {
 /** Resolves when `WORKER_COUNT` LibreOffice processes are running. */
 export async function startConverter(options: ConverterOptions): Promise<Converter> {
   const { config, launcher, logger, onWorkerStart } = options;
-  const inputThreads = createThreadPool<InputRequest, InputFormat>('inputThread', {
+  const inputThreads = createThreadPool<InputRequest, PreparedInput>('inputThread', {
     minThreads: 1,
     maxThreads: config.WORKER_COUNT,
   });
@@ -67,8 +67,8 @@ export async function startConverter(options: ConverterOptions): Promise<Convert
   return {
     async convertDocument({ filePath, fileName, acceptLanguage }, signal) {
       const locale = selectLocale(acceptLanguage, supportedLocales);
-      const format = await inputThreads.runTask({ filePath, fileName, locale }, signal);
-      const input = { filePath, fileName, format };
+      const preparedInput = await inputThreads.runTask({ filePath, fileName, locale }, signal);
+      const input = { filePath, fileName, ...preparedInput };
       try {
         return await runExport(input, locale, signal);
       } catch (error) {

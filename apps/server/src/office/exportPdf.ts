@@ -4,7 +4,7 @@ import path from 'node:path';
 import { AppError, MAX_PDF_BYTES } from '@paperdesk/contracts';
 import { z } from 'zod';
 
-import type { InputFormat } from '../input/prepareInput';
+import type { InputFormat, PreparedInput } from '../input/prepareInput';
 import { clearDirectory } from '../temporaryFiles';
 import type { OfficeWorker } from './officeWorker';
 import { layOutSheets } from './sheetLayout';
@@ -26,11 +26,10 @@ const SPREADSHEET_FILTER_PATTERN = /Excel|Calc|Spreadsheet/;
 
 const loadResultSchema = z.object({ filterName: z.string(), isPasswordRequested: z.boolean() });
 
-export interface OfficeInput {
+export interface OfficeInput extends PreparedInput {
   filePath: string;
   /** A sanitized name, which file name fields in the document display. */
   fileName: string;
-  format: InputFormat;
 }
 
 /** Returns the name of the filter that loaded the document. */
@@ -41,13 +40,11 @@ async function loadDocument(worker: OfficeWorker, input: OfficeInput): Promise<s
   const { filterName, isPasswordRequested } = loadResultSchema.parse(
     await worker.runCommand('loadDocument', url, ...IMPORT_FILTERS[input.format]),
   );
-  if (isPasswordRequested) throw new AppError('encrypted_input', 'document needs a password');
   const isLoaded =
     input.format === 'container' ? CONTAINER_FILTER_PATTERN.test(filterName) : filterName !== '';
-  if (!isLoaded) {
-    throw new AppError('unsupported', `format ${input.format} loaded with filter "${filterName}"`);
-  }
-  return filterName;
+  if (isLoaded) return filterName;
+  if (isPasswordRequested) throw new AppError('encrypted_input', 'document needs a password');
+  throw new AppError('unsupported', `format ${input.format} loaded with filter "${filterName}"`);
 }
 
 async function readOutput(outputPath: string): Promise<Buffer> {
@@ -69,13 +66,11 @@ export async function exportPdf(worker: OfficeWorker, input: OfficeInput): Promi
   try {
     const filterName = await loadDocument(worker, input);
     if (SPREADSHEET_FILTER_PATTERN.test(filterName)) {
-      // Excel fits the columns of this format when it opens it, so exports omit their widths.
-      if (input.format === 'excelXml') await worker.runCommand('widenColumns');
-      await layOutSheets(worker.runCommand);
-      await worker.runCommand('exportDocument', outputUrl, 'calc_pdf_Export');
+      const sheetIndexes = await layOutSheets(worker.runCommand, input);
+      await worker.runCommand('exportSheets', outputUrl, sheetIndexes);
     } else {
       await worker.runCommand('acceptChanges');
-      await worker.runCommand('exportDocument', outputUrl, 'writer_pdf_Export');
+      await worker.runCommand('exportText', outputUrl);
     }
     return await readOutput(path.join(worker.documentDirectory, outputName));
   } finally {

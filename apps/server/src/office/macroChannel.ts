@@ -12,11 +12,13 @@ const replySchema = z.union([z.object({ errorLine: z.int() }), z.object({ result
 
 /** The commands of Worker.bas. */
 type Command =
-  | [name: 'listLocales' | 'acceptChanges' | 'describeSheets' | 'widenColumns' | 'closeDocument']
+  | [name: 'listLocales' | 'acceptChanges' | 'describeSheets' | 'closeDocument']
+  | [name: 'widenColumns', cellType: 'numbers' | 'all']
   | [name: 'loadDocument', url: string, filterName: string, filterOptions: string]
-  | [name: 'hasManualColumnBreak' | 'clearPrintAreas', sheetIndex: number]
+  | [name: 'hasManualColumnBreak', sheetIndex: number]
   | [name: 'fitSheet', sheetIndex: number, width: number, height: number, pageCount: number]
-  | [name: 'exportDocument', url: string, filterName: string];
+  | [name: 'exportText', url: string]
+  | [name: 'exportSheets', url: string, sheetIndexes: number[]];
 
 /** Runs one command and returns its result. Calls must not overlap. */
 export type RunCommand = (...command: Command) => Promise<unknown>;
@@ -51,7 +53,7 @@ function createCommandRunner(socket: Socket): RunCommand {
     if ('errorLine' in reply) {
       throw new AppError(
         'conversion_failed',
-        `${command[0]} failed at Worker.bas:${reply.errorLine}`,
+        `${command[0]} failed at macro line ${reply.errorLine}`,
       );
     }
     return reply.result;

@@ -59,6 +59,8 @@ export async function startOfficeWorker(launcher: Launcher, locale: string): Pro
         PATH: '/usr/bin:/bin',
         LANG: 'C.UTF-8',
         HOME: profileDirectory,
+        // Otherwise the first encrypted document creates a certificate database in TMPDIR.
+        MOZILLA_CERTIFICATE_FOLDER: profileDirectory,
         TMPDIR: path.join(mountDirectory, temporary),
         PIPE_NAME: listener.pipeName,
       },

@@ -1,6 +1,7 @@
 import { AppError } from '@paperdesk/contracts';
 import { z } from 'zod';
 
+import type { PreparedInput } from '../input/prepareInput';
 import type { RunCommand } from './macroChannel';
 
 const MIN_PORTRAIT_SCALE = 0.8;
@@ -40,18 +41,24 @@ async function fitWideSheet(runCommand: RunCommand, sheet: Sheet): Promise<void>
   await runCommand('fitSheet', sheetIndex, width, height, horizontalPageCount);
 }
 
-/** Sets up the pages of the loaded workbook. Throws `unsupported` if it has nothing to print. */
-export async function layOutSheets(runCommand: RunCommand): Promise<void> {
+/** Sets up the sheets to print and returns their indexes. Throws `unsupported` if there are none. */
+export async function layOutSheets(
+  runCommand: RunCommand,
+  { format, hiddenSheetIndexes = [] }: PreparedInput,
+): Promise<number[]> {
+  // A number wider than its column prints as ###. XML exports rarely set any column width.
+  await runCommand('widenColumns', format === 'excelXml' ? 'all' : 'numbers');
+
   const sheets = z.array(sheetSchema).parse(await runCommand('describeSheets'));
-  const printedSheets = sheets.filter((sheet) => sheet.isVisible && sheet.hasContent);
+  const printedSheets = sheets.filter(
+    (sheet) =>
+      sheet.hasContent && sheet.isVisible && !hiddenSheetIndexes.includes(sheet.sheetIndex),
+  );
   if (printedSheets.length === 0) throw new AppError('unsupported', 'workbook is empty');
 
-  // LibreOffice prints a hidden sheet that has a print area.
-  for (const { sheetIndex, isVisible, hasPrintArea } of sheets) {
-    if (!isVisible && hasPrintArea) await runCommand('clearPrintAreas', sheetIndex);
-  }
   // Sheets can share a page style, so the widest one is applied last.
   for (const sheet of printedSheets.toSorted((a, b) => a.contentWidth - b.contentWidth)) {
     await fitWideSheet(runCommand, sheet);
   }
+  return printedSheets.map((sheet) => sheet.sheetIndex);
 }

@@ -1,3 +1,4 @@
+import { text } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 
 import { AppError, BYTES_PER_MEGABYTE } from '@paperdesk/contracts';
@@ -6,12 +7,18 @@ import yauzl from 'yauzl';
 const MAX_EXPANDED_BYTES = 250 * BYTES_PER_MEGABYTE;
 const MAX_ENTRY_COUNT = 10_000;
 
-async function checkEntries(bytes: Buffer): Promise<void> {
+interface ArchiveSummary {
+  /** Empty unless the archive is a workbook. */
+  workbookXml: string;
+}
+
+async function readEntries(bytes: Buffer): Promise<ArchiveSummary> {
   const archive = await yauzl.fromBufferPromise(bytes);
   if (archive.entryCount > MAX_ENTRY_COUNT) {
     throw new AppError('too_large', `archive has ${archive.entryCount} entries`);
   }
   let expandedBytes = 0;
+  let workbookXml = '';
   for await (const entry of archive.eachEntry()) {
     expandedBytes += entry.uncompressedSize;
     if (expandedBytes > MAX_EXPANDED_BYTES) {
@@ -19,14 +26,16 @@ async function checkEntries(bytes: Buffer): Promise<void> {
     }
     // The stream fails as soon as the entry exceeds its declared size.
     const stream = await archive.openReadStreamPromise(entry);
-    await finished(stream.resume());
+    if (entry.fileName === 'xl/workbook.xml') workbookXml = await text(stream);
+    else await finished(stream.resume());
   }
+  return { workbookXml };
 }
 
 /** Throws `too_large` if the ZIP archive exceeds a limit, and `unsupported` if it is damaged. */
-export async function assertArchiveLimits(bytes: Buffer): Promise<void> {
+export async function inspectArchive(bytes: Buffer): Promise<ArchiveSummary> {
   try {
-    await checkEntries(bytes);
+    return await readEntries(bytes);
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
     throw new AppError('unsupported', 'archive is damaged', { cause });

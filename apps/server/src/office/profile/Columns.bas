@@ -1,0 +1,83 @@
+' Widens columns whose content would not print. Lengths are in hundredths of a millimeter.
+Option Explicit
+
+' The first number format of each locale is General, which adapts to the column's width.
+Const FORMAT_KEYS_PER_LOCALE = 10000
+' Columns are measured in screen pixels, which approximate the printed width.
+Const MEASUREMENT_ZOOM_PERCENT = 400
+Const COLUMN_WIDTH_TOLERANCE = 1.05
+' A digit is about 0.57 em wide.
+Const DIGIT_WIDTH_PER_POINT = 20
+
+Sub WidenColumns(cellType As String)
+  Dim sheet, widths, cells As Object
+  For Each sheet In document.getSheets()
+    If sheet.IsVisible And Not sheet.isProtected() Then
+      widths = GetColumnWidths(sheet)
+      If cellType = "all" Then cells = GetUsedRange(sheet) Else cells = FindWideNumbers(sheet, widths)
+      If Not IsNull(cells) Then WidenColumnsToFit(sheet, widths, cells.queryVisibleCells())
+    End If
+  Next
+End Sub
+
+Function GetColumnWidths(sheet As Object)
+  Dim columns As Object, columnIndex As Long
+  columns = GetUsedRange(sheet).getColumns()
+  Dim widths(columns.getCount() - 1) As Long
+  For columnIndex = 0 To UBound(widths)
+    widths(columnIndex) = columns.getByIndex(columnIndex).Width
+  Next
+  GetColumnWidths = widths
+End Function
+
+Function FindWideNumbers(sheet As Object, widths) As Object
+  Dim group, numbers As Object, flags As Integer
+  flags = com.sun.star.sheet.CellFlags.VALUE + com.sun.star.sheet.CellFlags.DATETIME
+  numbers = document.createInstance("com.sun.star.sheet.SheetCellRanges")
+  For Each group In GetUsedRange(sheet).getUniqueCellFormatRanges()
+    If CanOverflow(group, widths) Then
+      numbers.addRangeAddresses(group.queryContentCells(flags).getRangeAddresses(), False)
+      numbers.addRangeAddresses(group.queryFormulaCells(com.sun.star.sheet.FormulaResult.VALUE).getRangeAddresses(), False)
+    End If
+  Next
+  If numbers.hasElements() Then FindWideNumbers = numbers Else FindWideNumbers = Nothing
+End Function
+
+' A fast estimate for a group of equally formatted cells, which spares most sheets the measurement.
+Function CanOverflow(group As Object, widths) As Boolean
+  Dim formatter As Object, extreme, address, columnIndex As Long, textWidth As Double
+  If group.NumberFormat Mod FORMAT_KEYS_PER_LOCALE = 0 Or group.ShrinkToFit Then Exit Function
+  On Error GoTo HasErrorValue
+  If group.computeFunction(com.sun.star.sheet.GeneralFunction.COUNTNUMS) = 0 Then Exit Function
+  formatter = CreateUnoService("com.sun.star.util.NumberFormatter")
+  formatter.attachNumberFormatsSupplier(document)
+  For Each extreme In Array(com.sun.star.sheet.GeneralFunction.MIN, com.sun.star.sheet.GeneralFunction.MAX)
+    textWidth = Len(formatter.convertNumberToString(group.NumberFormat, group.computeFunction(extreme))) * group.CharHeight * DIGIT_WIDTH_PER_POINT
+    For Each address In group.getRangeAddresses()
+      For columnIndex = address.StartColumn To address.EndColumn
+        CanOverflow = textWidth > widths(columnIndex)
+        If CanOverflow Then Exit Function
+      Next
+    Next
+  Next
+  Exit Function
+HasErrorValue:
+  CanOverflow = True
+End Function
+
+Sub WidenColumnsToFit(sheet As Object, originalWidths, cells As Object)
+  Dim column As Object, columnIndex As Long
+  If Not cells.hasElements() Then Exit Sub
+  ' Unlike the OptimalWidth property, this command measures only the selected cells.
+  document.getCurrentController().select(cells)
+  document.getCurrentController().ZoomValue = MEASUREMENT_ZOOM_PERCENT
+  DispatchCommand(".uno:SetOptimalColumnWidth", Array(CreateProperty("aExtraWidth", 0)))
+  For columnIndex = 0 To UBound(originalWidths)
+    column = sheet.getColumns().getByIndex(columnIndex)
+    If column.Width > originalWidths(columnIndex) Then
+      column.Width = column.Width * COLUMN_WIDTH_TOLERANCE
+    ElseIf column.Width < originalWidths(columnIndex) Then
+      column.Width = originalWidths(columnIndex)
+    End If
+  Next
+End Sub

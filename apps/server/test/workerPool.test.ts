@@ -1,0 +1,62 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { WorkerPool } from '../src/office/workerPool';
+
+function createFakeWorker(locale: string) {
+  const controller = new AbortController();
+  return {
+    locale,
+    isRunning: () => !controller.signal.aborted,
+    exit: new Promise((resolve) => controller.signal.addEventListener('abort', resolve)),
+    terminate: () => controller.abort(),
+  };
+}
+
+async function startPool(maxSize: number) {
+  const workers = [];
+  const pool = new WorkerPool({
+    async startWorker(locale) {
+      const worker = createFakeWorker(locale);
+      workers.push(worker);
+      return worker;
+    },
+    minSize: 1,
+    maxSize,
+    initialLocale: 'en',
+    onStartError: expect.unreachable,
+  });
+  await pool.start();
+  onTestFinished(() => pool.close());
+  const runJob = (locale: string, signal = new AbortController().signal) =>
+    pool.useWorker(locale, signal, () => delay(1));
+  return { workers, runJob };
+}
+
+test('a full pool replaces the least recently used worker', async () => {
+  const { workers, runJob } = await startPool(3);
+  for (const locale of ['de', 'fr', 'en']) await runJob(locale);
+
+  await runJob('ja');
+
+  const runningWorkers = workers.filter((worker) => worker.isRunning());
+  expect(runningWorkers.map((worker) => worker.locale)).toEqual(['en', 'fr', 'ja']);
+});
+
+test('a full pool waits for a busy worker of the same locale', async () => {
+  const { workers, runJob } = await startPool(2);
+  await runJob('de');
+
+  await Promise.all([runJob('de'), runJob('de')]);
+
+  expect(workers).toHaveLength(2);
+});
+
+test('a job that is cancelled before it starts keeps its worker', async () => {
+  const { workers, runJob } = await startPool(1);
+
+  await expect(runJob('en', AbortSignal.abort())).rejects.toThrow();
+
+  expect(workers.map((worker) => worker.isRunning())).toEqual([true]);
+});
