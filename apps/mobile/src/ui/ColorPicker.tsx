@@ -18,16 +18,16 @@ export function ColorPicker({ label, options, value, onChange }: ColorPickerProp
   const colors = useColors();
   return (
     <View role="radiogroup" accessibilityLabel={label} style={styles.row}>
-      {options.map((option) => (
+      {options.map(({ label: colorName, value: color }) => (
         <Touchable
-          key={option.value}
+          key={color}
           role="radio"
-          aria-checked={option.value === value}
-          accessibilityLabel={option.label}
-          onPress={() => onChange(option.value)}
-          style={[styles.ring, option.value === value && { borderColor: colors.accent }]}
+          aria-checked={color === value}
+          accessibilityLabel={colorName}
+          onPress={() => onChange(color)}
+          style={[styles.ring, color === value && { borderColor: colors.accent }]}
         >
-          <View style={[styles.swatch, { backgroundColor: option.value }]} />
+          <View style={[styles.swatch, { backgroundColor: color }]} />
         </Touchable>
       ))}
     </View>

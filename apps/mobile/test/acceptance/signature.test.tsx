@@ -20,8 +20,8 @@ import {
 } from '../sign/signActions';
 import { pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
-import { dragBy, getViewportPoint, pinchBy } from '../viewer/pageViewDriver';
-import { findPageIndicator, goToPage, openDocument } from '../viewer/viewerActions';
+import { dragBy, getPageView, getViewportPoint, pinchBy } from '../viewer/pageViewDriver';
+import { goToPage, openDocument } from '../viewer/viewerActions';
 
 const FORM_PATH = getFixturePath('linked-form-a.pdf');
 const FORM_WIDTH = 612;
@@ -138,6 +138,16 @@ describe('Signature Pad', () => {
     expect(listSignatureFiles(app)).toEqual([]);
   });
 
+  test('a tap counts as a stroke', async () => {
+    await startSigning();
+    await drawLine([40, 60], [200, 90]);
+
+    await drawLine([220, 90], [220, 90]);
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Placed signature')).toBeOnTheScreen();
+  });
+
   test('Clear removes every stroke', async () => {
     await startSigning();
     await drawSignature();
@@ -233,6 +243,17 @@ describe('a placed signature', () => {
     expect((await getPlacementRect())[key]).toBeGreaterThan(before[key]);
   });
 
+  test('stays in view after rotation', async () => {
+    await placeSavedSignature();
+    const layout = { width: 844, height: 200 };
+
+    fireEvent(getPageView(), 'layout', { nativeEvent: { layout } });
+
+    const { y, height } = await getPlacementRect();
+    expect(y).toBeGreaterThan(0);
+    expect(y + height).toBeLessThan(layout.height);
+  });
+
   test('can be removed, which disables Apply', async () => {
     await placeSavedSignature();
 
@@ -273,6 +294,6 @@ describe('a placed signature', () => {
     await applySignatures();
 
     await screen.findByRole('button', { name: 'Share' });
-    expect(await findPageIndicator(3)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('3 of 3')).toBeOnTheScreen());
   });
 });

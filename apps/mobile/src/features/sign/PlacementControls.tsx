@@ -58,7 +58,7 @@ export function PlacementControls({
 }: PlacementControlsProps): ReactElement {
   const { sharedViewport } = controller;
   const box = usePlacementBox(placement, editedBoxes);
-  const dragOptions = { placement, editedBoxes, sharedViewport, onSelect };
+  const dragOptions = { placement, editedBoxes, controller, onSelect };
   const moveGesture = usePlacementDrag(moveBox, dragOptions);
   const resizeGesture = usePlacementDrag(resizeBox, dragOptions);
 

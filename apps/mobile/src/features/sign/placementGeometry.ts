@@ -5,7 +5,7 @@ import { clampValue, getRectCenter, moveInsidePage, type Size } from '@paperdesk
 /** The initial size limits, as fractions of the visible part of the page. */
 const INITIAL_WIDTH_FRACTION = 0.3;
 const INITIAL_HEIGHT_FRACTION = 0.3;
-const STROKE_WIDTH_PER_LENGTH = 0.009;
+const STROKE_WIDTH_PER_LENGTH = 0.01;
 const MIN_STROKE_WIDTH = 0.6;
 
 /** Returns the stroke width of a signature of `size`, on screen and in the PDF. */

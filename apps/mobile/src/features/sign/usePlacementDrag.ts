@@ -3,46 +3,50 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { HapticEvent } from '../../platform/haptics';
 import { useServices } from '../../services/services';
-import type { SharedViewport } from '../viewer/sharedViewport';
+import type { PageRect } from '../viewer/pageLayout';
+import type { PageViewController } from '../viewer/usePageView';
+import { HANDLE_DRAG_DISTANCE } from '../viewer/viewportGestures';
 import type { PlacementEdit } from './placementEdits';
 import type { EditedBoxes, Placement } from './usePlacements';
-
-/** Less than the distance at which scrolling starts, so this gesture activates first. */
-const ACTIVATION_DISTANCE = 0;
 
 interface PlacementDragOptions {
   placement: Placement;
   editedBoxes: EditedBoxes;
-  sharedViewport: SharedViewport;
+  controller: PageViewController;
   onSelect: (id: number) => void;
 }
 
 /** Returns a gesture that selects the placement and applies `edit` to it on the UI thread. */
 export function usePlacementDrag(
   edit: PlacementEdit,
-  { placement, editedBoxes, sharedViewport, onSelect }: PlacementDragOptions,
+  { placement, editedBoxes, controller, onSelect }: PlacementDragOptions,
 ): PanGesture {
   const { haptics } = useServices().platform;
   const { id, initialBox } = placement;
   const startBox = useSharedValue(initialBox);
 
   return useMemo(() => {
-    function playFeedback(event: HapticEvent): void {
-      haptics.playFeedback(event);
+    const { sharedViewport, scrollGestureRef, keepRectVisible } = controller;
+    function handleDragStart(): void {
+      haptics.playFeedback('dragStart');
+    }
+    function handleDrop(box: PageRect): void {
+      haptics.playFeedback('drop');
+      keepRectVisible(box);
     }
     return Gesture.Pan()
-      .minDistance(ACTIVATION_DISTANCE)
+      .minDistance(HANDLE_DRAG_DISTANCE)
+      .blocksExternalGesture(scrollGestureRef)
       .onBegin(() => scheduleOnRN(onSelect, id))
       .onStart(() => {
         startBox.set(editedBoxes.get()[id] ?? initialBox);
-        scheduleOnRN(playFeedback, 'dragStart');
+        scheduleOnRN(handleDragStart);
       })
       .onUpdate(({ translationX, translationY }) => {
         const box = edit(sharedViewport, startBox.get(), [translationX, translationY]);
         editedBoxes.set({ ...editedBoxes.get(), [id]: box });
       })
-      .onEnd(() => scheduleOnRN(playFeedback, 'drop'));
-  }, [edit, id, initialBox, editedBoxes, sharedViewport, startBox, haptics, onSelect]);
+      .onEnd(() => scheduleOnRN(handleDrop, editedBoxes.get()[id] ?? initialBox));
+  }, [edit, id, initialBox, editedBoxes, controller, startBox, haptics, onSelect]);
 }

@@ -42,20 +42,20 @@ interface Placements {
   getSignaturePlacements: () => SignaturePlacement[];
 }
 
-/** Moves `box` down past each of `otherBoxes` that it would hide exactly. */
+/** Moves `box` down past each of `otherBoxes` that it would mostly hide. */
 function separateBox(box: PageRect, otherBoxes: PageRect[], page: PageGeometry): PageRect {
   return otherBoxes.reduce(({ pageIndex, rect }, other) => {
     const [x, y] = getRectCenter(rect);
     const [otherX, otherY] = getRectCenter(other.rect);
-    const isCoincident = other.pageIndex === pageIndex && Math.hypot(x - otherX, y - otherY) < 1;
-    if (!isCoincident) return { pageIndex, rect };
-    return { pageIndex, rect: centerPlacement(rect, [x, y + rect.height], page) };
+    const distance = Math.hypot(x - otherX, y - otherY);
+    if (other.pageIndex !== pageIndex || distance > rect.height / 2) return { pageIndex, rect };
+    return { pageIndex, rect: centerPlacement(rect, [x, otherY + rect.height], page) };
   }, box);
 }
 
 export function usePlacements(
   pages: readonly PageGeometry[],
-  { getVisiblePageRect }: PageViewController,
+  { getVisiblePageRect, keepRectVisible }: PageViewController,
 ): Placements {
   const [placements, setPlacements] = useState<readonly Placement[]>([]);
   const [touchedId, setTouchedId] = useState<number>();
@@ -78,8 +78,9 @@ export function usePlacements(
         ];
       });
       setTouchedId(id);
+      keepRectVisible(box);
     },
-    [pages, getVisiblePageRect, editedBoxes],
+    [pages, getVisiblePageRect, keepRectVisible, editedBoxes],
   );
 
   function getSignaturePlacements(): SignaturePlacement[] {

@@ -48,7 +48,7 @@ export function PageView({
 }: PageViewProps): ReactElement {
   const colors = useColors();
   const { layout, scheduler, sharedViewport } = controller;
-  const { viewportGesture, contentGesture } = usePageGestures(sharedViewport, gestureOptions);
+  const { viewportGesture, contentGesture } = usePageGestures(controller, gestureOptions);
   const pages = useSyncExternalStore(scheduler.addListener, scheduler.getMountedPages);
   const pageNumber = useCurrentPageIndex(controller) + 1;
   const frames = pages.map(({ pageIndex }) => getPageFrame(layout, pageIndex));
@@ -71,7 +71,7 @@ export function PageView({
               accessibilityActions={SCROLL_ACTIONS}
               onAccessibilityAction={({ nativeEvent }) => {
                 const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
-                controller.scrollByScreens([0, sign * SCREENS_PER_SCROLL_ACTION]);
+                controller.scrollByScreens(sign * SCREENS_PER_SCROLL_ACTION);
               }}
               collapsable={false}
               style={styles.fill}
@@ -112,13 +112,13 @@ export function PageView({
               {renderPageViews?.(page.pageIndex)}
             </Fragment>
           ))}
+          {layout.frames.length >= MIN_SCROLL_THUMB_PAGE_COUNT && (
+            <ScrollThumb controller={controller} />
+          )}
+          <PageIndicator controller={controller} />
           {children}
         </View>
       </GestureDetector>
-      {layout.frames.length >= MIN_SCROLL_THUMB_PAGE_COUNT && (
-        <ScrollThumb controller={controller} />
-      )}
-      <PageIndicator controller={controller} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import type { PageScheduler } from './pageScheduler';
 import { getViewport, setViewport, type SharedViewport } from './sharedViewport';
 import type { PageViewController } from './usePageView';
 import { clampViewport } from './viewport';
+import { HANDLE_DRAG_DISTANCE } from './viewportGestures';
 
 const HIDE_DELAY_MS = 2_000;
 const TRACK_MARGIN = spacing.sm;
@@ -43,14 +44,15 @@ function useHasScrolledRecently(scheduler: PageScheduler): boolean {
 /** Drags through a long document. Its accessible equivalent is the page indicator. */
 export function ScrollThumb({ controller }: { controller: PageViewController }): ReactElement {
   const colors = useColors();
-  const { sharedViewport, scheduler } = controller;
+  const { sharedViewport, scheduler, scrollGestureRef } = controller;
   const isVisible = useHasScrolledRecently(scheduler);
   const dragStartOffset = useSharedValue<number | null>(null);
 
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .minDistance(0)
+        .minDistance(HANDLE_DRAG_DISTANCE)
+        .blocksExternalGesture(scrollGestureRef)
         .onStart(() => dragStartOffset.set(sharedViewport.offsetY.get()))
         .onUpdate(({ translationY }) => {
           const { trackLength, maxOffset } = getTrack(sharedViewport);
@@ -59,7 +61,7 @@ export function ScrollThumb({ controller }: { controller: PageViewController }):
           setViewport(sharedViewport, clampViewport(sharedViewport.layout.get(), viewport));
         })
         .onFinalize(() => dragStartOffset.set(null)),
-    [sharedViewport, dragStartOffset],
+    [sharedViewport, scrollGestureRef, dragStartOffset],
   );
   const positionStyle = useAnimatedStyle(() => {
     const { trackLength, maxOffset } = getTrack(sharedViewport);

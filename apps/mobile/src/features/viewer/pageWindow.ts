@@ -14,11 +14,12 @@ const MAX_BASE_IMAGE_LENGTH = 4_096;
 const MAX_BASE_IMAGE_UPSCALE = 1.1;
 /** Rendered around the viewport, in dp, so that a short pan exposes no blurred edge. */
 const DETAIL_MARGIN = 48;
-const COVERAGE_TOLERANCE = 0.001;
+/** Absorbs rounding errors, in dp. */
+const EDGE_TOLERANCE = 0.01;
 
 export type ScrollDirection = 'forward' | 'backward';
 
-export interface PageWindow {
+interface PageWindow {
   visibleFrames: PageFrame[];
   /** In the order in which they are likely to be needed. */
   prefetchFrames: PageFrame[];
@@ -49,20 +50,23 @@ export function getPageWindow(
   };
 }
 
-/** Returns 1 for a page that is entirely visible or that fills the viewport. */
-function getCoverage(frame: PageFrame, viewport: Viewport): number {
-  const visibleHeight = getVisibleRect(frame, viewport).height * frame.scale;
-  return visibleHeight / Math.min(frame.height, viewport.height / viewport.zoom);
-}
-
-/** Returns the most visible page: of equals the first, or the last at the end of the document. */
+/**
+ * Returns the first page that is entirely visible (the last one at the end of the document), or
+ * else the page that covers most of the viewport.
+ */
 export function getCurrentPageIndex(layout: PageLayout, viewport: Viewport): number {
+  function getVisibleHeight(frame: PageFrame): number {
+    return getVisibleRect(frame, viewport).height * frame.scale;
+  }
   const { visibleFrames } = getPageWindow(layout, viewport, 'forward');
   const remainingHeight = layout.height * viewport.zoom - viewport.offsetY - viewport.height;
-  if (viewport.offsetY > 0 && remainingHeight < 1) visibleFrames.reverse();
-  return visibleFrames.reduce((best, frame) =>
-    getCoverage(frame, viewport) > getCoverage(best, viewport) + COVERAGE_TOLERANCE ? frame : best,
-  ).pageIndex;
+  if (viewport.offsetY > 0 && remainingHeight < EDGE_TOLERANCE) visibleFrames.reverse();
+  const currentFrame =
+    visibleFrames.find((frame) => getVisibleHeight(frame) > frame.height - EDGE_TOLERANCE) ??
+    visibleFrames.reduce((best, frame) =>
+      getVisibleHeight(frame) > getVisibleHeight(best) ? frame : best,
+    );
+  return currentFrame.pageIndex;
 }
 
 /** The whole page at the resolution of zoom 1. */

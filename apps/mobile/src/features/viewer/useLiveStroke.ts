@@ -6,7 +6,7 @@ import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 /** The functions are worklets with a stable identity. */
-export interface LiveStroke<Context> {
+interface LiveStroke<Context> {
   /** The stroke in progress, and the ended strokes that React has not drawn yet. */
   path: DerivedValue<SkPath>;
   startStroke: (point: Point) => void;

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getPageFrame, type PagePoint } from './pageLayout';
 import { convertToPagePoint, type SharedViewport } from './sharedViewport';
 import { useDragGesture, type DragHandlers } from './useDragGesture';
+import type { PageViewController } from './usePageView';
 import {
   createDoubleTapGesture,
   createPinchGesture,
@@ -80,14 +81,14 @@ function useToolHandlers(
 }
 
 export function usePageGestures(
-  shared: SharedViewport,
+  { sharedViewport: shared, scrollGestureRef }: PageViewController,
   { tool, onTap, isDoubleTapEnabled = true }: PageGestureOptions,
 ): PageGestures {
   const toolGesture = useDragGesture(useToolHandlers(shared, tool));
   const hasTool = tool !== undefined;
 
   return useMemo(() => {
-    const scroll = createScrollGesture(shared, hasTool ? 2 : 1);
+    const scroll = createScrollGesture(shared, hasTool ? 2 : 1).withRef(scrollGestureRef);
     const pinch = createPinchGesture(shared);
     const doubleTap = createDoubleTapGesture(shared).enabled(isDoubleTapEnabled && !hasTool);
     const tap = Gesture.Tap()
@@ -104,5 +105,5 @@ export function usePageGestures(
       ),
       contentGesture: Gesture.Simultaneous(toolGesture, Gesture.Exclusive(doubleTap, tap)),
     };
-  }, [shared, toolGesture, hasTool, onTap, isDoubleTapEnabled]);
+  }, [shared, scrollGestureRef, toolGesture, hasTool, onTap, isDoubleTapEnabled]);
 }

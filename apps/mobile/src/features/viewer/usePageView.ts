@@ -1,6 +1,6 @@
 import type { Size } from '@paperdesk/geometry';
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -12,6 +12,7 @@ import { getViewport, setViewport, type SharedViewport } from './sharedViewport'
 import type { DocumentSource } from './useDocumentSource';
 import { usePageScheduler } from './usePageScheduler';
 import type { Viewport } from './viewport';
+import type { GestureRef } from './viewportGestures';
 import { createViewportTracker, type ViewportCommands } from './viewportTracker';
 import { createPagePosition, restoreViewport, type ViewPosition } from './viewPosition';
 
@@ -20,6 +21,8 @@ export interface PageViewController extends ViewportCommands {
   scheduler: PageScheduler;
   /** The only member that a worklet may capture. */
   sharedViewport: SharedViewport;
+  /** A pan on a view inside the page view passes this to `blocksExternalGesture`. */
+  scrollGestureRef: GestureRef;
   /** True once the view is measured and its screen has the focus. */
   isReady: boolean;
   setSize: (size: Size) => void;
@@ -47,6 +50,7 @@ function getWindowSize(): Size {
 export function usePageView(source: DocumentSource, initialPageIndex: number): PageViewController {
   const { positions } = usePageViewSession();
   const isFocused = useIsFocused();
+  const scrollGestureRef: GestureRef = useRef(undefined);
   // A page view usually has the window's width, so rendering can start before it is measured.
   const [windowSize] = useState(getWindowSize);
   const [measuredSize, setSize] = useState<Size | null>(null);
@@ -55,8 +59,9 @@ export function usePageView(source: DocumentSource, initialPageIndex: number): P
   const { pages } = source.info;
   const layout = useMemo(() => createPageLayout(pages, size.width), [pages, size.width]);
 
+  const [initialPosition] = useState(() => createPagePosition(initialPageIndex));
   function getPosition(): ViewPosition {
-    return positions.get(source.document.id) ?? createPagePosition(initialPageIndex);
+    return positions.get(source.document.id) ?? initialPosition;
   }
   const initialViewport = restoreViewport(layout, size, getPosition());
   const scheduler = usePageScheduler(source.inputFile, initialPageIndex);
@@ -88,7 +93,15 @@ export function usePageView(source: DocumentSource, initialPageIndex: number): P
   );
 
   return useMemo(
-    () => ({ layout, scheduler, sharedViewport, isReady, setSize, ...tracker.commands }),
+    () => ({
+      layout,
+      scheduler,
+      sharedViewport,
+      scrollGestureRef,
+      isReady,
+      setSize,
+      ...tracker.commands,
+    }),
     [layout, scheduler, sharedViewport, isReady, tracker],
   );
 }

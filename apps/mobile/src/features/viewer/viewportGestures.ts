@@ -1,5 +1,7 @@
+import type { RefObject } from 'react';
 import {
   Gesture,
+  type GestureType,
   type PanGesture,
   type PinchGesture,
   type TapGesture,
@@ -9,9 +11,13 @@ import { cancelAnimation, ReduceMotion, withDecay } from 'react-native-reanimate
 import { animateViewport, getViewport, setViewport, type SharedViewport } from './sharedViewport';
 import { getOffsetRange, MIN_ZOOM, scrollViewport, zoomViewport } from './viewport';
 
+/** The `minDistance` of a pan that drags a view inside the page view. */
+export const HANDLE_DRAG_DISTANCE = 2;
 const DOUBLE_TAP_ZOOM = 2.5;
 /** Above this zoom a double tap zooms out. */
 const ZOOM_OUT_THRESHOLD = 1.2;
+
+export type GestureRef = RefObject<GestureType | undefined>;
 
 function createDecay(fingerVelocity: number, clamp: [number, number]): number {
   'worklet';

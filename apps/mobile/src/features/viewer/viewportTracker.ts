@@ -1,4 +1,3 @@
-import type { Point } from '@paperdesk/contracts';
 import type { Size } from '@paperdesk/geometry';
 
 import { getPageFrame, type PageLayout, type PageRect } from './pageLayout';
@@ -13,10 +12,12 @@ import {
 
 export interface ViewportCommands {
   scrollToPage: (pageIndex: number) => void;
-  /** Shows `target`, and keeps it visible when the view is resized, until the user scrolls. */
+  /** Scrolls by the least distance that shows `target`, then keeps it visible. */
   scrollToRect: (target: PageRect) => void;
-  /** Scrolls by multiples of the viewport's width and height. */
-  scrollByScreens: (screenCounts: Point) => void;
+  /** Shows `target` after each resize of the view, until the position changes. */
+  keepRectVisible: (target: PageRect) => void;
+  /** Scrolls down by a multiple of the viewport's height. */
+  scrollByScreens: (screenCount: number) => void;
   /** Returns the visible part of the current page. */
   getVisiblePageRect: () => PageRect;
 }
@@ -35,6 +36,7 @@ interface ViewportTrackerOptions {
   scheduler: PageScheduler;
   initialLayout: PageLayout;
   initialViewport: Viewport;
+  /** Returns the same object until the position changes. */
   getPosition: () => ViewPosition;
   setPosition: (position: ViewPosition) => void;
   /** Sends a viewport to the UI thread. */
@@ -45,7 +47,7 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
   const { scheduler, getPosition, setPosition, showViewport } = options;
   let layout = options.initialLayout;
   let viewport = options.initialViewport;
-  let revealTarget: PageRect | null = null;
+  let anchor: { target: PageRect; position: ViewPosition } | null = null;
   let isTracking = false;
 
   function restorePosition({ width, height }: Size): void {
@@ -57,25 +59,25 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
 
   function recordViewport(nextViewport: Viewport): void {
     viewport = nextViewport;
-    revealTarget = null;
     setPosition(getViewPosition(layout, viewport));
     scheduler.setViewport(layout, viewport);
   }
 
   const commands: ViewportCommands = {
     scrollToPage(pageIndex) {
-      revealTarget = null;
       setPosition({ ...getPosition(), pageIndex, fractionY: 0 });
       restorePosition(viewport);
     },
     scrollToRect(target) {
       recordViewport(revealRect(layout, viewport, target));
-      revealTarget = target;
       showViewport(viewport);
+      commands.keepRectVisible(target);
     },
-    scrollByScreens([countX, countY]) {
-      const distance: Point = [countX * viewport.width, countY * viewport.height];
-      recordViewport(scrollViewport(layout, viewport, distance));
+    keepRectVisible(target) {
+      anchor = { target, position: getPosition() };
+    },
+    scrollByScreens(screenCount) {
+      recordViewport(scrollViewport(layout, viewport, [0, screenCount * viewport.height]));
       showViewport(viewport);
     },
     getVisiblePageRect() {
@@ -89,7 +91,7 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
       isTracking = true;
       layout = nextLayout;
       restorePosition(size);
-      if (revealTarget) commands.scrollToRect(revealTarget);
+      if (anchor?.position === getPosition()) commands.scrollToRect(anchor.target);
     },
     stopTracking() {
       isTracking = false;
