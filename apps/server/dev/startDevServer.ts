@@ -1,12 +1,16 @@
 import { execFileSync, fork } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { isIPv6 } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 
 import { parseConfig } from '../src/config';
+
+// Expo CLI finds its own address with this package, which has only a `require` export.
+const require = createRequire(import.meta.url);
+const { lanNetwork }: { lanNetwork(): Promise<{ address: string }> } = require('lan-network');
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const WILDCARD_ADDRESSES = ['0.0.0.0', '::'];
