@@ -17,6 +17,9 @@ function loadEngine(): void {
     return reportFatalError('webassembly_unavailable', 'WebAssembly is undefined');
   }
   window.addEventListener('error', (event) => reportFatalError('internal_error', event.message));
+  window.addEventListener('unhandledrejection', (event) =>
+    reportFatalError('internal_error', String(event.reason)),
+  );
   const script = document.createElement('script');
   script.src = 'engine.js';
   script.onerror = () => reportFatalError('internal_error', 'engine.js failed to load');

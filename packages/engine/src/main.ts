@@ -1,3 +1,6 @@
+// Must precede every module that creates a schema.
+import './configureZod';
+
 import { appMessageSchema, serializeError } from '@paperdesk/contracts';
 import { loadPdfium } from '@paperdesk/pdf/pdfium/pdfium';
 

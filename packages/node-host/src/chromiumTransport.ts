@@ -93,8 +93,9 @@ export function createChromiumTransport(
       const target = messageCount++ % 2 === 0 ? 'window' : 'document';
       const event = `new MessageEvent('message', { data: ${JSON.stringify(message)} })`;
       const expression = `${target}.dispatchEvent(${event})`;
+      const parameters = { expression, allowUnsafeEvalBlockedByCSP: false };
       currentPage
-        .then((openedPage) => openedPage?.session.send('Runtime.evaluate', { expression }))
+        .then((openedPage) => openedPage?.session.send('Runtime.evaluate', parameters))
         // Sending fails only if the page has ended, which its own event reports.
         .catch(() => undefined);
     },

@@ -18,6 +18,7 @@ const PROBE_SCRIPT = `
       request.open('GET', uri);
       request.send();
     }),
+    compileCode: (source) => new Function(source),
     fetchUri: (uri) => fetch(uri),
     postValue: (value) => ReactNativeWebView.postMessage(value),
     createCanvas: (size) => Object.assign(document.createElement('canvas'), size).getContext('2d'),
@@ -75,6 +76,7 @@ test.each([
     'readUri',
     pathToFileURL(path.join(otherDirectory, 'linked-form-a.pdf')),
   ],
+  ['code generation', 'compileCode', 'return 1'],
   ['fetch', 'fetchUri', 'index.html'],
   ['a message that is not a string', 'postValue', {}],
   ['a canvas above the pixel limit', 'createCanvas', { width: 4097, height: 4096 }],

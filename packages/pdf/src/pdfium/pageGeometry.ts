@@ -1,6 +1,7 @@
 import { AppError, type PageGeometry, type Rect } from '@paperdesk/contracts';
-import { getBoundingRect, getRotatedSize, normalizeRotation } from '@paperdesk/geometry';
+import { getBoundingRect } from '@paperdesk/geometry';
 
+import { computePageGeometry } from '../document/pageBoxes';
 import { withMemory } from './memory';
 import type { PdfiumDocument } from './openDocument';
 
@@ -32,15 +33,6 @@ function readPageBox({ pdfium, handle }: PdfiumDocument, pageIndex: number, boxT
   });
 }
 
-/** Returns null if the intersection has no area. */
-function intersectRects(first: Rect, second: Rect): Rect | null {
-  const x = Math.max(first.x, second.x);
-  const y = Math.max(first.y, second.y);
-  const width = Math.min(first.x + first.width, second.x + second.width) - x;
-  const height = Math.min(first.y + first.height, second.y + second.height) - y;
-  return width > 0 && height > 0 ? { x, y, width, height } : null;
-}
-
 /**
  * Reads the page dictionary and its ancestors, but no content. /UserUnit is not applied, so the
  * result is in the units of the page's own coordinates.
@@ -55,8 +47,6 @@ export function getPageGeometry(document: PdfiumDocument, pageIndex: number): Pa
   }
   const mediaBox = readPageBox(document, pageIndex, EPDF_PAGE_BOX_MEDIA);
   const declaredCropBox = readPageBox(document, pageIndex, EPDF_PAGE_BOX_CROP);
-  const cropBox = intersectRects(mediaBox, declaredCropBox) ?? mediaBox;
   const quarterTurnCount = pdfium.EPDF_GetPageRotationByIndex(handle, pageIndex);
-  const rotationDegrees = normalizeRotation(quarterTurnCount * 90);
-  return { ...getRotatedSize(cropBox, rotationDegrees), rotationDegrees, cropBox };
+  return computePageGeometry(mediaBox, declaredCropBox, quarterTurnCount);
 }
