@@ -36,8 +36,10 @@ function listWarningKinds(file) {
   );
 }
 
-function readStructure(file) {
-  const keyArgs = ['pages', 'acroform', 'outlines', 'encrypt'].map((key) => `--json-key=${key}`);
+/** qpdf's `acroform` key fails on a file that has widgets but no form. */
+function readStructure(file, hasForm) {
+  const keys = ['pages', 'outlines', 'encrypt', ...(hasForm ? ['acroform'] : [])];
+  const keyArgs = keys.map((key) => `--json-key=${key}`);
   const args = [`--password=${file.password ?? ''}`, '--warning-exit-0', '--json', ...keyArgs];
   const json = JSON.parse(runCommand('qpdf', [...args, resolvePath(file)]).stdout.toString());
   const listTitles = (items) => items.flatMap(({ title, kids }) => [title, ...listTitles(kids)]);
@@ -45,7 +47,7 @@ function readStructure(file) {
     encrypt: json.encrypt,
     contents: {
       pageCount: json.pages.length,
-      fieldNames: json.acroform.fields.map((field) => field.fullname),
+      fieldNames: json.acroform?.fields.map((field) => field.fullname),
       outlineTitles: listTitles(json.outlines),
     },
   };
@@ -62,6 +64,7 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
   const signedFile = { path: `signed-${inputFile.path}`, password };
   const protectedFile = { path: `protected-${inputFile.path}`, password: NEW_PASSWORD };
   const unprotectedFile = { path: `unprotected-${inputFile.path}` };
+  const hasForm = corpusFile.formFieldCount > 0;
   let scale, info, source;
 
   function renderPage(file) {
@@ -70,7 +73,7 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
 
   function compareWithSource(file) {
     return {
-      ...readStructure(file),
+      ...readStructure(file, hasForm),
       newWarnings: listWarningKinds(file).filter((kind) => !source.warningKinds.includes(kind)),
       changedRect: findChangedRect(source.page, renderPage(file)),
     };
@@ -82,7 +85,7 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
     const [page] = info.pages;
     scale = SHORT_SIDE_PIXELS / Math.min(page.width, page.height);
     source = {
-      ...readStructure(inputFile),
+      ...readStructure(inputFile, hasForm),
       page: renderPage(inputFile),
       warningKinds: listWarningKinds(inputFile),
     };

@@ -70,7 +70,7 @@ function readTableLocations(reader: ObjectReader): Section['locations'] {
     const endObjectNumber = firstObjectNumber + reader.readInteger();
     for (let objectNumber = firstObjectNumber; objectNumber < endObjectNumber; objectNumber++) {
       const offset = reader.readInteger();
-      const generationNumber = reader.readInteger();
+      reader.readInteger(); // The generation number.
       if (reader.acceptKeyword('n')) {
         // Quartz lists unused object numbers as in use at offset 0.
         locations.set(
