@@ -90,7 +90,6 @@ export function usePageGestures(
   return useMemo(() => {
     const scroll = createScrollGesture(shared, hasTool ? 2 : 1).withRef(scrollGestureRef);
     const pinch = createPinchGesture(shared);
-    const doubleTap = createDoubleTapGesture(shared).enabled(isDoubleTapEnabled && !hasTool);
     const tap = Gesture.Tap()
       .enabled(onTap !== undefined)
       .maxDistance(MAX_TAP_DISTANCE)
@@ -98,12 +97,15 @@ export function usePageGestures(
         const pagePoint = findPagePoint(shared, [x, y]);
         if (pagePoint && onTap) scheduleOnRN(onTap, pagePoint);
       });
+    // The double tap is omitted rather than disabled, because the tap would wait for it to fail.
+    const hasDoubleTap = isDoubleTapEnabled && !hasTool;
+    const taps = hasDoubleTap ? Gesture.Exclusive(createDoubleTapGesture(shared), tap) : tap;
     return {
       viewportGesture: Gesture.Simultaneous(
         scroll.simultaneousWithExternalGesture(toolGesture),
         pinch.simultaneousWithExternalGesture(toolGesture),
       ),
-      contentGesture: Gesture.Simultaneous(toolGesture, Gesture.Exclusive(doubleTap, tap)),
+      contentGesture: Gesture.Simultaneous(toolGesture, taps),
     };
   }, [shared, scrollGestureRef, toolGesture, hasTool, onTap, isDoubleTapEnabled]);
 }
