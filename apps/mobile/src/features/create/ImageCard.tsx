@@ -15,6 +15,8 @@ import { getMoveMenuItems } from './moveMenu';
 import { PagePreview } from './PagePreview';
 import { useEditDraft } from './useImageDraft';
 
+export const DRAG_DELAY_MS = 250;
+
 /** All values are primitive, so an edit renders only the cards that it changes. */
 interface ImageCardProps extends DraftImage, ImageLayoutOptions {
   pageIndex: number;
@@ -60,6 +62,9 @@ export const ImageCard = memo(function ImageCard({
         accessibilityLabel={isMovable ? `Move page ${pageNumber}` : `Page ${pageNumber}`}
         aria-valuetext={rotationDegrees === 0 ? undefined : `Rotated ${rotationDegrees} degrees`}
         onPress={isMovable ? showMoveMenu : undefined}
+        // A long press starts a drag. Handling it keeps the drop from counting as a press.
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={() => undefined}
       >
         <FileTab color={colors.chrome} height={spacing.xl}>
           <View style={styles.tabContent}>

@@ -9,7 +9,7 @@ import { moveImage } from '../../library/images/draftEdits';
 import type { DraftImage, ImageDraft } from '../../library/images/imageDraft';
 import { useServices } from '../../services/services';
 import { getColumnCount, spacing } from '../../ui/theme';
-import { ImageCard } from './ImageCard';
+import { DRAG_DELAY_MS, ImageCard } from './ImageCard';
 import { useEditDraft } from './useImageDraft';
 
 /** Below this window width, a third of the grid is narrower than a card's two buttons. */
@@ -49,6 +49,7 @@ export function ImageGrid({ draft, scrollableRef }: ImageGridProps): ReactElemen
       columns={getColumnCount(width, width < MIN_THREE_COLUMN_WIDTH ? 2 : 3)}
       columnGap={spacing.md}
       rowGap={spacing.md}
+      dragActivationDelay={DRAG_DELAY_MS}
       activeItemShadowOpacity={0}
       scrollableRef={scrollableRef}
       onDragStart={() => haptics.playFeedback('dragStart')}
