@@ -59,7 +59,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/*.config.js', '**/*.cjs'],
+    files: ['**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

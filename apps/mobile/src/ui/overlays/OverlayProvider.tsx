@@ -29,15 +29,15 @@ interface OverlayProviderProps {
  */
 export function OverlayProvider({ onError, children }: OverlayProviderProps): ReactElement {
   const [sheetQueue, setSheetQueue] = useState<{ id: number; content: ReactNode }[]>([]);
-  const [progress, setProgress] = useState<TaskProgress | null>(null);
-  const [toastMessage, setToastMessage] = useState<string | null>(null);
-  const nextSheetId = useRef(0);
-  const hideToast = useCallback(() => setToastMessage(null), []);
+  const [tasks, setTasks] = useState<{ taskId: symbol; progress: TaskProgress }[]>([]);
+  const [toast, setToast] = useState<{ id: number; message: string } | null>(null);
+  const nextId = useRef(0);
+  const hideToast = useCallback(() => setToast(null), []);
 
   const overlays = useMemo((): Overlays => {
     function showSheet<Result>(renderSheet: RenderSheet<Result>): Promise<Result | null> {
       Keyboard.dismiss();
-      const id = nextSheetId.current++;
+      const id = nextId.current++;
       return new Promise((resolve) => {
         const content = renderSheet((result) => {
           setSheetQueue((queue) => queue.filter((sheet) => sheet.id !== id));
@@ -46,20 +46,33 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
         setSheetQueue((queue) => [...queue, { id, content }]);
       });
     }
-    return { showSheet, showToast: setToastMessage, setProgress, reportError: onError };
+
+    function showToast(message: string): void {
+      setToast({ id: nextId.current++, message });
+    }
+
+    function setProgress(taskId: symbol, progress: TaskProgress | null): void {
+      setTasks((currentTasks) => {
+        const otherTasks = currentTasks.filter((task) => task.taskId !== taskId);
+        return progress ? [...otherTasks, { taskId, progress }] : otherTasks;
+      });
+    }
+
+    return { showSheet, showToast, setProgress, reportError: onError };
   }, [onError]);
 
   const [sheet] = sheetQueue;
+  const progress = tasks.at(-1)?.progress;
   return (
     <OverlayContext value={overlays}>
       <View
         collapsable={false}
-        aria-hidden={sheet !== undefined || progress !== null}
+        aria-hidden={sheet !== undefined || progress !== undefined}
         style={styles.screens}
       >
         {children}
       </View>
-      {toastMessage !== null && <Toast message={toastMessage} onTimeout={hideToast} />}
+      {toast && <Toast key={toast.id} message={toast.message} onTimeout={hideToast} />}
       {progress && !sheet && <ProgressOverlay {...progress} />}
       {sheet && <Fragment key={sheet.id}>{sheet.content}</Fragment>}
     </OverlayContext>

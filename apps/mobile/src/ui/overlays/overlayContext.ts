@@ -15,8 +15,8 @@ export interface Overlays {
   /** Resolves with the sheet's result, or with null if the user dismisses it. */
   showSheet<Result>(renderSheet: RenderSheet<Result>): Promise<Result | null>;
   showToast(message: string): void;
-  /** Blocks input and shows `progress`, until it is called with null. */
-  setProgress(progress: TaskProgress | null): void;
+  /** Blocks input and shows `progress`, until it is called with null for the same `taskId`. */
+  setProgress(taskId: symbol, progress: TaskProgress | null): void;
   /** Passes a failure to the log. */
   reportError(error: unknown): void;
 }

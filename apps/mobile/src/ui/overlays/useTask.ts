@@ -17,20 +17,21 @@ export interface Task {
 export type RunTask = (action: (task: Task) => Promise<void>) => void;
 
 function createTask(overlays: Overlays): Task {
+  const taskId = Symbol('task');
   const controller = new AbortController();
   let progress: TaskProgress | null = null;
   return {
     signal: controller.signal,
     onProgress(count) {
-      if (progress) overlays.setProgress({ ...progress, count });
+      if (progress) overlays.setProgress(taskId, { ...progress, count });
     },
     showProgress(label, options) {
       Keyboard.dismiss();
       progress = { label, onCancel: options?.isCancellable ? () => controller.abort() : undefined };
-      overlays.setProgress(progress);
+      overlays.setProgress(taskId, progress);
     },
     hideProgress() {
-      if (progress) overlays.setProgress(null);
+      if (progress) overlays.setProgress(taskId, null);
       progress = null;
     },
   };
@@ -47,12 +48,15 @@ export function useTask(): RunTask {
       if (isRunning.current) return;
       isRunning.current = true;
       const task = createTask(overlays);
-      action(task)
-        .finally(() => {
+      async function runAction(): Promise<void> {
+        try {
+          await action(task);
+        } finally {
           task.hideProgress();
           isRunning.current = false;
-        })
-        .catch(dialogs.showError);
+        }
+      }
+      runAction().catch(dialogs.showError);
     },
     [overlays, dialogs],
   );
