@@ -4,14 +4,28 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AnnotateScreen } from '../features/annotate/AnnotateScreen';
+import { ReduceSizeScreen } from '../features/compress/ReduceSizeScreen';
 import { ConversionScreen } from '../features/convert/ConversionScreen';
 import { CreateScreen } from '../features/create/CreateScreen';
 import { ImageArrangeScreen } from '../features/create/ImageArrangeScreen';
 import { useDraftRecovery } from '../features/create/useDraftRecovery';
+import { ExportImagesScreen } from '../features/export/ExportImagesScreen';
 import { FilesScreen } from '../features/files/FilesScreen';
+import { FillFormScreen } from '../features/forms/FillFormScreen';
+import { MakeSearchableScreen } from '../features/ocr/MakeSearchableScreen';
+import { MergeScreen } from '../features/pages/MergeScreen';
+import { PagesScreen } from '../features/pages/PagesScreen';
+import { SplitScreen } from '../features/pages/SplitScreen';
+import { ProtectScreen } from '../features/protect/ProtectScreen';
+import { RedactScreen } from '../features/redact/RedactScreen';
+import { ScanScreen } from '../features/scan/ScanScreen';
+import { LicensesScreen } from '../features/settings/LicensesScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignaturePadScreen } from '../features/sign/SignaturePadScreen';
 import { SignScreen } from '../features/sign/SignScreen';
+import { ChooseDocumentScreen } from '../features/tools/ChooseDocumentScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
+import { VersionsScreen } from '../features/versions/VersionsScreen';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
 import { useColors } from '../ui/theme';
 import type { StackParams, TabParams } from './routes';
@@ -47,11 +61,25 @@ export function RootNavigator(): ReactElement {
           component={ViewerScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Split" component={SplitScreen} />
+        <Stack.Screen name="Merge" component={MergeScreen} />
+        <Stack.Screen name="ExportImages" component={ExportImagesScreen} />
+        <Stack.Screen name="Protect" component={ProtectScreen} />
+        <Stack.Screen name="ChooseDocument" component={ChooseDocumentScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Versions" component={VersionsScreen} />
+        <Stack.Screen name="MakeSearchable" component={MakeSearchableScreen} />
+        <Stack.Screen name="ReduceSize" component={ReduceSizeScreen} />
         <Stack.Group screenOptions={EDITOR_OPTIONS}>
           <Stack.Screen name="ImageArrange" component={ImageArrangeScreen} />
           <Stack.Screen name="Annotate" component={AnnotateScreen} />
           <Stack.Screen name="Sign" component={SignScreen} />
           <Stack.Screen name="SignaturePad" component={SignaturePadScreen} />
+          <Stack.Screen name="Pages" component={PagesScreen} />
+          <Stack.Screen name="FillForm" component={FillFormScreen} />
+          <Stack.Screen name="Scan" component={ScanScreen} />
+          <Stack.Screen name="Redact" component={RedactScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

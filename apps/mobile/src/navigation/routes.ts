@@ -19,6 +19,20 @@ export type StackParams = {
   Annotate: { documentId: string; pageIndex: number };
   Sign: { documentId: string; pageIndex: number; newSignatureId?: string };
   SignaturePad: { documentId: string; pageIndex: number } | undefined;
+  Pages: { documentId: string };
+  Split: { documentId: string };
+  Merge: { documentIds: string[] };
+  ExportImages: { documentId: string };
+  Protect: { documentId: string };
+  ChooseDocument: { toolId: string };
+  Settings: undefined;
+  Licenses: undefined;
+  Versions: { documentId: string };
+  FillForm: { documentId: string; pageIndex: number; widgetId?: string };
+  Scan: { imageId: string };
+  MakeSearchable: { documentId: string };
+  ReduceSize: { documentId: string };
+  Redact: { documentId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

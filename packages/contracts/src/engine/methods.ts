@@ -1,10 +1,18 @@
 import type { z } from 'zod';
 
 import { annotationMethods } from './annotationMethods';
+import { compressionMethods } from './compressionMethods';
 import { encryptionMethods } from './encryptionMethods';
+import { exportMethods } from './exportMethods';
+import { formMethods } from './formMethods';
 import { imageMethods } from './imageMethods';
+import { ocrMethods } from './ocrMethods';
+import { pageMethods } from './pageMethods';
 import { readMethods } from './readMethods';
+import { redactionMethods } from './redactionMethods';
+import { scanMethods } from './scanMethods';
 import { signatureMethods } from './signatureMethods';
+import { textMethods } from './textMethods';
 
 /** The engine protocol. The client and the engine both derive their types from this table. */
 export const engineMethods = {
@@ -13,6 +21,14 @@ export const engineMethods = {
   ...signatureMethods,
   ...encryptionMethods,
   ...annotationMethods,
+  ...pageMethods,
+  ...exportMethods,
+  ...formMethods,
+  ...textMethods,
+  ...scanMethods,
+  ...compressionMethods,
+  ...ocrMethods,
+  ...redactionMethods,
 };
 
 type MethodTable = typeof engineMethods;

@@ -1,0 +1,3 @@
+export function ReduceSizeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportImagesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FillFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MakeSearchableScreen(): null {
+  return null;
+}

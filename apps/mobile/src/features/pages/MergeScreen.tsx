@@ -1,0 +1,3 @@
+export function MergeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PagesScreen(): null {
+  return null;
+}

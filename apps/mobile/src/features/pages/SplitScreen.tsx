@@ -1,0 +1,3 @@
+export function SplitScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProtectScreen(): null {
+  return null;
+}

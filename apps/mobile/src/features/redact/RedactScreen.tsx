@@ -1,0 +1,3 @@
+export function RedactScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChooseDocumentScreen(): null {
+  return null;
+}

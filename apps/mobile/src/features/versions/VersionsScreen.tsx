@@ -1,0 +1,3 @@
+export function VersionsScreen(): null {
+  return null;
+}
