@@ -82,6 +82,21 @@ test.each([
   await expect(call).rejects.toMatchObject({ code });
 });
 
+test('a protected document can be unlocked and closed repeatedly', async () => {
+  const params = { inputFile: { path: 'protected.pdf' } };
+
+  for (let cycleIndex = 0; cycleIndex < 5; cycleIndex++) {
+    await engine.call('inspectDocument', {
+      inputFile: { ...params.inputFile, password: 'secret' },
+    });
+    await engine.call('closeDocument', params);
+
+    await expect(engine.call('inspectDocument', params)).rejects.toMatchObject({
+      code: 'password_required',
+    });
+  }
+});
+
 test('closeDocument removes a file from the cache', async () => {
   const params = { inputFile: { path: 'deleted.pdf' } };
   await fileSystem.copyFile(inputFile.path, 'deleted.pdf');

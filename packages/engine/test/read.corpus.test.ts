@@ -18,11 +18,15 @@ afterAll(async () => {
   rmSync(rootDirectory, { recursive: true });
 });
 
+/** This file's later pages show Symbol and ZapfDingbats, which Poppler takes from the system. */
+const LAST_COMPARABLE_PAGE_INDEXES = { 'pdf/pdfjs-standard_fonts.pdf': 11 };
+
 const isBlank = (bitmap) => bitmap.data.every((value) => value === 255);
 
 describe.each(listCorpusFiles('pdf'))('$path', (file) => {
   const { password, pageCount, isEncrypted, needsPassword, signatureCount } = file;
   const inputFile = { path: file.path, password };
+  const lastPageIndex = LAST_COMPARABLE_PAGE_INDEXES[file.path] ?? pageCount - 1;
 
   test('inspectDocument agrees with the manifest', async () => {
     const info = await engine.call('inspectDocument', { inputFile });
@@ -30,7 +34,7 @@ describe.each(listCorpusFiles('pdf'))('$path', (file) => {
     expect(info).toMatchObject({ pageCount, isEncrypted, needsPassword, signatureCount });
   });
 
-  test.each([...new Set([0, pageCount - 1])])('pageIndex %i matches Poppler', async (pageIndex) => {
+  test.each([...new Set([0, lastPageIndex])])('pageIndex %i matches Poppler', async (pageIndex) => {
     const { imageBase64 } = await engine.call('renderPage', {
       inputFile,
       pageIndex,
