@@ -24,7 +24,11 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
-    <script src="/apps/mobile/dev/index.bundle?platform=web&dev=true&lazy=false"></script>
+    <div id="root">
+      <p style="margin: auto; font-family: system-ui">
+        Building the preview. The first load can take a minute.
+      </p>
+    </div>
+    <script defer src="/apps/mobile/dev/index.bundle?platform=web&dev=true&lazy=false"></script>
   </body>
 </html>

@@ -8,7 +8,7 @@ import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { createNodeImageConverter } from '@paperdesk/node-host/nodeImageConverter';
 import { createNodeNetwork } from '@paperdesk/node-host/nodeNetwork';
 
-import type { Database, SqlValue } from '../../src/platform/database';
+import type { Database } from '../../src/platform/database';
 import type { FileRange } from '../../src/platform/fileSystem';
 import type { UploadOptions, UploadRequest } from '../../src/platform/network';
 
