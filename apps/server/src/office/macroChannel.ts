@@ -41,6 +41,7 @@ interface MacroListener {
 function createCommandRunner(socket: Socket): RunCommand {
   const lines = createInterface({ input: socket });
   // A killed process resets the connection, which is equivalent to closing it.
+  socket.on('error', () => lines.close());
   lines.on('error', () => lines.close());
   const replies = lines[Symbol.asyncIterator]();
 
