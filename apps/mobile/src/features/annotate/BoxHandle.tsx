@@ -16,7 +16,7 @@ import type { PageViewController } from '../viewer/usePageView';
 import { describeBox, NOTE_TOUCH_OUTSET, TEXT_TOUCH_OUTSET } from './boxTargets';
 import { getCurrentRect, type DraggedBox } from './draggedBox';
 
-/** In dp: more than the jitter of a tap, and less than the distance at which scrolling starts. */
+/** In dp: more than the jitter of a tap. */
 const DRAG_ACTIVATION_DISTANCE = 4;
 
 /** Each screen reader action is the equivalent of a short drag. */
@@ -87,6 +87,7 @@ export function BoxHandle({
   const pan = Gesture.Pan()
     .minDistance(DRAG_ACTIVATION_DISTANCE)
     .maxPointers(1)
+    .blocksExternalGesture(controller.scrollGestureRef)
     .onStart(() => scheduleOnRN(startDrag))
     .onUpdate(({ translationX, translationY }) => {
       draggedBox.set({ id, rect: getMovedRect([translationX, translationY]) });
