@@ -86,8 +86,3 @@ export async function openLibrary(platform: Platform, engine: EngineClient): Pro
   await cleanUpStorage(library);
   return library;
 }
-
-/** Closes the database after the pending commits. */
-export function closeLibrary(library: Library): Promise<void> {
-  return library.queue.runExclusive([DATABASE_PATH], () => library.database.close());
-}

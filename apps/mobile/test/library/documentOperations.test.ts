@@ -1,4 +1,4 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';

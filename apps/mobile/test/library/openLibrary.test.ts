@@ -3,7 +3,7 @@ import { existsSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'n
 import { expect, test, vi } from 'vitest';
 
 import { saveDraft } from '../../src/library/drafts';
-import { closeLibrary, openLibrary } from '../../src/library/openLibrary';
+import { openLibrary } from '../../src/library/openLibrary';
 import { DATABASE_PATH, DIRECTORIES } from '../../src/library/paths';
 import { getSettings, updateSettings } from '../../src/library/settings';
 import { setUpTestLibrary } from './testLibrary';
@@ -112,7 +112,7 @@ test.each([
 ])('a database that %s gives %s and changes no file', async (_, code, damageDatabase) => {
   await context.addDocument();
   await context.platform.fileSystem.writeFile('tmp/input.pdf', 'partial', 'utf8');
-  await closeLibrary(context.library);
+  await context.library.database.close();
   await damageDatabase();
   const expectedStorage = readStorage();
 

@@ -9,7 +9,7 @@ import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { afterAll, afterEach, beforeAll, beforeEach, vi } from 'vitest';
 
 import type { Library } from '../../src/library/library';
-import { closeLibrary, openLibrary } from '../../src/library/openLibrary';
+import { openLibrary } from '../../src/library/openLibrary';
 import { DATABASE_PATH } from '../../src/library/paths';
 import { TABLE_NAMES } from '../../src/library/schema';
 import type { Platform } from '../../src/platform/platform';
@@ -36,7 +36,7 @@ class TestLibrary {
 
   /** Opens the stored library again, after `modifyStorage` has run with the database closed. */
   async restart(modifyStorage?: () => unknown) {
-    await closeLibrary(this.library);
+    await this.library.database.close();
     await modifyStorage?.();
     this.library = await openLibrary(this.platform, this.engine);
   }
@@ -103,7 +103,7 @@ export function setUpTestLibrary() {
   });
   afterEach(async () => {
     vi.restoreAllMocks();
-    await closeLibrary(context.library);
+    await context.library.database.close();
     for (const entryName of readdirSync(context.documentDirectory)) {
       if (entryName !== 'engine') rmSync(context.resolvePath(entryName), { recursive: true });
     }

@@ -51,9 +51,11 @@ function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): 
     ({ id }: DocumentRow) => navigation.navigate('Viewer', { documentId: id }),
     [navigation],
   );
+  // In date order a new document appears at the top, which may be scrolled out of view.
+  const lastAddedId = sortOrder === 'date' ? documents.at(-1)?.id : undefined;
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, sortOrder]);
+  }, [query, sortOrder, lastAddedId]);
 
   return (
     <TabScreen
@@ -65,7 +67,7 @@ function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): 
         <EmptyState
           icon="magnify"
           title="No matching documents"
-          message="Check the spelling, or try a shorter part of the name."
+          message="Check the spelling, or try fewer words."
         >
           <Button label="Show all documents" variant="secondary" onPress={() => setQuery('')} />
         </EmptyState>

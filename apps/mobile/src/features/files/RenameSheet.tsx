@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@paperdesk/contracts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { renameDocument } from '../../library/renameDocument';
 import type { DocumentRow } from '../../library/schema';

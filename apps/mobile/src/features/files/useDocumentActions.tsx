@@ -21,13 +21,13 @@ function getDeletionText(documents: readonly DocumentRow[]): { title: string; me
   const [document] = documents;
   if (document && documents.length === 1) {
     return {
-      title: `Delete “${document.name}”?`,
-      message: "It will be removed from this device with its annotations. This can't be undone.",
+      title: 'Delete this document?',
+      message: `“${document.name}” will be removed from this device. This can't be undone.`,
     };
   }
   return {
     title: `Delete ${formatCount(documents.length, 'document')}?`,
-    message: "They will be removed from this device with their annotations. This can't be undone.",
+    message: "They will be removed from this device. This can't be undone.",
   };
 }
 
