@@ -25,6 +25,7 @@ export const errorCodeSchema = z.enum([
   'engine_terminated',
   'webassembly_unavailable',
   'webview_outdated',
+  'redaction_failed',
   // Office conversion
   'offline',
   'too_large',

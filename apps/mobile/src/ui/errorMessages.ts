@@ -88,6 +88,11 @@ export const errorMessages: Record<ErrorCode, { title: string; message: string }
     title: 'Android System WebView needs an update',
     message: 'Update "Android System WebView" in the Play Store, then reopen the app.',
   },
+  redaction_failed: {
+    title: "This document couldn't be redacted",
+    message:
+      'A check found marked content that could not be removed, so no copy was saved. Export the pages as images, make a PDF from them and redact that.',
+  },
   offline: {
     title: 'Conversion needs an internet connection',
     message: 'Connect to Wi-Fi or mobile data and try again.',
