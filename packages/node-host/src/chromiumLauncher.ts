@@ -17,6 +17,19 @@ const WINDOWS_PATHS = [
 ];
 
 /**
+ * Preloading the address bar's popups doubles the CPU time of a launch. This list replaces
+ * Playwright's, so it also names the features that make background requests.
+ */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+];
+
+/**
  * Node's own `require`. Jest has no `import.meta`, and its module loader would run Playwright with
  * React Native's globals and export conditions.
  */
@@ -47,7 +60,10 @@ function findChromium(): string {
 export async function launchChromium(args: string[] = []): Promise<Playwright.Browser> {
   const { chromium } = nodeRequire('playwright-core') as typeof Playwright;
   try {
-    return await chromium.launch({ executablePath: findChromium(), args });
+    return await chromium.launch({
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`, ...args],
+    });
   } catch (cause) {
     throw new AppError('internal_error', `Chromium failed to launch: ${String(cause)}`, { cause });
   }
