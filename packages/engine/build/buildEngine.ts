@@ -7,9 +7,9 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
-import { assetList } from './assetList';
+import { assetList, bundleList } from './assetList';
 
 type PageFiles = [fileName: string, content: Uint8Array][];
 
@@ -19,13 +19,16 @@ const require = createRequire(import.meta.url);
 async function bundleScript(
   entryName: string,
   fileName: string,
-  target: string[],
+  options: Pick<BuildOptions, 'target' | 'globalName'> = {},
 ): Promise<PageFiles> {
   const { outputFiles } = await build({
     entryPoints: [path.join(packageDirectory, 'src', entryName)],
     bundle: true,
     format: 'iife',
-    target,
+    // Emscripten's loaders require these only in Node.
+    external: ['fs', 'crypto'],
+    target: ['safari16.4', 'chrome110'],
+    ...options,
     // Identifiers stay, because pdf-lib's error messages contain class names.
     minifySyntax: true,
     minifyWhitespace: true,
@@ -62,9 +65,12 @@ function writeMetroAssets(pageFiles: PageFiles): void {
 }
 
 const scripts = await Promise.all([
-  bundleScript('main.ts', 'engine.js', ['safari16.4', 'chrome110']),
+  bundleScript('main.ts', 'engine.js'),
   // Android 7 shipped with this WebView.
-  bundleScript('bootstrap.ts', 'bootstrap.js', ['chrome51']),
+  bundleScript('bootstrap.ts', 'bootstrap.js', { target: 'chrome51' }),
+  ...Object.entries(bundleList).map(([bundleName, entryName]) =>
+    bundleScript(entryName, `${bundleName}.js`, { globalName: bundleName }),
+  ),
 ]);
 const pageFiles: PageFiles = scripts.flat();
 for (const [fileName, specifier] of Object.entries(assetList)) {

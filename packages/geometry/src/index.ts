@@ -3,4 +3,5 @@ export * from './imagePageLayout';
 export * from './matrix';
 export * from './pageTransform';
 export * from './rect';
+export * from './rectOverlap';
 export * from './stroke';

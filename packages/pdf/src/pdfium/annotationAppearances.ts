@@ -1,6 +1,7 @@
 import type { Pdfium } from './pdfium';
 
 const FPDF_ANNOT_APPEARANCEMODE_NORMAL = 0;
+const FPDF_ANNOT_FLAG_HIDDEN = 2;
 
 /** The FPDF_ANNOT_* subtypes for which rendering does not generate an appearance by itself. */
 const SUBTYPES = Object.values({ freeText: 3, line: 4, polygon: 7, polyline: 8 });
@@ -18,4 +19,30 @@ export function generateMissingAppearances(pdfium: Pdfium, pageHandle: number): 
     }
     pdfium.FPDFPage_CloseAnnot(annotation);
   }
+}
+
+/**
+ * Hides each annotation whose index in /Annots is not in `visibleIndexes`. Returns a function that
+ * restores their flags.
+ */
+export function hideOtherAnnotations(
+  pdfium: Pdfium,
+  pageHandle: number,
+  visibleIndexes: readonly number[],
+): () => void {
+  const originalFlags = new Map<number, number>();
+  const annotationCount = pdfium.FPDFPage_GetAnnotCount(pageHandle);
+  for (let annotationIndex = 0; annotationIndex < annotationCount; annotationIndex++) {
+    if (visibleIndexes.includes(annotationIndex)) continue;
+    const annotation = pdfium.FPDFPage_GetAnnot(pageHandle, annotationIndex);
+    originalFlags.set(annotation, pdfium.FPDFAnnot_GetFlags(annotation));
+  }
+  originalFlags.forEach((flags, annotation) =>
+    pdfium.FPDFAnnot_SetFlags(annotation, flags | FPDF_ANNOT_FLAG_HIDDEN),
+  );
+  return () =>
+    originalFlags.forEach((flags, annotation) => {
+      pdfium.FPDFAnnot_SetFlags(annotation, flags);
+      pdfium.FPDFPage_CloseAnnot(annotation);
+    });
 }

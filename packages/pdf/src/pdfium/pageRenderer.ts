@@ -1,5 +1,6 @@
 import { AppError, getRenderSize, type Rect } from '@paperdesk/contracts';
 
+import { hideOtherAnnotations } from './annotationAppearances';
 import { installFallbackFonts, type ReadAsset } from './fallbackFonts';
 import { openDocument, type PdfiumDocument } from './openDocument';
 import { getPageGeometry } from './pageGeometry';
@@ -20,6 +21,8 @@ interface RenderOptions {
   scale: number;
   /** Part of the displayed page, in points from its top left. */
   region?: Rect;
+  /** The annotations to draw, by index in /Annots. Defaults to all. */
+  annotationIndexes?: readonly number[];
 }
 
 /** Opaque RGBA pixels. `pixels` is a view of PDFium's heap. */
@@ -117,6 +120,9 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
       pdfium.FPDF_RenderPageBitmap(bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
       pdfium.FPDF_FFLDraw(loader.formHandle, bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
     };
+    const restoreAnnotations =
+      options.annotationIndexes &&
+      hideOtherAnnotations(pdfium, pageHandle, options.annotationIndexes);
     try {
       // Annotations are parsed when they are first drawn, which must precede the glyph fallback.
       drawPage(RECT_OUTSIDE_BITMAP);
@@ -125,6 +131,7 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
         return consumeBitmap(viewBitmap(pdfium, bitmap, viewport));
       }
     } finally {
+      restoreAnnotations?.();
       pdfium.FPDFBitmap_Destroy(bitmap);
     }
     replaceLoader(document);

@@ -1,0 +1,58 @@
+import type { Rect } from '@paperdesk/contracts';
+import { getRotatedSize, type Matrix } from '@paperdesk/geometry';
+import type { PageBitmap } from '@paperdesk/pdf/pdfium/pageRenderer';
+
+/** One byte per pixel, in rows from the top left. */
+export interface GrayImage {
+  width: number;
+  height: number;
+  samples: Uint8Array<ArrayBuffer>;
+}
+
+export function convertToGray({ width, height, pixels }: PageBitmap): GrayImage {
+  const view = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
+  const samples = new Uint8Array(width * height);
+  for (let index = 0; index < samples.length; index++) {
+    const pixel = view.getUint32(4 * index, true);
+    // The luma weights of ITU-R BT.601, in 256ths.
+    samples[index] =
+      (77 * (pixel & 0xff) + 150 * ((pixel >> 8) & 0xff) + 29 * ((pixel >> 16) & 0xff)) >> 8;
+  }
+  return { width, height, samples };
+}
+
+function getViewToImageMatrix({ x, y, width, height }: Rect, rotationDegrees: number): Matrix {
+  switch (rotationDegrees) {
+    case 90:
+      return [0, -1, 1, 0, x, y + height];
+    case 180:
+      return [-1, 0, 0, -1, x + width, y + height];
+    case 270:
+      return [0, 1, -1, 0, x + width, y];
+    default:
+      return [1, 0, 0, 1, x, y];
+  }
+}
+
+/**
+ * Copies `rect`, in whole pixels, and rotates it clockwise. `matrix` converts the coordinates of
+ * `view` to those of `image`.
+ */
+export function extractView(
+  image: GrayImage,
+  rect: Rect,
+  rotationDegrees: number,
+): { view: GrayImage; matrix: Matrix } {
+  const { width, height } = getRotatedSize(rect, rotationDegrees);
+  const matrix = getViewToImageMatrix(rect, rotationDegrees);
+  const [a, b, c, d, e, f] = matrix;
+  const firstOffset = Math.floor(f + (b + d) / 2) * image.width + Math.floor(e + (a + c) / 2);
+  const [columnStep, rowStep] = [b * image.width + a, d * image.width + c];
+  const samples = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      samples[y * width + x] = image.samples[firstOffset + y * rowStep + x * columnStep] ?? 0;
+    }
+  }
+  return { view: { width, height, samples }, matrix };
+}

@@ -1,0 +1,40 @@
+/** The entry point of the worker that runs Tesseract. It serves one request at a time. */
+import type { GrayImage } from './grayImage';
+import { type RecognizedWord, recognizeImage } from './recognizeImage';
+import { loadTesseract, type ReadLines, type TesseractAssets } from './tesseract';
+
+export interface WorkerRequest {
+  image: GrayImage;
+  /** Sent with the first request only. */
+  assets?: TesseractAssets;
+}
+
+export type WorkerResponse =
+  | { type: 'progress' }
+  | { type: 'result'; words: RecognizedWord[] }
+  | { type: 'error'; message: string };
+
+const PROGRESS_INTERVAL_MS = 250;
+
+let readLines: ReadLines | undefined;
+let lastProgressTime = 0;
+
+function sendResponse(response: WorkerResponse): void {
+  self.postMessage(response);
+}
+
+function reportProgress(): void {
+  if (performance.now() - lastProgressTime < PROGRESS_INTERVAL_MS) return;
+  lastProgressTime = performance.now();
+  sendResponse({ type: 'progress' });
+}
+
+self.onmessage = async ({ data: { image, assets } }: MessageEvent<WorkerRequest>) => {
+  try {
+    if (assets) readLines = await loadTesseract(assets, reportProgress);
+    if (readLines === undefined) throw new Error('the first request has no assets');
+    sendResponse({ type: 'result', words: recognizeImage(readLines, image) });
+  } catch (error) {
+    sendResponse({ type: 'error', message: String(error) });
+  }
+};

@@ -1,0 +1,114 @@
+import type { Point, Rect } from '@paperdesk/contracts';
+import { clipRect, type Matrix, moveInsidePage, transformPoint } from '@paperdesk/geometry';
+
+import { extractView, type GrayImage } from './grayImage';
+import type { ReadLines, TesseractLine } from './tesseract';
+
+/** Text in a wrong orientation is read as words with a confidence near 30. */
+const MIN_CONFIDENCE = 70;
+/** A shorter word can be read confidently upside down, as "no" is. */
+const MIN_EVIDENCE_LENGTH = 3;
+const MIN_UPRIGHT_FRACTION = 0.5;
+const SAMPLE_SIDE_PIXELS = 700;
+/** With fewer words, a whole page is cheap to read and a sample would be too small. */
+const MIN_SAMPLED_WORD_COUNT = 30;
+
+/** Coordinates are pixels from the top left of the image. */
+export interface RecognizedWord {
+  text: string;
+  /** The ends of the baseline, in reading order. */
+  start: Point;
+  end: Point;
+  /** From the descenders to the ascenders of its line. */
+  height: number;
+  isConfident: boolean;
+}
+
+interface Reading {
+  words: RecognizedWord[];
+  /** The number of characters that are evidence for the orientation. */
+  score: number;
+}
+
+function isVertical({ baseline: { x0, y0, x1, y1 } }: TesseractLine): boolean {
+  return Math.abs(y1 - y0) > Math.abs(x1 - x0);
+}
+
+function locateWords(line: TesseractLine, matrix: Matrix): RecognizedWord[] {
+  const { x0, y0, x1, y1 } = line.baseline;
+  function projectOnBaseline(x: number, y: number): Point {
+    const fraction = isVertical(line) ? (y - y0) / (y1 - y0) : (x - x0) / (x1 - x0 || 1);
+    return transformPoint([x0 + fraction * (x1 - x0), y0 + fraction * (y1 - y0)], matrix);
+  }
+  return line.words
+    .filter(({ text }) => text.trim() !== '')
+    .map(({ text, bbox, confidence }) => ({
+      text: text.trim(),
+      start: projectOnBaseline(bbox.x0, y0 < y1 ? bbox.y0 : bbox.y1),
+      end: projectOnBaseline(bbox.x1, y0 < y1 ? bbox.y1 : bbox.y0),
+      height: line.rowAttributes.rowHeight,
+      isConfident: confidence >= MIN_CONFIDENCE,
+    }));
+}
+
+function countCharacters(words: readonly RecognizedWord[]): number {
+  return words.reduce((sum, { text }) => sum + text.length, 0);
+}
+
+function getMaxBy<T>(items: readonly T[], getValue: (item: T) => number): T {
+  return items.reduce((best, item) => (getValue(item) > getValue(best) ? item : best));
+}
+
+/** Returns the square of `image` that has the most text. Misread words still locate it. */
+function findSampleRect(image: GrayImage, words: readonly RecognizedWord[]): Rect {
+  const radius = SAMPLE_SIDE_PIXELS / 2;
+  const candidates = words.map(({ start: [x, y] }) => ({
+    corner: { x: Math.round(x - radius), y: Math.round(y - radius) },
+    characterCount: countCharacters(
+      words.filter(
+        ({ start }) => Math.max(Math.abs(start[0] - x), Math.abs(start[1] - y)) < radius,
+      ),
+    ),
+  }));
+  const { corner } = getMaxBy(candidates, ({ characterCount }) => characterCount);
+  const square = { ...corner, width: SAMPLE_SIDE_PIXELS, height: SAMPLE_SIDE_PIXELS };
+  return clipRect(moveInsidePage(square, image), image);
+}
+
+/**
+ * Reads `image` in whichever of the four orientations gives the most confident text. Tesseract's
+ * own orientation detection needs its legacy engine and a further model of 10 MB.
+ */
+export function recognizeImage(readLines: ReadLines, image: GrayImage): RecognizedWord[] {
+  function readView(rect: Rect, rotationDegrees: number): Reading {
+    const { view, matrix } = extractView(image, rect, rotationDegrees);
+    const lines = readLines(view);
+    // Tesseract reads some sideways lines, but finds the columns only of an upright page.
+    const evidence = lines
+      .filter((line) => !isVertical(line))
+      .flatMap((line) => locateWords(line, matrix))
+      .filter(({ text, isConfident }) => isConfident && text.length >= MIN_EVIDENCE_LENGTH);
+    const words = lines.flatMap((line) => locateWords(line, matrix));
+    return { words, score: countCharacters(evidence) };
+  }
+
+  function findCandidateRotations(words: readonly RecognizedWord[]): number[] {
+    if (words.length < MIN_SAMPLED_WORD_COUNT) return [90, 180, 270];
+    const sampleRect = findSampleRect(image, words);
+    const samples = [0, 90, 180, 270].map((rotationDegrees) => ({
+      rotationDegrees,
+      score: readView(sampleRect, rotationDegrees).score,
+    }));
+    const { rotationDegrees, score } = getMaxBy(samples, (sample) => sample.score);
+    if (score === 0) return [90, 180, 270];
+    return rotationDegrees === 0 ? [] : [rotationDegrees];
+  }
+
+  const imageRect = { x: 0, y: 0, width: image.width, height: image.height };
+  const upright = readView(imageRect, 0);
+  if (upright.score > MIN_UPRIGHT_FRACTION * countCharacters(upright.words)) return upright.words;
+  const readings = findCandidateRotations(upright.words).map((rotationDegrees) =>
+    readView(imageRect, rotationDegrees),
+  );
+  return getMaxBy([upright, ...readings], ({ score }) => score).words;
+}

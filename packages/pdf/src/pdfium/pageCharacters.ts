@@ -1,0 +1,72 @@
+import type { Point, Rect } from '@paperdesk/contracts';
+import { getBoundingRect } from '@paperdesk/geometry';
+
+import { readMatrix, readNumbers } from './outParameters';
+import type { TextPage } from './textPage';
+
+const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+const MAX_CODE_POINT = 0x10ffff;
+
+/** Coordinates are in PDF user space. */
+export interface PageCharacter {
+  text: string;
+  /** The bounds of the glyph's outline. */
+  box: Rect;
+  origin: Point;
+  /** The direction of the baseline, in radians counterclockwise. */
+  angle: number;
+  fontSize: number;
+  /** True in an OCR layer, whose positions only approximate those of the pictured characters. */
+  isInvisible: boolean;
+}
+
+function readCharacterText({ pdfium, textHandle }: TextPage, index: number): string {
+  const codePoint = pdfium.FPDFText_GetUnicode(textHandle, index);
+  if (pdfium.FPDFText_IsHyphen(textHandle, index)) return '-';
+  return codePoint > 0 && codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : '\uFFFD';
+}
+
+function readCharacter(page: TextPage, index: number): PageCharacter {
+  const { pdfium, textHandle } = page;
+  const [left, right, bottom, top] = readNumbers(pdfium, 'double', (a, b, c, d) =>
+    pdfium.FPDFText_GetCharBox(textHandle, index, a, b, c, d),
+  );
+  const [x, y] = readNumbers(pdfium, 'double', (a, b) =>
+    pdfium.FPDFText_GetCharOrigin(textHandle, index, a, b),
+  );
+  const [a, b, c, d] = readMatrix(pdfium, (pointer) =>
+    pdfium.FPDFText_GetMatrix(textHandle, index, pointer),
+  );
+  const size = pdfium.FPDFText_GetFontSize(textHandle, index);
+  const textObject = pdfium.FPDFText_GetTextObject(textHandle, index);
+  return {
+    text: readCharacterText(page, index),
+    box: getBoundingRect([
+      [left, bottom],
+      [right, top],
+    ]),
+    origin: [x, y],
+    angle: Math.atan2(b * size, a * size),
+    fontSize: Math.abs(size) * Math.hypot(c, d),
+    isInvisible: pdfium.FPDFTextObj_GetTextRenderMode(textObject) === FPDF_TEXTRENDERMODE_INVISIBLE,
+  };
+}
+
+function mapCharacters<T>(page: TextPage, read: (page: TextPage, index: number) => T): T[] {
+  const length = page.pdfium.FPDFText_CountChars(page.textHandle);
+  return Array.from({ length }, (_, index) => read(page, index));
+}
+
+/** Includes text outside the crop box, and the spaces and line breaks that PDFium infers. */
+export function readPageCharacters(page: TextPage): PageCharacter[] {
+  return mapCharacters(page, readCharacter);
+}
+
+/** Returns the text of `readPageCharacters` without the cost of its geometry. */
+export function readPlainText(page: TextPage): string {
+  return mapCharacters(page, readCharacterText).join('');
+}
+
+export function isWhitespace({ text }: PageCharacter): boolean {
+  return text.trim() === '';
+}
