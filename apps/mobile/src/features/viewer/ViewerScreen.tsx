@@ -21,7 +21,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
   const { document } = source;
   const pageView = usePageView(source, getLastPageIndex(library, document.id));
   const annotationLayer = useSavedAnnotationLayer(source, pageView);
-  useReadingPosition(document.id, pageView);
+  useReadingPosition(source, pageView);
   useDraftOffer(document.id);
 
   return (

@@ -30,6 +30,11 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
         onPress={() => navigation.navigate(hasSignature ? 'Sign' : 'SignaturePad', pageParams)}
       />
       <ToolbarButton
+        label="Pages"
+        icon="view-grid-outline"
+        onPress={() => navigation.navigate('Pages', { documentId })}
+      />
+      <ToolbarButton
         label="Share"
         icon="share-variant-outline"
         onPress={() => shareDocuments([documentId])}

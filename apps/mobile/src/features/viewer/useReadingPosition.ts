@@ -3,18 +3,26 @@ import { useEffect } from 'react';
 import { saveLastPageIndex } from '../../library/readingPositions';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
+import type { DocumentSource } from './useDocumentSource';
 import type { PageViewController } from './usePageView';
 
 const SAVE_DELAY_MS = 1_000;
 
 /** Stores the current page once scrolling has paused, and when the view is closed. */
-export function useReadingPosition(documentId: string, { scheduler }: PageViewController): void {
+export function useReadingPosition(
+  source: DocumentSource,
+  { scheduler }: PageViewController,
+): void {
   const { library } = useServices();
   const { reportError } = useOverlays();
+  const documentId = source.document.id;
+  const filePath = source.inputFile.path;
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function savePosition(): void {
+      // A page index of a replaced file may refer to a different page of the new one.
+      if (library.store.getRow('documents', documentId)?.filePath !== filePath) return;
       saveLastPageIndex(library, documentId, scheduler.getCurrentPageIndex()).catch(reportError);
     }
     const removeListener = scheduler.addListener(() => {
@@ -26,5 +34,5 @@ export function useReadingPosition(documentId: string, { scheduler }: PageViewCo
       clearTimeout(timer);
       savePosition();
     };
-  }, [library, documentId, scheduler, reportError]);
+  }, [library, documentId, filePath, scheduler, reportError]);
 }
