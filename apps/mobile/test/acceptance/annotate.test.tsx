@@ -7,13 +7,14 @@ import { runCommand } from '@paperdesk/test-support/command';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   addBox,
   dragOnPage,
   findDrawnRect,
   finishTyping,
+  selectTool,
   shareDocument,
   startAnnotating,
   tapFirstPage,
@@ -23,7 +24,13 @@ import {
 import { pressButton } from '../support/actions';
 import { drag, tap } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
-import { dragBy, getPageView, pinchBy, waitForFrames } from '../viewer/pageViewDriver';
+import {
+  dragBy,
+  getPageView,
+  getViewportPoint,
+  pinchBy,
+  waitForFrames,
+} from '../viewer/pageViewDriver';
 import { openDocument, pressDocument } from '../viewer/viewerActions';
 
 const PASSWORD = 'abcd1234';
@@ -102,7 +109,7 @@ describe('acceptance check 5: Highlight', () => {
 describe('drawing', () => {
   test('the pen writes in the chosen color and width', async () => {
     const app = await openAnnotateMode();
-    await pressButton('Pen');
+    await selectTool('Pen');
     fireEvent.press(screen.getByRole('radio', { name: 'Red' }));
     await pressButton('Pen width, 2 pt');
     fireEvent.press(await screen.findByRole('radio', { name: '8 pt' }));
@@ -122,7 +129,7 @@ describe('drawing', () => {
 
   test.each(['Highlighter', 'Pen'])('a second finger leaves no %s mark', async (tool) => {
     await openAnnotateMode();
-    await pressButton(tool);
+    await selectTool(tool);
 
     drag(getPageView(), [
       { x: 50, y: 50 },
@@ -143,7 +150,7 @@ describe('drawing', () => {
   ])('after erasing and $buttons, a highlight is drawn: $isDrawn', async ({ buttons, isDrawn }) => {
     await openAnnotateMode();
     await drawHighlight();
-    await pressButton('Eraser');
+    await selectTool('Eraser');
 
     await tapFirstPage([100, 50]);
     for (const name of buttons) await pressButton(name);
@@ -158,7 +165,7 @@ describe('text boxes and notes', () => {
     await addBox('Text', [100, 500], 'Paid in part');
     await pressButton('Done');
     await startAnnotating();
-    await pressButton('Text');
+    await selectTool('Text');
 
     tap(screen.getByLabelText('Text box: Paid in part'), { x: 0, y: 0 });
     await typeText('Payé en totalité');
@@ -185,13 +192,26 @@ describe('text boxes and notes', () => {
 
   test('an emoji in a text box is reported while typing and cannot be stored', async () => {
     await openAnnotateMode();
-    await pressButton('Text');
+    await selectTool('Text');
     await tapFirstPage([100, 500]);
 
     await typeText('Thanks 😀');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/😀 can't be used/);
     expect(screen.getByRole('button', { name: 'Finish text' })).toBeDisabled();
+  });
+
+  test('the open text box stays visible when the keyboard shrinks the view', async () => {
+    await openAnnotateMode();
+    await selectTool('Text');
+    await tapFirstPage([100, 700]);
+
+    fireEvent(getPageView(), 'layout', { nativeEvent: { layout: { width: 390, height: 200 } } });
+    await waitForFrames();
+
+    const [, viewportY] = getViewportPoint(0, [100, 700], 612);
+    expect(viewportY).toBeGreaterThan(0);
+    expect(viewportY).toBeLessThan(200);
   });
 
   test('a text box that is left blank adds no step', async () => {

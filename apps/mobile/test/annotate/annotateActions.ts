@@ -31,6 +31,12 @@ export async function waitForViewer() {
   await waitForFrames();
 }
 
+/** Gesture Handler applies a changed configuration after the render. */
+export async function selectTool(name: string) {
+  await pressButton(name);
+  await waitForFrames();
+}
+
 export function dragOnPage(pageIndex: number, displayPoints: Point[]) {
   return dragTool(
     displayPoints.map((point) => getViewportPoint(pageIndex, point, PAGE_WIDTH_POINTS)),
@@ -48,10 +54,11 @@ export async function typeText(text: string) {
 export async function finishTyping() {
   await pressButton(/^Finish/);
   await screen.findByRole('button', { name: 'Done' });
+  await waitForFrames();
 }
 
 export async function addBox(tool: 'Text' | 'Note', displayPoint: Point, text: string) {
-  await pressButton(tool);
+  await selectTool(tool);
   await tapFirstPage(displayPoint);
   await typeText(text);
   await finishTyping();

@@ -34,11 +34,13 @@ export function useTextEntry(
   const runTask = useTask();
   const [annotation, setAnnotation] = useState<AnnotationRow | null>(null);
   const [problem, setProblem] = useState<TextProblem | null>(null);
-  // A layout result applies only if no keystroke has arrived since its request.
+  // A keystroke can arrive while the engine lays out the text before it.
   const latestAnnotation = useRef<AnnotationRow | null>(null);
   const openedAnnotation = useRef<AnnotationRow | null>(null);
+  const previewController = useRef<AbortController | null>(null);
 
   function setEntry(entry: AnnotationRow | null): void {
+    previewController.current?.abort();
     latestAnnotation.current = entry;
     setAnnotation(entry);
   }
@@ -49,11 +51,19 @@ export function useTextEntry(
     Keyboard.dismiss();
   }
 
-  async function previewEntry(entry: AnnotationRow): Promise<void> {
-    const result = await fitText(engine, entry, getPageGeometry(pages, entry.pageIndex));
-    if (latestAnnotation.current !== entry) return;
-    setProblem('problem' in result ? result.problem : null);
-    if ('annotation' in result) target.setPreview(result.annotation);
+  function previewEntry(entry: AnnotationRow): void {
+    previewController.current = new AbortController();
+    const { signal } = previewController.current;
+    fitText(engine, entry, getPageGeometry(pages, entry.pageIndex), { signal }).then(
+      (result) => {
+        if (signal.aborted) return;
+        setProblem('problem' in result ? result.problem : null);
+        if ('annotation' in result) target.setPreview(result.annotation);
+      },
+      (error: unknown) => {
+        if (!signal.aborted) reportError(error);
+      },
+    );
   }
 
   async function storeEntry(): Promise<void> {
@@ -81,7 +91,7 @@ export function useTextEntry(
       if (latestAnnotation.current === null) return;
       const entry = { ...latestAnnotation.current, ...changes };
       setEntry(entry);
-      previewEntry(entry).catch(reportError);
+      previewEntry(entry);
     },
     commitEntry: () => runTask(storeEntry),
     deleteEntry() {
