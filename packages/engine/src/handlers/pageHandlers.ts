@@ -1,1 +1,33 @@
-export const pageHandlers = {};
+import { AppError, MAX_PAGE_COUNT } from '@paperdesk/contracts';
+import { loadDocument } from '@paperdesk/pdf/document/loadDocument';
+import { assembleDocument } from '@paperdesk/pdf/pages/assembleDocument';
+
+import type { Handlers } from '../requestContext';
+import { readPdfSource } from './readPdfSource';
+
+/** The engine assembles the next outputs while the app writes up to this many earlier ones. */
+const MAX_PENDING_WRITE_COUNT = 8;
+
+export const pageHandlers: Handlers<'assemblePages'> = {
+  async assemblePages({ inputFiles, outputs }, context) {
+    for (const { pages } of outputs) {
+      if (pages.length <= MAX_PAGE_COUNT) continue;
+      throw new AppError('limit_exceeded', `pageCount ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
+    }
+    const inputs = await Promise.all(
+      inputFiles.map(async (inputFile) => loadDocument(await readPdfSource(inputFile, context))),
+    );
+
+    const writes: Promise<number>[] = [];
+    for (const output of outputs) {
+      await context.reportProgress(writes.length, outputs.length);
+      await writes.at(-MAX_PENDING_WRITE_COUNT);
+      const write = context.writeFile(output.path, await assembleDocument(inputs, output));
+      // A rejection is rethrown when the write is awaited.
+      write.catch(() => undefined);
+      writes.push(write);
+    }
+    const sizes = await Promise.all(writes);
+    return { outputs: sizes.map((sizeBytes) => ({ sizeBytes })) };
+  },
+};

@@ -13,7 +13,7 @@ import { getBoundingRect } from '@paperdesk/geometry';
 import { computePageGeometry } from './pageBoxes';
 
 /** What PDFium assumes for a missing or empty /MediaBox. */
-const LETTER_BOX: Rect = { x: 0, y: 0, width: 612, height: 792 };
+export const LETTER_BOX: Rect = { x: 0, y: 0, width: 612, height: 792 };
 
 /** Throws `invalid_request` if `pageIndex` is out of range. */
 export function getPage(document: PDFDocument, pageIndex: number): PDFPage {

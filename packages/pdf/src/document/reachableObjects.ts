@@ -5,12 +5,11 @@ import {
   PDFName,
   PDFNull,
   type PDFObject,
-  PDFRawStream,
   PDFRef,
   PDFStream,
 } from '@cantoo/pdf-lib';
 
-import { ChunkedStream } from './chunkedStream';
+import { copyStream } from './chunkedStream';
 
 export type IndirectObject = [ref: PDFRef, object: PDFObject];
 
@@ -36,10 +35,7 @@ export function mapLeaves(object: PDFObject, context: PDFContext, mapLeaf: LeafM
   // /Length is recomputed on write, so an indirect one must not count as a reference.
   const entries = object.dict.asMap();
   entries.delete(PDFName.Length);
-  const dict = mapDict(entries, context, mapLeaf);
-  return object instanceof ChunkedStream
-    ? new ChunkedStream(dict, object.chunks)
-    : PDFRawStream.of(dict, object.getContents());
+  return copyStream(object, mapDict(entries, context, mapLeaf));
 }
 
 /**

@@ -1,0 +1,47 @@
+import { PDFName, type PDFObject } from '@cantoo/pdf-lib';
+
+import { findPageIndex, getAnnotationPageIndexes } from './assemblyInput';
+import { getFieldIndex } from './fieldIndex';
+import type { OutputPart } from './outputParts';
+import { getStructureIndex } from './structureIndex';
+import { getUsedResources } from './usedResources';
+
+/** A reference to a dictionary of one of these types leads to every page of the input. */
+const DOCUMENT_TYPES = new Set<PDFObject | undefined>(
+  ['Catalog', 'Pages', 'Page', 'DPart'].map(PDFName.of),
+);
+
+function omitEntry(): undefined {
+  return undefined;
+}
+
+/**
+ * Keeps the part's copier from following a reference to anything that belongs to a page, wherever
+ * that reference is. Such an object reaches the output only if it is added explicitly.
+ */
+export function addPruningRules({ input, copier, isComplete, isPrimary }: OutputPart): void {
+  copier.addExclusionRule((dict) => DOCUMENT_TYPES.has(dict.get(PDFName.Type)));
+  if (!isPrimary) {
+    // These keys would select the tags of the primary part.
+    copier.setEntryRule('StructParent', omitEntry);
+    copier.setEntryRule('StructParents', omitEntry);
+  }
+  if (isComplete) return;
+
+  const annotations = getAnnotationPageIndexes(input);
+  const { isField } = getFieldIndex(input);
+  const { elements } = getStructureIndex(input);
+  copier.addExclusionRule(
+    (dict) =>
+      dict === input.document.catalog ||
+      findPageIndex(input, dict) !== undefined ||
+      annotations.has(dict) ||
+      isField(dict) ||
+      elements.has(dict),
+  );
+  copier.setEntryRule('Resources', (value, owner) =>
+    copier.copyObject(getUsedResources(owner) ?? value),
+  );
+  // Illustrator stores an editable copy of all pages there.
+  copier.setEntryRule('PieceInfo', omitEntry);
+}

@@ -1,0 +1,106 @@
+/** Finds the named resources that content streams use (ISO 32000-2, 7.8.3). */
+import {
+  arrayAsString,
+  CharCodes,
+  mergeUint8Arrays,
+  PDFName,
+  PDFRawStream,
+  type PDFStream,
+} from '@cantoo/pdf-lib';
+import { Inflate } from 'fflate';
+
+import { createByteClass, skipInlineImageData, skipToken } from '../document/contentTokens';
+import { decodeStream } from '../document/decodeStream';
+import { lookupElements, lookupValue } from '../document/lookup';
+
+/** The last name before each of these operators is a key of the given resource category. */
+const OPERATOR_CATEGORIES = new Map([
+  ['Do', 'XObject'],
+  ['Tf', 'Font'],
+  ['gs', 'ExtGState'],
+  ['sh', 'Shading'],
+  ['scn', 'Pattern'],
+  ['SCN', 'Pattern'],
+  ['BDC', 'Properties'],
+  ['DP', 'Properties'],
+]);
+const STREAM_SEPARATOR = Uint8Array.of(CharCodes.Newline);
+const ZLIB_HEADER_BYTES = 2;
+/** The most compressed bytes that are lost before the damaged position of a stream. */
+const RECOVERY_CHUNK_BYTES = 64;
+
+const isOperatorEnd = createByteClass('ofshnNCPID');
+const isNumeric = createByteClass('0123456789.+-');
+
+/** The names that are used, by resource category. */
+export type ResourceNames = Map<string, Set<PDFName>>;
+
+/** Returns the name for `token`, which excludes the slash. pdf-lib reads only uppercase escapes. */
+export function parseName(token: string): PDFName {
+  return PDFName.of(token.replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
+}
+
+/** Returns what precedes the damaged or missing part of `bytes`, which is what viewers draw. */
+function inflateLeniently(bytes: Uint8Array, chunkBytes = bytes.length): Uint8Array[] {
+  const chunks: Uint8Array[] = [];
+  const inflater = new Inflate((chunk) => chunks.push(chunk));
+  try {
+    for (let offset = ZLIB_HEADER_BYTES; offset < bytes.length; offset += chunkBytes) {
+      inflater.push(bytes.subarray(offset, offset + chunkBytes));
+    }
+  } catch {
+    if (chunkBytes > RECOVERY_CHUNK_BYTES) return inflateLeniently(bytes, RECOVERY_CHUNK_BYTES);
+  }
+  return chunks;
+}
+
+function decodeContent(stream: PDFStream): Uint8Array[] {
+  const [filter, ...otherFilters] = lookupElements(stream.dict, 'Filter');
+  const isPlainFlate =
+    filter === PDFName.FlateDecode &&
+    otherFilters.length === 0 &&
+    !lookupValue(stream.dict, 'DecodeParms');
+  const contents = stream.getContents();
+  if (isPlainFlate) return inflateLeniently(contents);
+  return [decodeStream(PDFRawStream.of(stream.dict, contents))];
+}
+
+function scanContent(content: Uint8Array): ResourceNames {
+  const tokens = new Map<string, Set<string>>();
+  let [nameStart, nameEnd, inlineImageStart] = [0, 0, 0];
+  for (let end = 0; end < content.length;) {
+    let start = end;
+    end = skipToken(content, start);
+    if (content[start] === CharCodes.ForwardSlash) {
+      nameStart = start + 1;
+      nameEnd = end;
+    } else if (isOperatorEnd(content[end - 1])) {
+      // Some viewers accept "12Tf" as two tokens.
+      while (isNumeric(content[start])) start++;
+      const operator = arrayAsString(content.subarray(start, end));
+      const category = OPERATOR_CATEGORIES.get(operator);
+      if (category !== undefined) {
+        const token = arrayAsString(content.subarray(nameStart, nameEnd));
+        tokens.set(category, (tokens.get(category) ?? new Set<string>()).add(token));
+      } else if (operator === 'BI') {
+        inlineImageStart = end;
+      } else if (operator === 'ID') {
+        end = skipInlineImageData(content, inlineImageStart, end);
+      }
+    }
+  }
+  return new Map(
+    [...tokens].map(([category, names]) => [category, new Set([...names].map(parseName))]),
+  );
+}
+
+/** Scans the concatenation of `streams`. Returns undefined if one of them cannot be decoded. */
+export function findResourceNames(streams: readonly PDFStream[]): ResourceNames | undefined {
+  let chunks: Uint8Array[];
+  try {
+    chunks = streams.flatMap((stream) => [...decodeContent(stream), STREAM_SEPARATOR]);
+  } catch {
+    return undefined;
+  }
+  return scanContent(mergeUint8Arrays(chunks));
+}

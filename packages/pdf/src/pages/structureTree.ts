@@ -1,0 +1,81 @@
+import { PDFArray, type PDFDict, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
+
+import { lookupDict, lookupValue } from '../document/lookup';
+import { createNameTree, createNumberTree, decodeByteString } from './keyedTrees';
+import type { Entries } from './objectCopier';
+import type { OutputPart } from './outputParts';
+import { getStructureIndex, type StructureItem } from './structureIndex';
+import type { SelectedNode } from './treeIndex';
+
+/** These entries describe all of an element's content, so they can quote a removed page. */
+const OMITTED_DESCRIPTIONS: Entries = Object.fromEntries(
+  ['T', 'Alt', 'ActualText', 'E', 'A', 'AF'].map((key) => [key, undefined]),
+);
+
+/** Returns true if everything under `node` is known to be on the selected pages. */
+function isFullySelected({ value, children, childCount }: SelectedNode<StructureItem>): boolean {
+  if ('content' in value) return true;
+  if (childCount === 0) return lookupValue(value.element, 'Pg') !== undefined;
+  return children.length === childCount && children.every(isFullySelected);
+}
+
+function copyParentTree({ input, copier }: OutputPart, keys: ReadonlySet<number>): PDFRef {
+  const { context } = input.document;
+  const { parentTree } = getStructureIndex(input);
+  const getElementRef = (entry?: PDFObject): PDFRef | undefined =>
+    copier.getOutputRef(context.lookup(entry));
+  const entries = new Map<number, PDFObject>();
+  for (const key of keys) {
+    const value = context.lookup(parentTree.get(key));
+    const copy =
+      value instanceof PDFArray
+        ? copier.outputContext.obj(value.asArray().map(getElementRef))
+        : getElementRef(value);
+    if (copy) entries.set(key, copy);
+  }
+  return createNumberTree(copier.outputContext, entries);
+}
+
+function copyPrunedTree(part: OutputPart, root: PDFDict): PDFRef | undefined {
+  const { copier } = part;
+  const context = copier.outputContext;
+  const parentTreeKeys = new Set<number>();
+  const idEntries: [string, PDFObject][] = [];
+
+  function copyNode(node: SelectedNode<StructureItem>, parent: PDFDict): PDFObject | undefined {
+    const item = node.value;
+    if ('content' in item) {
+      if (item.parentTreeKey !== undefined) parentTreeKeys.add(item.parentTreeKey);
+      return copier.copyObject(item.content);
+    }
+    const kids = node.children.map((child) => copyNode(child, item.element));
+    const ref = copier.addDict(item.element, () => ({
+      ...(isFullySelected(node) ? {} : OMITTED_DESCRIPTIONS),
+      P: copier.getOutputRef(parent),
+      K: context.obj(kids),
+    }));
+    const id = decodeByteString(lookupValue(item.element, 'ID'));
+    if (id !== undefined) idEntries.push([id, ref]);
+    return ref;
+  }
+
+  const nodes = getStructureIndex(part.input).tree.selectNodes(part);
+  if (nodes.length === 0) return undefined;
+  const kids = nodes.map((node) => copyNode(node, root));
+  return copier.addDict(root, () => ({
+    K: context.obj(kids),
+    ParentTree: copyParentTree(part, parentTreeKeys),
+    IDTree: createNameTree(context, idEntries),
+    AF: undefined,
+  }));
+}
+
+/** Returns the catalog entries for the tags of the part's pages, which must have been added. */
+export function copyStructureTree(part: OutputPart): Entries {
+  const { copier, isComplete } = part;
+  const { catalog } = part.input.document;
+  const root = lookupDict(catalog, 'StructTreeRoot');
+  const rootRef = root && (isComplete ? copier.copyAsIndirect(root) : copyPrunedTree(part, root));
+  const markInfo = rootRef || isComplete ? lookupDict(catalog, 'MarkInfo') : undefined;
+  return { StructTreeRoot: rootRef, MarkInfo: copier.copyObject(markInfo) };
+}
