@@ -14,7 +14,7 @@ import {
   savePdf,
   setUpServer,
 } from './support/client';
-import { createDocx, formatParagraph } from './support/officeFiles';
+import { createDocx, formatParagraph, zipTextFiles } from './support/officeFiles';
 
 const server = setUpServer();
 const letter = readSharedFixture('letter.docx');
@@ -58,6 +58,8 @@ test.each([
   ['text named .docx', new File(['Please sign in'], 'a.docx')],
   ['a PDF named .doc', new File([readSharedFixture('geometry-matrix.pdf')], 'a.doc')],
   ['a photo named .xls', new File([readSharedFixture('orientation-zero.jpg')], 'a.xls')],
+  ['a .docx with malformed XML', new File([createDocx('<w:p><w:r>')], 'a.docx')],
+  ['another ZIP archive', new File([zipTextFiles({ 'notes.txt': 'text' })], 'a.doc')],
   ['a truncated .docx', truncateFile(letter)],
   ['a truncated .doc', truncateFile(readOfficeFixture('letter.doc'))],
   ['a truncated .xls', truncateFile(readOfficeFixture('hidden-sheets.xls'))],

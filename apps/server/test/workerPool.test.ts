@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -30,7 +30,7 @@ async function startPool(maxSize: number) {
   await pool.start();
   onTestFinished(() => pool.close());
   const runJob = (locale: string, signal = new AbortController().signal) =>
-    pool.useWorker(locale, signal, () => delay(1));
+    pool.useWorker(locale, signal, () => setImmediate());
   return { workers, runJob };
 }
 
@@ -59,4 +59,12 @@ test('a job that is cancelled before it starts keeps its worker', async () => {
   await expect(runJob('en', AbortSignal.abort())).rejects.toThrow();
 
   expect(workers.map((worker) => worker.isRunning())).toEqual([true]);
+});
+
+test('a worker is replaced after 1,000 jobs', async () => {
+  const { workers, runJob } = await startPool(1);
+
+  for (let jobIndex = 0; jobIndex <= 1_000; jobIndex += 1) await runJob('en');
+
+  expect(workers.map((worker) => worker.isRunning())).toEqual([false, true]);
 });

@@ -13,8 +13,8 @@ const OLE_SIGNATURE = '\xD0\xCF\x11\xE0';
 const RTF_PATTERN = /^(\xEF\xBB\xBF)?\s*(?=\{\\rtf)/;
 const HEADER_BYTES = 256;
 
-/** A `container` is a ZIP or OLE file: the four native formats and their encrypted forms. */
-export type InputFormat = 'container' | 'rtf' | TextFormat;
+/** A `container` is an OLE file (binary or encrypted) or a ZIP archive with other part names. */
+export type InputFormat = 'docx' | 'xlsx' | 'container' | 'rtf' | TextFormat;
 
 export interface InputRequest {
   filePath: string;
@@ -36,10 +36,7 @@ export async function prepareInput(request: InputRequest): Promise<PreparedInput
   const bytes = await readFile(filePath);
   const header = bytes.toString('latin1', 0, HEADER_BYTES);
   if (header.startsWith(OLE_SIGNATURE)) return { format: 'container' };
-  if (header.startsWith(ZIP_SIGNATURE)) {
-    const { workbookXml } = await inspectArchive(bytes);
-    return { format: 'container', hiddenSheetIndexes: findHiddenSheets(workbookXml) };
-  }
+  if (header.startsWith(ZIP_SIGNATURE)) return inspectArchive(bytes);
   const rtfPrefix = RTF_PATTERN.exec(header)?.[0];
   if (rtfPrefix !== undefined) {
     await writeFile(filePath, bytes.subarray(rtfPrefix.length));

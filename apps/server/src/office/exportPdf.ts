@@ -11,6 +11,8 @@ import { layOutSheets } from './sheetLayout';
 
 /** With an empty filter name, LibreOffice selects the filter by content. */
 const IMPORT_FILTERS: Record<InputFormat, [filterName: string, filterOptions: string]> = {
+  docx: ['MS Word 2007 XML', ''],
+  xlsx: ['Calc MS Excel 2007 XML', ''],
   container: ['', ''],
   rtf: ['Rich Text Format', ''],
   html: ['HTML (StarWriter)', ''],

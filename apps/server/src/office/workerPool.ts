@@ -5,6 +5,8 @@ import type { OfficeWorker } from './officeWorker';
 /** About the duration of a cold start: waiting longer for a warm worker saves nothing. */
 const WARM_WORKER_TIMEOUT_MS = 1_500;
 const REPLENISH_INTERVAL_MS = 500;
+/** LibreOffice grows by about 40 KB with each document. */
+const MAX_JOBS_PER_WORKER = 1_000;
 
 interface WorkerPoolOptions {
   startWorker: (locale: string) => Promise<OfficeWorker>;
@@ -19,6 +21,7 @@ interface WorkerPoolOptions {
 /** Keeps LibreOffice processes warm, each for one locale. The caller limits the concurrency. */
 export class WorkerPool {
   private readonly locales = new Map<OfficeWorker, string>();
+  private readonly jobCounts = new WeakMap<OfficeWorker, number>();
   /** Least recently used first. */
   private readonly idleWorkers = new Set<OfficeWorker>();
   private readonly pendingStarts = new Set<Promise<OfficeWorker>>();
@@ -51,12 +54,15 @@ export class WorkerPool {
   ): Promise<Result> {
     this.latestLocale = locale;
     const worker = await this.acquireWorker(locale);
+    const jobCount = (this.jobCounts.get(worker) ?? 0) + 1;
+    this.jobCounts.set(worker, jobCount);
     signal.addEventListener('abort', worker.terminate);
     try {
       signal.throwIfAborted();
       return await task(worker);
     } finally {
       signal.removeEventListener('abort', worker.terminate);
+      if (jobCount >= MAX_JOBS_PER_WORKER) worker.terminate();
       this.releaseWorker(worker, locale);
     }
   }

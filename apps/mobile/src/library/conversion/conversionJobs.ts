@@ -5,6 +5,7 @@ import {
   requestConversion,
   type ConversionInput,
 } from '../../conversion/conversionClient';
+import { setJobKind } from '../../diagnostics/jobKind';
 import type { UploadOptions } from '../../platform/network';
 import { commitChanges } from '../commitChanges';
 import { createDocument, type NewDocument } from '../createDocuments';
@@ -83,7 +84,7 @@ export async function runConversionJob(
     const outcome: JobOutcome = { state: 'failed', errorCode: getErrorCode(error) };
     // If this write fails, the next start fails the job.
     await commitChanges(library, () => [finishJob(job, outcome)]).catch(() => undefined);
-    throw error;
+    throw setJobKind(error, input.kind);
   }
 }
 
