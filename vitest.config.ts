@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
-/** Suites that need more than the README's prerequisites. Their files end in `.<suite>.test.ts`. */
-const SEPARATE_SUITES = ['corpus', 'browser', 'webkit', 'sandbox', 'redis'];
+/** Slow suites and those with more prerequisites. Their files end in `.<suite>.test.ts`. */
+const SEPARATE_SUITES = ['corpus', 'durability', 'browser', 'webkit', 'sandbox', 'redis'];
 
 export default defineConfig({
   test: {
