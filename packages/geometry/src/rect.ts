@@ -1,5 +1,7 @@
 import type { Point, Rect } from '@paperdesk/contracts';
 
+import { getBoundingRect } from './matrix';
+
 export interface Size {
   width: number;
   height: number;
@@ -48,4 +50,21 @@ export function moveInsidePage(rect: Rect, page: Size): Rect {
     x: clampValue(rect.x, 0, page.width - rect.width),
     y: clampValue(rect.y, 0, page.height - rect.height),
   };
+}
+
+/** Returns 0 for a point inside `rect`. */
+export function getDistanceToRect([x, y]: Point, rect: Rect): number {
+  'worklet';
+  return Math.hypot(
+    x - clampValue(x, rect.x, rect.x + rect.width),
+    y - clampValue(y, rect.y, rect.y + rect.height),
+  );
+}
+
+/** Returns the smallest rectangle that contains `rects`, which must not be empty. */
+export function uniteRects(rects: readonly Rect[]): Rect {
+  'worklet';
+  const corners: Point[] = [];
+  for (const { x, y, width, height } of rects) corners.push([x, y], [x + width, y + height]);
+  return getBoundingRect(corners);
 }
