@@ -5,3 +5,4 @@ export * from './pageTransform';
 export * from './rect';
 export * from './rectOverlap';
 export * from './stroke';
+export * from './textGeometry';
