@@ -1,3 +1,144 @@
-export function MergeScreen(): null {
-  return null;
+import { MAX_MERGE_FILE_COUNT, MIN_MERGE_FILE_COUNT } from '@paperdesk/contracts';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { normalizeName } from '../../library/names';
+import {
+  checkMergeLimits,
+  getDefaultMergeName,
+  mergeDocuments,
+} from '../../library/pages/derivedDocuments';
+import type { DocumentRow } from '../../library/schema';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRows } from '../../services/libraryHooks';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { errorMessages } from '../../ui/errorMessages';
+import { Footer } from '../../ui/Footer';
+import { formatCount } from '../../ui/format';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
+import { useTask, type Task } from '../../ui/overlays/useTask';
+import { StackScreen } from '../../ui/StackScreen';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { spacing } from '../../ui/theme';
+import { DocumentPickerSheet } from './DocumentPickerSheet';
+import { MergeList } from './MergeList';
+import { useConfirmCopy } from './useConfirmCopy';
+
+const DISCARD_QUESTION = {
+  title: 'Discard this merge?',
+  message: "The merged PDF hasn't been created yet. Your files are unchanged.",
+};
+
+function describeFiles(documents: readonly DocumentRow[]): string {
+  const excessCount = documents.length - MAX_MERGE_FILE_COUNT;
+  if (excessCount > 0) {
+    return `You can merge up to ${MAX_MERGE_FILE_COUNT} files. Remove ${excessCount} from the list.`;
+  }
+  if (documents.length < MIN_MERGE_FILE_COUNT) return 'Add at least one more file.';
+  const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
+  const totals = `${formatCount(documents.length, 'file')}, ${formatCount(pageCount, 'page')}`;
+  return `${totals}. Tap or drag a file to move it.`;
 }
+
+export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactElement {
+  const { library, platform } = useServices();
+  const { showSheet } = useOverlays();
+  const confirmCopy = useConfirmCopy();
+  const runTask = useTask();
+  const allDocuments = useRows('documents');
+  const [selectedIds, setSelectedIds] = useState(route.params.documentIds);
+  const [typedName, setTypedName] = useState<string>();
+  const allowLeaving = useDiscardConfirmation(typedName !== undefined, DISCARD_QUESTION);
+
+  const documents = useMemo(
+    () => selectedIds.flatMap((id) => allDocuments.find((document) => document.id === id) ?? []),
+    [selectedIds, allDocuments],
+  );
+  const documentIds = documents.map(({ id }) => id);
+  const remainingCount = MAX_MERGE_FILE_COUNT - documents.length;
+  const name = typedName ?? (documents[0] ? getDefaultMergeName(documents[0]) : '');
+  const hasValidName = normalizeName(name) !== '';
+  const canMerge = hasValidName && documents.length >= MIN_MERGE_FILE_COUNT && remainingCount >= 0;
+
+  function addFiles(): void {
+    runTask(async () => {
+      const addedIds = await showSheet<string[]>((close) => (
+        <DocumentPickerSheet maxCount={remainingCount} excludedIds={documentIds} onClose={close} />
+      ));
+      if (addedIds) setSelectedIds([...documentIds, ...addedIds]);
+    });
+  }
+  const addInitialFiles = useEffectEvent(() => {
+    if (documents.length === 0) addFiles();
+  });
+  useEffect(() => addInitialFiles(), []);
+
+  async function createFile(task: Task): Promise<void> {
+    checkMergeLimits(documents);
+    if (!(await confirmCopy(documentIds))) return;
+    task.showProgress('Merging', { isCancellable: true });
+    const { id } = await mergeDocuments(library, documentIds, name, task);
+    platform.haptics.playFeedback('success');
+    allowLeaving();
+    navigation.replace('Viewer', { documentId: id });
+  }
+
+  if (documents.length === 0) {
+    return (
+      <StackScreen title="Merge">
+        <EmptyState
+          icon="file-multiple-outline"
+          title="Combine files into one PDF"
+          message={`Choose ${MIN_MERGE_FILE_COUNT} to ${MAX_MERGE_FILE_COUNT} files. The originals are kept.`}
+        >
+          <Button label="Choose files" onPress={addFiles} />
+        </EmptyState>
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen
+      title="Merge"
+      footer={
+        <Footer>
+          <Button
+            label="Add files"
+            icon="plus"
+            variant="secondary"
+            disabled={remainingCount <= 0}
+            onPress={addFiles}
+          />
+          <Button label="Merge" disabled={!canMerge} onPress={() => runTask(createFile)} />
+        </Footer>
+      }
+    >
+      <MergeList
+        documents={documents}
+        onChange={(newDocuments) => setSelectedIds(newDocuments.map(({ id }) => id))}
+        header={
+          <View style={styles.header}>
+            <TextField
+              label="Name"
+              returnKeyType="done"
+              selectTextOnFocus
+              value={name}
+              error={hasValidName ? undefined : errorMessages.invalid_name.title}
+              onChangeText={setTypedName}
+            />
+            <Text variant="caption" color={remainingCount < 0 ? 'danger' : 'textMuted'}>
+              {describeFiles(documents)}
+            </Text>
+          </View>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xs },
+});

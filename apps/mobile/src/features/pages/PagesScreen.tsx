@@ -1,3 +1,144 @@
-export function PagesScreen(): null {
-  return null;
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { movePages } from '../../library/pages/pagePlan';
+import { savePages } from '../../library/pages/savePages';
+import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { Footer } from '../../ui/Footer';
+import { IconButton } from '../../ui/IconButton';
+import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
+import { useTask, type Task } from '../../ui/overlays/useTask';
+import { StackScreen } from '../../ui/StackScreen';
+import { Text } from '../../ui/Text';
+import { useConfirmEdit } from '../documents/useConfirmEdit';
+import { DocumentLoader } from '../viewer/DocumentLoader';
+import { usePageViewSession } from '../viewer/PageViewProvider';
+import type { DocumentSource } from '../viewer/useDocumentSource';
+import { PageGrid, type PageGridHandle } from './PageGrid';
+import { PageSelectionBar } from './PageSelectionBar';
+import { PagesToolbar } from './PagesToolbar';
+import { MAX_SORTABLE_PAGE_COUNT, SortablePageGrid } from './SortablePageGrid';
+import { usePageEditor, type PageEditor } from './usePageEditor';
+
+const TITLE = 'Pages';
+const DISCARD_QUESTION = {
+  title: 'Discard page changes?',
+  message: 'The document will stay as it was.',
+};
+const SAVE_BEFORE_SPLIT_QUESTION = {
+  title: 'Save your changes first?',
+  message: 'Split works on the saved document.',
+  confirmLabel: 'Save and continue',
+};
+
+function EditorGrid({ editor }: { editor: PageEditor }): ReactElement {
+  const { plan, selection, scrollTarget, setPlan } = editor;
+  const gridRef = useRef<PageGridHandle>(null);
+  useEffect(() => {
+    if (scrollTarget) gridRef.current?.scrollToIndex(scrollTarget.index);
+  }, [scrollTarget]);
+
+  const isSortable = plan.length <= MAX_SORTABLE_PAGE_COUNT;
+  const header = (
+    <Text variant="caption" color="textMuted">
+      Tap to select. {isSortable ? 'Hold and drag to reorder.' : 'Use Move to reorder.'}
+    </Text>
+  );
+  if (!isSortable)
+    return <PageGrid ref={gridRef} pages={plan} selection={selection} header={header} />;
+  return (
+    <SortablePageGrid
+      ref={gridRef}
+      pages={plan}
+      selection={selection}
+      header={header}
+      onMove={(key, targetIndex) => setPlan(movePages(plan, new Set([key]), targetIndex))}
+    />
+  );
+}
+
+function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
+  const { library, platform } = useServices();
+  const { positions } = usePageViewSession();
+  const navigation = useStackNavigation();
+  const { confirmAction } = useDialogs();
+  const confirmEdit = useConfirmEdit();
+  const runTask = useTask();
+  const editor = usePageEditor(source);
+  const { documentId, plan, hasChanges, undoEdit, redoEdit } = editor;
+  const allowLeaving = useDiscardConfirmation(hasChanges, DISCARD_QUESTION);
+
+  /** Resolves false if the user declines. */
+  async function saveChanges(task: Task): Promise<boolean> {
+    if (!(await confirmEdit(documentId, 'pages'))) return false;
+    task.showProgress('Saving pages', { isCancellable: true });
+    await savePages(library, documentId, editor, task);
+    // The Viewer then starts from the stored reading position, which has followed its page.
+    positions.delete(documentId);
+    platform.haptics.playFeedback('success');
+    allowLeaving();
+    return true;
+  }
+
+  async function saveAndClose(task: Task): Promise<void> {
+    if (await saveChanges(task)) navigation.popTo('Viewer', { documentId });
+  }
+
+  async function openSplit(task: Task): Promise<void> {
+    if (!hasChanges) {
+      navigation.push('Split', { documentId });
+    } else if ((await confirmAction(SAVE_BEFORE_SPLIT_QUESTION)) && (await saveChanges(task))) {
+      navigation.replace('Split', { documentId });
+    }
+  }
+
+  return (
+    <StackScreen
+      title={TITLE}
+      headerActions={
+        <>
+          <IconButton
+            icon="undo"
+            accessibilityLabel="Undo"
+            disabled={!undoEdit}
+            onPress={undoEdit}
+          />
+          <IconButton
+            icon="redo"
+            accessibilityLabel="Redo"
+            disabled={!redoEdit}
+            onPress={redoEdit}
+          />
+        </>
+      }
+      footer={
+        <>
+          <PagesToolbar editor={editor} />
+          <Footer>
+            <Button
+              label="Split"
+              icon="content-cut"
+              variant="secondary"
+              disabled={plan.length === 1}
+              onPress={() => runTask(openSplit)}
+            />
+            <Button label="Save" disabled={!hasChanges} onPress={() => runTask(saveAndClose)} />
+          </Footer>
+        </>
+      }
+    >
+      <PageSelectionBar pages={plan} selection={editor.selection} />
+      <EditorGrid editor={editor} />
+    </StackScreen>
+  );
+}
+
+export function PagesScreen({ route }: ScreenProps<'Pages'>): ReactElement {
+  return (
+    <DocumentLoader documentId={route.params.documentId} title={TITLE}>
+      {(source) => <PagesEditor source={source} />}
+    </DocumentLoader>
+  );
 }

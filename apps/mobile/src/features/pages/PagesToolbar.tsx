@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { extractPages } from '../../library/pages/derivedDocuments';
+import { deletePages, movePages, rotatePages } from '../../library/pages/pagePlan';
+import { useStackNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/services';
+import { formatCount } from '../../ui/format';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useTask } from '../../ui/overlays/useTask';
+import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
+import { MovePagesSheet } from './MovePagesSheet';
+import { useAddPages } from './useAddPages';
+import { useConfirmCopy } from './useConfirmCopy';
+import type { PageEditor } from './usePageEditor';
+
+/** Add, and the actions on the selected pages. */
+export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
+  const { library, platform } = useServices();
+  const navigation = useStackNavigation();
+  const { showSheet } = useOverlays();
+  const { showMessage, confirmAction } = useDialogs();
+  const runTask = useTask();
+  const confirmCopy = useConfirmCopy();
+  const showAddMenu = useAddPages(editor);
+  const { documentId, plan, selection, setPlan } = editor;
+  const keys = selection.selectedKeys;
+  const isEmpty = keys.size === 0;
+
+  function announceEdit(verb: string): void {
+    AccessibilityInfo.announceForAccessibility(`${formatCount(keys.size, 'page')} ${verb}`);
+  }
+
+  function rotateSelection(): void {
+    setPlan(rotatePages(plan, keys));
+    announceEdit('rotated');
+  }
+
+  async function moveSelection(): Promise<void> {
+    const targetIndex = await showSheet<number>((close) => (
+      <MovePagesSheet
+        pageCount={plan.length}
+        selectedCount={keys.size}
+        firstSelectedIndex={plan.findIndex(({ key }) => keys.has(key))}
+        onClose={close}
+      />
+    ));
+    if (targetIndex === null) return;
+    setPlan(movePages(plan, keys, targetIndex), targetIndex);
+    announceEdit('moved');
+  }
+
+  function deleteSelection(): void {
+    if (keys.size === plan.length) {
+      void showMessage({
+        title: "You can't delete every page",
+        message: 'A PDF needs at least one page. To remove the whole document, delete it in Files.',
+      });
+      return;
+    }
+    setPlan(deletePages(plan, keys));
+    announceEdit('deleted');
+  }
+
+  function extractSelection(): void {
+    runTask(async (task) => {
+      if (!(await confirmCopy([documentId]))) return;
+      task.showProgress('Extracting pages', { isCancellable: true });
+      const { id, name } = await extractPages(library, documentId, { plan, keys }, task);
+      task.hideProgress();
+      platform.haptics.playFeedback('success');
+      const shouldOpen = await confirmAction({
+        title: 'Saved as a new PDF',
+        message: `“${name}” is in Files. This document still has those pages.`,
+        confirmLabel: 'Open',
+        cancelLabel: 'Stay here',
+      });
+      if (shouldOpen) navigation.push('Viewer', { documentId: id });
+    });
+  }
+
+  return (
+    <Toolbar>
+      <ToolbarButton label="Add" icon="file-plus-outline" onPress={showAddMenu} />
+      <ToolbarButton
+        label="Rotate"
+        icon="rotate-right"
+        disabled={isEmpty}
+        onPress={rotateSelection}
+      />
+      <ToolbarButton
+        label="Move"
+        icon="swap-horizontal"
+        disabled={isEmpty || keys.size === plan.length}
+        onPress={() => runTask(moveSelection)}
+      />
+      <ToolbarButton
+        label="Extract"
+        icon="file-export-outline"
+        disabled={isEmpty}
+        onPress={extractSelection}
+      />
+      <ToolbarButton
+        label="Delete"
+        icon="trash-can-outline"
+        disabled={isEmpty}
+        onPress={deleteSelection}
+      />
+    </Toolbar>
+  );
+}

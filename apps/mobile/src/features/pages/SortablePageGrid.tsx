@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import type { PlannedPage } from '../../library/pages/pagePlan';
+import { useServices } from '../../services/services';
+import { spacing } from '../../ui/theme';
+import { DRAG_DELAY_MS } from '../create/ImageCard';
+import { PageCell } from './PageCell';
+import { usePageColumnCount, type PageGridProps } from './PageGrid';
+import { useThumbnailRetention } from './usePageThumbnail';
+
+/** react-native-sortables mounts every cell, so longer documents use PageGrid. */
+export const MAX_SORTABLE_PAGE_COUNT = 60;
+
+interface SortablePageGridProps extends PageGridProps {
+  onMove: (key: string, targetIndex: number) => void;
+}
+
+/** A PageGrid in which a long press also drags a page. */
+export function SortablePageGrid({
+  pages,
+  selection: { selectedKeys, togglePage },
+  header,
+  onMove,
+  ref,
+}: SortablePageGridProps): ReactElement {
+  const { haptics } = useServices().platform;
+  const isFocused = useIsFocused();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const columnCount = usePageColumnCount();
+  const contentHeight = useRef(0);
+  /** Applied again when the content grows, which the grid animates, until the user scrolls. */
+  const targetIndex = useRef<number>(undefined);
+  useThumbnailRetention(pages);
+
+  function scrollToTarget(): void {
+    if (targetIndex.current === undefined) return;
+    const rowHeight = contentHeight.current / Math.ceil(pages.length / columnCount);
+    const rowIndex = Math.floor(targetIndex.current / columnCount);
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, rowIndex - 0.5) * rowHeight });
+  }
+  useImperativeHandle(ref, () => ({
+    scrollToIndex(index) {
+      targetIndex.current = index;
+      scrollToTarget();
+    },
+  }));
+
+  const renderItem = useCallback<SortableGridRenderItem<PlannedPage>>(
+    ({ item, index }) => (
+      <PageCell
+        page={item}
+        pageNumber={index + 1}
+        isSelected={selectedKeys.has(item.key)}
+        onToggle={togglePage}
+        dragDelayMs={DRAG_DELAY_MS}
+      />
+    ),
+    [selectedKeys, togglePage],
+  );
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={styles.content}
+      onTouchStart={() => (targetIndex.current = undefined)}
+      onContentSizeChange={(_width, height) => {
+        contentHeight.current = height;
+        scrollToTarget();
+      }}
+    >
+      {header}
+      <Sortable.Grid
+        // On iOS a drag can stick after the screen is attached again, so the grid is remounted.
+        key={String(isFocused)}
+        data={[...pages]}
+        renderItem={renderItem}
+        columns={columnCount}
+        columnGap={spacing.sm}
+        rowGap={spacing.sm}
+        dragActivationDelay={DRAG_DELAY_MS}
+        activeItemShadowOpacity={0}
+        scrollableRef={scrollViewRef}
+        onDragStart={() => haptics.playFeedback('dragStart')}
+        onDragEnd={({ key, toIndex }) => {
+          haptics.playFeedback('drop');
+          onMove(key, toIndex);
+        }}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm, padding: spacing.lg } });

@@ -1,0 +1,71 @@
+import { MAX_IMAGE_COUNT, MAX_MERGE_FILE_COUNT } from '@paperdesk/contracts';
+import { useEffect, useState } from 'react';
+
+import { withStagedFiles } from '../../library/images/stagedFiles';
+import { insertPages, type PagePlan } from '../../library/pages/pagePlan';
+import { PageImporter } from '../../library/pages/pageSources';
+import { useServices } from '../../services/services';
+import { formatCount } from '../../ui/format';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useTask, type Task } from '../../ui/overlays/useTask';
+import { getRejectionMessage } from '../create/importMessages';
+import { usePickPhotos, type PhotoSource } from '../create/usePickPhotos';
+import { DocumentPickerSheet } from './DocumentPickerSheet';
+import { useConfirmCopy } from './useConfirmCopy';
+import type { PageEditor } from './usePageEditor';
+
+/** Returns a function that offers to add pages after the selection, or at the end without one. */
+export function useAddPages({ documentId, plan, selection, setPlan }: PageEditor): () => void {
+  const { library } = useServices();
+  const { showSheet, showToast, reportError } = useOverlays();
+  const { showMenu, showMessage } = useDialogs();
+  const runTask = useTask();
+  const pickPhotos = usePickPhotos();
+  const confirmCopy = useConfirmCopy();
+  const [importer] = useState(() => new PageImporter(library, documentId));
+  useEffect(() => () => void importer.discardFiles(), [importer]);
+
+  async function importPhotos(source: PhotoSource, task: Task): Promise<PagePlan> {
+    const pickedFiles = await pickPhotos(source, MAX_IMAGE_COUNT);
+    if (pickedFiles.length === 0) return [];
+    task.showProgress('Adding photos', { isCancellable: true });
+    const { pages, rejectedFiles } = await withStagedFiles(library, pickedFiles, (files) =>
+      importer.importImages(files, task),
+    );
+    for (const { error } of rejectedFiles) reportError(error);
+    if (rejectedFiles.length > 0) void showMessage(getRejectionMessage(rejectedFiles));
+    return pages;
+  }
+
+  async function importDocuments(task: Task): Promise<PagePlan> {
+    const documentIds = await showSheet<string[]>((close) => (
+      <DocumentPickerSheet maxCount={MAX_MERGE_FILE_COUNT} onClose={close} />
+    ));
+    if (documentIds === null || !(await confirmCopy(documentIds))) return [];
+    task.showProgress('Adding pages', { isCancellable: true });
+    return (await Promise.all(documentIds.map((id) => importer.importDocument(id, task)))).flat();
+  }
+
+  return () => {
+    const lastSelectedPage = selection.selectedPages.at(-1);
+    const index = lastSelectedPage ? plan.indexOf(lastSelectedPage) + 1 : plan.length;
+    function addPages(source: PhotoSource | 'library'): void {
+      runTask(async (task) => {
+        const pages = await (source === 'library'
+          ? importDocuments(task)
+          : importPhotos(source, task));
+        if (pages.length === 0) return;
+        setPlan(insertPages(plan, pages, index), index);
+        // A further addition then follows these pages.
+        selection.selectPages(pages);
+        showToast(`${formatCount(pages.length, 'page')} added`);
+      });
+    }
+    showMenu(`Add after page ${index}`, [
+      { label: 'From photos', icon: 'image-multiple-outline', onPress: () => addPages('photos') },
+      { label: 'From camera', icon: 'camera-outline', onPress: () => addPages('camera') },
+      { label: 'From your files', icon: 'folder-outline', onPress: () => addPages('library') },
+    ]);
+  };
+}
