@@ -15,9 +15,27 @@ const PHOTOS_PURPOSE = 'Paperdesk turns the photos that you choose into a PDF.';
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
+
+/** The files that other apps can open in this one: uniform type identifiers by MIME type. */
+const INCOMING_TYPES = {
+  'application/pdf': 'com.adobe.pdf',
+  'application/msword': 'com.microsoft.word.doc',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document':
+    'org.openxmlformats.wordprocessingml.document',
+  'application/vnd.ms-excel': 'com.microsoft.excel.xls',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet':
+    'org.openxmlformats.spreadsheetml.sheet',
+  'image/jpeg': 'public.jpeg',
+  'image/png': 'public.png',
+  'image/webp': 'org.webmproject.webp',
+  'image/heic': 'public.heic',
+  'image/heif': 'public.heif',
+};
+const INCOMING_MIME_TYPES = Object.keys(INCOMING_TYPES);
 
 const config: ExpoConfig = {
   name: 'Paperdesk',
@@ -30,11 +48,30 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Document',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: Object.values(INCOMING_TYPES),
+        },
+      ],
+      // iOS then hands over a copy, never the sender's file.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: true,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: INCOMING_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -43,6 +80,17 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withBackupRules.cjs',
+    './plugins/withIncomingIntents.cjs',
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: INCOMING_MIME_TYPES,
+          multipleShareMimeTypes: INCOMING_MIME_TYPES,
+        },
+      },
+    ],
     // The interface is in English, and page coordinates must not be mirrored.
     ['expo-localization', { supportsRTL: false }],
     [

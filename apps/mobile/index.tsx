@@ -1,43 +1,24 @@
 import { registerRootComponent } from 'expo';
-import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { App } from './src/App';
-import { openDeviceDatabase } from './src/platform/device/deviceDatabase';
-import { deviceFileExporter } from './src/platform/device/deviceFileExporter';
-import { deviceFileSystem } from './src/platform/device/deviceFileSystem';
-import { deviceHaptics } from './src/platform/device/deviceHaptics';
-import { deviceImageConverter } from './src/platform/device/deviceImageConverter';
-import { deviceLifecycle } from './src/platform/device/deviceLifecycle';
-import { createDeviceNetwork } from './src/platform/device/deviceNetwork';
-import { deviceFilePicker, deviceImagePicker } from './src/platform/device/devicePickers';
+import { createDevicePlatform } from './src/platform/device/devicePlatform';
 import { EngineWebView } from './src/platform/device/engine/EngineWebView';
 import { createWebViewTransport } from './src/platform/device/engine/webViewTransport';
-import type { Platform } from './src/platform/platform';
+import { createRaygunCrashReporter } from './src/platform/device/raygunCrashReporter';
 
 /** Expo inlines the value. app.config.ts refuses to build a release without it. */
 const SERVER_URL: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
 const engineTransport = createWebViewTransport();
-
-const platform: Platform = {
-  engineTransport,
-  fileExporter: deviceFileExporter,
-  filePicker: deviceFilePicker,
-  fileSystem: deviceFileSystem,
-  haptics: deviceHaptics,
-  imageConverter: deviceImageConverter,
-  imagePicker: deviceImagePicker,
-  lifecycle: deviceLifecycle,
-  network: createDeviceNetwork(deviceFileSystem),
-  openDatabase: openDeviceDatabase,
-  generateUuid: randomUUID,
-  getLocale: () => getLocales()[0],
-  openSystemSettings: () => Linking.openSettings(),
-};
+const crashReporter = createRaygunCrashReporter({
+  apiKey: process.env.EXPO_PUBLIC_RAYGUN_API_KEY,
+  endpointUrl: process.env.EXPO_PUBLIC_RAYGUN_URL,
+  appVersion: Constants.expoConfig?.version ?? '',
+});
+const platform = createDevicePlatform({ crashReporter, engineTransport });
 
 function Root(): ReactElement {
   return (

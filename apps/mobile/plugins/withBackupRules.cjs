@@ -1,10 +1,32 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+  withDangerousMod,
+} = require('expo/config-plugins');
 
-/** BACKUP_DIRECTORY of src/library/paths.ts. An `include` rule excludes everything else. */
-const INCLUDE_LIBRARY = '<include domain="file" path="library" />';
+/** As in src/library/paths.ts. */
+const BACKUP_DIRECTORY = 'library';
+
+/** An `include` rule excludes everything else. */
+const INCLUDE_LIBRARY = `<include domain="file" path="${BACKUP_DIRECTORY}" />`;
+
+/** The flag is lost with its directory, so it is set each time that the app leaves the screen. */
+const IOS_EXCLUSION = `    _ = NotificationCenter.default.addObserver(
+      forName: UIApplication.didEnterBackgroundNotification, object: nil, queue: nil
+    ) { _ in
+      var values = URLResourceValues()
+      values.isExcludedFromBackup = true
+      let urls = try? FileManager.default.contentsOfDirectory(
+        at: URL.documentsDirectory, includingPropertiesForKeys: nil)
+      for var url in urls ?? [] where url.lastPathComponent != "${BACKUP_DIRECTORY}" {
+        try? url.setResourceValues(values)
+      }
+    }`;
 
 const RULES = [
   {
@@ -39,8 +61,21 @@ function setManifestAttributes(config) {
   return config;
 }
 
-/** Limits Android's system backup to the documents, the signatures and the database. */
+function addIosExclusion(config) {
+  config.modResults.contents = CodeGenerator.mergeContents({
+    src: config.modResults.contents,
+    newSrc: IOS_EXCLUSION,
+    tag: 'backup-rules',
+    anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+    offset: 0,
+    comment: '//',
+  }).contents;
+  return config;
+}
+
+/** Limits the system backup to the documents, the signatures and the database. */
 module.exports = function withBackupRules(config) {
   const configWithFiles = withDangerousMod(config, ['android', writeRuleFiles]);
-  return withAndroidManifest(configWithFiles, setManifestAttributes);
+  const androidConfig = withAndroidManifest(configWithFiles, setManifestAttributes);
+  return withAppDelegate(androidConfig, addIosExclusion);
 };

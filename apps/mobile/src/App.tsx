@@ -5,12 +5,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { InterruptedConversionNotice } from './features/convert/InterruptedConversionNotice';
+import { BackgroundLock } from './features/privacy/BackgroundLock';
 import { PageViewProvider } from './features/viewer/PageViewProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/platform';
 import { ServicesContext } from './services/services';
 import { ErrorBoundary } from './startup/ErrorBoundary';
 import { FailureScreen } from './startup/FailureScreen';
+import type { AppServices } from './startup/openServices';
 import { useStartup } from './startup/useStartup';
 import { OverlayProvider } from './ui/overlays/OverlayProvider';
 import { useColors } from './ui/theme';
@@ -22,6 +24,24 @@ interface AppProps {
   serverUrl: string;
   /** Called when the first screen, or the start-up error, has rendered. */
   onReady?: () => void;
+}
+
+function Screens({ services }: { services: AppServices }): ReactElement {
+  const { platform, reportError } = services;
+  return (
+    <ServicesContext value={services}>
+      <BackgroundLock onError={reportError}>
+        <ErrorBoundary onError={(error) => reportError(error, 'render')}>
+          <OverlayProvider onError={reportError}>
+            <PageViewProvider lifecycle={platform.lifecycle}>
+              <RootNavigator />
+            </PageViewProvider>
+            <InterruptedConversionNotice />
+          </OverlayProvider>
+        </ErrorBoundary>
+      </BackgroundLock>
+    </ServicesContext>
+  );
 }
 
 export function App({ platform, serverUrl, onReady }: AppProps): ReactElement {
@@ -39,18 +59,7 @@ export function App({ platform, serverUrl, onReady }: AppProps): ReactElement {
         {isReady && startup.status === 'failed' && (
           <FailureScreen errorCode={startup.errorCode} onRetry={startup.retry} />
         )}
-        {isReady && startup.status === 'ready' && (
-          <ErrorBoundary>
-            <ServicesContext value={startup.services}>
-              <OverlayProvider onError={console.warn}>
-                <PageViewProvider lifecycle={platform.lifecycle}>
-                  <RootNavigator />
-                </PageViewProvider>
-                <InterruptedConversionNotice />
-              </OverlayProvider>
-            </ServicesContext>
-          </ErrorBoundary>
-        )}
+        {isReady && startup.status === 'ready' && <Screens services={startup.services} />}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

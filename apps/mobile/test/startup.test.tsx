@@ -48,7 +48,11 @@ test('Try again renders the screens after a render error', async () => {
   const Screen = jest.fn(() => {
     throw new Error('render failed');
   });
-  render(<Screen />, { wrapper: ErrorBoundary });
+  render(
+    <ErrorBoundary onError={() => {}}>
+      <Screen />
+    </ErrorBoundary>,
+  );
   Screen.mockImplementation(() => <Text>Recovered</Text>);
 
   await pressButton('Try again');

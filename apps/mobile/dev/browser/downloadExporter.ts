@@ -22,5 +22,8 @@ export const downloadExporter: FileExporter = {
   },
   async deleteShareCopies() {},
   saveToDevice: (file) => downloadFiles([file]),
+  async printFile(file) {
+    await downloadFiles([file]);
+  },
   saveToPhotos: downloadFiles,
 };

@@ -45,7 +45,7 @@ async function* readEvents(response: Response): AsyncGenerator<CallEvent> {
 export async function callAdapter<Result>(
   methodName: string,
   args: readonly unknown[],
-  options?: UploadOptions,
+  options?: Partial<UploadOptions>,
 ): Promise<Result> {
   const response = await fetchOrThrow(`/api/calls/${methodName}`, {
     method: 'POST',
@@ -57,7 +57,7 @@ export async function callAdapter<Result>(
     if (error)
       throw error.code ? new AppError(error.code, error.message) : new Error(error.message);
     if (!progress) return result as Result;
-    options?.onProgress(...progress);
+    options?.onProgress?.(...progress);
   }
   throw new Error(`The response to ${methodName} ended without a result`);
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { relativePathSchema } from '@paperdesk/contracts';
+import { createNodeArchiver } from '@paperdesk/node-host/nodeArchiver';
 import { openNodeDatabase } from '@paperdesk/node-host/nodeDatabase';
 import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { createNodeImageConverter } from '@paperdesk/node-host/nodeImageConverter';
@@ -15,7 +16,7 @@ import type { UploadOptions, UploadRequest } from '../../src/platform/network';
 type AdapterMethod = (...args: never[]) => unknown;
 
 export interface NodeAdapters {
-  /** `args` and the result are JSON values. Only `uploadFile` uses `options`. */
+  /** `args` and the result are JSON values. Uploads and archives use `options`. */
   callMethod(methodName: string, args: unknown[], options: UploadOptions): Promise<unknown>;
   closeDatabases(): Promise<void>;
 }
@@ -29,6 +30,7 @@ export function createNodeAdapters(
   documentDirectory: string,
   cacheDirectory: string,
 ): NodeAdapters {
+  const archiver = createNodeArchiver(documentDirectory);
   const fileSystem = createNodeFileSystem(documentDirectory);
   const imageConverter = createNodeImageConverter(documentDirectory);
   const network = createNodeNetwork(documentDirectory);
@@ -47,7 +49,16 @@ export function createNodeAdapters(
   }
 
   function createMethods(options: UploadOptions): Record<string, AdapterMethod> {
+    const archiveOptions = {
+      signal: options.signal,
+      onProgress: (fraction: number) => options.onProgress(fraction, 1),
+    };
     return {
+      createArchive: (source, archive) =>
+        archiver.createArchive(parsePath(source), parsePath(archive), archiveOptions),
+      getExtractedSize: (archive) => archiver.getExtractedSize(parsePath(archive)),
+      extractArchive: (archive, output) =>
+        archiver.extractArchive(parsePath(archive), parsePath(output), archiveOptions),
       getFileSize: (path) => fileSystem.getFileSize(parsePath(path)),
       getFreeBytes: () => fileSystem.getFreeBytes(),
       listDirectory: (path) => fileSystem.listDirectory(parsePath(path)),

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import configPlugins from 'expo/config-plugins.js';
+import configPlugins, { type AndroidManifest } from 'expo/config-plugins.js';
 import plist from 'plist';
 
 import { APP_DIRECTORY, runExpoTool } from './expoCli';
 
-const { Manifest } = configPlugins.AndroidConfig;
+const { Manifest, Paths } = configPlugins.AndroidConfig;
 
 const CONFIGURATION_FILES = ['app.config.ts', 'package.json', 'assets', 'plugins'];
 
@@ -21,6 +22,7 @@ const EXPECTED_IOS_PURPOSES = [
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',
+  'android.permission.DETECT_SCREEN_CAPTURE',
   'android.permission.INTERNET',
   'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -38,6 +40,9 @@ function verifyIosProject(iosDirectory: string): void {
   assert.deepEqual(purposes.sort(), EXPECTED_IOS_PURPOSES);
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   assert.notEqual(info.UIFileSharingEnabled, true, 'The Files app must not see private storage');
+  assert.ok(info.CFBundleDocumentTypes[0].LSItemContentTypes.includes('com.adobe.pdf'));
+  assert.equal(info.LSSupportsOpeningDocumentsInPlace, false, 'Open in must receive a copy');
+  assert.match(readText('Paperdesk/AppDelegate.swift'), /isExcludedFromBackup = true/);
   console.log(`Info.plist: ${purposes.join(', ')}`);
 }
 
@@ -60,6 +65,32 @@ function listLibraryManifests(): string[] {
     .filter((manifestPath) => existsSync(manifestPath));
 }
 
+async function verifyIncomingIntents(
+  androidDirectory: string,
+  manifest: AndroidManifest,
+): Promise<void> {
+  const pdfActions = Manifest.getMainActivityOrThrow(manifest)
+    ['intent-filter']?.filter(({ data }) =>
+      data?.some(({ $ }) => $['android:mimeType'] === 'application/pdf'),
+    )
+    .map(({ action }) => action?.[0]?.$['android:name'].split('.').at(-1));
+  assert.deepEqual(pdfActions?.sort(), ['SEND', 'SEND_MULTIPLE', 'VIEW']);
+
+  const { contents } = await Paths.getMainActivityAsync(path.dirname(androidDirectory));
+  assert.match(contents, /prepareLaunchIntent\(savedInstanceState != null\).*super\.onCreate\(/s);
+  // Without this string, expo-sharing emits no event for a share to the running app.
+  const stringsPath = path.join(androidDirectory, 'app/src/main/res/values/strings.xml');
+  assert.match(readFileSync(stringsPath, 'utf8'), /share_into_scheme/);
+}
+
+function verifyRaygunPatch(): void {
+  const buildScriptPath = createRequire(import.meta.url).resolve(
+    'raygun4reactnative/android/build.gradle',
+  );
+  const message = 'Gradle 9 has no destinationDir: patch-package did not run';
+  assert.doesNotMatch(readFileSync(buildScriptPath, 'utf8'), /destinationDir/, message);
+}
+
 async function verifyAndroidProject(androidDirectory: string): Promise<void> {
   const sourceDirectory = path.join(androidDirectory, 'app/src/main');
   const manifestPaths = [
@@ -74,6 +105,9 @@ async function verifyAndroidProject(androidDirectory: string): Promise<void> {
     if ($['tools:node'] === 'remove') permissions.delete($['android:name']);
   }
   assert.deepEqual([...permissions].sort(), EXPECTED_ANDROID_PERMISSIONS);
+
+  await verifyIncomingIntents(androidDirectory, manifests[0]);
+  verifyRaygunPatch();
 
   const attributes = Manifest.getMainApplicationOrThrow(manifests[0]).$;
   assert.notEqual(attributes['android:usesCleartextTraffic'], 'true');

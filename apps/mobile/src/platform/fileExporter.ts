@@ -14,6 +14,8 @@ export interface FileExporter {
   deleteShareCopies(): Promise<void>;
   /** Opens the system's save dialog, which replaces a file only if the user confirms that. */
   saveToDevice(file: ExportedFile): Promise<'saved' | 'cancelled'>;
+  /** Opens the system's print dialog for an unencrypted PDF. Resolves if the user cancels, too. */
+  printFile(file: ExportedFile): Promise<void>;
   /** Asks for add-only permission first. */
   saveToPhotos(files: readonly ExportedFile[]): Promise<'saved' | 'permission_denied'>;
 }

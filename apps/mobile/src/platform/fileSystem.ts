@@ -27,7 +27,10 @@ export interface FileSystem {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** `destinationPath` must not exist. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Moves the temporary copy that a picker or the camera returned into private storage. */
+  /**
+   * Brings a picked file into private storage. A temporary copy in the app's container is moved;
+   * a file that belongs to another app is copied.
+   */
   importFile(sourceUri: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its content. Does nothing if `path` does not exist. */
   deletePath(path: string): Promise<void>;

@@ -1,4 +1,4 @@
-/** A temporary copy of a file that the user chose. `FileSystem.importFile` takes it over. */
+/** A file that the user chose. Pass `uri` to `FileSystem.importFile`, once. */
 export interface PickedFile {
   uri: string;
   name: string;

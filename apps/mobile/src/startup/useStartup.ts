@@ -2,19 +2,18 @@ import { getErrorCode, type ErrorCode } from '@paperdesk/contracts';
 import { useEffect, useState } from 'react';
 
 import type { Platform } from '../platform/platform';
-import type { Services } from '../services/services';
-import { openServices } from './openServices';
+import { openServices, type AppServices } from './openServices';
 
 type Startup =
   | { status: 'loading' }
-  | { status: 'ready'; services: Services }
+  | { status: 'ready'; services: AppServices }
   | { status: 'failed'; errorCode: ErrorCode; retry: () => void };
 
 /**
  * Android mounts the app again in the same process when it recreates the activity. A second library
  * would delete, as unreferenced, the files that the first one is still writing.
  */
-const servicesByPlatform = new WeakMap<Platform, Promise<Services>>();
+const servicesByPlatform = new WeakMap<Platform, Promise<AppServices>>();
 
 export function useStartup(platform: Platform, serverUrl: string): Startup {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });

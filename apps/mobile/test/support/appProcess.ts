@@ -38,6 +38,7 @@ export function startAppProcess(platform: Platform) {
     platform: {
       ...platform,
       ...guardMethods({ openDatabase }),
+      archiver: guardMethods(platform.archiver),
       engineTransport: guardMethods(platform.engineTransport),
       fileExporter: guardMethods(platform.fileExporter),
       fileSystem: guardMethods(platform.fileSystem),

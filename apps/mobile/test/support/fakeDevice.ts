@@ -3,13 +3,15 @@ import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import type { CrashReport, CrashReporter } from '../../src/platform/crashReporter';
 import type { ExportedFile, FileExporter } from '../../src/platform/fileExporter';
 import type { HapticEvent, Haptics } from '../../src/platform/haptics';
+import type { Inbox, IncomingFile } from '../../src/platform/inbox';
 import type { Lifecycle, LifecycleState } from '../../src/platform/lifecycle';
 import type { FilePicker, ImagePicker, PickResult } from '../../src/platform/pickers';
 
 /** An absolute path, optionally with the name that the picker reports. */
-type SourceFile = string | { path: string; name: string };
+export type SourceFile = string | { path: string; name: string; mimeType?: string };
 
 interface ReceivedFile {
   fileName: string;
@@ -24,6 +26,11 @@ export class FakeDevice {
   pendingPhotos: SourceFile[] = [];
   hasShareCopies = false;
   settingsOpenCount = 0;
+  clipboardText = '';
+  isHiddenInAppSwitcher = false;
+  readonly openedUrls: string[] = [];
+  readonly crashReports: CrashReport[] = [];
+  readonly printedFiles: ReceivedFile[] = [];
   readonly sharedFiles: ReceivedFile[] = [];
   readonly savedFiles: ReceivedFile[] = [];
   readonly savedPhotos: ReceivedFile[] = [];
@@ -32,6 +39,10 @@ export class FakeDevice {
   private readonly photoSelections: SourceFile[][] = [];
   private readonly cameraSelections: SourceFile[][] = [];
   private readonly fileSelections: SourceFile[][] = [];
+  private readonly incomingFiles: IncomingFile[] = [];
+  private readonly arrivalListeners = new Set<() => void>();
+  private readonly savedCrashReports: CrashReport[] = [];
+  private uncaughtErrorHandler?: (error: unknown, isFatal: boolean) => void;
   private lifecycleState: LifecycleState = 'active';
   private readonly stateListeners = new Set<(state: LifecycleState) => void>();
   private readonly memoryWarningListeners = new Set<() => void>();
@@ -47,6 +58,21 @@ export class FakeDevice {
 
   readonly filePicker: FilePicker = {
     pickFiles: () => this.createPickedFiles(this.fileSelections.shift() ?? []),
+  };
+
+  readonly inbox: Inbox = {
+    addArrivalListener: (listener) => {
+      if (this.incomingFiles.length > 0) listener();
+      return addListener(this.arrivalListeners, listener);
+    },
+    takeFiles: async () => this.incomingFiles.splice(0),
+  };
+
+  readonly crashReporter: CrashReporter = {
+    sendReport: (report) => void this.crashReports.push(report),
+    setUncaughtErrorHandler: (handler) => void (this.uncaughtErrorHandler = handler),
+    saveReport: (report) => void this.savedCrashReports.splice(0, 1, report),
+    takeSavedReport: () => this.savedCrashReports.pop() ?? null,
   };
 
   readonly haptics: Haptics = { playFeedback: (event) => this.hapticEvents.push(event) };
@@ -76,6 +102,7 @@ export class FakeDevice {
         this.hasShareCopies = false;
       },
       saveToDevice: (file) => receiveFiles([file], this.savedFiles),
+      printFile: async (file) => void (await receiveFiles([file], this.printedFiles)),
       saveToPhotos: async (files) =>
         this.isPermissionGranted ? receiveFiles(files, this.savedPhotos) : 'permission_denied',
     };
@@ -94,6 +121,19 @@ export class FakeDevice {
     this.fileSelections.push(files);
   }
 
+  /** Opens `files` in the app from another app. */
+  async deliverFiles(...files: SourceFile[]) {
+    const copies = await this.createPickedFiles(files);
+    this.incomingFiles.push(
+      ...copies.map((copy, index) => ({ ...copy, mimeType: files[index].mimeType ?? null })),
+    );
+    this.arrivalListeners.forEach((listener) => listener());
+  }
+
+  emitUncaughtError(error: unknown, isFatal: boolean) {
+    this.uncaughtErrorHandler?.(error, isFatal);
+  }
+
   setLifecycleState(state: LifecycleState) {
     this.lifecycleState = state;
     this.stateListeners.forEach((listener) => listener(state));
@@ -104,6 +144,8 @@ export class FakeDevice {
   }
 
   removeAllListeners() {
+    this.uncaughtErrorHandler = undefined;
+    this.arrivalListeners.clear();
     this.stateListeners.clear();
     this.memoryWarningListeners.clear();
   }

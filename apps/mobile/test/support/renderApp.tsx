@@ -10,7 +10,7 @@ import type { Services } from '../../src/services/services';
 import { openServices } from '../../src/startup/openServices';
 import { importTestPdf } from '../library/importTestPdf';
 import { startAppProcess } from './appProcess';
-import { FakeDevice } from './fakeDevice';
+import { FakeDevice, type SourceFile } from './fakeDevice';
 import { createTestPlatform } from './testPlatform';
 
 interface RenderAppOptions {
@@ -18,6 +18,8 @@ interface RenderAppOptions {
   documents?: { sourcePath: string; name?: string; password?: string }[];
   /** Runs after the import of `documents`, as part of an earlier process. */
   seed?: (services: Services) => Promise<unknown>;
+  /** Files with which another app starts this one. */
+  incomingFiles?: SourceFile[];
   serverUrl?: string;
 }
 
@@ -58,7 +60,7 @@ function listStoredFiles() {
 
 /** Installs and starts the app. Resolves when it shows Files or a start-up error. */
 export async function renderApp(options: RenderAppOptions = {}) {
-  const { documents = [], seed, serverUrl = '' } = options;
+  const { documents = [], seed, incomingFiles = [], serverUrl = '' } = options;
   const device = new FakeDevice(path.join(testDirectory, 'cache'));
   const platform = createTestPlatform(documentDirectory, device, chromiumTransport);
 
@@ -81,6 +83,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     }
     await seed?.(services);
   }
+  await device.deliverFiles(...incomingFiles);
   await restart();
 
   return {

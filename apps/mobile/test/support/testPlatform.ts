@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createNodeArchiver } from '@paperdesk/node-host/nodeArchiver';
 import { openNodeDatabase } from '@paperdesk/node-host/nodeDatabase';
 import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { createNodeImageConverter } from '@paperdesk/node-host/nodeImageConverter';
@@ -16,6 +17,8 @@ export function createTestPlatform(
   engineTransport: EngineTransport,
 ): Platform {
   return {
+    archiver: createNodeArchiver(documentDirectory),
+    crashReporter: device.crashReporter,
     // A new object, so that a test's spy does not outlive the test on a shared transport.
     engineTransport: {
       loadPage: (listener) => engineTransport.loadPage(listener),
@@ -27,11 +30,21 @@ export function createTestPlatform(
     haptics: device.haptics,
     imageConverter: createNodeImageConverter(documentDirectory),
     imagePicker: device.imagePicker,
+    inbox: device.inbox,
     lifecycle: device.lifecycle,
     network: createNodeNetwork(documentDirectory, () => device.isConnected),
     openDatabase: (databasePath) => openNodeDatabase(documentDirectory, databasePath),
+    copyToClipboard: async (text) => void (device.clipboardText = text),
     generateUuid: randomUUID,
     getLocale: () => ({ languageTag: 'en-GB', regionCode: 'GB' }),
+    hideInAppSwitcher() {
+      device.isHiddenInAppSwitcher = true;
+      return () => void (device.isHiddenInAppSwitcher = false);
+    },
     openSystemSettings: async () => void device.settingsOpenCount++,
+    async openUrl(url) {
+      device.openedUrls.push(url);
+      return 'opened';
+    },
   };
 }

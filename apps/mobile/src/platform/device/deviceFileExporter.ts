@@ -3,8 +3,9 @@ import { errorCodes, saveDocuments } from '@react-native-documents/picker';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import Share from 'react-native-share';
 
 import type { ExportedFile, FileExporter } from '../fileExporter';
@@ -26,6 +27,10 @@ async function createNamedCopy({ path, fileName }: ExportedFile): Promise<File> 
   return copy;
 }
 
+function deleteNamedCopy({ parentDirectory }: File): void {
+  if (parentDirectory.exists) parentDirectory.delete();
+}
+
 async function withNamedCopy(
   file: ExportedFile,
   action: (copy: File) => Promise<unknown>,
@@ -34,7 +39,7 @@ async function withNamedCopy(
   try {
     await action(copy);
   } finally {
-    if (copy.parentDirectory.exists) copy.parentDirectory.delete();
+    deleteNamedCopy(copy);
   }
 }
 
@@ -57,6 +62,35 @@ async function saveWithDialog(source: File, mimeType: string): Promise<void> {
       copyRange(input, output, { offset: 0, length: source.size }),
     ),
   );
+}
+
+/**
+ * `printAsync` resolves as Android's dialog opens. The dialog reads the file again after each change
+ * of options, and crashes the app if it is missing, so the copy stays until the app is active again.
+ */
+async function printOnAndroid(file: ExportedFile): Promise<void> {
+  const copy = await createNamedCopy(file);
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') finishJob();
+  });
+  function finishJob(): void {
+    subscription.remove();
+    deleteNamedCopy(copy);
+  }
+  try {
+    await printAsync({ uri: copy.uri });
+  } catch (error) {
+    finishJob();
+    throw error;
+  }
+}
+
+async function printOnIos(file: ExportedFile): Promise<void> {
+  try {
+    await withNamedCopy(file, ({ uri }) => printAsync({ uri }));
+  } catch (error) {
+    if (!hasNativeErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
+  }
 }
 
 export const deviceFileExporter: FileExporter = {
@@ -84,6 +118,8 @@ export const deviceFileExporter: FileExporter = {
       throw error;
     }
   },
+
+  printFile: Platform.OS === 'android' ? printOnAndroid : printOnIos,
 
   async saveToPhotos(files) {
     const isWriteOnly = true;

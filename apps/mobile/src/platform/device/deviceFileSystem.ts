@@ -2,6 +2,8 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 
 import type { FileRange, FileSystem } from '../fileSystem';
 import { copyRange, withHandle } from './fileHandles';
+import { convertImportError } from './nativeErrors';
+import { listEntries, transferFile } from './temporaryCopies';
 
 /**
  * Returns the URI of `path` under `directory`. expo-file-system's own join leaves `[`, `]` and `^`
@@ -48,10 +50,7 @@ export const deviceFileSystem: FileSystem = {
 
   getFreeBytes: async () => Paths.availableDiskSpace,
 
-  async listDirectory(path) {
-    const directory = new Directory(getUri(path));
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
+  listDirectory: async (path) => listEntries(new Directory(getUri(path))).map(({ name }) => name),
 
   readHeader: (path, length) =>
     withHandle(getFile(path), FileMode.ReadOnly, (input) => input.readBytes(length)),
@@ -78,10 +77,10 @@ export const deviceFileSystem: FileSystem = {
   },
 
   async importFile(sourceUri, destinationPath) {
-    const source = new File(sourceUri);
     const destination = createParentDirectory(getFile(destinationPath));
-    // A content URI refers to the user's original, which a move would delete.
-    await (sourceUri.startsWith('content:') ? source.copy(destination) : source.move(destination));
+    await transferFile(new File(sourceUri), destination).catch((error) => {
+      throw convertImportError(error);
+    });
   },
 
   async deletePath(path) {

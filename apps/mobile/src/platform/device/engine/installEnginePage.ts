@@ -15,11 +15,17 @@ async function replacePages(pagesDirectory: Directory): Promise<void> {
   if (pagesDirectory.exists) pagesDirectory.delete();
   const stagingDirectory = new Directory(pagesDirectory, 'staging');
   stagingDirectory.create({ intermediates: true });
+  const assetFiles: File[] = [];
   for (const [fileName, assetModule] of Object.entries(assetModules)) {
     const assetFile = await downloadAsset(assetModule);
     await assetFile.copy(new File(stagingDirectory, fileName));
+    assetFiles.push(assetFile);
   }
-  stagingDirectory.rename(contentHash);
+  // On Android 7, `rename` creates an empty directory.
+  await stagingDirectory.move(new Directory(pagesDirectory, contentHash));
+  for (const assetFile of assetFiles) {
+    if (assetFile.uri.startsWith(Paths.cache.uri) && assetFile.exists) assetFile.delete();
+  }
 }
 
 /**

@@ -1,0 +1,80 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Library } from '../../library/library';
+import { lockDocument } from '../../library/locking';
+import { useServices } from '../../services/services';
+
+/** Long enough to copy a value from another app, or to finish a share. */
+const LOCK_TIMEOUT_MS = 60_000;
+
+interface BackgroundLock {
+  /** True while the screens must not be visible. */
+  isCovered: boolean;
+  /** An open, protected document whose password has to be entered again. */
+  expiredDocumentId: string | undefined;
+  renewDocument: (documentId: string) => void;
+}
+
+function listUnlockedIds({ store, passwords }: Library): string[] {
+  return store
+    .getRows('documents')
+    .map(({ id }) => id)
+    .filter((id) => passwords.getPassword(id) !== undefined);
+}
+
+export function lockAllDocuments(library: Library): void {
+  for (const documentId of listUnlockedIds(library)) void lockDocument(library, documentId);
+}
+
+/** Hides unlocked documents in the app switcher, and expires them after time in the background. */
+export function useBackgroundLock(): BackgroundLock {
+  const { library, platform } = useServices();
+  const [isInBackground, setIsInBackground] = useState(false);
+  const [expiredIds, setExpiredIds] = useState<readonly string[]>([]);
+  const hasUnlockedDocument = useSyncExternalStore(
+    useCallback((listener) => library.passwords.addListener(listener), [library]),
+    () => listUnlockedIds(library).length > 0,
+  );
+
+  useEffect(
+    () => (hasUnlockedDocument ? platform.hideInAppSwitcher() : undefined),
+    [platform, hasUnlockedDocument],
+  );
+
+  useEffect(
+    () =>
+      library.passwords.addListener(() => {
+        const unlockedIds = listUnlockedIds(library);
+        setExpiredIds((ids) => ids.filter((id) => unlockedIds.includes(id)));
+      }),
+    [library],
+  );
+
+  // Android can destroy the activity, and with it this state, while the process keeps the passwords.
+  useEffect(() => () => lockAllDocuments(library), [library]);
+
+  // Timers do not run in the background, so the time is compared on return.
+  useEffect(() => {
+    let backgroundStartMs: number | null = null;
+    return platform.lifecycle.addStateListener((state) => {
+      setIsInBackground(state === 'background');
+      if (state === 'background') backgroundStartMs ??= Date.now();
+      if (state === 'background' || backgroundStartMs === null) return;
+
+      const elapsedMs = Date.now() - backgroundStartMs;
+      backgroundStartMs = null;
+      // A negative time means that the clock was set back.
+      if (elapsedMs >= 0 && elapsedMs < LOCK_TIMEOUT_MS) return;
+      const unlockedIds = listUnlockedIds(library);
+      if (unlockedIds.length > 0) Keyboard.dismiss();
+      setExpiredIds(unlockedIds);
+    });
+  }, [library, platform]);
+
+  return {
+    isCovered: expiredIds.length > 0 || (isInBackground && hasUnlockedDocument),
+    expiredDocumentId: expiredIds[0],
+    renewDocument: (documentId) => setExpiredIds((ids) => ids.filter((id) => id !== documentId)),
+  };
+}
