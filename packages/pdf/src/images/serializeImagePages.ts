@@ -49,7 +49,7 @@ function writeColorSpace(output: ObjectOutput, image: EmbeddableImage): PDFObjec
   return context.obj(['Indexed', colorSpace, maxIndex, PDFHexString.fromBytes(palette)]);
 }
 
-function writeImage(output: ObjectOutput, image: EmbeddableImage): PDFRef {
+export function writeImage(output: ObjectOutput, image: EmbeddableImage): PDFRef {
   const { width, height, bitsPerComponent, componentCount } = image;
   const pngFilter = {
     Filter: 'FlateDecode',

@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useEditDraft } from './useImageDraft';
 
-const PAGE_SIZE_OPTIONS: { value: PageSize; label: string }[] = [
+export const PAGE_SIZE_OPTIONS: { value: PageSize; label: string }[] = [
   { value: 'A4', label: 'A4' },
   { value: 'Letter', label: 'Letter' },
   { value: 'Fit', label: 'Fit image' },

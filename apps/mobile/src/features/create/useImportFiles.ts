@@ -4,6 +4,7 @@ import { throwIfAborted } from '../../library/cancellation';
 import type { RejectedFile } from '../../library/images/prepareImages';
 import { withStagedFiles, type DetectedFile } from '../../library/images/stagedFiles';
 import { useStackNavigation } from '../../navigation/routes';
+import type { PickedFile } from '../../platform/pickers';
 import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
@@ -23,15 +24,17 @@ const MIME_TYPES = [
 ];
 
 /**
- * Returns the action that picks files and sorts them by content. Images go to Image Arrange, and
- * the other files are imported as PDFs. A single PDF opens in the Viewer.
+ * Returns a function that sorts files by content. Images go to Image Arrange, and the other files
+ * are imported as PDFs. A single PDF opens in the Viewer.
  */
-export function useImportFiles(): () => void {
-  const { library, platform } = useServices();
+export function useImportPickedFiles(): (
+  files: readonly PickedFile[],
+  task: Task,
+) => Promise<void> {
+  const { library } = useServices();
   const navigation = useStackNavigation();
   const dialogs = useDialogs();
   const { showToast, reportError } = useOverlays();
-  const runTask = useTask();
   const importPdf = useImportPdf();
   const arrangeImages = useArrangeImages();
 
@@ -67,18 +70,30 @@ export function useImportFiles(): () => void {
     if (documentId !== undefined && opensViewer) {
       navigation.navigate('Viewer', { documentId });
     } else if (documentId !== undefined) {
-      navigation.navigate('Tabs', { screen: 'Files' });
+      navigation.navigate('Tabs', { screen: 'Files' }, { pop: true });
       showToast(`${formatCount(documentIds.length, 'PDF')} imported`);
     }
     throwIfAborted(task.signal);
     if (imageFiles.length > 0) await arrangeImages(imageFiles, task);
   }
 
+  return (pickedFiles, task) => {
+    task.showProgress('Importing', { isCancellable: true });
+    return withStagedFiles(library, pickedFiles, (files) => importFiles(files, task));
+  };
+}
+
+/** Returns the action that picks PDFs and images and imports them. */
+export function useImportFiles(): () => void {
+  const { filePicker } = useServices().platform;
+  const runTask = useTask();
+  const importPickedFiles = useImportPickedFiles();
   return () =>
     runTask(async (task) => {
-      const options = { mimeTypes: MIME_TYPES, allowMultiple: true };
-      const pickedFiles = await platform.filePicker.pickFiles(options);
-      task.showProgress('Importing', { isCancellable: true });
-      await withStagedFiles(library, pickedFiles, (files) => importFiles(files, task));
+      const pickedFiles = await filePicker.pickFiles({
+        mimeTypes: MIME_TYPES,
+        allowMultiple: true,
+      });
+      await importPickedFiles(pickedFiles, task);
     });
 }
