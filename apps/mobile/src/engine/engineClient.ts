@@ -7,6 +7,7 @@ import {
   type Progress,
 } from '@paperdesk/contracts';
 
+import { setJobKind } from '../diagnostics/jobKind';
 import type { Priority } from './requestQueue';
 import { type EngineDependencies, type EngineRequest, RequestRunner } from './requestRunner';
 
@@ -66,6 +67,8 @@ export function createEngineClient(dependencies: EngineDependencies): EngineClie
           };
           runner.addRequest(request);
         });
+      } catch (error) {
+        throw setJobKind(error, method === 'encryptDocument' ? 'protect' : method);
       } finally {
         signal?.removeEventListener('abort', cancelRequest);
       }

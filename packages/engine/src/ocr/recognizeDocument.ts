@@ -1,7 +1,7 @@
 import type { OcrLanguage, Rect } from '@paperdesk/contracts';
 import { getCoveredFraction, transformRect } from '@paperdesk/geometry';
 import { inspectPageText } from '@paperdesk/pdf/ocr/inspectPageText';
-import type { LayerWord } from '@paperdesk/pdf/ocr/textLayer';
+import { getBaselineMatrix, type LayerWord } from '@paperdesk/pdf/ocr/textLayer';
 import type { PdfiumDocument } from '@paperdesk/pdf/pdfium/openDocument';
 
 import type { RequestContext } from '../requestContext';
@@ -11,10 +11,9 @@ import { type Recognizer, withRecognizer } from './recognizer';
 /** Each worker takes about 150 MB. */
 const WORKER_COUNT = 2;
 
-function repeatsText({ origin, angle, width, fontSize }: LayerWord, textBoxes: Rect[]): boolean {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  const uprightBox = { x: 0, y: 0, width, height: fontSize };
-  const wordBox = transformRect(uprightBox, [cosine, sine, -sine, cosine, ...origin]);
+function repeatsText(word: LayerWord, textBoxes: Rect[]): boolean {
+  const uprightBox = { x: 0, y: 0, width: word.width, height: word.fontSize };
+  const wordBox = transformRect(uprightBox, getBaselineMatrix(word));
   return textBoxes.some((box) => getCoveredFraction(box, wordBox) > 0.5);
 }
 

@@ -1,6 +1,7 @@
 import type { OcrLanguage } from '@paperdesk/contracts';
 
 import type { RequestContext } from '../requestContext';
+import { startWorker } from '../startWorker';
 import type { GrayImage } from './grayImage';
 import type { WorkerRequest, WorkerResponse } from './ocrWorker';
 import type { RecognizedWord } from './recognizeImage';
@@ -13,9 +14,6 @@ interface RecognizerOptions {
   /** Called while an image is read. A rejection, such as `cancelled`, ends the recognition. */
   onProgress(): Promise<void>;
 }
-
-/** A `file:` URL has an opaque origin, so a worker's script must come from a blob. */
-let workerUrl: string | undefined;
 
 function callWorker(
   worker: Worker,
@@ -50,14 +48,11 @@ export async function withRecognizer<Result>(
   try {
     return await callback(async (image) => {
       if (worker) return callWorker(worker, { image }, onProgress);
-      workerUrl ??= URL.createObjectURL(
-        new Blob([await readAsset('ocrWorker.js')], { type: 'text/javascript' }),
-      );
       const [wasmBinary, model] = await Promise.all([
         readAsset('tesseract.wasm'),
         readAsset(`tesseract-${language}.model`),
       ]);
-      worker = new Worker(workerUrl);
+      worker = await startWorker('ocrWorker');
       return callWorker(worker, { image, assets: { wasmBinary, model } }, onProgress);
     });
   } finally {

@@ -1,5 +1,6 @@
 import { drawObject, type PDFContext, type PDFPage } from '@cantoo/pdf-lib';
 import type { Point } from '@paperdesk/contracts';
+import type { Matrix } from '@paperdesk/geometry';
 
 import { appendPageContent } from '../document/appendPageContent';
 import { readPageGeometry } from '../document/pages';
@@ -32,6 +33,12 @@ export interface TextLayerWriter {
   embedFont(): void;
 }
 
+/** Returns the transform to PDF user space from a frame whose x axis is the baseline. */
+export function getBaselineMatrix({ origin, angle }: Pick<LayerWord, 'origin' | 'angle'>): Matrix {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return [cosine, sine, -sine, cosine, ...origin];
+}
+
 function formatNumbers(...values: number[]): string {
   return values.map((value) => Number(value.toFixed(4))).join(' ');
 }
@@ -44,6 +51,7 @@ export function createTextLayerWriter(context: PDFContext, font: Font): TextLaye
 
   function encodeCharacter(character: string, advance?: number): { code: string; advance: number } {
     const glyph = font.glyphForCodePoint(character.codePointAt(0) ?? 0);
+    if (glyph === null) throw new Error(`font ${font.postscriptName} has no outline table`);
     const exactAdvance = advance ?? glyph.advanceWidth / font.unitsPerEm;
     const stepCount = Math.max(1, Math.round(exactAdvance * ADVANCE_STEPS_PER_EM));
     const codedCharacter = { glyph, character, advance: stepCount / ADVANCE_STEPS_PER_EM };
@@ -51,18 +59,17 @@ export function createTextLayerWriter(context: PDFContext, font: Font): TextLaye
   }
 
   function showWord(word: LayerWord): string {
-    const { text, origin, angle, width, fontSize } = word;
+    const { text, width, fontSize } = word;
     const advances = word.advances?.map((advance) => advance / fontSize);
     const characters = Array.from(text, (character, index) =>
       encodeCharacter(character, advances?.[index]),
     );
     const naturalWidth = fontSize * characters.reduce((sum, { advance }) => sum + advance, 0);
     if (word.hasTrailingSpace) characters.push(encodeCharacter(' ', SPACE_ADVANCE));
-    const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
     return [
       `/Text ${formatNumbers(fontSize)} Tf`,
       `${formatNumbers((100 * width) / naturalWidth)} Tz`,
-      `${formatNumbers(cosine, sine, -sine, cosine, ...origin)} Tm`,
+      `${formatNumbers(...getBaselineMatrix(word))} Tm`,
       `<${characters.map(({ code }) => code).join('')}> Tj`,
     ].join(' ');
   }

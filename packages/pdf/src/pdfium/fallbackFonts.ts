@@ -110,7 +110,10 @@ export function installFallbackFonts(pdfium: Pdfium, readAsset: ReadAsset): Fall
       const assetNames = [...missingAssetNames];
       missingAssetNames.clear();
       for (const assetName of assetNames) {
-        loadedFonts.push({ assetName, bytes: await readAsset(assetName) });
+        const bytes = await readAsset(assetName);
+        // A concurrent rendering can have loaded the same font in the meantime.
+        if (loadedFonts.some((font) => font.assetName === assetName)) continue;
+        loadedFonts.push({ assetName, bytes });
       }
     },
   };

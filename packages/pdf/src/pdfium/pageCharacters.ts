@@ -5,11 +5,14 @@ import { readMatrix, readNumbers } from './outParameters';
 import type { TextPage } from './textPage';
 
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
+const MIN_FONT_SIZE = 1;
 const MAX_CODE_POINT = 0x10ffff;
 
 /** Coordinates are in PDF user space. */
 export interface PageCharacter {
   text: string;
+  /** False if the font does not say which character this is, so that `text` is arbitrary. */
+  hasUnicode: boolean;
   /** The bounds of the glyph's outline. */
   box: Rect;
   origin: Point;
@@ -41,13 +44,15 @@ function readCharacter(page: TextPage, index: number): PageCharacter {
   const textObject = pdfium.FPDFText_GetTextObject(textHandle, index);
   return {
     text: readCharacterText(page, index),
+    hasUnicode: !pdfium.FPDFText_HasUnicodeMapError(textHandle, index),
     box: getBoundingRect([
       [left, bottom],
       [right, top],
     ]),
     origin: [x, y],
     angle: Math.atan2(b * size, a * size),
-    fontSize: Math.abs(size) * Math.hypot(c, d),
+    // A Type 3 font can scale its glyphs by any factor.
+    fontSize: Math.max(Math.abs(size) * Math.hypot(c, d), (top - bottom) / 2, MIN_FONT_SIZE),
     isInvisible: pdfium.FPDFTextObj_GetTextRenderMode(textObject) === FPDF_TEXTRENDERMODE_INVISIBLE,
   };
 }

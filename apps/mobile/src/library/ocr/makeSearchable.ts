@@ -1,0 +1,32 @@
+import { AppError, type EngineResult, type OcrLanguage } from '@paperdesk/contracts';
+
+import type { CallOptions } from '../../engine/engineClient';
+import type { Library } from '../library';
+import { type DocumentEdit, replaceDocumentFile } from '../replaceDocumentFile';
+
+export type RecognitionCounts = Omit<EngineResult<'recognizeText'>, 'sizeBytes'>;
+
+/** Adds a text layer to the scanned pages. If no page gets one, the document stays unchanged. */
+export async function makeSearchable(
+  library: Library,
+  documentId: string,
+  language: OcrLanguage,
+  options?: CallOptions,
+): Promise<RecognitionCounts> {
+  const noChange = new AppError('cancelled', 'recognizedPageCount is 0');
+  let counts: RecognitionCounts = { recognizedPageCount: 0, skippedPageCount: 0 };
+  const edit: DocumentEdit = {
+    operation: 'recognize',
+    async writeFile({ inputFile, outputPath }) {
+      const params = { inputFile, language, outputPath };
+      counts = await library.engine.call('recognizeText', params, options);
+      if (counts.recognizedPageCount === 0) throw noChange;
+    },
+  };
+  try {
+    await replaceDocumentFile(library, documentId, edit, options);
+  } catch (error) {
+    if (error !== noChange) throw error;
+  }
+  return counts;
+}

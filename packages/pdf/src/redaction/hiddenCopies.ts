@@ -1,0 +1,50 @@
+/** Pages can share content and crop it differently, as the halves of a scanned spread do. */
+import type { Rect } from '@paperdesk/contracts';
+import {
+  getCoveredFraction,
+  intersectRects,
+  invertMatrix,
+  transformRect,
+} from '@paperdesk/geometry';
+
+import { listPageImages } from '../pdfium/pageImages';
+import type { TextPage } from '../pdfium/textPage';
+
+const MIN_VISIBLE_FRACTION = 0.98;
+
+export interface CoveredImagePart {
+  fingerprint: string;
+  /** In the image's unit square. */
+  rect: Rect;
+}
+
+export function findCoveredImageParts(
+  page: TextPage,
+  cropBox: Rect,
+  rects: readonly Rect[],
+): CoveredImagePart[] {
+  return listPageImages(page, cropBox).flatMap(({ fingerprint, matrix, visibleRect }) =>
+    rects
+      .filter((rect) => getCoveredFraction(rect, visibleRect) > 0)
+      .map((rect) => ({
+        fingerprint,
+        rect: transformRect(intersectRects(rect, visibleRect), invertMatrix(matrix)),
+      })),
+  );
+}
+
+/** Returns true if `page` draws the image of one of `parts` but crops that part away. */
+export function hidesImagePart(
+  page: TextPage,
+  cropBox: Rect,
+  parts: readonly CoveredImagePart[],
+): boolean {
+  if (parts.length === 0) return false;
+  return listPageImages(page, cropBox).some(({ fingerprint, matrix, visibleRect }) =>
+    parts.some(
+      (part) =>
+        part.fingerprint === fingerprint &&
+        getCoveredFraction(transformRect(part.rect, matrix), visibleRect) < MIN_VISIBLE_FRACTION,
+    ),
+  );
+}

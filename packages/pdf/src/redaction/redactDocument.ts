@@ -1,0 +1,114 @@
+import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import type { RedactionRegion } from '@paperdesk/contracts';
+
+import { loadDocument } from '../document/loadDocument';
+import { getPage } from '../document/pages';
+import { createTextLayerWriter } from '../ocr/textLayer';
+import { assertPdfSize, type PdfiumDocument } from '../pdfium/openDocument';
+import { readPageCharacters, readPlainText } from '../pdfium/pageCharacters';
+import { getPageGeometry } from '../pdfium/pageGeometry';
+import { withTextPage } from '../pdfium/textPage';
+import { assembleRedacted } from './assembleRedacted';
+import { CoveredTerms } from './coveredTerms';
+import { type CoveredImagePart, hidesImagePart } from './hiddenCopies';
+import { type CoveredContent, type MarkedPage, readCoveredContent } from './readCoveredContent';
+import type { RedactionServices } from './redactionServices';
+import { selectRemovedAnnotations } from './removeAnnotations';
+import { createReplacementPage } from './replacementPage';
+import { getTextOutside } from './splitPageText';
+import type { TermMatcher } from './termMatcher';
+import { verifyRedaction } from './verifyRedaction';
+
+interface Redaction {
+  bytes: Uint8Array;
+  /** Matches the text that was removed from the file's strings. */
+  matcher: TermMatcher;
+  /** The number of annotations outside the regions that were removed for showing covered text. */
+  duplicateCount: number;
+}
+
+function groupRegions(
+  document: PDFDocument,
+  regions: readonly RedactionRegion[],
+): Map<number, MarkedPage> {
+  const markedPages = new Map<number, MarkedPage>();
+  for (const { pageIndex, rect } of regions) {
+    const rects = [...(markedPages.get(pageIndex)?.rects ?? []), rect];
+    markedPages.set(pageIndex, { page: getPage(document, pageIndex), pageIndex, rects });
+  }
+  return markedPages;
+}
+
+/**
+ * Returns true if an unmarked page has covered content that it does not show, so that the user could
+ * not mark it. Otherwise the page stays, and its words become exempt in `terms`.
+ */
+function checkForHiddenCopy(
+  source: PdfiumDocument,
+  pageIndex: number,
+  terms: CoveredTerms,
+  imageParts: readonly CoveredImagePart[],
+): boolean {
+  const { cropBox } = getPageGeometry(source, pageIndex);
+  return withTextPage(source, pageIndex, (page) => {
+    const text = readPlainText(page);
+    const hidesText =
+      terms.phraseMatcher.hasMatch(text) &&
+      terms.phraseMatcher.hasMatch(getTextOutside(readPageCharacters(page), cropBox));
+    if (hidesText || hidesImagePart(page, cropBox, imageParts)) return true;
+    terms.exemptWords(text);
+    return false;
+  });
+}
+
+/**
+ * Returns a verified copy of `source`, with the same protection, that lacks the content under
+ * `regions`. Throws `redaction_failed` if the verification finds any of it.
+ */
+export async function redactDocument(
+  source: PdfiumDocument,
+  regions: readonly RedactionRegion[],
+  services: RedactionServices,
+): Promise<Redaction> {
+  const { pageCount } = source;
+  const input = await loadDocument(source);
+  const pages = input.document.getPages();
+  const markedPages = groupRegions(input.document, regions);
+
+  const contents: CoveredContent[] = [];
+  for (const markedPage of markedPages.values()) {
+    await services.reportProgress(0, pageCount);
+    contents.push(await readCoveredContent(source, markedPage, services));
+  }
+  const terms = new CoveredTerms(contents.flatMap(({ texts }) => texts));
+  const imageParts = contents.flatMap((content) => content.imageParts);
+  const covered = contents.flatMap(({ annotations }) => annotations.map((item) => item.annotation));
+  const { removed, duplicateCount } = selectRemovedAnnotations(pages, new Set(covered), terms);
+
+  const textWriter = createTextLayerWriter(input.document.context, services.font);
+  const replacements = new Map<number, PDFPage>();
+  let imageBytes = 0;
+  for (const [pageIndex, page] of pages.entries()) {
+    await services.reportProgress(pageIndex, pageCount);
+    const rects = markedPages.get(pageIndex)?.rects ?? [];
+    if (rects.length === 0 && !checkForHiddenCopy(source, pageIndex, terms, imageParts)) continue;
+    const markedPage = { page, pageIndex, rects };
+    const replacement = await createReplacementPage(source, markedPage, textWriter, services);
+    replacements.set(pageIndex, replacement.page);
+    terms.exemptWords(replacement.text);
+    imageBytes += replacement.sizeBytes;
+    assertPdfSize(imageBytes);
+  }
+  textWriter.embedFont();
+
+  const matcher = terms.createMatcher();
+  const plan = { replacements, removedAnnotations: removed, matcher };
+  const bytes = await assembleRedacted(input, plan);
+  await verifyRedaction(
+    { pdfium: source.pdfium, bytes, password: source.password },
+    { pageCount, markedPages: [...markedPages.values()], matcher },
+    services.pageRenderer,
+    () => services.reportProgress(pageCount, pageCount),
+  );
+  return { bytes, matcher, duplicateCount };
+}

@@ -1,0 +1,86 @@
+import { concatTransformationMatrix, drawObject, PDFName, PDFPage } from '@cantoo/pdf-lib';
+import type { PageGeometry } from '@paperdesk/contracts';
+import { getDisplayToPdfMatrix, multiplyMatrices } from '@paperdesk/geometry';
+
+import { LETTER_BOX, lookupInherited } from '../document/pages';
+import { writeImage } from '../images/serializeImagePages';
+import type { EmbeddableImage } from '../images/sourceImage';
+import type { TextLayerWriter } from '../ocr/textLayer';
+import type { PdfiumDocument } from '../pdfium/openDocument';
+import { readPageCharacters } from '../pdfium/pageCharacters';
+import { getPageGeometry } from '../pdfium/pageGeometry';
+import { getRasterScale } from '../pdfium/rasterScale';
+import { withTextPage } from '../pdfium/textPage';
+import { groupWords } from './groupWords';
+import type { MarkedPage } from './readCoveredContent';
+import type { RedactionServices } from './redactionServices';
+import { paintRegion } from './regionPixels';
+import { findCoveredAnnotations } from './removeAnnotations';
+import { splitPageText } from './splitPageText';
+
+const PIXELS_PER_INCH = 216;
+/** The only entries that a replacement takes from its original. */
+const GEOMETRY_KEYS = ['MediaBox', 'CropBox', 'BleedBox', 'TrimBox', 'Rotate', 'UserUnit'];
+
+function createImagePage(
+  original: PDFPage,
+  geometry: PageGeometry,
+  image: EmbeddableImage,
+): PDFPage {
+  const { context } = original.doc;
+  const page = PDFPage.create(original.doc);
+  const { x, y, width, height } = geometry.cropBox;
+  // These defaults keep the page from inheriting from its position in the page tree.
+  page.setMediaBox(0, 0, LETTER_BOX.width, LETTER_BOX.height);
+  page.setCropBox(x, y, width, height);
+  page.node.set(PDFName.Rotate, context.obj(0));
+  for (const key of GEOMETRY_KEYS.map(PDFName.of)) {
+    const value = lookupInherited(original, key);
+    if (value) page.node.set(key, value);
+  }
+
+  const imageMatrix = multiplyMatrices(
+    [geometry.width, 0, 0, -geometry.height, 0, geometry.height],
+    getDisplayToPdfMatrix(geometry),
+  );
+  const imageRef = writeImage(
+    { context, writeObject: (object) => context.register(object) },
+    image,
+  );
+  const operators = [concatTransformationMatrix(...imageMatrix), drawObject('Image')];
+  page.node.set(PDFName.Resources, context.obj({ XObject: { Image: imageRef } }));
+  page.node.set(PDFName.Contents, context.register(context.contentStream(operators)));
+  return page;
+}
+
+/**
+ * Returns a page, outside the page tree, that consists of the original's rendering with black boxes
+ * and of a text layer. The covered annotations are in the rendering, since parts of them can show.
+ */
+export async function createReplacementPage(
+  source: PdfiumDocument,
+  { page: original, pageIndex, rects }: MarkedPage,
+  textWriter: TextLayerWriter,
+  { pageRenderer, encodeBitmap }: RedactionServices,
+): Promise<{ page: PDFPage; text: string; sizeBytes: number }> {
+  const geometry = getPageGeometry(source, pageIndex);
+  const options = {
+    pageIndex,
+    scale: getRasterScale(geometry, PIXELS_PER_INCH),
+    annotationIndexes: findCoveredAnnotations(original, rects).map((item) => item.annotationIndex),
+  };
+  const image = await pageRenderer.renderPage(source, options, (bitmap) => {
+    for (const rect of rects) paintRegion(bitmap, geometry, rect);
+    return encodeBitmap(bitmap);
+  });
+  const page = createImagePage(original, geometry, image);
+
+  const characters = withTextPage(source, pageIndex, readPageCharacters);
+  const { remainingCharacters } = splitPageText(characters, rects, geometry.cropBox);
+  textWriter.addLayer(page, groupWords(remainingCharacters));
+  return {
+    page,
+    text: remainingCharacters.map(({ text }) => text).join(''),
+    sizeBytes: image.chunks.reduce((sum, { length }) => sum + length, 0),
+  };
+}

@@ -1,0 +1,81 @@
+import type { Point, Rect } from '@paperdesk/contracts';
+import { getCoveredFraction, transformPoint } from '@paperdesk/geometry';
+
+import { getBaselineMatrix } from '../ocr/textLayer';
+import { isWhitespace, type PageCharacter } from '../pdfium/pageCharacters';
+
+/** A box that covers less, as it may of the adjacent line, leaves a character legible. */
+const MIN_COVERED_FRACTION = 0.25;
+/** In em from the origin: a point that the ink of nearly every letter and digit surrounds. */
+const ANCHOR_OFFSET: Point = [0.1, 0.3];
+
+/** Locates a character without its outline, which the fonts of some OCR layers leave blank. */
+export function isAnchoredIn(character: PageCharacter, { x, y, width, height }: Rect): boolean {
+  const { fontSize } = character;
+  const [anchorX, anchorY] = transformPoint(
+    [ANCHOR_OFFSET[0] * fontSize, ANCHOR_OFFSET[1] * fontSize],
+    getBaselineMatrix(character),
+  );
+  return anchorX >= x && anchorX <= x + width && anchorY >= y && anchorY <= y + height;
+}
+
+function isInside(character: PageCharacter, rects: readonly Rect[]): boolean {
+  const fraction = rects.reduce((sum, rect) => sum + getCoveredFraction(character.box, rect), 0);
+  return fraction >= MIN_COVERED_FRACTION || rects.some((rect) => isAnchoredIn(character, rect));
+}
+
+function splitIntoWords(characters: readonly PageCharacter[]): PageCharacter[][] {
+  const words: PageCharacter[][] = [[]];
+  for (const character of characters) {
+    if (isWhitespace(character)) words.push([]);
+    else words.at(-1)?.push(character);
+  }
+  return words;
+}
+
+/** Returns the selected characters with the spaces between them. Each gap starts a new line. */
+function joinSelection(
+  characters: readonly PageCharacter[],
+  isSelected: (character: PageCharacter) => boolean,
+): string {
+  return characters
+    .map((character) => (isWhitespace(character) || isSelected(character) ? character.text : '\n'))
+    .join('')
+    .replaceAll(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '))
+    .trim();
+}
+
+export function getTextOutside(characters: readonly PageCharacter[], cropBox: Rect): string {
+  return joinSelection(characters, (character) => !isInside(character, [cropBox]));
+}
+
+/** `remainingCharacters` has a space in place of each character that is covered or cropped. */
+export function splitPageText(
+  characters: readonly PageCharacter[],
+  rects: readonly Rect[],
+  cropBox: Rect,
+): { coveredTexts: string[]; remainingCharacters: PageCharacter[] } {
+  const covered = new Set(characters.filter((character) => isInside(character, rects)));
+  // An OCR layer locates words but not their characters, so a partly covered word is removed.
+  const uncertainCharacters = splitIntoWords(characters)
+    .filter((word) => word.some((character) => character.isInvisible && covered.has(character)))
+    .flat();
+  const removed = new Set([...covered, ...uncertainCharacters]);
+  return {
+    coveredTexts: [covered, removed].map((selection) =>
+      joinSelection(characters, (character) => selection.has(character)),
+    ),
+    remainingCharacters: characters.map((character) =>
+      removed.has(character) || !isInside(character, [cropBox])
+        ? { ...character, text: ' ' }
+        : character,
+    ),
+  };
+}
+
+/** Returns true if the page's text says what `rect` shows. */
+export function hasReliableText(characters: readonly PageCharacter[], rect: Rect): boolean {
+  return characters.some(
+    (character) => character.hasUnicode && !isWhitespace(character) && isInside(character, [rect]),
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  PDFArray,
+  PDFDict,
+  type PDFDocument,
+  PDFName,
+  type PDFObject,
+  PDFStream,
+} from '@cantoo/pdf-lib';
+
+import { isPdfString, lookupDict } from '../document/lookup';
+import { decodeObjectText } from './objectText';
+
+/** The strings under these keys are operators, dates or font and color data, and not content. */
+const TECHNICAL_KEYS = new Set([
+  ...['DA', 'DS', 'Lang', 'M', 'CreationDate', 'ModDate', 'LastModified'],
+  ...['CIDSystemInfo', 'FontDescriptor', 'ColorSpace', 'CS', 'OutputIntents', 'Extensions'],
+]);
+const TEXT_STREAM_KEYS = new Set(['JS', 'RC', 'RV', 'V', 'DV']);
+/** The name under one of these keys is a button state, which the form's author chose. */
+const STATE_KEYS = new Set(['AS', 'V', 'DV']);
+
+/** A string, text stream or button state. */
+export interface TextEntry {
+  owner: PDFDict;
+  /** The key of the value, or of the array that contains it. */
+  key: string;
+  value: PDFObject;
+  text: string;
+  replaceValue(value: PDFObject): void;
+}
+
+/** Returns the reachable dictionaries, including those of streams, but no technical ones. */
+export function listDictionaries({ context, catalog }: PDFDocument): PDFDict[] {
+  // The iteration also visits the objects that it adds, each once.
+  const objects = new Set([catalog, context.lookup(context.trailerInfo.Info)]);
+  for (const object of objects) {
+    if (object instanceof PDFStream) {
+      objects.add(object.dict);
+    } else if (object instanceof PDFArray) {
+      for (const element of object.asArray()) objects.add(context.lookup(element));
+    } else if (object instanceof PDFDict) {
+      for (const [key, value] of object.entries()) {
+        if (!TECHNICAL_KEYS.has(key.decodeText())) objects.add(context.lookup(value));
+      }
+    }
+  }
+  return [...objects].filter((object) => object instanceof PDFDict);
+}
+
+function decodePercentEscapes(uri: string): string {
+  return [...new URLSearchParams(uri)].flat().join(' ');
+}
+
+function readText(key: string, value: PDFObject): string | undefined {
+  if (value instanceof PDFName) return STATE_KEYS.has(key) ? value.decodeText() : undefined;
+  // An XObject or an appearance can have the same key as a text stream.
+  const isTextStream =
+    value instanceof PDFStream &&
+    TEXT_STREAM_KEYS.has(key) &&
+    !['Subtype', 'BBox'].some((name) => value.dict.has(PDFName.of(name)));
+  if (!isTextStream && !isPdfString(value)) return undefined;
+  const text = decodeObjectText(value);
+  return key === 'URI' ? decodePercentEscapes(text) : text;
+}
+
+function* listValueEntries(owner: PDFDict, name: PDFName): Generator<TextEntry> {
+  const key = name.decodeText();
+  if (TECHNICAL_KEYS.has(key)) return;
+  const visitedArrays = new Set<PDFArray>();
+  const slots: [PDFObject | undefined, TextEntry['replaceValue']][] = [
+    [owner.lookup(name), (value) => owner.set(name, value)],
+  ];
+  for (const [value, replaceValue] of slots) {
+    if (value instanceof PDFArray && !visitedArrays.has(value)) {
+      visitedArrays.add(value);
+      for (let index = 0; index < value.size(); index++) {
+        slots.push([value.lookup(index), (element) => value.set(index, element)]);
+      }
+    }
+    const text = value && readText(key, value);
+    if (value && text) yield { owner, key, value, text, replaceValue };
+  }
+}
+
+/** The states of a button are also the keys of its appearance dictionaries. */
+function* listStateEntries(widget: PDFDict): Generator<TextEntry> {
+  for (const mode of ['N', 'D', 'R']) {
+    const states = lookupDict(lookupDict(widget, 'AP'), mode);
+    if (states === undefined) continue;
+    for (const [state, appearance] of states.entries()) {
+      const replaceValue = (newState: PDFObject): void => {
+        states.delete(state);
+        if (newState instanceof PDFName) states.set(newState, appearance);
+      };
+      yield { owner: widget, key: 'AP', value: state, text: state.decodeText(), replaceValue };
+    }
+  }
+}
+
+/** Yields the text that a document stores outside its content streams. */
+export function* listTextEntries(document: PDFDocument): Generator<TextEntry> {
+  for (const dict of listDictionaries(document)) {
+    const valueEntries = dict.keys().flatMap((name) => [...listValueEntries(dict, name)]);
+    const entries = [...valueEntries, ...listStateEntries(dict)];
+    yield* entries.filter(({ value }) => value !== PDFName.of('Off'));
+  }
+}
