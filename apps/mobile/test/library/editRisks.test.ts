@@ -34,3 +34,19 @@ test.each([
     expect(getEditRisks(editKind, info)).toEqual(expected);
   },
 );
+
+test.each([
+  ['fill', 1, ['invalidatesCertification']],
+  ['fill', 2, []],
+  ['fill', 3, []],
+  ['sign', 2, ['invalidatesCertification']],
+  ['annotate', 3, ['invalidatesCertification']],
+  ['rewrite', 3, ['invalidatesCertification']],
+])(
+  'the edit %s at certificationLevel %d has the risks %j',
+  (editKind, certificationLevel, expected) => {
+    const info = { permissions: ALL, signatureCount: 1, supportsIncrementalUpdate: true };
+
+    expect(getEditRisks(editKind, { ...info, certificationLevel })).toEqual(expected);
+  },
+);

@@ -20,6 +20,8 @@ const documentInfoSchema = z.object({
   }),
   /** Number of signed certificate signature fields. */
   signatureCount: z.int().nonnegative(),
+  /** The DocMDP permission of a certified document (ISO 32000-2, table 257), from 1 to 3. */
+  certificationLevel: z.int().optional(),
   /** False if even an additive edit rewrites the file, because it is encrypted or damaged. */
   supportsIncrementalUpdate: z.boolean(),
 });

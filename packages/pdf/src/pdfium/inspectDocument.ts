@@ -23,11 +23,20 @@ function readPermissions({ pdfium, handle }: PdfiumDocument): DocumentInfo['perm
 }
 
 /** PDFium also lists signature fields that nobody has signed. Those have no /ByteRange. */
-function countSignatures({ pdfium, handle }: PdfiumDocument): number {
+function listSignatures({ pdfium, handle }: PdfiumDocument): number[] {
   const fields = Array.from({ length: pdfium.FPDF_GetSignatureCount(handle) }, (_, fieldIndex) =>
     pdfium.FPDF_GetSignatureObject(handle, fieldIndex),
   );
-  return fields.filter((field) => pdfium.FPDFSignatureObj_GetByteRange(field, 0, 0) > 0).length;
+  return fields.filter((field) => pdfium.FPDFSignatureObj_GetByteRange(field, 0, 0) > 0);
+}
+
+/** PDFium returns 0 for a signature that does not certify the document. */
+function readCertificationLevel(
+  { pdfium }: PdfiumDocument,
+  signatures: readonly number[],
+): number | undefined {
+  const levels = signatures.map((field) => pdfium.FPDFSignatureObj_GetDocMDPPermission(field));
+  return levels.find((level) => level > 0);
 }
 
 /** PDFium trusts /Count. In a complete file, pages missing from the end mean that it is too high. */
@@ -42,6 +51,7 @@ function countPages(document: PdfiumDocument): number {
 export function inspectDocument(document: PdfiumDocument): DocumentInfo {
   const { pdfium, handle, needsPassword } = document;
   const pageCount = countPages(document);
+  const signatures = listSignatures(document);
   return {
     pageCount,
     pages: Array.from({ length: pageCount }, (_, pageIndex) =>
@@ -50,7 +60,8 @@ export function inspectDocument(document: PdfiumDocument): DocumentInfo {
     isEncrypted: pdfium.EPDF_IsEncrypted(handle),
     needsPassword,
     permissions: readPermissions(document),
-    signatureCount: countSignatures(document),
+    signatureCount: signatures.length,
+    certificationLevel: readCertificationLevel(document, signatures),
     supportsIncrementalUpdate: supportsIncrementalUpdate(document.bytes),
   };
 }

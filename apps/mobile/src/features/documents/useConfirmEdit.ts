@@ -16,6 +16,11 @@ const RISK_MESSAGES: Record<EditRisk, { title: string; message: string }> = {
     message:
       'This PDF was signed with a certificate. After this change, that signature will no longer be valid.',
   },
+  invalidatesCertification: {
+    title: "This will break the document's certification",
+    message:
+      "Its author certified this PDF and didn't allow this kind of change. Afterwards, PDF readers will show its digital signatures as invalid.",
+  },
 };
 
 /**
@@ -33,7 +38,7 @@ export function useConfirmEdit(): (documentId: string, editKind: EditKind) => Pr
         const isConfirmed = await confirmAction({
           ...RISK_MESSAGES[risk],
           confirmLabel: 'Continue',
-          isDestructive: risk === 'invalidatesSignature',
+          isDestructive: risk !== 'forbidden',
         });
         if (!isConfirmed) return false;
       }
