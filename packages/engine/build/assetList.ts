@@ -14,5 +14,6 @@ export const assetList: Record<string, string> = {
 
 /** The scripts that load on first use: entry files under `src` by bundle name. */
 export const bundleList: Record<string, string> = {
+  encoderWorker: 'export/encoderWorker.ts',
   ocrWorker: 'ocr/ocrWorker.ts',
 };
