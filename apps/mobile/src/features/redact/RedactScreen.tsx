@@ -60,7 +60,7 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
 
   async function findText(): Promise<void> {
     const foundMarks = await showSheet<Mark[]>((close) => (
-      <FindTextSheet inputFile={source.inputFile} onClose={close} />
+      <FindTextSheet source={source} onClose={close} />
     ));
     if (foundMarks?.[0] === undefined) return;
     actions.addMarks(foundMarks);
@@ -165,3 +165,7 @@ export function RedactScreen({ route }: ScreenProps<'Redact'>): ReactElement {
     </DocumentLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});
