@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 import { AnnotateScreen } from '../features/annotate/AnnotateScreen';
 import { ReduceSizeScreen } from '../features/compress/ReduceSizeScreen';
@@ -12,6 +12,7 @@ import { useDraftRecovery } from '../features/create/useDraftRecovery';
 import { ExportImagesScreen } from '../features/export/ExportImagesScreen';
 import { FilesScreen } from '../features/files/FilesScreen';
 import { FillFormScreen } from '../features/forms/FillFormScreen';
+import { useIncomingFiles } from '../features/incoming/useIncomingFiles';
 import { MakeSearchableScreen } from '../features/ocr/MakeSearchableScreen';
 import { MergeScreen } from '../features/pages/MergeScreen';
 import { PagesScreen } from '../features/pages/PagesScreen';
@@ -19,7 +20,6 @@ import { SplitScreen } from '../features/pages/SplitScreen';
 import { ProtectScreen } from '../features/protect/ProtectScreen';
 import { RedactScreen } from '../features/redact/RedactScreen';
 import { ScanScreen } from '../features/scan/ScanScreen';
-import { LicensesScreen } from '../features/settings/LicensesScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignaturePadScreen } from '../features/sign/SignaturePadScreen';
 import { SignScreen } from '../features/sign/SignScreen';
@@ -30,6 +30,7 @@ import { ViewerScreen } from '../features/viewer/ViewerScreen';
 import { useColors } from '../ui/theme';
 import type { StackParams, TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useLockOnLeave } from './useLockOnLeave';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
@@ -37,8 +38,18 @@ const Stack = createNativeStackNavigator<StackParams>();
 /** On these screens a horizontal drag edits content, so it must not start iOS's back swipe. */
 const EDITOR_OPTIONS = { gestureEnabled: false };
 
+/** On these screens content follows a horizontal drag, so the back swipe starts only at the edge. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
+/** Keeps the license texts from being evaluated at start-up. */
+function loadLicensesScreen(): ComponentType {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('../features/settings/LicensesScreen').LicensesScreen;
+}
+
 function TabNavigator(): ReactElement {
   useDraftRecovery();
+  useIncomingFiles();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Files" component={FilesScreen} />
@@ -50,24 +61,21 @@ function TabNavigator(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const colors = useColors();
+  const lockClosedDocuments = useLockOnLeave();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onStateChange={lockClosedDocuments}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Conversion" component={ConversionScreen} />
-        <Stack.Screen
-          name="Viewer"
-          component={ViewerScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="Split" component={SplitScreen} />
         <Stack.Screen name="Merge" component={MergeScreen} />
         <Stack.Screen name="ExportImages" component={ExportImagesScreen} />
         <Stack.Screen name="Protect" component={ProtectScreen} />
         <Stack.Screen name="ChooseDocument" component={ChooseDocumentScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="Licenses" getComponent={loadLicensesScreen} />
         <Stack.Screen name="Versions" component={VersionsScreen} />
         <Stack.Screen name="MakeSearchable" component={MakeSearchableScreen} />
         <Stack.Screen name="ReduceSize" component={ReduceSizeScreen} />

@@ -10,6 +10,15 @@ export type TabParams = {
   Tools: undefined;
 };
 
+export type DocumentToolId =
+  | 'split'
+  | 'exportImages'
+  | 'reduceSize'
+  | 'protect'
+  | 'removePassword'
+  | 'makeSearchable'
+  | 'redact';
+
 /** Parameters are identifiers only. A password never enters the navigation state. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -24,7 +33,7 @@ export type StackParams = {
   Merge: { documentIds: string[] };
   ExportImages: { documentId: string };
   Protect: { documentId: string };
-  ChooseDocument: { toolId: string };
+  ChooseDocument: { toolId: DocumentToolId };
   Settings: undefined;
   Licenses: undefined;
   Versions: { documentId: string };
@@ -34,6 +43,9 @@ export type StackParams = {
   ReduceSize: { documentId: string };
   Redact: { documentId: string };
 };
+
+export type DocumentRouteName =
+  'Split' | 'ExportImages' | 'ReduceSize' | 'Protect' | 'MakeSearchable' | 'Redact';
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 

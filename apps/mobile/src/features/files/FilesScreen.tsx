@@ -1,17 +1,15 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
-import { searchDocuments, sortDocuments } from '../../library/documentQueries';
 import type { DocumentRow } from '../../library/schema';
 import { useStackNavigation } from '../../navigation/routes';
-import { useRows, useSettings } from '../../services/libraryHooks';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { useRows } from '../../services/libraryHooks';
+import { useServices } from '../../services/services';
+import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/TabScreen';
-import { DocumentList } from '../documents/DocumentList';
+import { SearchableDocumentList } from '../documents/SearchableDocumentList';
+import { useDocumentSearch } from '../documents/useDocumentSearch';
 import { EmptyLibrary } from './EmptyLibrary';
-import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
 import { SelectionButtons } from './SelectionButtons';
 import { useDocumentActions } from './useDocumentActions';
@@ -21,7 +19,7 @@ export function FilesScreen(): ReactElement {
   const documents = useRows('documents');
   if (documents.length === 0) {
     return (
-      <TabScreen title="Files">
+      <TabScreen title="Files" headerActions={<SettingsButton />}>
         <EmptyLibrary />
       </TabScreen>
     );
@@ -33,56 +31,48 @@ export function FilesScreen(): ReactElement {
   );
 }
 
+function SettingsButton(): ReactElement {
+  const navigation = useStackNavigation();
+  return (
+    <IconButton
+      icon="cog-outline"
+      accessibilityLabel="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}
+
 function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): ReactElement {
   const navigation = useStackNavigation();
-  const { sortOrder } = useSettings();
+  const { library } = useServices();
   const { showDocumentMenu } = useDocumentActions();
+  const search = useDocumentSearch(documents);
   const selection = useSelection();
   const { selectedIds } = selection;
-  const [query, setQuery] = useState('');
-  const listRef = useRef<FlashListRef<DocumentRow>>(null);
-
-  const sortedDocuments = useMemo(
-    () => sortDocuments(documents, sortOrder),
-    [documents, sortOrder],
-  );
-  const matches = useMemo(() => searchDocuments(sortedDocuments, query), [sortedDocuments, query]);
   const openDocument = useCallback(
     ({ id }: DocumentRow) => navigation.navigate('Viewer', { documentId: id }),
     [navigation],
   );
-  // In date order a new document appears at the top, which may be scrolled out of view.
-  const lastAddedId = sortOrder === 'date' ? documents.at(-1)?.id : undefined;
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, sortOrder, lastAddedId]);
 
   return (
     <TabScreen
       title={selectedIds ? `${selectedIds.size} selected` : 'Files'}
-      headerActions={<SelectionButtons selection={selection} listedDocuments={matches} />}
+      headerActions={
+        <>
+          <SelectionButtons selection={selection} listedDocuments={search.matches} />
+          {!selectedIds && <SettingsButton />}
+        </>
+      }
     >
-      <SearchBar query={query} onChangeQuery={setQuery} />
-      {matches.length === 0 ? (
-        <EmptyState
-          icon="magnify"
-          title="No matching documents"
-          message="Check the spelling, or try fewer words."
-        >
-          <Button label="Show all documents" variant="secondary" onPress={() => setQuery('')} />
-        </EmptyState>
-      ) : (
-        <DocumentList
-          ref={listRef}
-          documents={matches}
-          selectedIds={selectedIds}
-          onPress={selectedIds ? selection.toggleDocument : openDocument}
-          onShowMenu={selectedIds ? undefined : showDocumentMenu}
-        />
-      )}
+      <SearchableDocumentList
+        search={search}
+        selectedIds={selectedIds}
+        onPress={selectedIds ? selection.toggleDocument : openDocument}
+        onShowMenu={selectedIds ? undefined : showDocumentMenu}
+      />
       {selectedIds && (
         <SelectionBar
-          documents={sortedDocuments.filter(({ id }) => selectedIds.has(id))}
+          documents={[...selectedIds].flatMap((id) => library.store.getRow('documents', id) ?? [])}
           onClose={selection.endSelection}
         />
       )}

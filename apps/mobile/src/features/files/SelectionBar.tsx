@@ -1,19 +1,19 @@
+import { MAX_MERGE_FILE_COUNT, MIN_MERGE_FILE_COUNT } from '@paperdesk/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DocumentRow } from '../../library/schema';
-import { Button } from '../../ui/Button';
-import { Footer } from '../../ui/Footer';
+import { useStackNavigation } from '../../navigation/routes';
 import { useBackButton } from '../../ui/overlays/useBackButton';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useColors } from '../../ui/theme';
+import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
+import { MAX_SHARED_FILE_COUNT } from '../documents/shareLimit';
 import { useExportActions } from '../documents/useExportActions';
 import { useDocumentActions } from './useDocumentActions';
 
-/** Android passes the addresses of all shared files in one size-limited transaction. */
-const MAX_SHARED_DOCUMENT_COUNT = 100;
-
 interface SelectionBarProps {
+  /** In the order of selection, which becomes the merge order. */
   documents: readonly DocumentRow[];
   onClose: () => void;
 }
@@ -21,40 +21,52 @@ interface SelectionBarProps {
 /** The actions on the selected `documents`. */
 export function SelectionBar({ documents, onClose }: SelectionBarProps): ReactElement {
   const colors = useColors();
+  const navigation = useStackNavigation();
   const { showMessage } = useDialogs();
   const { shareDocuments } = useExportActions();
   const { requestDeletion } = useDocumentActions();
+  const documentIds = documents.map(({ id }) => id);
   const isEmpty = documents.length === 0;
   useBackButton(onClose);
 
+  function runWithinLimit(verb: string, maxCount: number, action: () => void): void {
+    if (documents.length <= maxCount) return action();
+    void showMessage({
+      title: `You can ${verb} up to ${maxCount} documents at once`,
+      message: 'Select fewer documents and try again.',
+    });
+  }
+
+  function mergeSelection(): void {
+    navigation.navigate('Merge', { documentIds });
+  }
+
   function shareSelection(): void {
-    if (documents.length > MAX_SHARED_DOCUMENT_COUNT) {
-      void showMessage({
-        title: `You can share up to ${MAX_SHARED_DOCUMENT_COUNT} documents at once`,
-        message: 'Select fewer documents and try again.',
-      });
-      return;
-    }
-    shareDocuments(documents.map(({ id }) => id));
+    shareDocuments(documentIds);
   }
 
   return (
-    <View style={[styles.bar, { borderColor: colors.border }]}>
-      <Footer>
-        <Button
-          label="Delete"
-          icon="trash-can-outline"
-          variant="secondary"
-          disabled={isEmpty}
-          onPress={() => requestDeletion(documents, onClose)}
+    <View style={[styles.bar, { borderColor: colors.border, backgroundColor: colors.card }]}>
+      <Toolbar>
+        <ToolbarButton
+          label="Merge"
+          icon="call-merge"
+          disabled={documents.length < MIN_MERGE_FILE_COUNT}
+          onPress={() => runWithinLimit('merge', MAX_MERGE_FILE_COUNT, mergeSelection)}
         />
-        <Button
+        <ToolbarButton
           label="Share"
           icon="share-variant-outline"
           disabled={isEmpty}
-          onPress={shareSelection}
+          onPress={() => runWithinLimit('share', MAX_SHARED_FILE_COUNT, shareSelection)}
         />
-      </Footer>
+        <ToolbarButton
+          label="Delete"
+          icon="trash-can-outline"
+          disabled={isEmpty}
+          onPress={() => requestDeletion(documents, onClose)}
+        />
+      </Toolbar>
     </View>
   );
 }

@@ -3,12 +3,14 @@ import { useMemo } from 'react';
 import { deleteDocuments } from '../../library/deleteDocuments';
 import { duplicateDocument } from '../../library/duplicateDocument';
 import type { DocumentRow } from '../../library/schema';
+import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
-import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useDialogs, type MenuItem } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useExportActions } from '../documents/useExportActions';
+import { useToolMenuItems } from '../tools/useToolMenuItems';
 import { RenameSheet } from './RenameSheet';
 
 interface DocumentActions {
@@ -36,6 +38,8 @@ export function useDocumentActions(): DocumentActions {
   const { showSheet, showToast } = useOverlays();
   const dialogs = useDialogs();
   const exportActions = useExportActions();
+  const getToolMenuItems = useToolMenuItems();
+  const navigation = useStackNavigation();
   const runTask = useTask();
 
   return useMemo(() => {
@@ -66,6 +70,12 @@ export function useDocumentActions(): DocumentActions {
       });
     }
 
+    function getVersionMenuItems({ id }: DocumentRow): MenuItem[] {
+      if (library.store.getDocumentRows('versions', id).length === 0) return [];
+      const onPress = (): void => navigation.navigate('Versions', { documentId: id });
+      return [{ label: 'Earlier versions', icon: 'history', onPress }];
+    }
+
     function showDocumentMenu(document: DocumentRow): void {
       dialogs.showMenu(document.name, [
         { label: 'Rename', icon: 'pencil-outline', onPress: () => requestRename(document) },
@@ -80,6 +90,8 @@ export function useDocumentActions(): DocumentActions {
           icon: 'tray-arrow-down',
           onPress: () => exportActions.saveToDevice(document.id),
         },
+        ...getToolMenuItems(document, ['protect', 'removePassword']),
+        ...getVersionMenuItems(document),
         {
           label: 'Delete',
           icon: 'trash-can-outline',
@@ -90,5 +102,14 @@ export function useDocumentActions(): DocumentActions {
     }
 
     return { showDocumentMenu, requestDeletion };
-  }, [library, dialogs, exportActions, runTask, showSheet, showToast]);
+  }, [
+    library,
+    dialogs,
+    exportActions,
+    getToolMenuItems,
+    navigation,
+    runTask,
+    showSheet,
+    showToast,
+  ]);
 }

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import type { DocumentRow } from '../../library/schema';
+import { toggleMember } from '../../ui/toggleMember';
 
 export interface Selection {
   /** Undefined outside selection mode. */
@@ -17,11 +18,7 @@ export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const endSelection = useCallback(() => setSelectedIds(undefined), []);
   const toggleDocument = useCallback(({ id }: DocumentRow) => {
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      if (!ids.delete(id)) ids.add(id);
-      return ids;
-    });
+    setSelectedIds((previousIds = new Set()) => toggleMember(previousIds, id));
   }, []);
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
 

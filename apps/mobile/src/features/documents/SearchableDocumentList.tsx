@@ -1,0 +1,42 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import type { DocumentRow } from '../../library/schema';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { DocumentList } from './DocumentList';
+import type { DocumentCallbacks } from './DocumentListItem';
+import { SearchBar } from './SearchBar';
+import type { DocumentSearch } from './useDocumentSearch';
+
+interface SearchableDocumentListProps extends DocumentCallbacks {
+  search: DocumentSearch;
+  selectedIds?: ReadonlySet<string>;
+}
+
+export function SearchableDocumentList({
+  search: { query, setQuery, matches, scrollResetKey },
+  ...listProps
+}: SearchableDocumentListProps): ReactElement {
+  const listRef = useRef<FlashListRef<DocumentRow>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <>
+      <SearchBar query={query} onChangeQuery={setQuery} />
+      {matches.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          title="No matching documents"
+          message="Check the spelling, or try fewer words."
+        >
+          <Button label="Show all documents" variant="secondary" onPress={() => setQuery('')} />
+        </EmptyState>
+      ) : (
+        <DocumentList ref={listRef} documents={matches} {...listProps} />
+      )}
+    </>
+  );
+}

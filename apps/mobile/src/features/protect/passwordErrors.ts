@@ -1,0 +1,28 @@
+import {
+  findPasswordProblem,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  type PasswordProblem,
+} from '@paperdesk/contracts';
+
+const PROBLEM_MESSAGES: Record<PasswordProblem, string> = {
+  too_short: `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+  too_long: `Use at most ${MAX_PASSWORD_LENGTH} characters`,
+  too_many_bytes: 'This is too long for PDF readers. Use fewer characters',
+  prohibited_character: 'Remove tabs, line breaks and other invisible characters',
+};
+
+interface PasswordErrors {
+  password?: string;
+  confirmation?: string;
+}
+
+/** Returns the message for the first invalid field, or null if both are valid. */
+export function getPasswordErrors(password: string, confirmation: string): PasswordErrors | null {
+  const problem = findPasswordProblem(password);
+  if (problem !== null) return { password: PROBLEM_MESSAGES[problem] };
+  if (confirmation === '') return { confirmation: 'Enter the password again' };
+  return password.normalize() === confirmation.normalize()
+    ? null
+    : { confirmation: "The passwords don't match" };
+}

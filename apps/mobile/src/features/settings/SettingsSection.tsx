@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { spacing, useColors } from '../../ui/theme';
+
+interface SettingsSectionProps {
+  title: string;
+  children: ReactNode;
+}
+
+export function SettingsSection({ title, children }: SettingsSectionProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.section}>
+      <View style={[styles.heading, { borderColor: colors.border }]}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, paddingBottom: spacing.md },
+  heading: { paddingBottom: spacing.xs, borderBottomWidth: 1 },
+});

@@ -1,0 +1,77 @@
+import type { DocumentRouteName, DocumentToolId } from '../../navigation/routes';
+import type { IconName } from '../../ui/Icon';
+
+interface DocumentTool {
+  label: string;
+  description: string;
+  chooserTitle: string;
+  icon: IconName;
+  routeName: DocumentRouteName;
+  /** If defined, the tool applies only to documents whose `isProtected` has this value. */
+  requiresProtection?: boolean;
+}
+
+/** The tools that work on one document, for the Tools tab, the Viewer and the Files menu. */
+export const documentTools: Record<DocumentToolId, DocumentTool> = {
+  split: {
+    label: 'Split',
+    description: 'Divide a PDF into several files',
+    chooserTitle: 'Choose a file to split',
+    icon: 'content-cut',
+    routeName: 'Split',
+  },
+  exportImages: {
+    label: 'PDF to images',
+    description: 'Save pages as PNG or JPG',
+    chooserTitle: 'Choose a file to export',
+    icon: 'image-multiple-outline',
+    routeName: 'ExportImages',
+  },
+  reduceSize: {
+    label: 'Reduce size',
+    description: 'Fit an email or upload limit',
+    chooserTitle: 'Choose a file to reduce',
+    icon: 'arrow-collapse',
+    routeName: 'ReduceSize',
+  },
+  protect: {
+    label: 'Protect',
+    description: 'Lock a PDF with a password',
+    chooserTitle: 'Choose a file to protect',
+    icon: 'lock-outline',
+    routeName: 'Protect',
+    requiresProtection: false,
+  },
+  removePassword: {
+    label: 'Remove password',
+    description: 'Unlock a PDF for good',
+    chooserTitle: 'Choose a file to unlock',
+    icon: 'lock-open-variant-outline',
+    routeName: 'Protect',
+    requiresProtection: true,
+  },
+  makeSearchable: {
+    label: 'Make searchable',
+    description: 'Recognize the text in a scan',
+    chooserTitle: 'Choose a scanned file',
+    icon: 'text-recognition',
+    routeName: 'MakeSearchable',
+  },
+  redact: {
+    label: 'Redact',
+    description: 'Black out private details',
+    chooserTitle: 'Choose a file to redact',
+    icon: 'eye-off-outline',
+    routeName: 'Redact',
+  },
+};
+
+export const DOCUMENT_TOOL_IDS = Object.keys(documentTools) as DocumentToolId[];
+
+export function isToolApplicable(
+  toolId: DocumentToolId,
+  { isProtected }: { isProtected: boolean },
+): boolean {
+  const { requiresProtection } = documentTools[toolId];
+  return requiresProtection === undefined || requiresProtection === isProtected;
+}

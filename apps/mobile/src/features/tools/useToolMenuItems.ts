@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+
+import type { DocumentRow } from '../../library/schema';
+import { useStackNavigation, type DocumentToolId } from '../../navigation/routes';
+import type { MenuItem } from '../../ui/overlays/useDialogs';
+import { documentTools, isToolApplicable } from './documentTools';
+
+type GetToolMenuItems = (document: DocumentRow, toolIds: readonly DocumentToolId[]) => MenuItem[];
+
+/** Returns a function that lists the menu items of those `toolIds` that apply to `document`. */
+export function useToolMenuItems(): GetToolMenuItems {
+  const navigation = useStackNavigation();
+  return useCallback(
+    (document, toolIds) =>
+      toolIds
+        .filter((toolId) => isToolApplicable(toolId, document))
+        .map((toolId) => {
+          const { label, icon, routeName } = documentTools[toolId];
+          const params = { documentId: document.id };
+          return { label, icon, onPress: () => navigation.navigate(routeName, params) };
+        }),
+    [navigation],
+  );
+}
