@@ -5,6 +5,7 @@ export const errorCodeSchema = z.enum([
   // Input files
   'corrupt_file',
   'file_not_found',
+  'unavailable_file',
   'limit_exceeded',
   'unreadable_image',
   'unsupported_character',

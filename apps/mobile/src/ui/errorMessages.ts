@@ -19,6 +19,10 @@ export const errorMessages: Record<ErrorCode, { title: string; message: string }
     title: "This file couldn't be found",
     message: 'It may have been moved or deleted. Choose it again.',
   },
+  unavailable_file: {
+    title: "This file couldn't be opened",
+    message: 'It may not be downloaded yet. Open it in the app that has it, then try again.',
+  },
   limit_exceeded: {
     title: 'This document is too large',
     message: `A PDF can be up to ${formatFileSize(MAX_PDF_BYTES)} and ${formatCount(MAX_PAGE_COUNT, 'page')}, and can be made from up to ${MAX_IMAGE_COUNT} photos. Try it in smaller parts.`,
