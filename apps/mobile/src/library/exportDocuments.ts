@@ -7,7 +7,7 @@ import { getFlattenedFile } from './flattenedCopy';
 import type { Library } from './library';
 import { createNameAllocator, getExportFileName } from './names';
 
-interface ShareOptions extends CallOptions {
+export interface ShareOptions extends CallOptions {
   /** Called when the files are ready, before the share sheet opens. */
   onPrepared?: () => void;
 }

@@ -18,7 +18,7 @@ function removePdfExtension(name: string): string {
 }
 
 /** Appends `suffix` to as many code points of `name` as fit in MAX_NAME_LENGTH. */
-function appendWithinLimit(name: string, suffix: string): string {
+export function appendWithinLimit(name: string, suffix: string): string {
   const characters = Array.from(name).slice(0, MAX_NAME_LENGTH - suffix.length);
   return characters.join('').trimEnd() + suffix;
 }

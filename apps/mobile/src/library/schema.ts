@@ -12,6 +12,8 @@ import { z } from 'zod';
 export const SCHEMA_VERSION = 1;
 
 export const SETTINGS_ROW_ID = 'settings';
+export const MIN_JPG_QUALITY = 60;
+export const MAX_JPG_QUALITY = 100;
 
 const idSchema = z.string().min(1);
 /** UTC with milliseconds, so that string order is chronological order. */
@@ -33,6 +35,10 @@ const documentSchema = z.object({
   updatedAt: timestampSchema,
   /** Null if the document is protected or its first page cannot be rendered. */
   thumbnailPath: relativePathSchema.nullable(),
+  /** Set, with `pageCount` 1, if a rebuild could not open the file. Unlocking clears it. */
+  isPageCountUnknown: z.literal(true).optional(),
+  /** Set from the fallback to an earlier version until the user has been told of it. */
+  hasLostEdit: z.literal(true).optional(),
 });
 
 const annotationSchema = annotationContentSchema.extend({
@@ -64,7 +70,7 @@ const conversionJobSchema = z.object({
 const settingsSchema = z.object({
   id: z.literal(SETTINGS_ROW_ID),
   defaultPageSize: pageSizeSchema,
-  jpgQuality: z.int().min(60).max(100),
+  jpgQuality: z.int().min(MIN_JPG_QUALITY).max(MAX_JPG_QUALITY),
   crashReports: z.boolean(),
   installId: idSchema,
   hasAcceptedUploadNotice: z.boolean(),
