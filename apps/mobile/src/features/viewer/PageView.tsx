@@ -76,12 +76,12 @@ export function PageView({
               collapsable={false}
               style={styles.fill}
             >
-              {pages.map(({ pageIndex, baseImage, detailImage }) => (
+              {pages.map(({ pageIndex, baseImage, placeholderImage, detailImage }) => (
                 <PageSurface
                   key={pageIndex}
                   frame={getPageFrame(layout, pageIndex)}
                   sharedViewport={sharedViewport}
-                  baseImage={baseImage}
+                  baseImage={baseImage ?? placeholderImage}
                   detailImage={detailImage}
                 />
               ))}

@@ -1,25 +1,65 @@
 import type { ReactElement } from 'react';
 
-import type { DocumentRow } from '../../library/schema';
+import { printDocument } from '../../library/printDocument';
+import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs, type MenuItem } from '../../ui/overlays/useDialogs';
+import { useTask } from '../../ui/overlays/useTask';
 import { useExportActions } from '../documents/useExportActions';
 import { RenameSheet } from '../files/RenameSheet';
+import { useShowOutline } from '../reading/useShowOutline';
+import { useToolMenuItems } from '../tools/useToolMenuItems';
+import type { DocumentSource } from './useDocumentSource';
+import type { PageViewController } from './usePageView';
+
+const MENU_TOOL_IDS = [
+  'split',
+  'reduceSize',
+  'makeSearchable',
+  'redact',
+  'removePassword',
+] as const;
+
+interface ViewerMenuProps {
+  source: DocumentSource;
+  controller: PageViewController;
+  onSelectPage: (pageIndex: number) => void;
+}
 
 /** The header menu, which holds every action that is not one of the toolbar's. */
-export function ViewerMenu({ document }: { document: DocumentRow }): ReactElement {
+export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps): ReactElement {
+  const { document, inputFile } = source;
+  const { library } = useServices();
   const { showSheet } = useOverlays();
   const { showMenu } = useDialogs();
   const { saveToDevice } = useExportActions();
+  const showOutline = useShowOutline(inputFile, controller);
+  const getToolMenuItems = useToolMenuItems();
+  const runTask = useTask();
 
   function showRenameSheet(): void {
     void showSheet((close) => <RenameSheet document={document} onClose={() => close(null)} />);
   }
 
+  function selectCurrentPage(): void {
+    onSelectPage(controller.scheduler.getCurrentPageIndex());
+  }
+
+  function showPrintDialog(): void {
+    runTask(async ({ signal, showProgress, hideProgress }) => {
+      showProgress('Preparing to print…', { isCancellable: true });
+      await printDocument(library, document.id, { signal, onPrepared: hideProgress });
+    });
+  }
+
   const items: MenuItem[] = [
-    { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
+    { label: 'Contents', icon: 'format-list-bulleted', onPress: showOutline },
+    { label: 'Select text', icon: 'cursor-text', onPress: selectCurrentPage },
+    { label: 'Print', icon: 'printer-outline', onPress: showPrintDialog },
     { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
+    { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
+    ...getToolMenuItems(document, MENU_TOOL_IDS),
   ];
   return (
     <IconButton

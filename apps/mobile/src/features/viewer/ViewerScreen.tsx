@@ -1,14 +1,21 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { lockDocument } from '../../library/locking';
 import { getLastPageIndex } from '../../library/readingPositions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRow } from '../../services/libraryHooks';
 import { useServices } from '../../services/services';
+import { IconButton } from '../../ui/IconButton';
 import { StackScreen } from '../../ui/StackScreen';
 import { useDraftOffer } from '../annotate/useDraftOffer';
 import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
+import { SelectionToolbar } from '../reading/SelectionToolbar';
+import { usePageLoader } from '../reading/usePageLoader';
+import { useReadingLayer } from '../reading/useReadingLayer';
+import { useTextSelection } from '../reading/useTextSelection';
+import { FindBar } from '../search/FindBar';
+import { useFind } from '../search/useFind';
 import { DocumentLoader } from './DocumentLoader';
+import { combineLayers } from './pageLayers';
 import { PageView } from './PageView';
 import type { DocumentSource } from './useDocumentSource';
 import { usePageView } from './usePageView';
@@ -21,25 +28,61 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
   const { document } = source;
   const pageView = usePageView(source, getLastPageIndex(library, document.id));
   const annotationLayer = useSavedAnnotationLayer(source, pageView);
+  const loadPage = usePageLoader(source.inputFile);
+  const readingLayer = useReadingLayer(source, pageView, loadPage);
+  const selector = useTextSelection(source, pageView, loadPage);
+  const find = useFind(source, pageView);
   useReadingPosition(source, pageView);
   useDraftOffer(document.id);
+
+  function renderFooter(): ReactElement {
+    const { selection, selectPage, clearSelection } = selector;
+    if (selection) {
+      return (
+        <SelectionToolbar
+          selection={selection}
+          onSelectPage={selectPage}
+          onClose={clearSelection}
+        />
+      );
+    }
+    if (find.isOpen) return <FindBar documentId={document.id} find={find} />;
+    return <ViewerToolbar documentId={document.id} controller={pageView} />;
+  }
+
+  function toggleFind(): void {
+    selector.clearSelection();
+    if (find.isOpen) find.closeFind();
+    else find.findText('');
+  }
 
   return (
     <StackScreen
       title={document.name}
-      headerActions={<ViewerMenu document={document} />}
+      headerActions={
+        <>
+          <IconButton
+            icon={find.isOpen ? 'close' : 'magnify'}
+            accessibilityLabel={find.isOpen ? 'Close Find' : 'Find'}
+            onPress={toggleFind}
+          />
+          <ViewerMenu source={source} controller={pageView} onSelectPage={selector.selectPage} />
+        </>
+      }
       footer={<ViewerToolbar documentId={document.id} controller={pageView} />}
     >
-      <PageView controller={pageView} {...annotationLayer} />
+      <PageView
+        controller={pageView}
+        onLongPress={selector.selectWord}
+        {...combineLayers([readingLayer, annotationLayer, find.layer, selector.layer])}
+      />
     </StackScreen>
   );
 }
 
 export function ViewerScreen({ route }: ScreenProps<'Viewer'>): ReactElement {
   const { documentId } = route.params;
-  const { library } = useServices();
   const name = useRow('documents', documentId)?.name ?? '';
-  useEffect(() => () => void lockDocument(library, documentId), [library, documentId]);
 
   return (
     <DocumentLoader key={documentId} documentId={documentId} title={name}>

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useStackNavigation } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { useExportActions } from '../documents/useExportActions';
+import { documentTools } from '../tools/documentTools';
 import { useCurrentPageIndex, type PageViewController } from './usePageView';
+
+/** The width, at the default font size, that six actions with their full labels need. */
+const MIN_FULL_LABEL_WIDTH = 360;
 
 interface ViewerToolbarProps {
   documentId: string;
@@ -15,6 +20,7 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
   const navigation = useStackNavigation();
   const { shareDocuments } = useExportActions();
   const hasSignature = useRows('signatures').length > 0;
+  const { width, fontScale } = useWindowDimensions();
   const pageParams = { documentId, pageIndex: useCurrentPageIndex(controller) };
 
   return (
@@ -33,6 +39,17 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
         label="Pages"
         icon="view-grid-outline"
         onPress={() => navigation.navigate('Pages', { documentId })}
+      />
+      <ToolbarButton
+        label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Export' : 'Export images'}
+        accessibilityLabel="Export images"
+        icon={documentTools.exportImages.icon}
+        onPress={() => navigation.navigate('ExportImages', { documentId })}
+      />
+      <ToolbarButton
+        label="Protect"
+        icon={documentTools.protect.icon}
+        onPress={() => navigation.navigate('Protect', { documentId })}
       />
       <ToolbarButton
         label="Share"

@@ -14,6 +14,7 @@ export interface PageImage {
 /** Encoded page images in memory, evicted in least recently used order. */
 export interface PageImageCache {
   getImage(path: string, request: ImageRequest): PageImage | undefined;
+  listImages(path: string): PageImage[];
   /** Does nothing unless the file at `path` is retained. */
   addImage(path: string, image: PageImage): void;
   /**
@@ -61,6 +62,8 @@ export function createPageImageCache(): PageImageCache {
       entries.set(key, entry);
       return entry.image;
     },
+    listImages: (path) =>
+      [...entries.values()].filter((entry) => entry.path === path).map(({ image }) => image),
     addImage(path, image) {
       if (!referenceCounts.has(path)) return;
       const key = path + getRequestKey(image.request);

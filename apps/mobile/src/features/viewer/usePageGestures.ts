@@ -16,12 +16,15 @@ import {
 } from './viewportGestures';
 
 const MAX_TAP_DISTANCE = 10;
+const LONG_PRESS_DURATION_MS = 400;
 
 export interface PageGestureOptions {
   /** Receives one-finger drags, clamped to the page where they start. Two fingers then scroll. */
   tool?: DragHandlers<PagePoint>;
   /** Called on the JavaScript thread for a tap on a page. */
   onTap?: (pagePoint: PagePoint) => void;
+  /** Like `onTap`, for a finger that rests on a page. */
+  onLongPress?: (pagePoint: PagePoint) => void;
   /** Defaults to true, which delays `onTap`. A tool disables the double tap. */
   isDoubleTapEnabled?: boolean;
 }
@@ -82,7 +85,7 @@ function useToolHandlers(
 
 export function usePageGestures(
   { sharedViewport: shared, scrollGestureRef }: PageViewController,
-  { tool, onTap, isDoubleTapEnabled = true }: PageGestureOptions,
+  { tool, onTap, onLongPress, isDoubleTapEnabled = true }: PageGestureOptions,
 ): PageGestures {
   const toolGesture = useDragGesture(useToolHandlers(shared, tool));
   const hasTool = tool !== undefined;
@@ -97,6 +100,13 @@ export function usePageGestures(
         const pagePoint = findPagePoint(shared, [x, y]);
         if (pagePoint && onTap) scheduleOnRN(onTap, pagePoint);
       });
+    const longPress = Gesture.LongPress()
+      .enabled(onLongPress !== undefined)
+      .minDuration(LONG_PRESS_DURATION_MS)
+      .onStart(({ x, y }) => {
+        const pagePoint = findPagePoint(shared, [x, y]);
+        if (pagePoint && onLongPress) scheduleOnRN(onLongPress, pagePoint);
+      });
     // The double tap is omitted rather than disabled, because the tap would wait for it to fail.
     const hasDoubleTap = isDoubleTapEnabled && !hasTool;
     const taps = hasDoubleTap ? Gesture.Exclusive(createDoubleTapGesture(shared), tap) : tap;
@@ -105,7 +115,7 @@ export function usePageGestures(
         scroll.simultaneousWithExternalGesture(toolGesture),
         pinch.simultaneousWithExternalGesture(toolGesture),
       ),
-      contentGesture: Gesture.Simultaneous(toolGesture, taps),
+      contentGesture: Gesture.Simultaneous(toolGesture, Gesture.Race(longPress, taps)),
     };
-  }, [shared, scrollGestureRef, toolGesture, hasTool, onTap, isDoubleTapEnabled]);
+  }, [shared, scrollGestureRef, toolGesture, hasTool, onTap, onLongPress, isDoubleTapEnabled]);
 }

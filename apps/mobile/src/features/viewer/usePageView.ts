@@ -64,7 +64,7 @@ export function usePageView(source: DocumentSource, initialPageIndex: number): P
     return positions.get(source.document.id) ?? initialPosition;
   }
   const initialViewport = restoreViewport(layout, size, getPosition());
-  const scheduler = usePageScheduler(source.inputFile, initialPageIndex);
+  const scheduler = usePageScheduler(source, initialPageIndex);
   const sharedViewport = useSharedViewport(layout, initialViewport);
   const [tracker] = useState(() =>
     createViewportTracker({

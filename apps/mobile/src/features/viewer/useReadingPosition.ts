@@ -8,7 +8,7 @@ import type { PageViewController } from './usePageView';
 
 const SAVE_DELAY_MS = 1_000;
 
-/** Stores the current page once scrolling has paused, and when the view is closed. */
+/** Stores the current page when scrolling pauses, the app leaves the foreground or the view closes. */
 export function useReadingPosition(
   source: DocumentSource,
   { scheduler }: PageViewController,
@@ -29,8 +29,11 @@ export function useReadingPosition(
       clearTimeout(timer);
       timer = setTimeout(savePosition, SAVE_DELAY_MS);
     });
+    // Timers stop in the background, where the system may end the process.
+    const removeStateListener = library.platform.lifecycle.addStateListener(savePosition);
     return () => {
       removeListener();
+      removeStateListener();
       clearTimeout(timer);
       savePosition();
     };

@@ -3,6 +3,7 @@ import type { Point, Rect } from '@paperdesk/contracts';
 import {
   clampValue,
   clipRect,
+  getRectCenter,
   inflateRect,
   invertMatrix,
   transformPoint,
@@ -130,4 +131,16 @@ export function revealRect(layout: PageLayout, viewport: Viewport, target: PageR
     getRevealDistance(x, width, viewport.width),
     getRevealDistance(y, height, viewport.height),
   ]);
+}
+
+/** Centers `target` on each axis on which `revealRect` would scroll. */
+export function centerRect(layout: PageLayout, viewport: Viewport, target: PageRect): Viewport {
+  const revealed = revealRect(layout, viewport, target);
+  const matrix = getFrameMatrix(getPageFrame(layout, target.pageIndex), viewport);
+  const [x, y] = getRectCenter(transformRect(target.rect, matrix));
+  const centered = scrollViewport(layout, viewport, [
+    revealed.offsetX === viewport.offsetX ? 0 : x - viewport.width / 2,
+    revealed.offsetY === viewport.offsetY ? 0 : y - viewport.height / 2,
+  ]);
+  return revealRect(layout, centered, target);
 }

@@ -2,7 +2,7 @@ import type { Size } from '@paperdesk/geometry';
 
 import { getPageFrame, type PageLayout, type PageRect } from './pageLayout';
 import type { PageScheduler } from './pageScheduler';
-import { getVisibleRect, revealRect, scrollViewport, type Viewport } from './viewport';
+import { centerRect, getVisibleRect, revealRect, scrollViewport, type Viewport } from './viewport';
 import {
   getTargetPageIndex,
   getViewPosition,
@@ -10,10 +10,16 @@ import {
   type ViewPosition,
 } from './viewPosition';
 
+/** In points. A destination is often the baseline of the text that it refers to. */
+const DESTINATION_MARGIN = 24;
+
 export interface ViewportCommands {
-  scrollToPage: (pageIndex: number) => void;
+  /** `offsetY` is in display points from the top of the page. */
+  scrollToPage: (pageIndex: number, offsetY?: number) => void;
   /** Scrolls by the least distance that shows `target`, then keeps it visible. */
   scrollToRect: (target: PageRect) => void;
+  /** Like `scrollToRect`, but centers a `target` that was not visible. */
+  centerOnRect: (target: PageRect) => void;
   /** Shows `target` after each resize of the view, until the position changes. */
   keepRectVisible: (target: PageRect) => void;
   /** Scrolls down by a multiple of the viewport's height. */
@@ -50,10 +56,14 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
   let anchor: { target: PageRect; position: ViewPosition } | null = null;
   let isTracking = false;
 
-  function restorePosition({ width, height }: Size): void {
+  function restorePosition({ width, height }: Size, targetPageIndex?: number): void {
     const position = getPosition();
     viewport = restoreViewport(layout, { width, height }, position);
-    scheduler.setViewport(layout, viewport, getTargetPageIndex(layout, position));
+    scheduler.setViewport(
+      layout,
+      viewport,
+      targetPageIndex ?? getTargetPageIndex(layout, position),
+    );
     showViewport(viewport);
   }
 
@@ -63,16 +73,21 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
     scheduler.setViewport(layout, viewport);
   }
 
+  function showTarget(target: PageRect, nextViewport: Viewport): void {
+    recordViewport(nextViewport);
+    showViewport(viewport);
+    commands.keepRectVisible(target);
+  }
+
   const commands: ViewportCommands = {
-    scrollToPage(pageIndex) {
-      setPosition({ ...getPosition(), pageIndex, fractionY: 0 });
-      restorePosition(viewport);
+    scrollToPage(pageIndex, offsetY = 0) {
+      const { height } = getPageFrame(layout, pageIndex).pageSize;
+      const fractionY = Math.max(0, offsetY - DESTINATION_MARGIN) / height;
+      setPosition({ ...getPosition(), pageIndex, fractionY });
+      restorePosition(viewport, pageIndex);
     },
-    scrollToRect(target) {
-      recordViewport(revealRect(layout, viewport, target));
-      showViewport(viewport);
-      commands.keepRectVisible(target);
-    },
+    scrollToRect: (target) => showTarget(target, revealRect(layout, viewport, target)),
+    centerOnRect: (target) => showTarget(target, centerRect(layout, viewport, target)),
     keepRectVisible(target) {
       anchor = { target, position: getPosition() };
     },
