@@ -10,7 +10,9 @@ export function Toolbar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.toolbar}>{children}</View>;
 }
 
-interface ToolbarButtonProps extends Pick<TouchableProps, 'disabled' | 'role'> {
+interface ToolbarButtonProps extends Partial<
+  Pick<TouchableProps, 'disabled' | 'role' | 'accessibilityLabel'>
+> {
   label: string;
   icon: IconName;
   onPress: () => void;
