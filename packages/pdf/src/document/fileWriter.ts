@@ -13,9 +13,10 @@ import {
 
 import { ChunkedStream } from './chunkedStream';
 import type { SectionKind } from './crossReference';
+import { formatObject } from './formatObject';
 
 /** Shorter writes are coalesced. Longer ones become chunks of their own, without a copy. */
-const MIN_CHUNK_BYTES = 16 * 1024;
+const MIN_CHUNK_BYTES = 4 * 1024;
 
 /** ISO 32000-2, table 18. */
 const ENTRY_TYPE = { free: 0, uncompressed: 1, compressed: 2 } as const;
@@ -90,11 +91,11 @@ export class FileWriter {
   private writeDefinition(ref: PDFRef, object: PDFObject): void {
     const header = `${ref.objectNumber} ${ref.generationNumber} obj\n`;
     if (!(object instanceof PDFStream)) {
-      this.writeText(`${header}${object.toString()}\nendobj\n`);
+      this.writeText(`${header}${formatObject(object)}\nendobj\n`);
       return;
     }
     object.updateDict();
-    this.writeText(`${header}${object.dict.toString()}\nstream\n`);
+    this.writeText(`${header}${formatObject(object.dict)}\nstream\n`);
     const contents = object instanceof ChunkedStream ? object.chunks : [object.getContents()];
     for (const chunk of contents) this.writeBytes(chunk);
     this.writeText('\nendstream\nendobj\n');

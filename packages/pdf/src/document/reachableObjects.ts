@@ -13,9 +13,9 @@ import { copyStream } from './chunkedStream';
 
 export type IndirectObject = [ref: PDFRef, object: PDFObject];
 
-type LeafMapper = (leaf: PDFObject) => PDFObject;
+export type LeafMapper = (leaf: PDFObject) => PDFObject;
 
-function mapDict(
+export function mapDict(
   entries: Map<PDFName, PDFObject>,
   context: PDFContext,
   mapLeaf: LeafMapper,
@@ -38,33 +38,33 @@ export function mapLeaves(object: PDFObject, context: PDFContext, mapLeaf: LeafM
   return copyStream(object, mapDict(entries, context, mapLeaf));
 }
 
-/**
- * Copies the objects that are reachable from `trailer`, numbered consecutively from 1.
- * A reference to a missing object becomes null (ISO 32000-2, 7.3.10).
- */
-export function copyReachableObjects(trailer: PDFDict): {
-  trailer: PDFDict;
-  objects: IndirectObject[];
-} {
-  const { context } = trailer;
-  const newRefs = new Map<PDFRef, PDFRef>();
-  const objects: IndirectObject[] = [];
+/** Gives consecutive numbers, from 1, to the objects that a serializer finds references to. */
+export class ObjectNumbering {
+  /**
+   * The referenced objects under their new numbers. Iterating over it while passing their leaves to
+   * `renumberLeaf`, which appends to it, is a breadth-first traversal.
+   */
+  readonly objects: IndirectObject[] = [];
+  nextObjectNumber = 1;
+  private readonly newRefs = new Map<PDFRef, PDFRef>();
 
-  function renumberRef(leaf: PDFObject): PDFObject {
-    if (!(leaf instanceof PDFRef)) return leaf;
-    let newRef = newRefs.get(leaf);
-    if (newRef === undefined) {
-      const object = context.lookup(leaf);
-      if (object === undefined) return PDFNull;
-      newRef = PDFRef.of(objects.length + 1);
-      newRefs.set(leaf, newRef);
-      objects.push([newRef, object]);
-    }
-    return newRef;
+  constructor(private readonly context: PDFContext) {}
+
+  allocateRef(): PDFRef {
+    return PDFRef.of(this.nextObjectNumber++);
   }
 
-  const newTrailer = mapDict(trailer.asMap(), context, renumberRef);
-  // `objects` is also the queue of this breadth-first traversal: renumberRef appends to it.
-  for (const entry of objects) entry[1] = mapLeaves(entry[1], context, renumberRef);
-  return { trailer: newTrailer, objects };
+  /** A reference to a missing object becomes null (ISO 32000-2, 7.3.10). */
+  readonly renumberLeaf: LeafMapper = (leaf) => {
+    if (!(leaf instanceof PDFRef)) return leaf;
+    let newRef = this.newRefs.get(leaf);
+    if (newRef === undefined) {
+      const object = this.context.lookup(leaf);
+      if (object === undefined) return PDFNull;
+      newRef = this.allocateRef();
+      this.newRefs.set(leaf, newRef);
+      this.objects.push([newRef, object]);
+    }
+    return newRef;
+  };
 }

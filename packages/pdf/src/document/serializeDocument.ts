@@ -1,18 +1,25 @@
 import {
+  type PDFContext,
   type PDFDict,
   type PDFDocument,
   PDFName,
   type PDFObject,
-  PDFObjectStream,
-  PDFRef,
+  type PDFRawStream,
+  type PDFRef,
   PDFStream,
+  typedArrayFor,
 } from '@cantoo/pdf-lib';
+import { zlibSync } from 'fflate';
 
 import { FileWriter } from './fileWriter';
-import { copyReachableObjects, type IndirectObject } from './reachableObjects';
+import { formatObject } from './formatObject';
+import { type IndirectObject, mapDict, mapLeaves, ObjectNumbering } from './reachableObjects';
 import { createTrailer } from './trailer';
 
 const MIN_OBJECT_STREAM_VERSION = 1.5;
+const MAX_OBJECT_STREAM_MEMBER_COUNT = 200;
+/** Dictionaries are so repetitive that a higher level gains little. */
+const OBJECT_STREAM_DEFLATE_LEVEL = 1;
 const MAX_BATCH_OBJECT_COUNT = 200;
 const MAX_BATCH_BYTES = 2 * 1024 * 1024;
 
@@ -38,6 +45,18 @@ function* splitIntoBatches(objects: readonly IndirectObject[]): Generator<Indire
   if (batch.length > 0) yield batch;
 }
 
+/** ISO 32000-2, 7.5.7. The values of `members` are formatted objects. */
+function createObjectStream(members: Map<PDFRef, string>, context: PDFContext): PDFRawStream {
+  let [header, body] = ['', ''];
+  for (const [ref, text] of members) {
+    header += `${ref.objectNumber} ${body.length} `;
+    body += `${text}\n`;
+  }
+  const contents = zlibSync(typedArrayFor(header + body), { level: OBJECT_STREAM_DEFLATE_LEVEL });
+  const entries = { Type: 'ObjStm', Filter: 'FlateDecode', N: members.size, First: header.length };
+  return context.stream(contents, entries);
+}
+
 /** Encrypts concurrently, because the latency of a WebCrypto call exceeds a small stream's work. */
 function encryptBatch(batch: IndirectObject[], encryptor: Encryptor): Promise<IndirectObject[]> {
   return Promise.all(
@@ -58,13 +77,13 @@ export async function* serializeDocument(
 ): AsyncGenerator<Uint8Array> {
   await document.flush();
   const { context } = document;
-  const { trailer, objects } = copyReachableObjects(createTrailer(context));
-  let nextObjectNumber = objects.length + 1;
+  const numbering = new ObjectNumbering(context);
+  const trailer = mapDict(createTrailer(context).asMap(), context, numbering.renumberLeaf);
 
   const writer = new FileWriter(0);
   writer.writeText(`${context.header.toString()}\n`);
   if (encryptor) {
-    const encryptRef = PDFRef.of(nextObjectNumber++);
+    const encryptRef = numbering.allocateRef();
     trailer.set(PDFName.of('Encrypt'), encryptRef);
     writer.writeObject(encryptRef, encryptor.dictionary);
   }
@@ -72,22 +91,32 @@ export async function* serializeDocument(
   // The catalog stays uncompressed, as it does in the encrypted files that qpdf writes.
   const catalogRef = trailer.get(PDFName.of('Root'));
   const hasObjectStreams = Number(context.header.getVersionString()) >= MIN_OBJECT_STREAM_VERSION;
-  const isCompressed = ([ref, object]: IndirectObject): boolean =>
-    hasObjectStreams && ref !== catalogRef && !(object instanceof PDFStream);
+  const topLevelObjects: IndirectObject[] = [];
+  const members = new Map<PDFRef, string>();
 
-  const topLevelObjects = objects.filter((entry) => !isCompressed(entry));
-  for (const members of splitIntoBatches(objects.filter(isCompressed))) {
-    const streamRef = PDFRef.of(nextObjectNumber++);
-    const memberRefs = members.map(([ref]) => ref);
-    writer.addCompressedEntries(streamRef, memberRefs);
-    topLevelObjects.push([streamRef, PDFObjectStream.withContextAndObjects(context, members)]);
+  function closeObjectStream(): void {
+    const streamRef = numbering.allocateRef();
+    writer.addCompressedEntries(streamRef, [...members.keys()]);
+    topLevelObjects.push([streamRef, createObjectStream(members, context)]);
+    members.clear();
   }
+
+  for (const [ref, object] of numbering.objects) {
+    if (hasObjectStreams && ref !== catalogRef && !(object instanceof PDFStream)) {
+      members.set(ref, formatObject(object, numbering.renumberLeaf));
+      if (members.size === MAX_OBJECT_STREAM_MEMBER_COUNT) closeObjectStream();
+    } else {
+      topLevelObjects.push([ref, mapLeaves(object, context, numbering.renumberLeaf)]);
+    }
+  }
+  if (members.size > 0) closeObjectStream();
 
   for (const batch of splitIntoBatches(topLevelObjects)) {
     const outputObjects = encryptor ? await encryptBatch(batch, encryptor) : batch;
     for (const [ref, object] of outputObjects) writer.writeObject(ref, object);
     yield* writer.takeChunks();
   }
-  writer.writeCrossReference(hasObjectStreams ? 'stream' : 'table', trailer, nextObjectNumber);
+  const sectionKind = hasObjectStreams ? 'stream' : 'table';
+  writer.writeCrossReference(sectionKind, trailer, numbering.nextObjectNumber);
   yield* writer.takeChunks();
 }
