@@ -30,8 +30,9 @@ export const DocumentListItem = memo(function DocumentListItem({
   onShowMenu,
 }: DocumentListItemProps): ReactElement {
   const colors = useColors();
-  const { name, pageCount, updatedAt, isProtected } = document;
-  const details = [formatCount(pageCount, 'page'), formatDate(updatedAt)];
+  const { name, pageCount, updatedAt, isProtected, isPageCountUnknown } = document;
+  const dateText = formatDate(updatedAt);
+  const details = isPageCountUnknown ? [dateText] : [formatCount(pageCount, 'page'), dateText];
   return (
     <View
       style={[

@@ -6,8 +6,11 @@ import { ListRow } from '../../ui/ListRow';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackScreen } from '../../ui/StackScreen';
+import { BackupRows } from '../backup/BackupRows';
 import { PAGE_SIZE_OPTIONS } from '../create/DraftOptions';
+import { RetainedDatabaseRow } from '../recovery/RetainedDatabaseRow';
 import { SignatureList } from '../sign/SignatureList';
+import { VersionStorageRow } from '../versions/VersionStorageRow';
 import { CrashReportSwitch } from './CrashReportSwitch';
 import { JpgQualitySlider } from './JpgQualitySlider';
 import { SettingsSection } from './SettingsSection';
@@ -33,6 +36,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </SettingsSection>
         <SettingsSection title="Storage">
           <StorageSummary />
+          <VersionStorageRow />
+          <RetainedDatabaseRow />
+        </SettingsSection>
+        <SettingsSection title="Backup">
+          <BackupRows />
         </SettingsSection>
         <SettingsSection title="Privacy and legal">
           <CrashReportSwitch />
