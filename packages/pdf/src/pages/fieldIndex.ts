@@ -7,7 +7,7 @@ import {
   getAnnotationPageIndexes,
   memoizeByInput,
 } from './assemblyInput';
-import { TreeIndex, type TreeNode } from './treeIndex';
+import { type NodeOwner, TreeIndex, type TreeNode } from './treeIndex';
 
 export function getAcroForm({ document }: AssemblyInput): PDFDict | undefined {
   return lookupDict(document.catalog, 'AcroForm');
@@ -37,7 +37,7 @@ export const getFieldIndex = memoizeByInput((input) => {
     addWithDescendants(dict, nodes.get(parentDict));
   }
 
-  function getOwners({ value: dict, childCount }: TreeNode<PDFDict>): (number | 'document')[] {
+  function getOwners({ value: dict, childCount }: TreeNode<PDFDict>): NodeOwner[] {
     const pageIndexes = annotationPageIndexes.get(dict);
     if (pageIndexes || childCount > 0) return pageIndexes ?? [];
     const pageIndex = findPageIndex(input, lookupValue(dict, 'P'));

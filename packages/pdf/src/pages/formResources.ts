@@ -8,9 +8,18 @@ import type { OutputPart } from './outputParts';
 import { reserveNames } from './reserveNames';
 import { parseName } from './resourceNames';
 
-/** /DR can be a dictionary that the pages share, so an incomplete part keeps only these. */
-const TEXT_CATEGORIES = [PDFName.Font, PDFName.of('Encoding')];
 const FONT_OPERAND = /\/([^\s/]+)(?=\s+\S+\s+Tf)/g;
+
+/** /DR can be a dictionary that the pages share, so an incomplete part keeps only its fonts. */
+export function getDefaultResources(
+  part: OutputPart,
+  owner: PDFDict | undefined,
+): PDFDict | undefined {
+  const resources = lookupDict(owner, 'DR');
+  if (part.isComplete) return resources;
+  const [Font, Encoding] = ['Font', 'Encoding'].map((key) => resources?.get(PDFName.of(key)));
+  return resources?.context.obj({ Font, Encoding });
+}
 
 /** Returns equal values for the same font, and for two standard fonts that are interchangeable. */
 function getFontIdentity(font: PDFObject | undefined): unknown {
@@ -53,11 +62,10 @@ export function copyDefaultResources(parts: readonly OutputPart[], context: PDFC
   }
 
   for (const part of parts) {
-    const resources = lookupDict(getAcroForm(part.input), 'DR');
+    const resources = getDefaultResources(part, getAcroForm(part.input));
     for (const category of resources?.keys() ?? []) {
       const entries = resources?.lookup(category);
-      const isKept = part.isComplete || TEXT_CATEGORIES.includes(category);
-      if (!isKept || !(entries instanceof PDFDict)) continue;
+      if (!(entries instanceof PDFDict)) continue;
 
       const renames = category === PDFName.Font ? reserveFontNames(part, entries) : undefined;
       const outputEntries = outputResources.lookupMaybe(category, PDFDict) ?? context.obj({});

@@ -7,7 +7,7 @@ import { memoizeByInput } from './assemblyInput';
 import { copyDestination, findTargetPageIndex, isPageRemoved } from './destinations';
 import type { Entries } from './objectCopier';
 import type { OutputPart } from './outputParts';
-import { type SelectedNode, TreeIndex, type TreeNode } from './treeIndex';
+import { type NodeOwner, type SelectedNode, TreeIndex, type TreeNode } from './treeIndex';
 
 interface InputItem {
   dict: PDFDict;
@@ -29,7 +29,7 @@ const getOutlineIndex = memoizeByInput((input) => {
   function addChildren(
     parentDict: PDFDict | undefined,
     parent: TreeNode<InputItem> | undefined,
-    parentOwner: number | 'document',
+    parentOwner: NodeOwner,
   ): void {
     let dict = lookupDict(parentDict, 'First');
     for (; dict && !visitedDicts.has(dict); dict = lookupDict(dict, 'Next')) {
@@ -90,9 +90,11 @@ export function copyOutlines(
   parts: readonly OutputPart[],
   context: PDFContext,
 ): PDFRef | undefined {
-  const items = parts.flatMap((part) =>
-    copyItems(part, getOutlineIndex(part.input).selectNodes(part)),
-  );
+  const items = parts.flatMap((part) => {
+    const otherOwners: NodeOwner[] = [...part.replacementRefs.keys()];
+    if (otherOwners.length > 0) otherOwners.push('document');
+    return copyItems(part, getOutlineIndex(part.input).selectNodes(part, otherOwners));
+  });
   if (items.length === 0) return undefined;
   const root = context.obj({ Type: 'Outlines', First: items[0]?.ref, Last: items.at(-1)?.ref });
   const rootRef = context.register(root);

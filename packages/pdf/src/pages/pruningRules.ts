@@ -1,7 +1,8 @@
-import { PDFName, type PDFObject } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFObject } from '@cantoo/pdf-lib';
 
 import { findPageIndex, getAnnotationPageIndexes } from './assemblyInput';
 import { getFieldIndex } from './fieldIndex';
+import { getDefaultResources } from './formResources';
 import type { OutputPart } from './outputParts';
 import { getStructureIndex } from './structureIndex';
 import { getUsedResources } from './usedResources';
@@ -19,8 +20,10 @@ function omitEntry(): undefined {
  * Keeps the part's copier from following a reference to anything that belongs to a page, wherever
  * that reference is. Such an object reaches the output only if it is added explicitly.
  */
-export function addPruningRules({ input, copier, isComplete, isPrimary }: OutputPart): void {
+export function addPruningRules(part: OutputPart): void {
+  const { input, copier, isComplete, isPrimary } = part;
   copier.addExclusionRule((dict) => DOCUMENT_TYPES.has(dict.get(PDFName.Type)));
+  copier.setEntryRule('PrintPageRange', omitEntry);
   if (!isPrimary) {
     // These keys would select the tags of the primary part.
     copier.setEntryRule('StructParent', omitEntry);
@@ -42,6 +45,10 @@ export function addPruningRules({ input, copier, isComplete, isPrimary }: Output
   copier.setEntryRule('Resources', (value, owner) =>
     copier.copyObject(getUsedResources(owner) ?? value),
   );
+  copier.setEntryRule('DR', (value, owner) => {
+    const isFieldEntry = owner instanceof PDFDict && (isField(owner) || annotations.has(owner));
+    return copier.copyObject(isFieldEntry ? getDefaultResources(part, owner) : value);
+  });
   // Illustrator stores an editable copy of all pages there.
   copier.setEntryRule('PieceInfo', omitEntry);
 }

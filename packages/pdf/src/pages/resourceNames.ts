@@ -29,8 +29,9 @@ const ZLIB_HEADER_BYTES = 2;
 /** The most compressed bytes that are lost before the damaged position of a stream. */
 const RECOVERY_CHUNK_BYTES = 64;
 
+/** Numbers, spaces and brackets are most of a content stream, and need no tokenization. */
+const isSkipped = createByteClass('0123456789.+-[] \r\n');
 const isOperatorEnd = createByteClass('ofshnNCPID');
-const isNumeric = createByteClass('0123456789.+-');
 
 /** The names that are used, by resource category. */
 export type ResourceNames = Map<string, Set<PDFName>>;
@@ -69,14 +70,13 @@ function scanContent(content: Uint8Array): ResourceNames {
   const tokens = new Map<string, Set<string>>();
   let [nameStart, nameEnd, inlineImageStart] = [0, 0, 0];
   for (let end = 0; end < content.length;) {
-    let start = end;
+    while (end < content.length && isSkipped(content[end])) end++;
+    const start = end;
     end = skipToken(content, start);
     if (content[start] === CharCodes.ForwardSlash) {
       nameStart = start + 1;
       nameEnd = end;
     } else if (isOperatorEnd(content[end - 1])) {
-      // Some viewers accept "12Tf" as two tokens.
-      while (isNumeric(content[start])) start++;
       const operator = arrayAsString(content.subarray(start, end));
       const category = OPERATOR_CATEGORIES.get(operator);
       if (category !== undefined) {

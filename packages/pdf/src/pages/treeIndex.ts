@@ -1,6 +1,9 @@
 import { appendToGroup } from './assemblyInput';
 import type { OutputPart } from './outputParts';
 
+/** A page index, or `document` for a node that is on no page and that only a revision keeps. */
+export type NodeOwner = number | 'document';
+
 export interface TreeNode<Value> {
   value: Value;
   parent: TreeNode<Value> | undefined;
@@ -17,7 +20,7 @@ export interface SelectedNode<Value> extends TreeNode<Value> {
 /** Indexes a field, outline or structure tree by page, to prune it without a full traversal. */
 export class TreeIndex<Value> {
   private readonly nodes: TreeNode<Value>[] = [];
-  private readonly nodesByOwner = new Map<number | 'document', TreeNode<Value>[]>();
+  private readonly nodesByOwner = new Map<NodeOwner, TreeNode<Value>[]>();
   private rootCount = 0;
 
   addNode(value: Value, parent: TreeNode<Value> | undefined): TreeNode<Value> {
@@ -27,19 +30,18 @@ export class TreeIndex<Value> {
     return node;
   }
 
-  /** Keeps `node` with the page at index `owner`, or for `document` with every revision. */
-  addOwner(node: TreeNode<Value>, owner: number | 'document'): void {
+  /** Makes `node` part of every output that has `owner`. */
+  addOwner(node: TreeNode<Value>, owner: NodeOwner): void {
     appendToGroup(this.nodesByOwner, owner, node);
   }
 
-  /** Returns the roots of the tree that consists of the part's nodes and their ancestors. */
-  selectNodes({ pages, isComplete, isRevision }: OutputPart): SelectedNode<Value>[] {
+  /** Returns the roots of the tree of the nodes of `part` and `otherOwners`, with their ancestors. */
+  selectNodes(part: OutputPart, otherOwners: readonly NodeOwner[] = []): SelectedNode<Value>[] {
+    const owners = [...part.pages.map(({ pageIndex }) => pageIndex), ...otherOwners];
+    if (part.isRevision) owners.push('document');
     const selectedNodes = new Set(
-      isComplete
-        ? this.nodes
-        : pages.flatMap(({ pageIndex }) => this.nodesByOwner.get(pageIndex) ?? []),
+      part.isComplete ? this.nodes : owners.flatMap((owner) => this.nodesByOwner.get(owner) ?? []),
     );
-    if (isRevision) this.nodesByOwner.get('document')?.forEach((node) => selectedNodes.add(node));
 
     const nodesByParent = new Map<TreeNode<Value> | undefined, TreeNode<Value>[]>();
     // The iteration also visits the ancestors that it adds.

@@ -74,11 +74,11 @@ const REFERENCES_TO_SECOND_PAGE = {
       11: formatForm(SQUARE),
     },
   }),
-  'the resources of an appearance stream and of the form': withHiddenForm({
+  'the resources of an appearance stream, a field and the form': withHiddenForm({
     catalog: '/AcroForm<</Fields[10 0 R]/DR 5 0 R>>',
     firstPage: '/Annots[10 0 R]',
     objects: {
-      10: `<</Subtype/Widget/FT/Tx/T(a)${RECT}/AP<</N 11 0 R>>>>`,
+      10: `<</Subtype/Widget/FT/Tx/T(a)${RECT}/DR 5 0 R/AP<</N 11 0 R>>>>`,
       11: formatForm(SQUARE, '/Resources 5 0 R'),
     },
   }),
