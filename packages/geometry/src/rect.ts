@@ -54,7 +54,6 @@ export function moveInsidePage(rect: Rect, page: Size): Rect {
 
 /** Returns 0 for a point inside `rect`. */
 export function getDistanceToRect([x, y]: Point, rect: Rect): number {
-  'worklet';
   return Math.hypot(
     x - clampValue(x, rect.x, rect.x + rect.width),
     y - clampValue(y, rect.y, rect.y + rect.height),
@@ -63,7 +62,6 @@ export function getDistanceToRect([x, y]: Point, rect: Rect): number {
 
 /** Returns the smallest rectangle that contains `rects`, which must not be empty. */
 export function uniteRects(rects: readonly Rect[]): Rect {
-  'worklet';
   const corners: Point[] = [];
   for (const { x, y, width, height } of rects) corners.push([x, y], [x + width, y + height]);
   return getBoundingRect(corners);

@@ -3,6 +3,11 @@ import type { PageLine, PageText, Point, Rect } from '@paperdesk/contracts';
 
 import { getDistanceToRect } from './rect';
 
+/** Prefers the line that a point is level with to a longer line that passes closer to it. */
+const OUTSIDE_WEIGHT = 8;
+/** Decides between lines that overlap. */
+const INSIDE_WEIGHT = 0.1;
+
 /** Offsets in a page's text. `endOffset` is exclusive. */
 export interface TextRange {
   startOffset: number;
@@ -18,13 +23,11 @@ interface CharacterHit {
 
 /** Returns the least and greatest y of `rect` if `isVertical`, and otherwise its x. */
 export function getExtent({ x, y, width, height }: Rect, isVertical: boolean): [number, number] {
-  'worklet';
   return isVertical ? [y, y + height] : [x, x + width];
 }
 
 /** Returns one rectangle for each line that has characters in `range`. */
 export function getRangeRects(lines: readonly PageLine[], range: TextRange): Rect[] {
-  'worklet';
   return lines.flatMap(({ startOffset, rect, isVertical, extents }) => {
     const selectedExtents = extents.slice(
       Math.max(0, range.startOffset - startOffset),
@@ -39,14 +42,17 @@ export function getRangeRects(lines: readonly PageLine[], range: TextRange): Rec
   });
 }
 
-/** Prefers the line that `point` is level with, also if a longer line passes closer to it. */
-function getLineCost({ rect, isVertical }: PageLine, point: Point): number {
-  'worklet';
+/** Returns the distance of `point` above or below the line. It is negative inside the line. */
+export function getCrossDistance({ rect, isVertical }: PageLine, point: Point): number {
   const [bottom, top] = getExtent(rect, !isVertical);
   const level = point[isVertical ? 0 : 1];
-  // Negative inside the line, which decides between lines that overlap.
-  const crossDistance = Math.max(bottom - level, level - top);
-  return getDistanceToRect(point, rect) + (crossDistance > 0 ? 8 : 0.1) * crossDistance;
+  return Math.max(bottom - level, level - top);
+}
+
+function getLineCost(line: PageLine, point: Point): number {
+  const crossDistance = getCrossDistance(line, point);
+  const weight = crossDistance > 0 ? OUTSIDE_WEIGHT : INSIDE_WEIGHT;
+  return getDistanceToRect(point, line.rect) + weight * crossDistance;
 }
 
 /** Returns null if there are no `lines`. */
@@ -54,7 +60,6 @@ export function findNearestCharacter(
   lines: readonly PageLine[],
   point: Point,
 ): CharacterHit | null {
-  'worklet';
   const lineCosts = lines.map((line) => getLineCost(line, point));
   const line = lines[lineCosts.indexOf(lineCosts.reduce((a, b) => Math.min(a, b), Infinity))];
   if (line === undefined) return null;
@@ -70,7 +75,6 @@ export function getWordRange(
   firstOffset: number,
   secondOffset: number,
 ): TextRange {
-  'worklet';
   const minOffset = Math.min(firstOffset, secondOffset);
   const maxOffset = Math.max(firstOffset, secondOffset);
   const start = text[minOffset] === ' ' ? minOffset + 1 : minOffset;

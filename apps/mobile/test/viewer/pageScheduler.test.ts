@@ -16,7 +16,7 @@ const layout = createPageLayout(Array(1000).fill({ width: 595, height: 842 }), S
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-function createView(cache = createPageImageCache()) {
+function createView(cache = createPageImageCache(), placeholderImages = []) {
   const renders = [];
   const failingPageIndexes = new Set();
   const engine = {
@@ -31,6 +31,7 @@ function createView(cache = createPageImageCache()) {
     loadImage: createPageImageLoader(engine, cache, { path: PATH }),
     pixelRatio: 3,
     initialPageIndex: 0,
+    placeholderImages,
     onError: () => undefined,
   });
   return {
@@ -156,4 +157,15 @@ test('an image that arrives after the last view is closed is not cached', async 
   await vi.runAllTimersAsync();
 
   expect(view.cache.getSizeBytes()).toBe(0);
+});
+
+test.each([
+  { durationMs: 0, hasPlaceholder: true },
+  { durationMs: 1000, hasPlaceholder: false },
+])('after $durationMs ms, a page has its placeholder: $hasPlaceholder', async (row) => {
+  const view = createView(createPageImageCache(), [{ request: { pageIndex: 4 } }]);
+
+  await view.showPage(4, { durationMs: row.durationMs });
+
+  expect(view.getPage(4).placeholderImage !== undefined).toBe(row.hasPlaceholder);
 });

@@ -5,8 +5,9 @@ import path from 'node:path';
 import { runCommand } from '@paperdesk/test-support/command';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { ViewerToolbar } from '../../src/features/viewer/ViewerToolbar';
 import { pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import {
@@ -118,6 +119,21 @@ describe('scrolling', () => {
     await openDocument('Older', 2);
     expect(await findPageIndicator(3)).toBeOnTheScreen();
   });
+});
+
+test('the toolbar has exactly the six actions', async () => {
+  await openViewer();
+
+  const buttons = within(screen.UNSAFE_getByType(ViewerToolbar)).getAllByRole('button');
+
+  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Annotate',
+    'Sign',
+    'Pages',
+    'Export images',
+    'Protect',
+    'Share',
+  ]);
 });
 
 describe('zooming', () => {

@@ -12,6 +12,7 @@ import {
 } from '../../src/features/viewer/pageWindow';
 import { parsePageNumber } from '../../src/features/viewer/parsePageNumber';
 import {
+  centerRect,
   getFrameMatrix,
   getPagePoint,
   getVisibleRect,
@@ -172,6 +173,16 @@ test('revealRect shows a rectangle on a distant page', () => {
 
   const { x, y, width, height } = transformRect(rect, getFrameMatrix(layout.frames[30], revealed));
   expect(Math.min(x, y, PORTRAIT.width - x - width, PORTRAIT.height - y - height)).toBeCloseTo(32);
+});
+
+test('centerRect centers a rectangle that was not visible', () => {
+  const { layout, viewport } = openPages(Array(50).fill(A4));
+  const rect = { x: 450, y: 700, width: 100, height: 20 };
+
+  const centered = centerRect(layout, viewport, { pageIndex: 30, rect });
+
+  const { y, height } = transformRect(rect, getFrameMatrix(layout.frames[30], centered));
+  expect(y + height / 2).toBeCloseTo(PORTRAIT.height / 2);
 });
 
 test('revealRect does not scroll to a visible rectangle', () => {

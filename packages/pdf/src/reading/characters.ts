@@ -4,6 +4,7 @@ import { getBoundingRect, inflateRect, intersectRects } from '@paperdesk/geometr
 import { withMemory } from '../pdfium/memory';
 import type { TextPage } from '../pdfium/textPage';
 import type { CharacterRange } from './matchText';
+import { isComplexScript, repairCharacters } from './repairCharacters';
 
 /** PDFium reports this code for a hyphen at the end of a line, and omits the line break. */
 const HYPHENATION_CODE = 2;
@@ -25,16 +26,20 @@ function decodeCharacter(code: number): string {
 }
 
 /** Returns one string for each of PDFium's character indexes. A hyphenation is a soft hyphen. */
-export function readCharacters({ pdfium, textHandle }: TextPage): string[] {
+export function readCharacters(page: TextPage): string[] {
+  const { pdfium, textHandle } = page;
   const characters: string[] = [];
   const characterCount = pdfium.FPDFText_CountChars(textHandle);
+  let needsRepair = false;
   for (let index = 0; index < characterCount; index++) {
     const code = pdfium.FPDFText_GetUnicode(textHandle, index);
+    needsRepair ||= isComplexScript(code);
     // A surrogate pair has two indexes. The first receives the whole character.
     const isLowSurrogate = code >= 0xdc00 && code <= 0xdfff && index > 0;
     if (isLowSurrogate) characters[index - 1] += decodeCharacter(code);
     characters.push(isLowSurrogate ? '' : decodeCharacter(code));
   }
+  if (needsRepair) repairCharacters(page, characters);
   return characters;
 }
 

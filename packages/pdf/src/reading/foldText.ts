@@ -37,9 +37,12 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 
 const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
-/** These scripts can break a line inside a word without a hyphen. */
+/**
+ * East Asian scripts break a line inside a word without a hyphen. In the scripts from Devanagari to
+ * Myanmar, PDFium also infers spaces between the syllables of a word.
+ */
 const UNSPACED_SCRIPT =
-  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Khmer}]|[\u0900-\u109F]/u;
 
 interface FoldedCharacter {
   text: string;

@@ -20,16 +20,31 @@ const SEPARATOR_PATTERNS: Record<string, string> = {
 /** A match must not end inside a decomposed Hangul syllable or before a kana voicing mark. */
 const SYLLABLE_END = '(?![\\u1160-\\u11FF]|\\u3099|\\u309A)';
 
-/** Returns the expression that finds `query` in folded text, or null if `query` is blank. */
-export function createQueryPattern(query: string): RegExp | null {
-  const { text } = foldText(Array.from(query.trim()));
-  if (text === '' || text === OPTIONAL_HYPHEN) return null;
-  const patterns = Array.from(text, (character, index) => {
+const ALPHANUMERIC = '[\\p{L}\\p{N}]';
+/** A shorter run of single characters is more likely a row of a table. */
+const MIN_LETTER_SPACED_LENGTH = 4;
+
+function createPatternSource(foldedQuery: string): string {
+  const patterns = Array.from(foldedQuery, (character, index) => {
     const literal = `\\u{${character.codePointAt(0)?.toString(16)}}`;
     const prefix = index === 0 ? '' : `${OPTIONAL_CHARACTERS}{0,2}`;
     return SEPARATOR_PATTERNS[character] ?? prefix + literal;
   });
-  return new RegExp(patterns.join('') + SYLLABLE_END, 'gu');
+  return patterns.join('') + SYLLABLE_END;
+}
+
+/** Returns the expression that finds `query` in folded text, or null if `query` is blank. */
+export function createQueryPattern(query: string): RegExp | null {
+  const characters = Array.from(query.trim());
+  const { text } = foldText(characters);
+  if (text === '' || text === OPTIONAL_HYPHEN) return null;
+  const source = createPatternSource(text);
+  if (text.length < MIN_LETTER_SPACED_LENGTH) return new RegExp(source, 'gu');
+
+  // A comb field and a tracked heading are extracted with a space after each character.
+  const spacedText = foldText(characters.flatMap((character) => [character, ' '])).text;
+  const spacedSource = `(?<!${ALPHANUMERIC})${createPatternSource(spacedText)}(?!${ALPHANUMERIC})`;
+  return new RegExp(`${source}|${spacedSource}`, 'gu');
 }
 
 export function findMatchRanges(

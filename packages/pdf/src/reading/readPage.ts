@@ -6,6 +6,8 @@ import { withTextPage } from '../pdfium/textPage';
 import { placeCharacters, readCharacters } from './characters';
 import { groupLines } from './groupLines';
 import { readLinks } from './readLinks';
+import { getTextDocument } from './textDocument';
+import { withUprightTextPage } from './uprightTextPage';
 
 /** Two decimals take a third of the bytes of a full double on the bridge. */
 function roundExtent([start, end]: [number, number]): [number, number] {
@@ -15,7 +17,8 @@ function roundExtent([start, end]: [number, number]): [number, number] {
 /** Returns the text and the links inside the page's crop box. */
 export function readPage(document: PdfiumDocument, pageIndex: number): EngineResult<'readPage'> {
   const { cropBox } = getPageGeometry(document, pageIndex);
-  return withTextPage(document, pageIndex, (page) => {
+  const textDocument = getTextDocument(document, pageIndex);
+  return withUprightTextPage(textDocument, pageIndex, (page) => {
     const characters = readCharacters(page);
     const range = { startIndex: 0, endIndex: characters.length };
     const { text, lines } = groupLines(placeCharacters(page, characters, range), cropBox);
@@ -24,7 +27,10 @@ export function readPage(document: PdfiumDocument, pageIndex: number): EngineRes
       text,
       lines: lines.map((line) => ({ ...line, extents: line.extents.map(roundExtent) })),
       wordBoundaries: Array.from(words, ({ index }) => index),
-      links: readLinks(document, page, cropBox),
+      links:
+        textDocument === document
+          ? readLinks(document, page, cropBox)
+          : withTextPage(document, pageIndex, (original) => readLinks(document, original, cropBox)),
     };
   });
 }

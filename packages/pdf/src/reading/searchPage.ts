@@ -2,11 +2,12 @@ import type { TextMatch } from '@paperdesk/contracts';
 
 import type { PdfiumDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
-import { withTextPage } from '../pdfium/textPage';
 import { placeCharacters, readCharacters } from './characters';
 import { foldText } from './foldText';
 import { groupLines } from './groupLines';
 import { findMatchRanges } from './matchText';
+import { getTextDocument } from './textDocument';
+import { withUprightTextPage } from './uprightTextPage';
 
 /** The latest search of a page. */
 interface PageSearch {
@@ -20,7 +21,7 @@ const searchCaches = new WeakMap<PdfiumDocument, Map<number, PageSearch>>();
 
 function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
   const { cropBox } = getPageGeometry(document, pageIndex);
-  return withTextPage(document, pageIndex, (page) => {
+  return withUprightTextPage(getTextDocument(document, pageIndex), pageIndex, (page) => {
     const characters = readCharacters(page);
     const folded = foldText(characters);
     const matches = findMatchRanges(folded, pattern)
