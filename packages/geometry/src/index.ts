@@ -2,6 +2,8 @@ export * from './annotationShapes';
 export * from './imagePageLayout';
 export * from './matrix';
 export * from './pageTransform';
+export * from './pixelSize';
+export * from './quad';
 export * from './rect';
 export * from './rectOverlap';
 export * from './stroke';
