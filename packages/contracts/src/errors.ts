@@ -20,6 +20,8 @@ export const errorCodeSchema = z.enum([
   'storage_full',
   'database_unreadable',
   'database_too_new',
+  'backup_damaged',
+  'backup_too_new',
   // Engine
   'invalid_request',
   'engine_timeout',

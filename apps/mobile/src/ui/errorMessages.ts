@@ -71,6 +71,15 @@ export const errorMessages: Record<ErrorCode, { title: string; message: string }
     title: 'Update Paperdesk to open your files',
     message: 'They were saved by a newer version of the app. Nothing has been changed.',
   },
+  backup_damaged: {
+    title: "This backup couldn't be read",
+    message:
+      'It is damaged, incomplete or not a Paperdesk backup. Nothing was changed. Copy it again, or choose another.',
+  },
+  backup_too_new: {
+    title: 'Update Paperdesk to restore this backup',
+    message: 'It was made by a newer version of the app. Nothing was changed.',
+  },
   invalid_request: {
     title: "That didn't work",
     message: 'Your documents are unchanged. Go back and try again.',

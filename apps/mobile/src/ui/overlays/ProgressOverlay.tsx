@@ -1,3 +1,4 @@
+import type { Progress } from '@paperdesk/contracts';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -9,8 +10,18 @@ import { useProgressDelay } from '../useProgressDelay';
 import type { TaskProgress } from './overlayContext';
 import { useBackButton } from './useBackButton';
 
+function formatProgress({ completedCount, totalCount }: Progress, isPercentage = false): string {
+  if (isPercentage) return `${Math.round((completedCount / totalCount) * 100)}%`;
+  return `${completedCount.toLocaleString()} of ${totalCount.toLocaleString()}`;
+}
+
 /** Blocks input immediately, and becomes visible if the task is not short. */
-export function ProgressOverlay({ label, count, onCancel }: TaskProgress): ReactElement {
+export function ProgressOverlay({
+  label,
+  count,
+  isPercentage,
+  onCancel,
+}: TaskProgress): ReactElement {
   const colors = useColors();
   const isVisible = useProgressDelay();
   useBackButton(onCancel);
@@ -31,9 +42,7 @@ export function ProgressOverlay({ label, count, onCancel }: TaskProgress): React
               accessibilityLabel={label}
               fraction={count.completedCount / count.totalCount}
             />
-            <Text color="textMuted">
-              {count.completedCount.toLocaleString()} of {count.totalCount.toLocaleString()}
-            </Text>
+            <Text color="textMuted">{formatProgress(count, isPercentage)}</Text>
           </>
         )}
         {onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}

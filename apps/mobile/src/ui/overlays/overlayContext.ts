@@ -4,6 +4,8 @@ import { createContext, useContext, type ReactNode } from 'react';
 export interface TaskProgress {
   label: string;
   count?: Progress;
+  /** Shows `count` as a percentage. */
+  isPercentage?: boolean;
   onCancel?: () => void;
 }
 

@@ -10,7 +10,7 @@ export interface Task {
   signal: AbortSignal;
   onProgress: (count: Progress) => void;
   /** Blocks input and shows `label` until `hideProgress` or the end of the task. */
-  showProgress(label: string, options?: { isCancellable: boolean }): void;
+  showProgress(label: string, options?: { isCancellable: boolean; isPercentage?: boolean }): void;
   hideProgress(): void;
 }
 
@@ -27,7 +27,11 @@ function createTask(overlays: Overlays): Task {
     },
     showProgress(label, options) {
       Keyboard.dismiss();
-      progress = { label, onCancel: options?.isCancellable ? () => controller.abort() : undefined };
+      progress = {
+        label,
+        isPercentage: options?.isPercentage,
+        onCancel: options?.isCancellable ? () => controller.abort() : undefined,
+      };
       overlays.setProgress(taskId, progress);
     },
     hideProgress() {
