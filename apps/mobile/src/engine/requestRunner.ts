@@ -8,7 +8,7 @@ import { locateFile } from './locateFile';
 import { OutputTransaction } from './outputTransaction';
 import { RequestQueue, type Schedulable } from './requestQueue';
 
-const PARTIAL_OUTPUT_DIRECTORY = 'engine/partial';
+export const PARTIAL_OUTPUT_DIRECTORY = 'engine/partial';
 const MAX_ATTEMPT_COUNT = 3;
 
 export interface EngineDependencies {
