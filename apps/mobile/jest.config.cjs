@@ -8,6 +8,7 @@ const SOURCE_PACKAGES = [
   '@shopify',
   'standard-navigation',
   'tinybase',
+  'uuid',
 ];
 
 function createProject(platform) {

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@paperdesk/contracts';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,13 +7,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { InterruptedConversionNotice } from './features/convert/InterruptedConversionNotice';
 import { BackgroundLock } from './features/privacy/BackgroundLock';
+import { LostEditNotice } from './features/recovery/LostEditNotice';
+import { RecoveryScreen } from './features/recovery/RecoveryScreen';
 import { PageViewProvider } from './features/viewer/PageViewProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/platform';
 import { ServicesContext } from './services/services';
 import { ErrorBoundary } from './startup/ErrorBoundary';
 import { FailureScreen } from './startup/FailureScreen';
-import type { AppServices } from './startup/openServices';
+import { getEngineClient, type AppServices } from './startup/openServices';
 import { useStartup } from './startup/useStartup';
 import { OverlayProvider } from './ui/overlays/OverlayProvider';
 import { useColors } from './ui/theme';
@@ -26,6 +29,22 @@ interface AppProps {
   onReady?: () => void;
 }
 
+interface StartupFailureProps {
+  platform: Platform;
+  errorCode: ErrorCode;
+  onRetry: () => void;
+}
+
+function StartupFailure({ platform, errorCode, onRetry }: StartupFailureProps): ReactElement {
+  if (errorCode !== 'database_unreadable' && errorCode !== 'database_too_new') {
+    return <FailureScreen errorCode={errorCode} onRetry={onRetry} />;
+  }
+  const engine = getEngineClient(platform);
+  return (
+    <RecoveryScreen platform={platform} engine={engine} errorCode={errorCode} onRetry={onRetry} />
+  );
+}
+
 function Screens({ services }: { services: AppServices }): ReactElement {
   const { platform, reportError } = services;
   return (
@@ -37,6 +56,7 @@ function Screens({ services }: { services: AppServices }): ReactElement {
               <RootNavigator />
             </PageViewProvider>
             <InterruptedConversionNotice />
+            <LostEditNotice />
           </OverlayProvider>
         </ErrorBoundary>
       </BackgroundLock>
@@ -57,7 +77,11 @@ export function App({ platform, serverUrl, onReady }: AppProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         {isReady && startup.status === 'failed' && (
-          <FailureScreen errorCode={startup.errorCode} onRetry={startup.retry} />
+          <StartupFailure
+            platform={platform}
+            errorCode={startup.errorCode}
+            onRetry={startup.retry}
+          />
         )}
         {isReady && startup.status === 'ready' && <Screens services={startup.services} />}
       </SafeAreaProvider>

@@ -43,6 +43,29 @@ test('Try again opens the library after a transient failure', async () => {
   expect(await screen.findByRole('tab', { name: 'Files' })).toBeVisible();
 });
 
+test('a start-up error is not reported, because the setting is unknown', async () => {
+  const app = await renderApp();
+  jest.spyOn(app.platform, 'openDatabase').mockRejectedValueOnce(new Error('EIO'));
+
+  await app.restart();
+  app.device.emitUncaughtError(new Error(), false);
+
+  expect(app.device.crashReports).toEqual([]);
+});
+
+test('a render error is reported', async () => {
+  const app = await renderApp({ documents: [LEASE] });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(app.platform.fileSystem, 'getUri').mockImplementation(() => {
+    throw new TypeError('cannot show the thumbnail');
+  });
+
+  await app.restart();
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(app.device.crashReports).toMatchObject([{ severity: 'render', errorName: 'TypeError' }]);
+});
+
 test('Try again renders the screens after a render error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const Screen = jest.fn(() => {

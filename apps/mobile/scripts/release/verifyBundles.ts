@@ -5,11 +5,13 @@ import path from 'node:path';
 
 import { getEnginePageDirectory } from '@paperdesk/node-host/enginePage';
 
+import { LICENSE_LIST_PATH } from '../licenses/licenseList';
 import { APP_DIRECTORY, runExpoTool, SERVER_URL } from './expoCli';
 
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, '.expo/release-check');
 const EXPORT_ARGUMENTS = ['export', '-p', 'ios', '-p', 'android', '--output-dir', OUTPUT_DIRECTORY];
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
+const PACKAGE_NAME = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 const FORBIDDEN_MODULES = {
   'development tooling':
@@ -33,6 +35,15 @@ function formatMegabytes(files: readonly Buffer[]): string {
   return `${(files.reduce((sum, file) => sum + file.length, 0) / 1e6).toFixed(1)} MB`;
 }
 
+function verifyLicenseList(modulePaths: readonly string[]): void {
+  const { components } = JSON.parse(readFileSync(LICENSE_LIST_PATH, 'utf8'));
+  const unlistedNames = new Set(
+    modulePaths.flatMap((modulePath) => PACKAGE_NAME.exec(modulePath)?.[1] ?? []),
+  );
+  for (const { name } of components) unlistedNames.delete(name);
+  assert.equal(unlistedNames.size, 0, `The license list lacks ${[...unlistedNames].join(', ')}`);
+}
+
 function verifyBundle(platformName: string, files: PlatformFiles): void {
   const bytecode = readOutput(files.bundle);
   assert.equal(bytecode.readBigUInt64LE(), HERMES_MAGIC, `${files.bundle} is not Hermes bytecode`);
@@ -47,6 +58,7 @@ function verifyBundle(platformName: string, files: PlatformFiles): void {
     const matches = modulePaths.filter((modulePath) => pattern.test(modulePath));
     assert.deepEqual(matches, [], `The ${platformName} bundle contains ${category}: ${matches}`);
   }
+  verifyLicenseList(modulePaths);
 
   const assets = files.assets.map((asset) => readOutput(asset.path));
   const assetHashes = new Set(assets.map((asset) => hash('sha256', asset)));

@@ -16,10 +16,7 @@ export function FailureScreen({ errorCode, onRetry }: FailureScreenProps): React
   const colors = useColors();
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.surface }]}>
-      <ErrorState
-        errorCode={errorCode}
-        onRetry={errorCode === 'database_too_new' ? undefined : onRetry}
-      />
+      <ErrorState errorCode={errorCode} onRetry={onRetry} />
     </SafeAreaView>
   );
 }

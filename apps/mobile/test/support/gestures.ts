@@ -57,7 +57,16 @@ export function pinch(
   act(() => fireGestureHandler(findGesture(element, 'PinchGestureHandler'), events));
 }
 
+function createPressEvents(point: TouchPoint) {
+  return [State.BEGAN, State.ACTIVE].map((state) => ({ ...getTouchFields(point), state }));
+}
+
 export function tap(element: ReactTestInstance, point: TouchPoint, { tapCount = 1 } = {}) {
-  const events = [State.BEGAN, State.ACTIVE].map((state) => ({ ...getTouchFields(point), state }));
-  act(() => fireGestureHandler(findGesture(element, 'TapGestureHandler', tapCount), events));
+  const gesture = findGesture(element, 'TapGestureHandler', tapCount);
+  act(() => fireGestureHandler(gesture, createPressEvents(point)));
+}
+
+export function longPress(element: ReactTestInstance, point: TouchPoint) {
+  const gesture = findGesture(element, 'LongPressGestureHandler');
+  act(() => fireGestureHandler(gesture, createPressEvents(point)));
 }

@@ -21,7 +21,7 @@ export function useConvertIncomingFiles(): ConvertFiles {
   /** Opening a file is not consent to upload it. The screen's first-use notice also asks. */
   async function confirmUpload(file: StagedFile, skippedFiles: StagedFile[]): Promise<boolean> {
     const paragraphs = [
-      `“${file.name}” will be uploaded to convert it, then deleted from the server.`,
+      `“${file.name}” is sent to the Paperdesk server, and deleted there as soon as your PDF is ready.`,
     ];
     if (skippedFiles.length > 0) {
       const names = skippedFiles.map(({ name }) => `“${name}”`).join(', ');

@@ -43,7 +43,7 @@ export function LockScreen({ documentId, onUnlock, onClose }: LockScreenProps): 
     const isConfirmed = await dialogs.confirmAction({
       title: 'Close this document?',
       message: "Any changes you haven't saved will be lost.",
-      confirmLabel: 'Close',
+      confirmLabel: 'Close it',
       isDestructive: true,
     });
     if (isConfirmed) onClose();
