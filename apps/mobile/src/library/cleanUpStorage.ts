@@ -1,17 +1,10 @@
 import { commitChanges } from './commitChanges';
-import { getReferencedPaths } from './fileReferences';
+import { getReferencedNames } from './fileReferences';
 import type { Library } from './library';
-import { DIRECTORIES, getBaseName } from './paths';
+import { changeDirectory, DIRECTORIES, getBaseName } from './paths';
+import { revertLostEdits } from './recovery/lostEdits';
 import { deleteRow } from './rowChanges';
-import { TABLE_NAMES } from './schema';
 import { moveVersionFile } from './versions';
-
-function getReferencedNames({ store }: Library): Set<string> {
-  const paths = TABLE_NAMES.flatMap((tableName) =>
-    store.getRows(tableName).flatMap((row) => getReferencedPaths(tableName, row)),
-  );
-  return new Set(paths.map(getBaseName));
-}
 
 /** Deletes the other files in `directory`, and returns those of `referencedNames` that it has. */
 async function pruneDirectory(
@@ -32,6 +25,10 @@ async function pruneDirectory(
 async function prunePdfs(library: Library, referencedNames: ReadonlySet<string>): Promise<void> {
   const documentNames = await pruneDirectory(library, DIRECTORIES.documents, referencedNames);
   const versionNames = await pruneDirectory(library, DIRECTORIES.versions, referencedNames);
+  for (const { filePath } of library.store.getRows('documents')) {
+    if (!versionNames.has(getBaseName(filePath))) continue;
+    await library.platform.fileSystem.moveFile(changeDirectory(filePath, 'versions'), filePath);
+  }
   const missingVersionIds: string[] = [];
   for (const version of library.store.getRows('versions')) {
     const fileName = getBaseName(version.filePath);
@@ -43,8 +40,8 @@ async function prunePdfs(library: Library, referencedNames: ReadonlySet<string>)
 }
 
 /**
- * Deletes temporary and unreferenced files. It must finish before the first operation starts.
- * Never rejects: the library is usable without it, and the next start repeats it.
+ * Deletes temporary and unreferenced files, and reverts lost edits. It must finish before the first
+ * operation starts. Never rejects: the library is usable without it, and the next start repeats it.
  */
 export async function cleanUpStorage(library: Library): Promise<void> {
   const referencedNames = getReferencedNames(library);
@@ -52,7 +49,7 @@ export async function cleanUpStorage(library: Library): Promise<void> {
   await Promise.allSettled([
     library.platform.fileSystem.deletePath(temporary),
     library.platform.fileExporter.deleteShareCopies(),
-    prunePdfs(library, referencedNames),
+    prunePdfs(library, referencedNames).then(() => revertLostEdits(library)),
     ...[thumbnails, signatures, drafts].map((directory) =>
       pruneDirectory(library, directory, referencedNames),
     ),

@@ -3,10 +3,10 @@ import { AppError } from '@paperdesk/contracts';
 import { getReferencedPaths } from './fileReferences';
 import { awaitWrite, discardFiles } from './files';
 import type { Library } from './library';
-import { DATABASE_PATH, getBaseName } from './paths';
+import { changeDirectory, DATABASE_PATH, getBaseName } from './paths';
 import { isChangeOf, type RowChange } from './rowChanges';
 import type { DocumentRow } from './schema';
-import { runTransaction, writeRows } from './sqlTables';
+import { isChangeCommitted, runTransaction, writeRows } from './sqlTables';
 import type { LibraryStore } from './store';
 
 /** Keeps the last change of each row, unless it leaves the row as it is. */
@@ -43,13 +43,44 @@ function getReleasedPaths(store: LibraryStore, changes: readonly RowChange[]): s
     changes.flatMap(({ tableName, row }) => getReferencedPaths(tableName, row)).map(getBaseName),
   );
   return changes
-    .flatMap(({ tableName, id }) => getReferencedPaths(tableName, store.getRow(tableName, id)))
+    .flatMap(({ tableName, id }) => {
+      const paths = getReferencedPaths(tableName, store.getRow(tableName, id));
+      if (tableName !== 'versions') return paths;
+      // The file of a version whose move failed is still in the documents directory.
+      return paths.flatMap((path) => [path, changeDirectory(path, 'documents')]);
+    })
     .filter((path) => !retainedNames.has(getBaseName(path)));
+}
+
+/** Applies `unconfirmedChanges` to the store if they are committed, and returns whether they are. */
+async function confirmChanges(library: Library): Promise<boolean> {
+  const changes = library.unconfirmedChanges;
+  const [firstChange] = changes;
+  if (firstChange === undefined) return false;
+  // A transaction is atomic and each change alters its row, so one row shows the outcome.
+  const isCommitted = await isChangeCommitted(library.database, firstChange);
+  library.unconfirmedChanges = [];
+  if (isCommitted) library.store.applyChanges(changes);
+  return isCommitted;
+}
+
+async function writeChanges(library: Library, changes: readonly RowChange[]): Promise<void> {
+  const { database, store } = library;
+  try {
+    await runTransaction(database, () => writeRows(database, changes));
+  } catch (error) {
+    // COMMIT can fail after it has taken effect, for example in the final directory sync.
+    library.unconfirmedChanges = changes;
+    if (await confirmChanges(library).catch(() => false)) return;
+    throw error;
+  }
+  store.applyChanges(changes);
 }
 
 /**
  * Writes changed rows in one SQL transaction, then updates the store, then deletes the files that
- * those rows no longer reference. If it rejects, nothing has changed.
+ * those rows no longer reference. If it rejects, nothing has changed, unless the database has
+ * also become unreadable: then the files of both outcomes are kept until it can be read.
  *
  * `getChanges` runs after all earlier commits, so what it reads from the store is current.
  */
@@ -57,14 +88,14 @@ export async function commitChanges(
   library: Library,
   getChanges: () => readonly RowChange[],
 ): Promise<void> {
-  const { database, store, queue } = library;
+  const { store, queue } = library;
   const releasedPaths = await queue.runExclusive([DATABASE_PATH], async () => {
+    await awaitWrite(confirmChanges(library));
     const changes = getEffectiveChanges(store, getChanges());
     if (changes.length === 0) return [];
     checkContentRows(store, changes);
     const paths = getReleasedPaths(store, changes);
-    await awaitWrite(runTransaction(database, () => writeRows(database, changes)));
-    store.applyChanges(changes);
+    await awaitWrite(writeChanges(library, changes));
     return paths;
   });
   await discardFiles(library, releasedPaths);

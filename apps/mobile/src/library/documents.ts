@@ -33,6 +33,18 @@ export function getContentDeletions({ store }: Library, documentId: string): Row
   );
 }
 
+/** Returns the changes that add `annotations` to the document under new ids. */
+export function getAnnotationInsertions(
+  { platform }: Library,
+  documentId: string,
+  annotations: readonly AnnotationContent[],
+): RowChange[] {
+  const createdAt = new Date().toISOString();
+  return annotations.map((annotation) =>
+    putRow('annotations', { ...annotation, id: platform.generateUuid(), documentId, createdAt }),
+  );
+}
+
 export interface DocumentInsertion extends Omit<DocumentRow, 'createdAt' | 'updatedAt'> {
   annotations: readonly AnnotationContent[];
 }
@@ -43,7 +55,7 @@ export async function insertDocuments(
   insertions: readonly DocumentInsertion[],
   getOtherChanges?: () => readonly RowChange[],
 ): Promise<void> {
-  const { store, platform } = library;
+  const { store } = library;
   await commitChanges(library, () => {
     const createdAt = new Date().toISOString();
     const allocateName = createNameAllocator(store.getRows('documents').map(({ name }) => name));
@@ -54,14 +66,7 @@ export async function insertDocuments(
         createdAt,
         updatedAt: createdAt,
       }),
-      ...annotations.map((annotation) =>
-        putRow('annotations', {
-          ...annotation,
-          id: platform.generateUuid(),
-          documentId: document.id,
-          createdAt,
-        }),
-      ),
+      ...getAnnotationInsertions(library, document.id, annotations),
     ]);
     return [...changes, ...(getOtherChanges?.() ?? [])];
   });

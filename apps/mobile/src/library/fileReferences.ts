@@ -1,4 +1,6 @@
-import type { Row, TableName } from './schema';
+import type { Library } from './library';
+import { getBaseName } from './paths';
+import { TABLE_NAMES, type Row, type TableName } from './schema';
 
 const pathGetters: { [T in TableName]?: (row: Row<T>) => readonly string[] } = {
   documents: ({ filePath, thumbnailPath }) =>
@@ -15,4 +17,15 @@ export function getReferencedPaths<T extends TableName>(
 ): readonly string[] {
   const getPaths = pathGetters[tableName];
   return row && getPaths ? getPaths(row) : [];
+}
+
+/** Returns the base names of the files that a row in the database owns, or may own. */
+export function getReferencedNames({ store, unconfirmedChanges }: Library): Set<string> {
+  const paths = [
+    ...TABLE_NAMES.flatMap((tableName) =>
+      store.getRows(tableName).flatMap((row) => getReferencedPaths(tableName, row)),
+    ),
+    ...unconfirmedChanges.flatMap(({ tableName, row }) => getReferencedPaths(tableName, row)),
+  ];
+  return new Set(paths.map(getBaseName));
 }

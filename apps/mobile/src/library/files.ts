@@ -1,7 +1,8 @@
 import { AppError } from '@paperdesk/contracts';
 
+import { getReferencedNames } from './fileReferences';
 import type { Library } from './library';
-import { generateFilePath, type DirectoryName } from './paths';
+import { generateFilePath, getBaseName, type DirectoryName } from './paths';
 
 /** Returns a new path in the directory, and registers it for deletion. */
 export type AllocatePath = (directoryName: DirectoryName, extension: string) => string;
@@ -23,6 +24,14 @@ export async function requireFileSize(library: Library, path: string): Promise<n
   return sizeBytes;
 }
 
+/** Returns false if the file is missing or shorter than it was written, as after a power loss. */
+export async function isFileComplete(
+  library: Library,
+  { filePath, sizeBytes }: { filePath: string; sizeBytes: number },
+): Promise<boolean> {
+  return ((await library.platform.fileSystem.getFileSize(filePath)) ?? -1) >= sizeBytes;
+}
+
 /** Evicts the PDF from the engine's cache without waiting. A failed engine has no cache. */
 export function closePdf(library: Library, path: string): void {
   library.engine.call('closeDocument', { inputFile: { path } }).catch(() => undefined);
@@ -42,8 +51,8 @@ export async function discardShareCopies(library: Library): Promise<void> {
 }
 
 /**
- * Runs `action`, which writes files and commits their rows as its last fallible step. If it fails,
- * every path that it allocated is deleted; otherwise only those in the temporary directory are.
+ * Runs `action`, which writes files and commits their rows. If it fails, every allocated path that
+ * no row references is deleted; otherwise only those in the temporary directory are.
  */
 export async function withNewFiles<Result>(
   library: Library,
@@ -58,7 +67,9 @@ export async function withNewFiles<Result>(
       return path;
     });
   } catch (error) {
-    await discardFiles(library, permanentPaths);
+    const referencedNames = getReferencedNames(library);
+    const orphanPaths = permanentPaths.filter((path) => !referencedNames.has(getBaseName(path)));
+    await discardFiles(library, orphanPaths);
     throw error;
   } finally {
     await discardFiles(library, temporaryPaths);

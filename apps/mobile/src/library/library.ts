@@ -3,6 +3,7 @@ import type { Database } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import type { KeyedQueue } from './keyedQueue';
 import type { PasswordStore } from './passwordStore';
+import type { RowChange } from './rowChanges';
 import type { LibraryStore } from './store';
 
 /** The state that every library operation takes as its first argument. */
@@ -15,4 +16,6 @@ export interface Library {
   passwords: PasswordStore;
   /** Serializes the operations on a document, with its id as the key. */
   queue: KeyedQueue;
+  /** The changes of a transaction that reported failure, until its outcome has been read back. */
+  unconfirmedChanges: readonly RowChange[];
 }

@@ -1,6 +1,20 @@
+import { commitChanges } from './commitChanges';
 import { getDocument } from './documents';
 import { closePdf } from './files';
 import type { Library } from './library';
+import { putRow } from './rowChanges';
+
+/** Never rejects, so that a full disk does not prevent reading. The next unlock repeats it. */
+async function savePageCount(
+  library: Library,
+  documentId: string,
+  pageCount: number,
+): Promise<void> {
+  const fields = { pageCount, isPageCountUnknown: undefined };
+  await commitChanges(library, () => [
+    putRow('documents', { ...getDocument(library, documentId), ...fields }),
+  ]).catch(() => undefined);
+}
 
 /** Keeps `password` in memory if it opens the document. Throws `incorrect_password` otherwise. */
 export function unlockDocument(
@@ -9,8 +23,10 @@ export function unlockDocument(
   password: string,
 ): Promise<void> {
   return library.queue.runExclusive([documentId], async () => {
-    const inputFile = { path: getDocument(library, documentId).filePath, password };
-    await library.engine.call('inspectDocument', { inputFile }, { priority: 'high' });
+    const { filePath, isPageCountUnknown } = getDocument(library, documentId);
+    const inputFile = { path: filePath, password };
+    const info = await library.engine.call('inspectDocument', { inputFile }, { priority: 'high' });
+    if (isPageCountUnknown) await savePageCount(library, documentId, info.pageCount);
     library.passwords.setPassword(documentId, password);
   });
 }

@@ -32,8 +32,7 @@ async function checkIsFirstStart({ fileSystem }: Platform): Promise<void> {
   }
 }
 
-async function initializeDatabase(platform: Platform, database: Database): Promise<void> {
-  await checkIsFirstStart(platform);
+export async function initializeDatabase(platform: Platform, database: Database): Promise<void> {
   const settingsChange = putRow('settings', createDefaultSettings(platform));
   await awaitWrite(
     runTransaction(database, async () => {
@@ -49,7 +48,10 @@ async function loadStore(platform: Platform, database: Database): Promise<Librar
     const message = `schemaVersion ${schemaVersion} is above the supported ${SCHEMA_VERSION}`;
     throw new AppError('database_too_new', message);
   }
-  if (schemaVersion === 0) await initializeDatabase(platform, database);
+  if (schemaVersion === 0) {
+    await checkIsFirstStart(platform);
+    await initializeDatabase(platform, database);
+  }
 
   const store = new LibraryStore();
   store.applyChanges(await readRows(database));
@@ -59,16 +61,26 @@ async function loadStore(platform: Platform, database: Database): Promise<Librar
   return store;
 }
 
-async function loadLibrary(platform: Platform, engine: EngineClient): Promise<Library> {
+/** Returns the library that `database` describes. It deletes no file. */
+export async function loadLibrary(
+  platform: Platform,
+  engine: EngineClient,
+  database: Database,
+): Promise<Library> {
+  const store = await loadStore(platform, database);
+  const passwords = new PasswordStore();
+  const queue = new KeyedQueue();
+  return { platform, engine, database, store, passwords, queue, unconfirmedChanges: [] };
+}
+
+async function loadStoredLibrary(platform: Platform, engine: EngineClient): Promise<Library> {
   let database: Database | undefined;
   try {
     const sizeBytes = await platform.fileSystem.getFileSize(DATABASE_PATH);
     // Opening would create the file, and would discard a journal beside an empty one.
     if (sizeBytes === null || sizeBytes === 0) await checkIsFirstStart(platform);
     database = await platform.openDatabase(DATABASE_PATH);
-    const store = await loadStore(platform, database);
-    const passwords = new PasswordStore();
-    return { platform, engine, database, store, passwords, queue: new KeyedQueue() };
+    return await loadLibrary(platform, engine, database);
   } catch (error) {
     await database?.close().catch(() => undefined);
     if (error instanceof AppError) throw error;
@@ -82,7 +94,7 @@ async function loadLibrary(platform: Platform, engine: EngineClient): Promise<Li
  * no file has been changed.
  */
 export async function openLibrary(platform: Platform, engine: EngineClient): Promise<Library> {
-  const library = await loadLibrary(platform, engine);
+  const library = await loadStoredLibrary(platform, engine);
   await cleanUpStorage(library);
   return library;
 }

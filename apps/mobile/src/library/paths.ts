@@ -5,6 +5,9 @@ const BACKUP_DIRECTORY = 'library';
 
 export const DATABASE_PATH = `${BACKUP_DIRECTORY}/library.db`;
 
+/** Holds the databases that a rebuild has replaced. Cleanup does not visit it. */
+export const RETAINED_DATABASE_DIRECTORY = `${BACKUP_DIRECTORY}/retained`;
+
 export const DIRECTORIES = {
   documents: `${BACKUP_DIRECTORY}/documents`,
   thumbnails: `${BACKUP_DIRECTORY}/thumbnails`,
@@ -27,4 +30,9 @@ export function generateFilePath(
 /** Returns the last segment of `path`, which identifies a stored file in any directory. */
 export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Returns the path that the stored file at `path` has in another directory. */
+export function changeDirectory(path: string, directoryName: DirectoryName): string {
+  return `${DIRECTORIES[directoryName]}/${getBaseName(path)}`;
 }

@@ -7,9 +7,9 @@ import type { Library } from './library';
 import type { DocumentRow } from './schema';
 import { writeThumbnail } from './thumbnails';
 
-type FileFields = Pick<
+export type FileFields = Pick<
   DocumentRow,
-  'filePath' | 'pageCount' | 'sizeBytes' | 'isProtected' | 'thumbnailPath'
+  'filePath' | 'pageCount' | 'isPageCountUnknown' | 'sizeBytes' | 'isProtected' | 'thumbnailPath'
 >;
 
 /** Returns the size of the PDF without loading it. Throws if it is empty or past the limit. */

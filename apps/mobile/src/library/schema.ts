@@ -25,7 +25,7 @@ const pdfFileShape = {
   sizeBytes: z.int().nonnegative(),
 };
 
-const documentSchema = z.object({
+export const documentSchema = z.object({
   id: idSchema,
   name: z.string().min(1),
   ...pdfFileShape,
@@ -39,6 +39,8 @@ const documentSchema = z.object({
   isPageCountUnknown: z.literal(true).optional(),
   /** Set from the fallback to an earlier version until the user has been told of it. */
   hasLostEdit: z.literal(true).optional(),
+  /** The id in its backup of the file at `filePath`. It does not apply to any later file. */
+  restoredFile: z.object({ filePath: relativePathSchema, fileId: idSchema }).optional(),
 });
 
 const annotationSchema = annotationContentSchema.extend({
@@ -47,7 +49,7 @@ const annotationSchema = annotationContentSchema.extend({
   createdAt: timestampSchema,
 });
 
-const signatureSchema = z.object({
+export const signatureSchema = z.object({
   id: idSchema,
   /** SVG path data, not a file path. */
   svgPath: z.string().min(1),
@@ -67,7 +69,7 @@ const conversionJobSchema = z.object({
   startedAt: timestampSchema,
 });
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   id: z.literal(SETTINGS_ROW_ID),
   defaultPageSize: pageSizeSchema,
   jpgQuality: z.int().min(MIN_JPG_QUALITY).max(MAX_JPG_QUALITY),

@@ -11,14 +11,15 @@ export async function configureConnection(database: Database): Promise<void> {
   await database.executeSql('PRAGMA synchronous = EXTRA');
 }
 
-export async function runTransaction(
+export async function runTransaction<Result>(
   database: Database,
-  action: () => Promise<void>,
-): Promise<void> {
+  action: () => Promise<Result>,
+): Promise<Result> {
   try {
     await database.executeSql('BEGIN IMMEDIATE');
-    await action();
+    const result = await action();
     await database.executeSql('COMMIT');
+    return result;
   } catch (error) {
     // ROLLBACK fails if SQLite has already rolled back, as it may after SQLITE_FULL.
     await database.executeSql('ROLLBACK').catch(() => undefined);
@@ -53,6 +54,17 @@ export async function writeRows(database: Database, changes: readonly RowChange[
       );
     }
   }
+}
+
+/** Returns whether `change` is committed. Rejects if an earlier transaction is still open. */
+export async function isChangeCommitted(
+  database: Database,
+  { tableName, id, row }: RowChange,
+): Promise<boolean> {
+  const [record] = await runTransaction(database, () =>
+    database.executeSql(`SELECT json FROM ${tableName} WHERE id = ?`, [id]),
+  );
+  return (record?.json ?? 'null') === JSON.stringify(row);
 }
 
 /** Returns every row in insertion order. Throws if the file is damaged or a row is invalid. */

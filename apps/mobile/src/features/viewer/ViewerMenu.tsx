@@ -10,6 +10,7 @@ import { useExportActions } from '../documents/useExportActions';
 import { RenameSheet } from '../files/RenameSheet';
 import { useShowOutline } from '../reading/useShowOutline';
 import { useToolMenuItems } from '../tools/useToolMenuItems';
+import { useVersionMenuItems } from '../versions/useVersionMenuItems';
 import type { DocumentSource } from './useDocumentSource';
 import type { PageViewController } from './usePageView';
 
@@ -36,6 +37,7 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
   const { saveToDevice } = useExportActions();
   const showOutline = useShowOutline(inputFile, controller);
   const getToolMenuItems = useToolMenuItems();
+  const getVersionMenuItems = useVersionMenuItems();
   const runTask = useTask();
 
   function showRenameSheet(): void {
@@ -60,6 +62,7 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
     { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
     { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
     ...getToolMenuItems(document, MENU_TOOL_IDS),
+    ...getVersionMenuItems(document.id),
   ];
   return (
     <IconButton
