@@ -5,7 +5,7 @@ import { getDocument } from './documents';
 import { requireFileSize, withNewFiles, type AllocatePath } from './files';
 import { getFlattenedFile } from './flattenedCopy';
 import type { Library } from './library';
-import { createNameAllocator, getExportFileName } from './names';
+import { createPdfNameAllocator } from './names';
 
 export interface ShareOptions extends CallOptions {
   /** Called when the files are ready, before the share sheet opens. */
@@ -18,9 +18,7 @@ function createExportPreparer(
   allocatePath: AllocatePath,
   signal?: AbortSignal,
 ): (documentId: string) => Promise<ExportedFile> {
-  const allocateFileName = createNameAllocator([], (name, suffix) =>
-    getExportFileName(name, `${suffix}.pdf`),
-  );
+  const allocateFileName = createPdfNameAllocator();
   return async (documentId) => {
     const { name, filePath } = getDocument(library, documentId);
     await requireFileSize(library, filePath);

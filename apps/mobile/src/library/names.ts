@@ -79,3 +79,8 @@ export function getExportFileName(name: string, suffix: string): string {
   }
   return stem.trimEnd() + suffix;
 }
+
+/** Returns a function that turns each document name into a distinct file name for other apps. */
+export function createPdfNameAllocator(): (name: string) => string {
+  return createNameAllocator([], (name, suffix) => getExportFileName(name, `${suffix}.pdf`));
+}
