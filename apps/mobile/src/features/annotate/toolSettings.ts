@@ -7,7 +7,7 @@ export const TOOLS = [
   { name: 'note', label: 'Note', icon: 'comment-text-outline' },
   { name: 'eraser', label: 'Eraser', icon: 'eraser' },
 ] as const;
-export type ToolName = (typeof TOOLS)[number]['name'];
+type ToolName = (typeof TOOLS)[number]['name'];
 
 export const HIGHLIGHT_COLORS = [
   { label: 'Yellow', value: '#FFE600' },

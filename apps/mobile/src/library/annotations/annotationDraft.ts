@@ -2,7 +2,7 @@ import { deleteDraft, readDraft, saveDraft, type DraftKey } from '../drafts';
 import type { Library } from '../library';
 import { annotationChangesSchema, hasChanges, type AnnotationChanges } from './annotationChanges';
 
-export interface DraftWriter {
+interface DraftWriter {
   /** Replaces any changes that are still waiting for an earlier write. */
   scheduleWrite(changes: AnnotationChanges): void;
   /** Resolves when no write is running or waiting. Never rejects. */

@@ -13,7 +13,7 @@ import { createDraftWriter, readAnnotationDraft } from './annotationDraft';
 import { createHistory, pushState, redoStep, undoStep, type History } from './history';
 import { flattenDocument, saveAnnotations } from './saveAnnotations';
 
-export interface SessionState {
+interface SessionState {
   /** Includes the previewed annotation. */
   annotations: Annotations;
   unsavedChanges: AnnotationChanges;

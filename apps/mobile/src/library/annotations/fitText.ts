@@ -16,7 +16,7 @@ const MIN_WRAP_WIDTH_EM = 10;
 export type TextProblem =
   { code: 'unsupported_characters'; characters: string[] } | { code: 'too_long' | 'exceeds_page' };
 
-export type FitResult<Annotation> = { annotation: Annotation } | { problem: TextProblem };
+type FitResult<Annotation> = { annotation: Annotation } | { problem: TextProblem };
 
 /** Validates the text, and resizes a text box to it from its upright top left corner. */
 export async function fitText<Annotation extends AnnotationContent>(

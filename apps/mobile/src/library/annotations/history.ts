@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEP_COUNT = 50;
+const MAX_UNDO_STEP_COUNT = 50;
 
 export interface History<State> {
   /** Oldest first. */
