@@ -1,12 +1,14 @@
 import { AppError, MAX_IMAGE_COUNT, type imageMethods } from '@paperdesk/contracts';
-import { getUprightSize } from '@paperdesk/pdf/images/orientation';
 import { serializeImagePages } from '@paperdesk/pdf/images/serializeImagePages';
 
-import { withDecodedImage } from '../images/decodeImage';
-import { encodePreview } from '../images/encodeJpeg';
+import { estimateSize } from '../images/estimateSize';
 import { generateImagePages } from '../images/imagePages';
 import { readImage } from '../images/readImage';
+import { renderPreview } from '../images/renderPreview';
 import type { Handlers } from '../requestContext';
+import { getScanSize } from '../scan/scanImage';
+
+const THUMBNAIL_LENGTH_PIXELS = 512;
 
 export const imageHandlers: Handlers<keyof typeof imageMethods> = {
   async createFromImages(params, context) {
@@ -18,10 +20,13 @@ export const imageHandlers: Handlers<keyof typeof imageMethods> = {
     return { sizeBytes: await context.writeFile(params.outputPath, chunks) };
   },
 
-  async createImagePreview({ imagePath, outputPath }, context) {
+  async estimatePdfSize(params, context) {
+    return { sizeBytes: await estimateSize(params, context) };
+  },
+
+  async createImagePreview({ imagePath, scan, outputPath }, context) {
     const file = await readImage(imagePath, context);
-    const jpeg = await withDecodedImage(file, (bitmap) => encodePreview(bitmap, file.orientation));
-    await context.writeFile(outputPath, [jpeg]);
-    return getUprightSize(file, file.orientation);
+    await context.writeFile(outputPath, [await renderPreview(file, scan, THUMBNAIL_LENGTH_PIXELS)]);
+    return getScanSize(file, scan);
   },
 };

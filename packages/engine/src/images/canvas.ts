@@ -1,6 +1,6 @@
+import { IMAGE_MIME_TYPES } from '@paperdesk/contracts';
 import type { Size } from '@paperdesk/geometry';
-
-const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' };
+import type { Orientation } from '@paperdesk/pdf/images/orientation';
 
 /** iOS limits the total canvas memory and frees a discarded canvas late, so there is only one. */
 const canvas = document.createElement('canvas');
@@ -29,17 +29,31 @@ export function withCanvas<Result>(
 /** Returns, as base64, an image file of what `drawContent` draws. `jpgQuality` is from 1 to 100. */
 export function encodeDrawing(
   size: Size,
-  { imageFormat, jpgQuality }: { imageFormat: keyof typeof MIME_TYPES; jpgQuality: number },
+  { imageFormat, jpgQuality }: { imageFormat: keyof typeof IMAGE_MIME_TYPES; jpgQuality: number },
   drawContent: (context: CanvasRenderingContext2D) => void,
 ): string {
   return withCanvas(size, (context) => {
     drawContent(context);
     // `toBlob` waits for idle time, which a hidden page may not get.
-    const dataUrl = canvas.toDataURL(MIME_TYPES[imageFormat], jpgQuality / 100);
-    const prefix = `data:${MIME_TYPES[imageFormat]};base64,`;
+    const dataUrl = canvas.toDataURL(IMAGE_MIME_TYPES[imageFormat], jpgQuality / 100);
+    const prefix = `data:${IMAGE_MIME_TYPES[imageFormat]};base64,`;
     if (!dataUrl.startsWith(prefix)) {
       throw new Error(`encoding ${size.width}x${size.height} pixels failed`);
     }
     return dataUrl.slice(prefix.length);
   });
+}
+
+/** Draws `bitmap`, turned by `orientation`, over the rectangle from the origin to `size`. */
+export function drawUpright(
+  context: CanvasRenderingContext2D,
+  bitmap: ImageBitmap,
+  orientation: Orientation,
+  size: Size,
+): void {
+  // An orientation has y upward and a canvas has y downward, hence the two reflections.
+  context.transform(size.width, 0, 0, -size.height, 0, size.height);
+  context.transform(...orientation);
+  context.transform(1, 0, 0, -1, 0, 1);
+  context.drawImage(bitmap, 0, 0, 1, 1);
 }

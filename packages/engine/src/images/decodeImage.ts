@@ -2,6 +2,18 @@ import { AppError } from '@paperdesk/contracts';
 
 import type { ImageFile } from './readImage';
 
+/** Runs `useBitmap` and then releases `bitmap`. */
+export async function withBitmap<Result>(
+  bitmap: ImageBitmap,
+  useBitmap: (bitmap: ImageBitmap) => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await useBitmap(bitmap);
+  } finally {
+    bitmap.close();
+  }
+}
+
 /** Runs `useBitmap` on the pixels as stored, before the orientation, and then releases them. */
 export async function withDecodedImage<Result>(
   { path, fileChunks, mimeType }: ImageFile,
@@ -13,9 +25,5 @@ export async function withDecodedImage<Result>(
       cause,
     });
   });
-  try {
-    return await useBitmap(bitmap);
-  } finally {
-    bitmap.close();
-  }
+  return withBitmap(bitmap, useBitmap);
 }

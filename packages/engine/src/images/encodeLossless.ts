@@ -35,6 +35,11 @@ function readStrip(bitmap: ImageBitmap, top: number): ImageData {
   });
 }
 
+export async function deflateStream(stream: ReadableStream<BufferSource>): Promise<Bytes> {
+  const deflatedStream = stream.pipeThrough(new CompressionStream('deflate'));
+  return new Uint8Array(await new Response(deflatedStream).arrayBuffer());
+}
+
 /** Composites `bitmap` on white, the color of the page, and compresses it without loss. */
 export async function encodeLossless(bitmap: ImageBitmap): Promise<EmbeddableImage> {
   const { width, height } = bitmap;
@@ -46,7 +51,6 @@ export async function encodeLossless(bitmap: ImageBitmap): Promise<EmbeddableIma
       if (top >= height) controller.close();
     },
   });
-  const deflatedRows = rows.pipeThrough(new CompressionStream('deflate'));
-  const chunks = [new Uint8Array(await new Response(deflatedRows).arrayBuffer())];
+  const chunks = [await deflateStream(rows)];
   return { width, height, compression: 'png', chunks, bitsPerComponent: 8, componentCount: 3 };
 }

@@ -6,24 +6,45 @@ import { encodeLossless } from './encodeLossless';
 
 const JPG_QUALITY = 85;
 /** In text and drawings, at least this fraction of the pixels equal the one to their left. */
-const MIN_FLAT_FRACTION = 0.8;
+const MIN_FLAT_FRACTION = 0.7;
 
-function isPhotographic({ pixels, width, height }: PageBitmap): boolean {
-  const colors = new Uint32Array(pixels.buffer, pixels.byteOffset, width * height);
-  let flatCount = 0;
-  for (let index = 1; index < colors.length; index++) {
-    if (colors[index] === colors[index - 1]) flatCount++;
+function classifyPixels({ pixels, width, height }: PageBitmap): {
+  isFlat: boolean;
+  isGray: boolean;
+} {
+  let [flatCount, previousColor, channelDifferences] = [0, 0, 0];
+  for (const color of new Int32Array(pixels.buffer, pixels.byteOffset, width * height)) {
+    if (color === previousColor) flatCount++;
+    channelDifferences |= (color ^ (color >> 8)) & 0xffff;
+    previousColor = color;
   }
-  return flatCount < MIN_FLAT_FRACTION * colors.length;
+  return {
+    isFlat: flatCount >= MIN_FLAT_FRACTION * width * height,
+    isGray: channelDifferences === 0,
+  };
+}
+
+/** Each row starts with 0, which is the PNG filter None. It compresses text best. */
+async function encodeGray({ pixels, width, height }: PageBitmap): Promise<EmbeddableImage> {
+  const rows = new Uint8Array(height * (1 + width));
+  for (let y = 0; y < height; y++) {
+    for (let index = y * width; index < (y + 1) * width; index++) {
+      rows[index + y + 1] = pixels[4 * index] ?? 0;
+    }
+  }
+  const deflatedRows = new Blob([rows]).stream().pipeThrough(new CompressionStream('deflate'));
+  const chunks = [new Uint8Array(await new Response(deflatedRows).arrayBuffer())];
+  return { width, height, compression: 'png', chunks, bitsPerComponent: 8, componentCount: 1 };
 }
 
 /** Compresses a rendered page: scans and photographs as JPEG, and anything else without loss. */
 export async function encodePageBitmap(page: PageBitmap): Promise<EmbeddableImage> {
   const { width, height } = page;
-  const usesJpeg = isPhotographic(page);
+  const { isFlat, isGray } = classifyPixels(page);
+  if (isFlat && isGray) return encodeGray(page);
   const bitmap = await createImageBitmap(new ImageData(page.pixels.slice(), width, height));
   try {
-    if (!usesJpeg) return await encodeLossless(bitmap);
+    if (isFlat) return await encodeLossless(bitmap);
     const chunks = [encodeJpeg(bitmap, JPG_QUALITY)];
     return { width, height, compression: 'jpeg', chunks, bitsPerComponent: 8, componentCount: 3 };
   } finally {

@@ -10,7 +10,7 @@ export type Orientation = Matrix;
 
 export const EXIF_PREFIX = 'Exif\0';
 
-const UPRIGHT: Orientation = [1, 0, 0, 1, 0, 0];
+export const UPRIGHT: Orientation = [1, 0, 0, 1, 0, 0];
 const CLOCKWISE_QUARTER_TURN: Orientation = [0, -1, 1, 0, 0, 1];
 const EXIF_ORIENTATIONS: Record<number, Orientation> = {
   1: UPRIGHT,

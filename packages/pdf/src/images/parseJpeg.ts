@@ -75,6 +75,11 @@ function readColorProfile(
   return isUsableProfile(chunks, componentCount) ? chunks : undefined;
 }
 
+/** `chunks` must come from `parseJpeg`, which returns one for each segment. */
+export function removeColorProfile(chunks: readonly Bytes[]): Bytes[] {
+  return chunks.filter((chunk) => chunk[1] !== APPLICATION_SEGMENTS.colorProfile.marker);
+}
+
 /** Keeps an allowlist of segments: those that determine the pixels and their colors. */
 export function parseJpeg(bytes: Bytes): SourceImage & { embeddable: EmbeddableImage } {
   const segments = readJpegSegments(bytes);
