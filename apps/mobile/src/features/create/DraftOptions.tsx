@@ -8,6 +8,7 @@ import { errorMessages } from '../../ui/errorMessages';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { FileSizeOptions } from './FileSizeOptions';
 import { useEditDraft } from './useImageDraft';
 
 export const PAGE_SIZE_OPTIONS: { value: PageSize; label: string }[] = [
@@ -49,6 +50,7 @@ export function DraftOptions({ draft, nameFieldRef }: DraftOptionsProps): ReactE
           onChange={(marginPoints) => editDraft(() => ({ marginPoints }))}
         />
       )}
+      <FileSizeOptions draft={draft} />
       <TextField
         ref={nameFieldRef}
         label="Name"

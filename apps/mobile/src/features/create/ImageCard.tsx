@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { moveImage, removeImage, rotateImage } from '../../library/images/draftEdits';
 import type { DraftImage } from '../../library/images/imageDraft';
+import { useStackNavigation } from '../../navigation/routes';
 import { FileTab } from '../../ui/FileTab';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -18,7 +19,7 @@ import { useEditDraft } from './useImageDraft';
 export const DRAG_DELAY_MS = 250;
 
 /** All values are primitive, so an edit renders only the cards that it changes. */
-interface ImageCardProps extends DraftImage, ImageLayoutOptions {
+interface ImageCardProps extends Omit<DraftImage, 'scan'>, ImageLayoutOptions {
   pageIndex: number;
   pageCount: number;
 }
@@ -31,6 +32,7 @@ export const ImageCard = memo(function ImageCard({
   ...image
 }: ImageCardProps): ReactElement {
   const colors = useColors();
+  const navigation = useStackNavigation();
   const dialogs = useDialogs();
   const editDraft = useEditDraft();
   const pageNumber = pageIndex + 1;
@@ -78,6 +80,17 @@ export const ImageCard = memo(function ImageCard({
           <PagePreview image={image} pageSize={pageSize} marginPoints={marginPoints} />
         </View>
       </Touchable>
+      <Touchable
+        accessibilityLabel={`Scan page ${pageNumber}`}
+        accessibilityHint="Crops and straightens the page, and removes shadows"
+        onPress={() => navigation.navigate('Scan', { imageId: path })}
+        style={[styles.scanButton, { backgroundColor: colors.chrome, borderColor: colors.border }]}
+      >
+        <Icon name="crop" size={20} />
+        <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          Scan
+        </Text>
+      </Touchable>
       <View
         style={[styles.actions, { backgroundColor: colors.chrome, borderColor: colors.border }]}
       >
@@ -102,6 +115,13 @@ export const ImageCard = memo(function ImageCard({
 const styles = StyleSheet.create({
   tabContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   preview: { padding: spacing.sm, paddingBottom: 0, borderTopRightRadius: CORNER_RADIUS },
+  scanButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderBottomWidth: 1,
+  },
   actions: {
     flexDirection: 'row',
     borderBottomWidth: EDGE_WIDTH,

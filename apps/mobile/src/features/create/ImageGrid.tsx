@@ -32,7 +32,11 @@ export function ImageGrid({ draft, scrollableRef }: ImageGridProps): ReactElemen
   const renderItem = useCallback<SortableGridRenderItem<DraftImage>>(
     ({ item, index }) => (
       <ImageCard
-        {...item}
+        path={item.path}
+        previewPath={item.previewPath}
+        width={item.width}
+        height={item.height}
+        rotationDegrees={item.rotationDegrees}
         pageIndex={index}
         pageCount={pageCount}
         pageSize={pageSize}

@@ -21,9 +21,12 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
     async (files, task) => {
       const previousCount = countDraftImages(library);
       task.showProgress('Adding photos', { isCancellable: true });
-      const { addedCount, rejectedFiles, excessCount } = await addDraftImages(library, files, task);
+      const result = await addDraftImages(library, files, task);
+      const { addedCount, hasProposedCrop, rejectedFiles, excessCount } = result;
       if (addedCount > 0 || excessCount > 0) navigation.navigate('ImageArrange');
-      if (addedCount > 0 && previousCount > 0) {
+      if (hasProposedCrop) {
+        showToast(`Page ${previousCount + addedCount} was cropped. Tap Scan to adjust.`);
+      } else if (addedCount > 0 && previousCount > 0) {
         showToast(`${formatCount(addedCount, 'photo')} added after page ${previousCount}`);
       }
       for (const { error } of rejectedFiles) reportError(error);

@@ -1,6 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { countDraftImages, discardImageDraft } from '../../library/images/imageDraft';
+import {
+  recoverCameraShots,
+  storeCameraShot,
+  withCameraShots,
+} from '../../library/images/cameraShots';
+import {
+  countDraftImages,
+  discardImageDraft,
+  readImageDraft,
+} from '../../library/images/imageDraft';
 import { withStagedFiles } from '../../library/images/stagedFiles';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
@@ -29,14 +38,27 @@ export function useDraftRecovery(): void {
       confirmLabel: 'Continue',
       cancelLabel: 'Later',
     });
-    if (shouldContinue) navigation.navigate('ImageArrange');
+    if (!shouldContinue) return;
+    navigation.navigate('ImageArrange');
+    const draft = readImageDraft(library);
+    const image = draft?.images.find(({ path }) => path === draft.unfinishedScan?.imagePath);
+    if (image) navigation.navigate('Scan', { imageId: image.path });
   }
 
   const recoverDraft = useEffectEvent(() =>
     runTask(async (task) => {
       const photos = await platform.imagePicker.getPendingPhotos();
-      if (photos.length === 0) return offerDraft();
-      await withStagedFiles(library, photos, (files) => arrangeImages(files, task));
+      const shots = await recoverCameraShots(library);
+      if (photos.length + shots.length === 0) return offerDraft();
+      // Android does not say which picker a pending result is from. Only a single photo can be a shot.
+      const [photo, ...otherPhotos] = photos;
+      if (otherPhotos.length > 0) {
+        await withStagedFiles(library, photos, (files) => arrangeImages(files, task));
+      } else if (photo) {
+        shots.push(await storeCameraShot(library, photo));
+      }
+      if (shots.length > 0)
+        await withCameraShots(library, shots, (files) => arrangeImages(files, task));
     }),
   );
   useEffect(() => recoverDraft(), []);

@@ -1,4 +1,5 @@
 import { getRemainingImageCount } from '../../library/images/addDraftImages';
+import { storeCameraShot, withCameraShots } from '../../library/images/cameraShots';
 import { withStagedFiles } from '../../library/images/stagedFiles';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
@@ -26,6 +27,10 @@ export function usePhotoToPdf(): (source: PhotoSource) => void {
       const photos = await pickPhotos(source, remainingCount);
       if (photos.length === 0) return;
       task.showProgress('Adding photos');
-      await withStagedFiles(library, photos, (files) => arrangeImages(files, task));
+      if (source === 'photos') {
+        return withStagedFiles(library, photos, (files) => arrangeImages(files, task));
+      }
+      const shots = await Promise.all(photos.map((photo) => storeCameraShot(library, photo)));
+      await withCameraShots(library, shots, (files) => arrangeImages(files, task));
     });
 }

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { getSettings } from '../../library/settings';
 import type { PickedFile } from '../../platform/pickers';
 import { useServices } from '../../services/services';
-import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useExplainPermission } from '../documents/useExplainPermission';
 
 export type PhotoSource = 'photos' | 'camera';
 
@@ -26,7 +26,7 @@ const PERMISSION_EXPLANATIONS = {
  */
 export function usePickPhotos(): (source: PhotoSource, maxCount: number) => Promise<PickedFile[]> {
   const { library, platform } = useServices();
-  const dialogs = useDialogs();
+  const explainPermission = useExplainPermission();
   return useCallback(
     async (source, maxCount) => {
       const result = await (source === 'photos'
@@ -34,15 +34,10 @@ export function usePickPhotos(): (source: PhotoSource, maxCount: number) => Prom
         : platform.imagePicker.takePhoto(getSettings(library).jpgQuality));
       if (result.status === 'picked') return result.files;
       if (result.status === 'permission_denied') {
-        const shouldOpenSettings = await dialogs.confirmAction({
-          ...PERMISSION_EXPLANATIONS[source],
-          confirmLabel: 'Open Settings',
-          cancelLabel: 'Not now',
-        });
-        if (shouldOpenSettings) await platform.openSystemSettings();
+        await explainPermission(PERMISSION_EXPLANATIONS[source]);
       }
       return [];
     },
-    [library, platform, dialogs],
+    [library, platform, explainPermission],
   );
 }

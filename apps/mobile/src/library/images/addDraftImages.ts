@@ -9,6 +9,8 @@ import type { DetectedFile } from './stagedFiles';
 
 interface AdditionResult {
   addedCount: number;
+  /** True if a camera shot was cropped to its page. */
+  hasProposedCrop: boolean;
   rejectedFiles: RejectedFile[];
   /** The number of files at the end of the selection that were over the image limit. */
   excessCount: number;
@@ -37,6 +39,7 @@ export function addDraftImages(
       await editImageDraft(library, (draft) => ({ images: [...draft.images, ...newImages] }));
     }
     const excessCount = files.length - allowedFiles.length;
-    return { addedCount: newImages.length, rejectedFiles, excessCount };
+    const hasProposedCrop = newImages.some(({ scan }) => scan?.corners);
+    return { addedCount: newImages.length, hasProposedCrop, rejectedFiles, excessCount };
   });
 }

@@ -22,9 +22,14 @@ export function createDocumentFromDraft(
       getChanges: () => [deleteRow('drafts', IMAGE_DRAFT_ID)],
     };
     const params = {
-      images: draft.images.map(({ path, rotationDegrees }) => ({ path, rotationDegrees })),
+      images: draft.images.map(({ path, scan, rotationDegrees }) => ({
+        path,
+        scan,
+        rotationDegrees,
+      })),
       pageSize: draft.pageSize,
       marginPoints: draft.marginPoints,
+      preset: draft.preset,
       jpgQuality: getSettings(library).jpgQuality,
     };
     const writeFile = (outputPath: string): Promise<unknown> =>

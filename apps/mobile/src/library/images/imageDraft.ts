@@ -1,4 +1,10 @@
-import { pageSizeSchema, relativePathSchema, rotationDegreesSchema } from '@paperdesk/contracts';
+import {
+  pageSizeSchema,
+  qualityPresetSchema,
+  relativePathSchema,
+  rotationDegreesSchema,
+  scanSettingsSchema,
+} from '@paperdesk/contracts';
 import { z } from 'zod';
 
 import { deleteDraft, getDraftId, readDraft, saveDraft, type DraftKey } from '../drafts';
@@ -8,13 +14,17 @@ import { getSettings } from '../settings';
 const DRAFT_KEY: DraftKey = { kind: 'images', documentId: null };
 export const IMAGE_DRAFT_ID = getDraftId(DRAFT_KEY);
 
-/** `path` identifies the image within the draft. */
+/** `path` identifies the image and is the unmodified photo. The preview and size include `scan`. */
 const draftImageSchema = z.object({
   path: relativePathSchema,
   previewPath: relativePathSchema,
   width: z.int().positive(),
   height: z.int().positive(),
   rotationDegrees: rotationDegreesSchema,
+  /** Absent until a crop has been proposed or chosen. */
+  scan: scanSettingsSchema.optional(),
+  /** Where a camera shot was stored first, so that its recovery does not add it twice. */
+  shotPath: z.string().optional(),
 });
 export type DraftImage = z.infer<typeof draftImageSchema>;
 
@@ -24,6 +34,9 @@ const imageDraftSchema = z.object({
   name: z.string(),
   pageSize: pageSizeSchema,
   marginPoints: z.literal([0, 18, 36]),
+  preset: qualityPresetSchema.nullable().default(null),
+  /** The changes on the Scan screen that have been neither applied nor discarded. */
+  unfinishedScan: z.object({ imagePath: relativePathSchema, scan: scanSettingsSchema }).optional(),
 });
 /** The photos and options of a PDF that has not been created yet. There is at most one. */
 export type ImageDraft = z.infer<typeof imageDraftSchema>;
@@ -57,6 +70,7 @@ export function editImageDraft(library: Library, edit: DraftEdit): Promise<void>
       name: getDefaultScanName(new Date()),
       pageSize: getSettings(library).defaultPageSize,
       marginPoints: 0,
+      preset: null,
     };
     const draft = { ...currentDraft, ...edit(currentDraft) };
     const filePaths = draft.images.flatMap(({ path, previewPath }) => [path, previewPath]);

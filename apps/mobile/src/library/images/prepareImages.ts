@@ -1,19 +1,15 @@
-import { AppError } from '@paperdesk/contracts';
+import { AppError, type ScanSettings } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
 import { throwIfAborted } from '../cancellation';
 import { awaitWrite, discardFiles, requireFileSize, type AllocatePath } from '../files';
 import type { Library } from '../library';
 import { getSettings } from '../settings';
+import type { DraftImage } from './imageDraft';
 import type { DetectedFile } from './stagedFiles';
 
-/** A JPEG, PNG or WebP file that the engine has decoded. The size is upright, in pixels. */
-interface PreparedImage {
-  path: string;
-  previewPath: string;
-  width: number;
-  height: number;
-}
+/** A JPEG, PNG or WebP file that the engine has decoded. */
+type PreparedImage = Omit<DraftImage, 'rotationDegrees'>;
 
 export interface RejectedFile {
   name: string;
@@ -36,21 +32,34 @@ async function convertHeic(library: Library, heicPath: string, jpegPath: string)
   }
 }
 
+/** A failed detection proposes the whole image, because it must not cost the user the shot. */
+async function proposeScan(
+  { engine }: Library,
+  imagePath: string,
+  signal: AbortSignal | undefined,
+): Promise<ScanSettings> {
+  const result = await engine.call('detectCorners', { imagePath }, { signal }).catch(() => null);
+  return { corners: result?.corners ?? null, filter: 'original' };
+}
+
 async function prepareImage(
   library: Library,
-  { path: stagedPath, imageFormat }: DetectedFile,
+  { path: stagedPath, imageFormat, isCameraShot }: DetectedFile,
   allocatePath: AllocatePath,
   signal: AbortSignal | undefined,
 ): Promise<PreparedImage> {
   if (imageFormat === null) throw new AppError('unreadable_image', `${stagedPath} is no image`);
   const path = allocatePath('drafts', imageFormat === 'heic' ? 'jpeg' : imageFormat);
   const previewPath = allocatePath('drafts', 'jpeg');
+  const { fileSystem } = library.platform;
   try {
     if (imageFormat === 'heic') await convertHeic(library, stagedPath, path);
-    else await awaitWrite(library.platform.fileSystem.moveFile(stagedPath, path));
-    const params = { imagePath: path, outputPath: previewPath };
+    else if (isCameraShot) await awaitWrite(fileSystem.copyFile(stagedPath, path));
+    else await awaitWrite(fileSystem.moveFile(stagedPath, path));
+    const scan = isCameraShot ? await proposeScan(library, path, signal) : undefined;
+    const params = { imagePath: path, scan, outputPath: previewPath };
     const size = await library.engine.call('createImagePreview', params, { signal });
-    return { path, previewPath, ...size };
+    return { path, previewPath, ...size, ...(isCameraShot && { scan, shotPath: stagedPath }) };
   } catch (error) {
     await discardFiles(library, [path, previewPath]);
     throw error;

@@ -8,6 +8,13 @@ import type { Library } from '../library';
 export interface DetectedFile extends StagedFile {
   /** Detected by content. Null if the file is not an image. */
   imageFormat: ImageFormat | null;
+  /** A camera shot is copied rather than moved, and gets a proposed crop. */
+  isCameraShot?: boolean;
+}
+
+export async function detectFile({ platform }: Library, file: StagedFile): Promise<DetectedFile> {
+  const header = await platform.fileSystem.readHeader(file.path, IMAGE_HEADER_LENGTH);
+  return { ...file, imageFormat: detectImageFormat(header) };
 }
 
 /**
@@ -25,8 +32,7 @@ export function withStagedFiles<Result>(
     for (const { uri, name } of pickedFiles) {
       const path = allocatePath('temporary', 'bin');
       await awaitWrite(fileSystem.importFile(uri, path));
-      const header = await fileSystem.readHeader(path, IMAGE_HEADER_LENGTH);
-      files.push({ path, name, imageFormat: detectImageFormat(header) });
+      files.push(await detectFile(library, { path, name }));
     }
     return action(files);
   });
