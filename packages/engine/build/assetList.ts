@@ -12,7 +12,7 @@ export const assetList: Record<string, string> = {
   'tesseract-pt.model': '@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz',
 };
 
-/** The scripts that load on first use: entry files under `src` by bundle name. */
+/** The workers' scripts, which load on first use: entry files under `src` by bundle name. */
 export const bundleList: Record<string, string> = {
   encoderWorker: 'export/encoderWorker.ts',
   ocrWorker: 'ocr/ocrWorker.ts',

@@ -7,7 +7,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { build, type BuildOptions } from 'esbuild';
+import { build } from 'esbuild';
 
 import { assetList, bundleList } from './assetList';
 
@@ -19,7 +19,7 @@ const require = createRequire(import.meta.url);
 async function bundleScript(
   entryName: string,
   fileName: string,
-  options: Pick<BuildOptions, 'target' | 'globalName'> = {},
+  target = ['safari16.4', 'chrome110'],
 ): Promise<PageFiles> {
   const { outputFiles } = await build({
     entryPoints: [path.join(packageDirectory, 'src', entryName)],
@@ -27,8 +27,7 @@ async function bundleScript(
     format: 'iife',
     // Emscripten's loaders require these only in Node.
     external: ['fs', 'crypto'],
-    target: ['safari16.4', 'chrome110'],
-    ...options,
+    target,
     // Identifiers stay, because pdf-lib's error messages contain class names.
     minifySyntax: true,
     minifyWhitespace: true,
@@ -67,9 +66,9 @@ function writeMetroAssets(pageFiles: PageFiles): void {
 const scripts = await Promise.all([
   bundleScript('main.ts', 'engine.js'),
   // Android 7 shipped with this WebView.
-  bundleScript('bootstrap.ts', 'bootstrap.js', { target: 'chrome51' }),
+  bundleScript('bootstrap.ts', 'bootstrap.js', ['chrome51']),
   ...Object.entries(bundleList).map(([bundleName, entryName]) =>
-    bundleScript(entryName, `${bundleName}.js`, { globalName: bundleName }),
+    bundleScript(entryName, `${bundleName}.js`),
   ),
 ]);
 const pageFiles: PageFiles = scripts.flat();

@@ -6,8 +6,9 @@ import { foregroundLifecycle } from '@paperdesk/node-host/engineHost';
 import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { findChangedRect, getMeanDifference } from '@paperdesk/test-support/bitmap';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
-import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { writeScannedPdf, writeTextPdf } from '@paperdesk/test-support/scanFixture';
 import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import {
   createQuadrantImage,
@@ -76,4 +77,20 @@ test.each(['jpg', 'png', 'webp'])('WebKit converts a %s image', async (extension
   await engine.call('createFromImages', { images, pageSize: 'Fit', marginPoints: 0, outputPath });
 
   expect(getQuadrantColors(renderWithPoppler(resolvePath(outputPath)))).toEqual(QUADRANT_COLORS);
+});
+
+test('WebKit recognizes a scan and redacts a word of it', async () => {
+  const regions = [{ pageIndex: 0, rect: { x: 178, y: 94, width: 56, height: 22 } }];
+  await writeTextPdf(resolvePath('text.pdf'));
+  await writeScannedPdf(resolvePath('text.pdf'), resolvePath('scan.pdf'));
+
+  await engine.call('recognizeText', { inputFile: { path: 'scan.pdf' }, outputPath: 'ocr.pdf' });
+  await engine.call('redactRegions', {
+    inputFile: { path: 'ocr.pdf' },
+    regions,
+    outputPath: 'redacted.pdf',
+  });
+
+  expect(extractText(resolvePath('ocr.pdf'))).toContain('tenant Margaret Okafor');
+  expect(extractText(resolvePath('redacted.pdf'))).toMatch(/tenant Margaret\s+agrees/);
 });

@@ -2,7 +2,7 @@ import type { Point, Rect } from '@paperdesk/contracts';
 import { clipRect, type Matrix, moveInsidePage, transformPoint } from '@paperdesk/geometry';
 
 import { extractView, type GrayImage } from './grayImage';
-import type { ReadLines, TesseractLine } from './tesseract';
+import type { Layout, ReadLines, TesseractLine } from './tesseract';
 
 /** Text in a wrong orientation is read as words with a confidence near 30. */
 const MIN_CONFIDENCE = 70;
@@ -10,8 +10,10 @@ const MIN_CONFIDENCE = 70;
 const MIN_EVIDENCE_LENGTH = 3;
 const MIN_UPRIGHT_FRACTION = 0.5;
 const SAMPLE_SIDE_PIXELS = 700;
-/** With fewer words, a whole page is cheap to read and a sample would be too small. */
-const MIN_SAMPLED_WORD_COUNT = 30;
+/** With fewer words, a sample would be too small, and block detection may have missed text. */
+const MIN_DENSE_WORD_COUNT = 30;
+/** A sparse reading has no reading order, so it must score this many times as high. */
+const MIN_SPARSE_GAIN = 1.1;
 
 /** Coordinates are pixels from the top left of the image. */
 export interface RecognizedWord {
@@ -80,9 +82,9 @@ function findSampleRect(image: GrayImage, words: readonly RecognizedWord[]): Rec
  * own orientation detection needs its legacy engine and a further model of 10 MB.
  */
 export function recognizeImage(readLines: ReadLines, image: GrayImage): RecognizedWord[] {
-  function readView(rect: Rect, rotationDegrees: number): Reading {
+  function readView(rect: Rect, rotationDegrees: number, layout: Layout): Reading {
     const { view, matrix } = extractView(image, rect, rotationDegrees);
-    const lines = readLines(view);
+    const lines = readLines(view, layout);
     // Tesseract reads some sideways lines, but finds the columns only of an upright page.
     const evidence = lines
       .filter((line) => !isVertical(line))
@@ -92,23 +94,32 @@ export function recognizeImage(readLines: ReadLines, image: GrayImage): Recogniz
     return { words, score: countCharacters(evidence) };
   }
 
-  function findCandidateRotations(words: readonly RecognizedWord[]): number[] {
-    if (words.length < MIN_SAMPLED_WORD_COUNT) return [90, 180, 270];
-    const sampleRect = findSampleRect(image, words);
-    const samples = [0, 90, 180, 270].map((rotationDegrees) => ({
-      rotationDegrees,
-      score: readView(sampleRect, rotationDegrees).score,
-    }));
-    const { rotationDegrees, score } = getMaxBy(samples, (sample) => sample.score);
-    if (score === 0) return [90, 180, 270];
-    return rotationDegrees === 0 ? [] : [rotationDegrees];
+  const imageRect = { x: 0, y: 0, width: image.width, height: image.height };
+
+  function readImage(rotationDegrees: number): Reading {
+    const blocks = readView(imageRect, rotationDegrees, 'blocks');
+    if (blocks.words.length >= MIN_DENSE_WORD_COUNT) return blocks;
+    const sparse = readView(imageRect, rotationDegrees, 'sparse');
+    const isBetter = blocks.words.length === 0 || sparse.score > MIN_SPARSE_GAIN * blocks.score;
+    return isBetter ? sparse : blocks;
   }
 
-  const imageRect = { x: 0, y: 0, width: image.width, height: image.height };
-  const upright = readView(imageRect, 0);
-  if (upright.score > MIN_UPRIGHT_FRACTION * countCharacters(upright.words)) return upright.words;
-  const readings = findCandidateRotations(upright.words).map((rotationDegrees) =>
-    readView(imageRect, rotationDegrees),
-  );
-  return getMaxBy([upright, ...readings], ({ score }) => score).words;
+  /** Returns undefined if `rect` has no confident word in any rotation. */
+  function findRotation(rect: Rect): number | undefined {
+    const candidates = [0, 90, 180, 270].map((rotationDegrees) => ({
+      rotationDegrees,
+      score: readView(rect, rotationDegrees, 'sparse').score,
+    }));
+    const { rotationDegrees, score } = getMaxBy(candidates, (candidate) => candidate.score);
+    return score > 0 ? rotationDegrees : undefined;
+  }
+
+  const upright = readImage(0);
+  const { words } = upright;
+  if (upright.score >= MIN_UPRIGHT_FRACTION * countCharacters(words)) return words;
+  const isDense = words.length >= MIN_DENSE_WORD_COUNT;
+  const sampleRotation = isDense ? findRotation(findSampleRect(image, words)) : undefined;
+  const rotationDegrees = sampleRotation ?? findRotation(imageRect) ?? 0;
+  if (rotationDegrees === 0) return words;
+  return getMaxBy([upright, readImage(rotationDegrees)], ({ score }) => score).words;
 }

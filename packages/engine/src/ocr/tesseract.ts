@@ -28,7 +28,20 @@ export interface TesseractAssets {
   model: Uint8Array<ArrayBuffer>;
 }
 
-export type ReadLines = (image: GrayImage) => TesseractLine[];
+/** `blocks` finds columns and the reading order. `sparse` finds words wherever they are. */
+const SEGMENTATION_MODES = { blocks: '3', sparse: '11' };
+export type Layout = keyof typeof SEGMENTATION_MODES;
+
+/** Sauvola's local threshold reads through shadows, which the default global one turns black. */
+const THRESHOLD_VARIABLES = {
+  thresholding_method: '2',
+  // In inches, at the 70 pixels per inch that Tesseract assumes until it has measured the text.
+  thresholding_window_size: '1.4',
+  // The default of 0.34 loses faded print.
+  thresholding_kfactor: '0.22',
+};
+
+export type ReadLines = (image: GrayImage, layout: Layout) => TesseractLine[];
 
 function encodePgm({ width, height, samples }: GrayImage): Uint8Array {
   const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
@@ -53,10 +66,10 @@ export async function loadTesseract(
   core.FS.writeFile('/model.traineddata', trainedData);
   const api = new core.TessBaseAPI();
   assertSuccess('Init', api.Init('/', 'model'));
-  // Finds columns and blocks, as the command line does. The API's default assumes one block.
-  api.SetVariable('tessedit_pageseg_mode', '3');
+  for (const [name, value] of Object.entries(THRESHOLD_VARIABLES)) api.SetVariable(name, value);
 
-  return (image) => {
+  return (image, layout) => {
+    api.SetVariable('tessedit_pageseg_mode', SEGMENTATION_MODES[layout]);
     core.FS.writeFile('/input', encodePgm(image));
     assertSuccess('SetImageFile', api.SetImageFile(1, 0));
     assertSuccess('Recognize', api.Recognize(null));

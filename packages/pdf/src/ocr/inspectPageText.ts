@@ -2,7 +2,7 @@ import type { Rect } from '@paperdesk/contracts';
 import { getCoveredFraction } from '@paperdesk/geometry';
 
 import type { PdfiumDocument } from '../pdfium/openDocument';
-import { isWhitespace, readPageCharacters, readPlainText } from '../pdfium/pageCharacters';
+import { isWhitespace, readPageCharacters, readPlainText } from './pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { listPageImages } from '../pdfium/pageImages';
 import { withTextPage } from '../pdfium/textPage';

@@ -3,6 +3,7 @@ import type { Point } from '@paperdesk/contracts';
 import type { Matrix } from '@paperdesk/geometry';
 
 import { appendPageContent } from '../document/appendPageContent';
+import { lookupDict, lookupDicts } from '../document/lookup';
 import { readPageGeometry } from '../document/pages';
 import type { Font } from '../text/fonts';
 import { createFontSubset } from '../text/fontSubset';
@@ -11,6 +12,8 @@ import { createFontSubset } from '../text/fontSubset';
 const SPACE_ADVANCE = 0.1;
 /** Each distinct advance of a character takes a code, so advances are rounded to these steps. */
 const ADVANCE_STEPS_PER_EM = 100;
+/** Readers take a selection's height from these. The font's own would reach the adjacent lines. */
+const FONT_METRICS = { Ascent: 840, Descent: -240, FontBBox: [0, -240, 1_000, 840] };
 
 /** Lengths are in points, in PDF user space. */
 export interface LayerWord {
@@ -90,7 +93,12 @@ export function createTextLayerWriter(context: PDFContext, font: Font): TextLaye
   }
 
   function embedFont(): void {
-    if (hasLayer) fonts.set(context.obj('Text'), subset.embedFont(context));
+    if (!hasLayer) return;
+    fonts.set(context.obj('Text'), subset.embedFont(context));
+    const [cidFont] = lookupDicts(lookupDict(fonts, 'Text'), 'DescendantFonts');
+    for (const [key, value] of context.obj(FONT_METRICS).entries()) {
+      lookupDict(cidFont, 'FontDescriptor')?.set(key, value);
+    }
   }
 
   return { addLayer, embedFont };

@@ -1,7 +1,7 @@
 import { invertMatrix, transformPoint, transformRect } from '@paperdesk/geometry';
 
 import { getBaselineMatrix, type LayerWord } from '../ocr/textLayer';
-import { isWhitespace, type PageCharacter } from '../pdfium/pageCharacters';
+import { isWhitespace, type PageCharacter } from '../ocr/pageCharacters';
 
 /** These three are in em. */
 const MAX_BASELINE_SHIFT = 0.1;

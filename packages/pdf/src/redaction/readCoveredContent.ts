@@ -2,7 +2,7 @@ import type { PDFPage } from '@cantoo/pdf-lib';
 import type { Rect } from '@paperdesk/contracts';
 
 import type { PdfiumDocument } from '../pdfium/openDocument';
-import { readPageCharacters } from '../pdfium/pageCharacters';
+import { readPageCharacters } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { withTextPage } from '../pdfium/textPage';
 import { type CoveredImagePart, findCoveredImageParts } from './hiddenCopies';

@@ -5,7 +5,7 @@ import { loadDocument } from '../document/loadDocument';
 import { getPage } from '../document/pages';
 import { createTextLayerWriter } from '../ocr/textLayer';
 import { assertPdfSize, type PdfiumDocument } from '../pdfium/openDocument';
-import { readPageCharacters, readPlainText } from '../pdfium/pageCharacters';
+import { readPageCharacters, readPlainText } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { withTextPage } from '../pdfium/textPage';
 import { assembleRedacted } from './assembleRedacted';

@@ -7,7 +7,7 @@ import { writeImage } from '../images/serializeImagePages';
 import type { EmbeddableImage } from '../images/sourceImage';
 import type { TextLayerWriter } from '../ocr/textLayer';
 import type { PdfiumDocument } from '../pdfium/openDocument';
-import { readPageCharacters } from '../pdfium/pageCharacters';
+import { readPageCharacters } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { getRasterScale } from '../pdfium/rasterScale';
 import { withTextPage } from '../pdfium/textPage';

@@ -2,7 +2,7 @@ import type { Point, Rect } from '@paperdesk/contracts';
 import { getCoveredFraction, transformPoint } from '@paperdesk/geometry';
 
 import { getBaselineMatrix } from '../ocr/textLayer';
-import { isWhitespace, type PageCharacter } from '../pdfium/pageCharacters';
+import { isWhitespace, type PageCharacter } from '../ocr/pageCharacters';
 
 /** A box that covers less, as it may of the adjacent line, leaves a character legible. */
 const MIN_COVERED_FRACTION = 0.25;

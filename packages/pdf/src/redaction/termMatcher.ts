@@ -1,4 +1,5 @@
 /** Finds covered text in other strings, whatever their case, accents, spacing and punctuation. */
+import { foldText } from '../reading/foldText';
 
 export const REDACTION_MARK = '***';
 
@@ -16,22 +17,31 @@ interface Span {
   end: number;
 }
 
-/** Returns the letters and digits of `text`, and the source of each of their code units. */
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    folded = foldText([character]).text.replaceAll(/[^\p{L}\p{N}]/gu, '');
+    foldedCharacters.set(character, folded);
+  }
+  return folded;
+}
+
+/** Returns the letters and digits of `text`, in the form in which the search compares them. */
+export function foldTerm(text: string): string {
+  return text.match(LETTER_OR_DIGIT)?.map(foldCharacter).join('') ?? '';
+}
+
+/** Returns `foldTerm(text)` and the source of each of its code units. */
 function foldWithSpans(text: string): { folded: string; spans: Span[] } {
   let folded = '';
   const spans: Span[] = [];
   for (const { 0: character, index: start } of text.matchAll(LETTER_OR_DIGIT)) {
-    folded += character
-      .normalize('NFKD')
-      .replaceAll(/[^\p{L}\p{N}]/gu, '')
-      .toUpperCase();
+    folded += foldCharacter(character);
     while (spans.length < folded.length) spans.push({ start, end: start + character.length });
   }
   return { folded, spans };
-}
-
-export function foldTerm(text: string): string {
-  return foldWithSpans(text).folded;
 }
 
 /** Returns the folded words of `text`. "Smith-Jones" yields itself and both of its parts. */

@@ -5,7 +5,7 @@ import { inflateRect } from '@paperdesk/geometry';
 import { loadDocument, type PdfSource } from '../document/loadDocument';
 import { getPage } from '../document/pages';
 import { openDocument, type PdfiumDocument } from '../pdfium/openDocument';
-import { isWhitespace, readPageCharacters } from '../pdfium/pageCharacters';
+import { isWhitespace, readPageCharacters } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import type { PageRenderer } from '../pdfium/pageRenderer';
 import { withTextPage } from '../pdfium/textPage';

@@ -1,12 +1,13 @@
 import type { Point, Rect } from '@paperdesk/contracts';
 import { getBoundingRect } from '@paperdesk/geometry';
 
-import { readMatrix, readNumbers } from './outParameters';
-import type { TextPage } from './textPage';
+import { readMatrix, readNumbers } from '../pdfium/outParameters';
+import type { TextPage } from '../pdfium/textPage';
+import { readCharacters } from '../reading/characters';
+import { OPTIONAL_HYPHEN } from '../reading/foldText';
 
 const FPDF_TEXTRENDERMODE_INVISIBLE = 3;
 const MIN_FONT_SIZE = 1;
-const MAX_CODE_POINT = 0x10ffff;
 
 /** Coordinates are in PDF user space. */
 export interface PageCharacter {
@@ -23,13 +24,7 @@ export interface PageCharacter {
   isInvisible: boolean;
 }
 
-function readCharacterText({ pdfium, textHandle }: TextPage, index: number): string {
-  const codePoint = pdfium.FPDFText_GetUnicode(textHandle, index);
-  if (pdfium.FPDFText_IsHyphen(textHandle, index)) return '-';
-  return codePoint > 0 && codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : '\uFFFD';
-}
-
-function readCharacter(page: TextPage, index: number): PageCharacter {
+function readCharacter(page: TextPage, text: string, index: number): PageCharacter {
   const { pdfium, textHandle } = page;
   const [left, right, bottom, top] = readNumbers(pdfium, 'double', (a, b, c, d) =>
     pdfium.FPDFText_GetCharBox(textHandle, index, a, b, c, d),
@@ -43,7 +38,7 @@ function readCharacter(page: TextPage, index: number): PageCharacter {
   const size = pdfium.FPDFText_GetFontSize(textHandle, index);
   const textObject = pdfium.FPDFText_GetTextObject(textHandle, index);
   return {
-    text: readCharacterText(page, index),
+    text: text === OPTIONAL_HYPHEN ? '-' : text,
     hasUnicode: !pdfium.FPDFText_HasUnicodeMapError(textHandle, index),
     box: getBoundingRect([
       [left, bottom],
@@ -57,19 +52,16 @@ function readCharacter(page: TextPage, index: number): PageCharacter {
   };
 }
 
-function mapCharacters<T>(page: TextPage, read: (page: TextPage, index: number) => T): T[] {
-  const length = page.pdfium.FPDFText_CountChars(page.textHandle);
-  return Array.from({ length }, (_, index) => read(page, index));
-}
-
 /** Includes text outside the crop box, and the spaces and line breaks that PDFium infers. */
 export function readPageCharacters(page: TextPage): PageCharacter[] {
-  return mapCharacters(page, readCharacter);
+  return readCharacters(page).flatMap((text, index) =>
+    text === '' ? [] : readCharacter(page, text, index),
+  );
 }
 
 /** Returns the text of `readPageCharacters` without the cost of its geometry. */
 export function readPlainText(page: TextPage): string {
-  return mapCharacters(page, readCharacterText).join('');
+  return readCharacters(page).join('');
 }
 
 export function isWhitespace({ text }: PageCharacter): boolean {

@@ -1,0 +1,53 @@
+import { dumpSearchableObjects } from '@paperdesk/test-support/objectDump';
+import { extractText } from '@paperdesk/test-support/poppler';
+import { expect, test } from 'vitest';
+
+import { getDefaultOcrLanguage } from '../../src/library/ocr/ocrLanguage';
+import { createRedactedCopy } from '../../src/library/redaction/createRedactedCopy';
+import { setUpTestLibrary } from '../library/testLibrary';
+
+const context = setUpTestLibrary();
+const COVERED_RECT = { x: 100, y: 100, width: 120, height: 24 };
+const OTHER_RECT = { ...COVERED_RECT, y: 200 };
+const REGIONS = [{ pageIndex: 0, rect: COVERED_RECT }];
+
+test("the copy's annotations and name lack the text of a covered annotation", async () => {
+  const { id } = await context.addDocument({ name: 'Lease_Okafor_2024' });
+  await context.addAnnotation(id, { type: 'text', rect: COVERED_RECT, text: 'Okafor' });
+  await context.addAnnotation(id, { type: 'note', rect: COVERED_RECT, text: 'confidential' });
+  await context.addAnnotation(id, { type: 'note', rect: OTHER_RECT, text: 'Call Okafor' });
+
+  const { document } = await createRedactedCopy(context.library, id, REGIONS);
+
+  const { store } = context.library;
+  const copyPath = context.resolvePath(document.filePath);
+  expect(document.name).toBe('Lease 2024 (redacted)');
+  expect(store.getDocumentRows('annotations', document.id)).toMatchObject([{ text: 'Call ***' }]);
+  expect(store.getDocumentRows('annotations', id)).toHaveLength(3);
+  expect(extractText(copyPath)).not.toContain('Okafor');
+  expect(dumpSearchableObjects(copyPath).match(/okafor|confidential/)).toBeNull();
+});
+
+test('a cancelled redaction changes nothing', async () => {
+  const { id } = await context.addDocument();
+  const state = context.getState();
+  const controller = new AbortController();
+
+  const result = createRedactedCopy(context.library, id, REGIONS, {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+
+  await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+  expect(context.getState()).toEqual(state);
+});
+
+test.each([
+  ['pt-BR', 'pt'],
+  ['de', 'de'],
+  ['ja-JP', 'en'],
+])('the default OCR language for %s is %s', (languageTag, expected) => {
+  const getLocale = () => ({ languageTag, regionCode: null });
+
+  expect(getDefaultOcrLanguage({ getLocale })).toBe(expected);
+});
