@@ -4,7 +4,7 @@ import { hexColorSchema } from '../color';
 import { pageIndexSchema, rectSchema } from '../coordinates';
 import { inputFileSchema, relativePathSchema, writeResultSchema } from '../files';
 
-const signaturePlacementSchema = z.object({
+export const signaturePlacementSchema = z.object({
   pageIndex: pageIndexSchema,
   /** The bounding box of `svgPath` fills this rectangle, upright as the page is displayed. */
   rect: rectSchema,
