@@ -18,6 +18,7 @@ export * from './engine/signatureMethods';
 export * from './engine/textMethods';
 export * from './errors';
 export * from './files';
+export * from './form';
 export * from './httpApi';
 export * from './imageFormat';
 export * from './limits';
