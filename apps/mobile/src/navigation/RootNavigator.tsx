@@ -11,7 +11,6 @@ import { ImageArrangeScreen } from '../features/create/ImageArrangeScreen';
 import { useDraftRecovery } from '../features/create/useDraftRecovery';
 import { ExportImagesScreen } from '../features/export/ExportImagesScreen';
 import { FilesScreen } from '../features/files/FilesScreen';
-import { FillFormScreen } from '../features/forms/FillFormScreen';
 import { useIncomingFiles } from '../features/incoming/useIncomingFiles';
 import { MakeSearchableScreen } from '../features/ocr/MakeSearchableScreen';
 import { MergeScreen } from '../features/pages/MergeScreen';
@@ -78,14 +77,13 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Licenses" getComponent={loadLicensesScreen} />
         <Stack.Screen name="Versions" component={VersionsScreen} />
         <Stack.Screen name="MakeSearchable" component={MakeSearchableScreen} />
-        <Stack.Screen name="ReduceSize" component={ReduceSizeScreen} />
+        <Stack.Screen name="ReduceSize" component={ReduceSizeScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Group screenOptions={EDITOR_OPTIONS}>
           <Stack.Screen name="ImageArrange" component={ImageArrangeScreen} />
           <Stack.Screen name="Annotate" component={AnnotateScreen} />
           <Stack.Screen name="Sign" component={SignScreen} />
           <Stack.Screen name="SignaturePad" component={SignaturePadScreen} />
           <Stack.Screen name="Pages" component={PagesScreen} />
-          <Stack.Screen name="FillForm" component={FillFormScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="Redact" component={RedactScreen} />
         </Stack.Group>

@@ -26,8 +26,8 @@ export type StackParams = {
   Conversion: { kind: 'word' | 'excel'; inputPath: string; inputName: string };
   Viewer: { documentId: string };
   Annotate: { documentId: string; pageIndex: number };
-  Sign: { documentId: string; pageIndex: number; newSignatureId?: string };
-  SignaturePad: { documentId: string; pageIndex: number } | undefined;
+  Sign: { documentId: string; pageIndex: number; widgetId?: string; newSignatureId?: string };
+  SignaturePad: { documentId: string; pageIndex: number; widgetId?: string } | undefined;
   Pages: { documentId: string };
   Split: { documentId: string };
   Merge: { documentIds: string[] };
@@ -37,7 +37,6 @@ export type StackParams = {
   Settings: undefined;
   Licenses: undefined;
   Versions: { documentId: string };
-  FillForm: { documentId: string; pageIndex: number; widgetId?: string };
   Scan: { imageId: string };
   MakeSearchable: { documentId: string };
   ReduceSize: { documentId: string };

@@ -220,6 +220,19 @@ describe('Protect', () => {
     expect(findFilesContaining(app.documentDirectory, PASSWORD)).toEqual([]);
   });
 
+  test('Change password encrypts the file with the new password', async () => {
+    const app = await renderWithLease((library, id) => protectDocument(library, id, 'previous'));
+    await pressButton('More actions for Lease');
+    await pressButton('Remove password');
+    await pressButton('Change password');
+    await enterPassword('previous');
+
+    await submitNewPassword('Change password');
+
+    await findProtectedRow();
+    expect(extractText(getStoredPdfPath(app), { password: PASSWORD })).toContain('Document A');
+  });
+
   test('Remove password asks for the password and gives an unencrypted file', async () => {
     const app = await renderWithProtectedLease();
     await openToolWithLease('Remove password');
@@ -230,6 +243,26 @@ describe('Protect', () => {
     await screen.findByText('Password removed');
     expect(extractText(getStoredPdfPath(app))).toBe(extractText(sourcePath));
   });
+});
+
+test('a selection in Files is merged in the order of selection', async () => {
+  const app = await renderApp({
+    documents: [
+      { sourcePath, name: 'Lease' },
+      { sourcePath: getFixturePath('linked-form-b.pdf'), name: 'Annex' },
+    ],
+  });
+  await pressButton('Select documents');
+  await pressDocument('Lease');
+  await pressDocument('Annex');
+
+  await pressButton('Merge');
+  await screen.findByText(/^2 files, 6 pages/);
+  await pressButton('Merge');
+
+  await pressButton('Share');
+  await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
+  expect(extractText(app.device.sharedFiles[0].absolutePath)).toMatch(/^Document A.*Document B/s);
 });
 
 describe('file chooser', () => {

@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, paddingLeft: spacing.md },
+  text: { flex: 1, paddingHorizontal: spacing.md },
   checkBox: { padding: spacing.md },
 });

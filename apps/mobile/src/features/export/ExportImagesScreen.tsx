@@ -5,7 +5,6 @@ import { getImageSize, type ImagePlan } from '../../library/export/imagePlan';
 import { listPages } from '../../library/pages/pagePlan';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { Footer } from '../../ui/Footer';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackScreen } from '../../ui/StackScreen';
@@ -44,17 +43,27 @@ function ExportForm({ source }: { source: DocumentSource }): ReactElement {
 
   const options = (
     <View style={styles.options}>
-      <ButtonRow>
-        <SegmentedControl
-          label="Format"
-          options={FORMAT_OPTIONS}
-          value={imageFormat}
-          onChange={setImageFormat}
-        />
-        <SegmentedControl label="Scale" options={SCALE_OPTIONS} value={scale} onChange={setScale} />
-      </ButtonRow>
+      <View style={styles.controls}>
+        <View style={styles.control}>
+          <SegmentedControl
+            label="Format"
+            options={FORMAT_OPTIONS}
+            value={imageFormat}
+            onChange={setImageFormat}
+          />
+        </View>
+        <View style={styles.control}>
+          <SegmentedControl
+            label="Scale"
+            options={SCALE_OPTIONS}
+            value={scale}
+            onChange={setScale}
+          />
+        </View>
+      </View>
       <Text aria-live="polite" variant="caption" color="textMuted">
         {describeImageSizes(imageSizes, scale)}
+        {document.isProtected && ' Images have no password.'}
       </Text>
     </View>
   );
@@ -85,4 +94,8 @@ export function ExportImagesScreen({ route }: ScreenProps<'ExportImages'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: spacing.sm, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm, paddingBottom: spacing.xs },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
+  control: { flexGrow: 1 },
+});

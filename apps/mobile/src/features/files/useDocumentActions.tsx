@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { deleteDocuments } from '../../library/deleteDocuments';
 import { duplicateDocument } from '../../library/duplicateDocument';
 import type { DocumentRow } from '../../library/schema';
-import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
-import { useDialogs, type MenuItem } from '../../ui/overlays/useDialogs';
+import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useExportActions } from '../documents/useExportActions';
 import { useToolMenuItems } from '../tools/useToolMenuItems';
+import { useVersionMenuItems } from '../versions/useVersionMenuItems';
 import { RenameSheet } from './RenameSheet';
 
 interface DocumentActions {
@@ -39,7 +39,7 @@ export function useDocumentActions(): DocumentActions {
   const dialogs = useDialogs();
   const exportActions = useExportActions();
   const getToolMenuItems = useToolMenuItems();
-  const navigation = useStackNavigation();
+  const getVersionMenuItems = useVersionMenuItems();
   const runTask = useTask();
 
   return useMemo(() => {
@@ -68,12 +68,6 @@ export function useDocumentActions(): DocumentActions {
         await deleteDocuments(library, documentIds);
         onDeleted?.();
       });
-    }
-
-    function getVersionMenuItems({ id }: DocumentRow): MenuItem[] {
-      if (library.store.getDocumentRows('versions', id).length === 0) return [];
-      const onPress = (): void => navigation.navigate('Versions', { documentId: id });
-      return [{ label: 'Earlier versions', icon: 'history', onPress }];
     }
 
     function showDocumentMenu(document: DocumentRow): void {
@@ -107,7 +101,7 @@ export function useDocumentActions(): DocumentActions {
     dialogs,
     exportActions,
     getToolMenuItems,
-    navigation,
+    getVersionMenuItems,
     runTask,
     showSheet,
     showToast,

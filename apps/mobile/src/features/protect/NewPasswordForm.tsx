@@ -19,7 +19,13 @@ const DISCARD_QUESTION = {
   message: "It hasn't been applied to the document yet.",
 };
 
-export function NewPasswordForm({ document }: { document: DocumentRow }): ReactElement {
+interface NewPasswordFormProps {
+  document: DocumentRow;
+  /** Names the screen and its primary button. */
+  actionLabel: string;
+}
+
+export function NewPasswordForm({ document, actionLabel }: NewPasswordFormProps): ReactElement {
   const [password, setPassword] = useState('');
   const [confirmation, setConfirmation] = useState('');
   const [showsErrors, setShowsErrors] = useState(false);
@@ -42,11 +48,11 @@ export function NewPasswordForm({ document }: { document: DocumentRow }): ReactE
 
   const footer = (
     <Footer>
-      <Button label="Protect" icon="lock-outline" onPress={() => submitForm(protectOriginal)} />
+      <Button label={actionLabel} icon="lock-outline" onPress={() => submitForm(protectOriginal)} />
     </Footer>
   );
   return (
-    <StackScreen title="Protect" footer={footer}>
+    <StackScreen title={actionLabel} footer={footer}>
       <ScrollContent>
         <RecoveryWarning documentName={document.name} />
         <PasswordField
@@ -70,8 +76,8 @@ export function NewPasswordForm({ document }: { document: DocumentRow }): ReactE
           onSubmitEditing={() => setShowsErrors(true)}
         />
         <Text variant="caption" color="textMuted">
-          Protect replaces this document and deletes its earlier versions. To leave it as it is,
-          share a copy instead.
+          This replaces the document and deletes its earlier versions. To leave it as it is, share a
+          copy instead.
         </Text>
         <Button
           label="Share a protected copy"

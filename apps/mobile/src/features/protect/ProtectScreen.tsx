@@ -10,7 +10,8 @@ import { ProtectionOptions } from './ProtectionOptions';
 export function ProtectScreen({ route }: ScreenProps<'Protect'>): ReactElement {
   const document = useRow('documents', route.params.documentId);
   // Not derived from the row, whose change would switch the content while the screen closes.
-  const [isSettingPassword, setIsSettingPassword] = useState(!document?.isProtected);
+  const [wasProtected] = useState(document?.isProtected);
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
 
   if (document === undefined) {
     return (
@@ -19,8 +20,11 @@ export function ProtectScreen({ route }: ScreenProps<'Protect'>): ReactElement {
       </StackScreen>
     );
   }
-  if (isSettingPassword) return <NewPasswordForm document={document} />;
+  if (!wasProtected) return <NewPasswordForm document={document} actionLabel="Protect" />;
+  if (isChangingPassword) {
+    return <NewPasswordForm document={document} actionLabel="Change password" />;
+  }
   return (
-    <ProtectionOptions document={document} onChangePassword={() => setIsSettingPassword(true)} />
+    <ProtectionOptions document={document} onChangePassword={() => setIsChangingPassword(true)} />
   );
 }

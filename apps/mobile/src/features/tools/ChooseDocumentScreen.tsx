@@ -1,10 +1,8 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 
-import { withStagedFiles } from '../../library/images/stagedFiles';
 import type { DocumentRow } from '../../library/schema';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
-import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
@@ -13,7 +11,7 @@ import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { SearchableDocumentList } from '../documents/SearchableDocumentList';
 import { useDocumentSearch } from '../documents/useDocumentSearch';
-import { useImportPdf } from '../documents/useImportPdf';
+import { usePickPdf } from '../documents/usePickPdf';
 import { documentTools, isToolApplicable } from './documentTools';
 
 /** Chooses the document for a tool, and is then replaced by the tool's screen. */
@@ -23,9 +21,8 @@ export function ChooseDocumentScreen({
 }: ScreenProps<'ChooseDocument'>): ReactElement {
   const { toolId } = route.params;
   const { chooserTitle, icon, routeName, requiresProtection } = documentTools[toolId];
-  const { library, platform } = useServices();
   const { showMessage } = useDialogs();
-  const importPdf = useImportPdf();
+  const pickPdf = usePickPdf();
   const runTask = useTask();
   const allDocuments = useRows('documents');
   const documents = useMemo(
@@ -42,16 +39,9 @@ export function ChooseDocumentScreen({
   );
 
   async function importDocument(task: Task): Promise<void> {
-    const options = { mimeTypes: ['application/pdf'], allowMultiple: false };
-    const pickedFiles = await platform.filePicker.pickFiles(options);
-    task.showProgress('Importing…', { isCancellable: true });
     const staysUnlocked = isToolApplicable(toolId, { isProtected: true });
-    const document = await withStagedFiles(
-      library,
-      pickedFiles,
-      async ([file]) => file && importPdf(file, task, { staysUnlocked }),
-    );
-    if (document === undefined) return;
+    const document = await pickPdf(task, { staysUnlocked });
+    if (document === null) return;
     if (isToolApplicable(toolId, document)) return openTool(document);
     await showMessage({
       title: document.isProtected ? 'This PDF already has a password' : 'This PDF has no password',

@@ -44,7 +44,7 @@ export const documentTools: Record<DocumentToolId, DocumentTool> = {
   },
   removePassword: {
     label: 'Remove password',
-    description: 'Unlock a PDF for good',
+    description: 'Unlock a PDF',
     chooserTitle: 'Choose a file to unlock',
     icon: 'lock-open-variant-outline',
     routeName: 'Protect',

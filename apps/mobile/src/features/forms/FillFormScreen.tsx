@@ -1,3 +1,0 @@
-export function FillFormScreen(): null {
-  return null;
-}
