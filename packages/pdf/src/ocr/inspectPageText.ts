@@ -3,7 +3,7 @@ import { getCoveredFraction } from '@paperdesk/geometry';
 
 import type { PdfiumDocument } from '../pdfium/openDocument';
 import { isWhitespace, readPageCharacters, readPlainText } from './pageCharacters';
-import { getPageGeometry } from '../pdfium/pageGeometry';
+import { getPageGeometry, hasPageDictionary } from '../pdfium/pageGeometry';
 import { listPageImages } from '../pdfium/pageImages';
 import { withTextPage } from '../pdfium/textPage';
 
@@ -15,6 +15,8 @@ type PageTextStatus = { needsRecognition: false } | { needsRecognition: true; te
 
 /** A page needs recognition if it has no text, or is a scan with only a short visible stamp. */
 export function inspectPageText(document: PdfiumDocument, pageIndex: number): PageTextStatus {
+  // The page tree's /Count can be too high.
+  if (!hasPageDictionary(document, pageIndex)) return { needsRecognition: false };
   return withTextPage(document, pageIndex, (page): PageTextStatus => {
     const textLength = readPlainText(page).replaceAll(/\s/g, '').length;
     if (textLength === 0) return { needsRecognition: true, textBoxes: [] };

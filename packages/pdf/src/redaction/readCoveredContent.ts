@@ -1,44 +1,51 @@
-import type { PDFPage } from '@cantoo/pdf-lib';
-import type { Rect } from '@paperdesk/contracts';
+import type { PDFDict } from '@cantoo/pdf-lib';
 
+import { isWhitespace } from '../ocr/pageCharacters';
 import type { PdfiumDocument } from '../pdfium/openDocument';
-import { readPageCharacters } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { withTextPage } from '../pdfium/textPage';
 import { type CoveredImagePart, findCoveredImageParts } from './hiddenCopies';
+import { type MarkedPage, readRenderedCharacters } from './markedPage';
 import type { RedactionServices } from './redactionServices';
-import { type CoveredAnnotation, findCoveredAnnotations } from './removeAnnotations';
-import { hasReliableText, splitPageText } from './splitPageText';
-
-export interface MarkedPage {
-  page: PDFPage;
-  pageIndex: number;
-  rects: readonly Rect[];
-}
+import { findCoveredAnnotations } from './removeAnnotations';
+import { hasReliableText, isAnchoredIn, splitPageText } from './splitPageText';
 
 export interface CoveredContent {
-  texts: string[];
+  /** From the page's text and annotations. */
+  extractedTexts: string[];
+  /** From the pixels of the rectangles that have no text. */
+  recognizedTexts: string[];
   imageParts: CoveredImagePart[];
-  annotations: CoveredAnnotation[];
+  annotations: PDFDict[];
 }
 
 /** Returns what the rectangles of a page cover, so that its copies elsewhere can be found. */
 export async function readCoveredContent(
   source: PdfiumDocument,
-  { page, pageIndex, rects }: MarkedPage,
+  markedPage: MarkedPage,
   services: RedactionServices,
 ): Promise<CoveredContent> {
+  const { page, pageIndex, rects } = markedPage;
   const { cropBox } = getPageGeometry(source, pageIndex);
-  const { texts, imageParts, unreadRects } = withTextPage(source, pageIndex, (textPage) => {
-    const characters = readPageCharacters(textPage);
-    return {
-      texts: splitPageText(characters, rects, cropBox).coveredTexts,
-      imageParts: findCoveredImageParts(textPage, cropBox, rects),
-      unreadRects: rects.filter((rect) => !hasReliableText(characters, rect)),
-    };
-  });
-  for (const rect of unreadRects) texts.push(await services.recognizeRegion({ pageIndex, rect }));
+  const { characters, annotationCharacters } = readRenderedCharacters(source, markedPage);
+  const recognizedTexts: string[] = [];
+  for (const rect of rects.filter((candidate) => !hasReliableText(characters, candidate))) {
+    recognizedTexts.push(await services.recognizeRegion({ pageIndex, rect }));
+  }
+
+  // A value can be longer than what its field shows. All of it is covered unless a part remains.
+  const { remainingCharacters } = splitPageText(annotationCharacters, rects, cropBox);
+  const remainder = remainingCharacters.filter((character) => !isWhitespace(character));
   const annotations = findCoveredAnnotations(page, rects);
-  texts.push(...annotations.map(({ coveredText }) => coveredText));
-  return { texts, imageParts, annotations };
+  const values = annotations
+    .filter(({ bounds }) => !remainder.some((character) => isAnchoredIn(character, bounds)))
+    .map(({ coveredText }) => coveredText);
+  return {
+    extractedTexts: [...splitPageText(characters, rects, cropBox).coveredTexts, ...values],
+    recognizedTexts,
+    imageParts: withTextPage(source, pageIndex, (textPage) =>
+      findCoveredImageParts(textPage, cropBox, rects),
+    ),
+    annotations: annotations.map(({ annotation }) => annotation),
+  };
 }

@@ -11,7 +11,8 @@ import { withTextPage } from '../pdfium/textPage';
 import { assembleRedacted } from './assembleRedacted';
 import { CoveredTerms } from './coveredTerms';
 import { type CoveredImagePart, hidesImagePart } from './hiddenCopies';
-import { type CoveredContent, type MarkedPage, readCoveredContent } from './readCoveredContent';
+import type { MarkedPage } from './markedPage';
+import { type CoveredContent, readCoveredContent } from './readCoveredContent';
 import type { RedactionServices } from './redactionServices';
 import { selectRemovedAnnotations } from './removeAnnotations';
 import { createReplacementPage } from './replacementPage';
@@ -70,9 +71,9 @@ export async function redactDocument(
   regions: readonly RedactionRegion[],
   services: RedactionServices,
 ): Promise<Redaction> {
-  const { pageCount } = source;
   const input = await loadDocument(source);
   const pages = input.document.getPages();
+  const pageCount = pages.length;
   const markedPages = groupRegions(input.document, regions);
 
   const contents: CoveredContent[] = [];
@@ -80,12 +81,16 @@ export async function redactDocument(
     await services.reportProgress(0, pageCount);
     contents.push(await readCoveredContent(source, markedPage, services));
   }
-  const terms = new CoveredTerms(contents.flatMap(({ texts }) => texts));
+  const extractedTexts = contents.flatMap((content) => content.extractedTexts);
+  const recognizedTexts = contents.flatMap((content) => content.recognizedTexts);
+  const terms = new CoveredTerms([...extractedTexts, ...recognizedTexts]);
   const imageParts = contents.flatMap((content) => content.imageParts);
-  const covered = contents.flatMap(({ annotations }) => annotations.map((item) => item.annotation));
+  const covered = contents.flatMap(({ annotations }) => annotations);
   const { removed, duplicateCount } = selectRemovedAnnotations(pages, new Set(covered), terms);
 
   const textWriter = createTextLayerWriter(input.document.context, services.font);
+  // Where a region shows words but has no text, the page's text can have them at a wrong position.
+  const layerOptions = { textWriter, omittedText: new CoveredTerms(recognizedTexts).phraseMatcher };
   const replacements = new Map<number, PDFPage>();
   let imageBytes = 0;
   for (const [pageIndex, page] of pages.entries()) {
@@ -93,7 +98,7 @@ export async function redactDocument(
     const rects = markedPages.get(pageIndex)?.rects ?? [];
     if (rects.length === 0 && !checkForHiddenCopy(source, pageIndex, terms, imageParts)) continue;
     const markedPage = { page, pageIndex, rects };
-    const replacement = await createReplacementPage(source, markedPage, textWriter, services);
+    const replacement = await createReplacementPage(source, markedPage, layerOptions, services);
     replacements.set(pageIndex, replacement.page);
     terms.exemptWords(replacement.text);
     imageBytes += replacement.sizeBytes;

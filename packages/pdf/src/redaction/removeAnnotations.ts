@@ -24,6 +24,7 @@ export interface CoveredAnnotation {
   annotation: PDFDict;
   /** Its index in /Annots. */
   annotationIndex: number;
+  bounds: Rect;
   coveredText: string;
 }
 
@@ -37,7 +38,7 @@ export function findCoveredAnnotations(page: PDFPage, rects: readonly Rect[]): C
       .map((rect) => intersectRects(bounds, rect))
       .some(({ width, height }) => Math.min(width, height) >= MIN_TEXT_OVERLAP);
     const coveredText = coversText ? readTypedText(annotation) : '';
-    return { annotation, annotationIndex, coveredText };
+    return { annotation, annotationIndex, bounds, coveredText };
   });
 }
 

@@ -7,20 +7,25 @@ import { writeImage } from '../images/serializeImagePages';
 import type { EmbeddableImage } from '../images/sourceImage';
 import type { TextLayerWriter } from '../ocr/textLayer';
 import type { PdfiumDocument } from '../pdfium/openDocument';
-import { readPageCharacters } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { getRasterScale } from '../pdfium/rasterScale';
-import { withTextPage } from '../pdfium/textPage';
 import { groupWords } from './groupWords';
-import type { MarkedPage } from './readCoveredContent';
+import { type MarkedPage, readRenderedCharacters } from './markedPage';
 import type { RedactionServices } from './redactionServices';
 import { paintRegion } from './regionPixels';
 import { findCoveredAnnotations } from './removeAnnotations';
-import { splitPageText } from './splitPageText';
+import { blankMatches, splitPageText } from './splitPageText';
+import type { TermMatcher } from './termMatcher';
 
 const PIXELS_PER_INCH = 216;
 /** The only entries that a replacement takes from its original. */
 const GEOMETRY_KEYS = ['MediaBox', 'CropBox', 'BleedBox', 'TrimBox', 'Rotate', 'UserUnit'];
+
+interface TextLayerOptions {
+  textWriter: TextLayerWriter;
+  /** Matches text that is left out wherever it is on the page. */
+  omittedText: TermMatcher;
+}
 
 function createImagePage(
   original: PDFPage,
@@ -59,10 +64,11 @@ function createImagePage(
  */
 export async function createReplacementPage(
   source: PdfiumDocument,
-  { page: original, pageIndex, rects }: MarkedPage,
-  textWriter: TextLayerWriter,
+  markedPage: MarkedPage,
+  { textWriter, omittedText }: TextLayerOptions,
   { pageRenderer, encodeBitmap }: RedactionServices,
 ): Promise<{ page: PDFPage; text: string; sizeBytes: number }> {
+  const { page: original, pageIndex, rects } = markedPage;
   const geometry = getPageGeometry(source, pageIndex);
   const options = {
     pageIndex,
@@ -75,12 +81,13 @@ export async function createReplacementPage(
   });
   const page = createImagePage(original, geometry, image);
 
-  const characters = withTextPage(source, pageIndex, readPageCharacters);
+  const { characters } = readRenderedCharacters(source, markedPage);
   const { remainingCharacters } = splitPageText(characters, rects, geometry.cropBox);
-  textWriter.addLayer(page, groupWords(remainingCharacters));
+  const layerCharacters = blankMatches(remainingCharacters, omittedText);
+  textWriter.addLayer(page, groupWords(layerCharacters));
   return {
     page,
-    text: remainingCharacters.map(({ text }) => text).join(''),
+    text: layerCharacters.map(({ text }) => text).join(''),
     sizeBytes: image.chunks.reduce((sum, { length }) => sum + length, 0),
   };
 }

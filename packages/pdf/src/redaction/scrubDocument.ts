@@ -34,7 +34,7 @@ function createIdentifier(index: number): string {
   return REDACTION_MARK + index.toString(2).replaceAll('0', '-').replaceAll('1', '_');
 }
 
-function replaceTerms(document: PDFDocument, matcher: TermMatcher): void {
+function replaceTerms(dictionaries: readonly PDFDict[], matcher: TermMatcher): void {
   const identifiers = new Map<string, string>();
   function getIdentifier(text: string): string {
     const identifier = identifiers.get(text) ?? createIdentifier(identifiers.size);
@@ -42,7 +42,7 @@ function replaceTerms(document: PDFDocument, matcher: TermMatcher): void {
     return identifier;
   }
 
-  for (const { owner, key, value, text, replaceValue } of listTextEntries(document)) {
+  for (const { owner, key, value, text, replaceValue } of listTextEntries(dictionaries)) {
     if (!matcher.hasMatch(text)) continue;
     if (value instanceof PDFName) replaceValue(PDFName.of(getIdentifier(text)));
     else if (IDENTIFIER_KEYS.has(key)) replaceValue(PDFString.of(getIdentifier(text)));
@@ -61,10 +61,11 @@ function sortNameTree(owner: PDFDict | undefined, key: string): void {
 export function scrubDocument(document: PDFDocument, matcher: TermMatcher): void {
   const { context, catalog } = document;
   delete context.trailerInfo.Info;
-  for (const dict of listDictionaries(document)) {
+  const dictionaries = listDictionaries(document);
+  for (const dict of dictionaries) {
     for (const key of listOpaqueKeys(dict)) dict.delete(PDFName.of(key));
   }
-  replaceTerms(document, matcher);
+  replaceTerms(dictionaries, matcher);
   sortNameTree(lookupDict(catalog, 'Names'), 'Dests');
   sortNameTree(lookupDict(catalog, 'Names'), 'JavaScript');
   sortNameTree(lookupDict(catalog, 'StructTreeRoot'), 'IDTree');

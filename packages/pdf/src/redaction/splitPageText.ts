@@ -3,6 +3,7 @@ import { getCoveredFraction, transformPoint } from '@paperdesk/geometry';
 
 import { getBaselineMatrix } from '../ocr/textLayer';
 import { isWhitespace, type PageCharacter } from '../ocr/pageCharacters';
+import type { TermMatcher } from './termMatcher';
 
 /** A box that covers less, as it may of the adjacent line, leaves a character legible. */
 const MIN_COVERED_FRACTION = 0.25;
@@ -22,6 +23,23 @@ export function isAnchoredIn(character: PageCharacter, { x, y, width, height }: 
 function isInside(character: PageCharacter, rects: readonly Rect[]): boolean {
   const fraction = rects.reduce((sum, rect) => sum + getCoveredFraction(character.box, rect), 0);
   return fraction >= MIN_COVERED_FRACTION || rects.some((rect) => isAnchoredIn(character, rect));
+}
+
+/** Returns a line break, which keeps the adjacent characters from forming a word or phrase. */
+export function blankCharacter(character: PageCharacter): PageCharacter {
+  return { ...character, text: '\n' };
+}
+
+export function blankMatches(
+  characters: readonly PageCharacter[],
+  matcher: TermMatcher,
+): PageCharacter[] {
+  const byOffset = characters.flatMap((character) => character.text.split('').map(() => character));
+  const matches = [...matcher.findMatches(characters.map(({ text }) => text).join(''))];
+  const matched = new Set(matches.flatMap(({ start, end }) => byOffset.slice(start, end)));
+  return characters.map((character) =>
+    matched.has(character) ? blankCharacter(character) : character,
+  );
 }
 
 function splitIntoWords(characters: readonly PageCharacter[]): PageCharacter[][] {
@@ -49,7 +67,7 @@ export function getTextOutside(characters: readonly PageCharacter[], cropBox: Re
   return joinSelection(characters, (character) => !isInside(character, [cropBox]));
 }
 
-/** `remainingCharacters` has a space in place of each character that is covered or cropped. */
+/** `remainingCharacters` has a blank in place of each character that is covered or cropped. */
 export function splitPageText(
   characters: readonly PageCharacter[],
   rects: readonly Rect[],
@@ -67,7 +85,7 @@ export function splitPageText(
     ),
     remainingCharacters: characters.map((character) =>
       removed.has(character) || !isInside(character, [cropBox])
-        ? { ...character, text: ' ' }
+        ? blankCharacter(character)
         : character,
     ),
   };

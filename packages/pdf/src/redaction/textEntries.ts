@@ -11,13 +11,15 @@ import { isPdfString, lookupDict } from '../document/lookup';
 import { decodeObjectText } from './objectText';
 
 /** The strings under these keys are operators, dates or font and color data, and not content. */
-const TECHNICAL_KEYS = new Set([
-  ...['DA', 'DS', 'Lang', 'M', 'CreationDate', 'ModDate', 'LastModified'],
-  ...['CIDSystemInfo', 'FontDescriptor', 'ColorSpace', 'CS', 'OutputIntents', 'Extensions'],
-]);
-const TEXT_STREAM_KEYS = new Set(['JS', 'RC', 'RV', 'V', 'DV']);
+const TECHNICAL_KEYS = new Set(
+  [
+    ...['DA', 'DS', 'Lang', 'M', 'CreationDate', 'ModDate', 'LastModified'],
+    ...['CIDSystemInfo', 'FontDescriptor', 'ColorSpace', 'CS', 'OutputIntents', 'Extensions'],
+  ].map(PDFName.of),
+);
+const TEXT_STREAM_KEYS = new Set(['JS', 'RC', 'RV', 'V', 'DV'].map(PDFName.of));
 /** The name under one of these keys is a button state, which the form's author chose. */
-const STATE_KEYS = new Set(['AS', 'V', 'DV']);
+const STATE_KEYS = new Set(['AS', 'V', 'DV'].map(PDFName.of));
 
 /** A string, text stream or button state. */
 export interface TextEntry {
@@ -40,7 +42,7 @@ export function listDictionaries({ context, catalog }: PDFDocument): PDFDict[] {
       for (const element of object.asArray()) objects.add(context.lookup(element));
     } else if (object instanceof PDFDict) {
       for (const [key, value] of object.entries()) {
-        if (!TECHNICAL_KEYS.has(key.decodeText())) objects.add(context.lookup(value));
+        if (!TECHNICAL_KEYS.has(key)) objects.add(context.lookup(value));
       }
     }
   }
@@ -51,7 +53,7 @@ function decodePercentEscapes(uri: string): string {
   return [...new URLSearchParams(uri)].flat().join(' ');
 }
 
-function readText(key: string, value: PDFObject): string | undefined {
+function readText(key: PDFName, value: PDFObject): string | undefined {
   if (value instanceof PDFName) return STATE_KEYS.has(key) ? value.decodeText() : undefined;
   // An XObject or an appearance can have the same key as a text stream.
   const isTextStream =
@@ -60,15 +62,14 @@ function readText(key: string, value: PDFObject): string | undefined {
     !['Subtype', 'BBox'].some((name) => value.dict.has(PDFName.of(name)));
   if (!isTextStream && !isPdfString(value)) return undefined;
   const text = decodeObjectText(value);
-  return key === 'URI' ? decodePercentEscapes(text) : text;
+  return key === PDFName.of('URI') ? decodePercentEscapes(text) : text;
 }
 
-function* listValueEntries(owner: PDFDict, name: PDFName): Generator<TextEntry> {
-  const key = name.decodeText();
+function* listValueEntries(owner: PDFDict, key: PDFName): Generator<TextEntry> {
   if (TECHNICAL_KEYS.has(key)) return;
   const visitedArrays = new Set<PDFArray>();
   const slots: [PDFObject | undefined, TextEntry['replaceValue']][] = [
-    [owner.lookup(name), (value) => owner.set(name, value)],
+    [owner.lookup(key), (value) => owner.set(key, value)],
   ];
   for (const [value, replaceValue] of slots) {
     if (value instanceof PDFArray && !visitedArrays.has(value)) {
@@ -78,7 +79,7 @@ function* listValueEntries(owner: PDFDict, name: PDFName): Generator<TextEntry> 
       }
     }
     const text = value && readText(key, value);
-    if (value && text) yield { owner, key, value, text, replaceValue };
+    if (value && text) yield { owner, key: key.decodeText(), value, text, replaceValue };
   }
 }
 
@@ -97,9 +98,9 @@ function* listStateEntries(widget: PDFDict): Generator<TextEntry> {
   }
 }
 
-/** Yields the text that a document stores outside its content streams. */
-export function* listTextEntries(document: PDFDocument): Generator<TextEntry> {
-  for (const dict of listDictionaries(document)) {
+/** Yields the text in `dictionaries`, which is all but that of content streams. */
+export function* listTextEntries(dictionaries: readonly PDFDict[]): Generator<TextEntry> {
+  for (const dict of dictionaries) {
     const valueEntries = dict.keys().flatMap((name) => [...listValueEntries(dict, name)]);
     const entries = [...valueEntries, ...listStateEntries(dict)];
     yield* entries.filter(({ value }) => value !== PDFName.of('Off'));

@@ -9,7 +9,7 @@ import { isWhitespace, readPageCharacters } from '../ocr/pageCharacters';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import type { PageRenderer } from '../pdfium/pageRenderer';
 import { withTextPage } from '../pdfium/textPage';
-import type { MarkedPage } from './readCoveredContent';
+import type { MarkedPage } from './markedPage';
 import { isRegionBlack } from './regionPixels';
 import { findCoveredAnnotations } from './removeAnnotations';
 import { listOpaqueKeys } from './scrubDocument';
@@ -33,10 +33,10 @@ function assertAbsent(isPresent: boolean, description: string): void {
 }
 
 function verifyObjects(document: PDFDocument, { markedPages, matcher }: Expectations): void {
-  for (const key of listDictionaries(document).flatMap(listOpaqueKeys)) {
-    assertAbsent(true, `an entry /${key}`);
-  }
-  for (const { text } of listTextEntries(document)) {
+  const dictionaries = listDictionaries(document);
+  const opaqueKeys = dictionaries.flatMap(listOpaqueKeys);
+  assertAbsent(opaqueKeys.length > 0, `an entry /${opaqueKeys[0]}`);
+  for (const { text } of listTextEntries(dictionaries)) {
     assertAbsent(matcher.hasMatch(text), 'a string with covered text');
   }
   for (const { pageIndex, rects } of markedPages) {

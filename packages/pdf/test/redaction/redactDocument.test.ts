@@ -115,12 +115,37 @@ test('the uncovered part of a covered annotation stays visible', async () => {
   expect(dumpObjects(outputPath)).not.toContain('/Square');
 });
 
+test('the uncovered words of a covered field stay searchable', async () => {
+  const lease = buildLease({
+    catalog: '/AcroForm<</Fields[9 0 R]/DR 5 0 R/DA(/F1 12 Tf)>>',
+    firstPage: '/Annots[9 0 R]',
+    objects: {
+      4: formatStream(''),
+      9: formatField('a', `Tenant ${SECRET} pays`, '19 245 160 263'),
+    },
+  });
+
+  const { outputPath } = await redactPdf(await writeRawPdf(lease));
+
+  expect(extractText(outputPath, { pageIndex: 0 }).match(/\w+/g)).toEqual(['Tenant', 'pays']);
+});
+
+test('text that a region shows is removed from a wrong position of the same page', async () => {
+  const region = { pageIndex: 0, rect: { ...REGION.rect, y: 50 } };
+
+  const { outputPath } = await redactPdf(await writeRawPdf(buildLease()), [region], {
+    recognizedText: SECRET,
+  });
+
+  expect(extractText(outputPath).match(/Okafor|pays/g)).toEqual(['pays']);
+});
+
 test('a protected file stays protected', async () => {
   const password = 'abcd1234';
   const encryption = ['--encrypt', password, 'owner', '256', '--'];
   const inputPath = transformWithQpdf(await writeRawPdf(buildLease()), encryption);
 
-  const { outputPath } = await redactPdf(inputPath, [REGION], password);
+  const { outputPath } = await redactPdf(inputPath, [REGION], { password });
 
   expect(() => extractText(outputPath)).toThrow('Incorrect password');
   expect(extractText(outputPath, { password })).toContain('pays rent');

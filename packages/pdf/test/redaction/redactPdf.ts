@@ -32,7 +32,6 @@ export const services = {
   pageRenderer: createPageRenderer(pdfium, async (assetName) => readAsset(assetName)),
   font: parseFont(readAsset('NotoSans.ttf')),
   encodeBitmap,
-  recognizeRegion: async () => '',
   reportProgress: async () => {},
 };
 
@@ -51,10 +50,17 @@ export function buildLease({ catalog = '', firstPage = '', secondPage = '', obje
   });
 }
 
-export async function redactPdf(inputPath, regions = [REGION], password?) {
+export async function redactPdf(
+  inputPath,
+  regions = [REGION],
+  { password = '', recognizedText = '' } = {},
+) {
   const source = openDocument(pdfium, readFileSync(inputPath), password);
   try {
-    const { bytes, ...result } = await redactDocument(source, regions, services);
+    const { bytes, ...result } = await redactDocument(source, regions, {
+      ...services,
+      recognizeRegion: async () => recognizedText,
+    });
     return { outputPath: await writePdf(bytes), ...result };
   } finally {
     source.close();

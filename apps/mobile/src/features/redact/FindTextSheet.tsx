@@ -82,8 +82,8 @@ export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactEle
         onSubmitEditing={markMatches}
       />
       <Text variant="caption" color="textMuted">
-        Search can miss words in scans, pictures and form fields. Look through the pages and mark
-        those yourself.
+        Search can miss words in scans, pictures and your annotations. Look through the pages and
+        mark those yourself.
       </Text>
       <Button label="Mark all matches" onPress={markMatches} />
     </Sheet>
