@@ -16,7 +16,7 @@ function createProject(platform) {
   const otherPlatforms = PLATFORMS.filter((name) => name !== platform);
   return {
     ...preset,
-    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    testMatch: ['<rootDir>/test/**/!(*.corpus).test.tsx'],
     testPathIgnorePatterns: otherPlatforms.map((name) => `\\.${name}\\.test\\.tsx$`),
     testEnvironment: '<rootDir>/test/support/jest/environment.cjs',
     resolver: '<rootDir>/test/support/jest/resolver.cjs',
@@ -33,8 +33,17 @@ function createProject(platform) {
   };
 }
 
+/** The tests that need the corpus have their own command. */
+function createCorpusProject(platform) {
+  return {
+    ...createProject(platform),
+    displayName: `${platform}-corpus`,
+    testMatch: ['<rootDir>/test/**/*.corpus.test.tsx'],
+  };
+}
+
 module.exports = {
-  projects: PLATFORMS.map(createProject),
+  projects: [...PLATFORMS.map(createProject), ...PLATFORMS.map(createCorpusProject)],
   testTimeout: 180_000,
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',

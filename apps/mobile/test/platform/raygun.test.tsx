@@ -1,4 +1,6 @@
 // The real provider, over a mock of its native module, posts to a loopback endpoint.
+import { randomUUID } from 'node:crypto';
+
 import { AppError } from '@paperdesk/contracts';
 import { waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
@@ -6,7 +8,7 @@ import { NativeModules, Platform } from 'react-native';
 import { startCrashReporting } from '../../src/diagnostics/crashReporting';
 import { setJobKind } from '../../src/diagnostics/jobKind';
 import { putRow } from '../../src/library/rowChanges';
-import { SETTINGS_ROW_ID } from '../../src/library/schema';
+import { createDefaultSettings } from '../../src/library/settings';
 import { LibraryStore } from '../../src/library/store';
 import { NO_REPLY, startStandInServer } from '../conversion/standInServer';
 import { installNativeNetworking } from './nativeNetworking';
@@ -24,6 +26,7 @@ const { createRaygunCrashReporter } = jest.requireActual(
   '../../src/platform/device/raygunCrashReporter',
 );
 
+const SETTINGS = createDefaultSettings({ getLocale: () => ({}), generateUuid: randomUUID });
 const systemErrorHandler = jest.fn();
 let server;
 
@@ -41,7 +44,7 @@ beforeEach(() => {
 function startProcess({ crashReports = true, apiKey = 'key' } = {}) {
   const store = new LibraryStore();
   const setEnabled = (isEnabled) =>
-    store.applyChanges([putRow('settings', { id: SETTINGS_ROW_ID, crashReports: isEnabled })]);
+    store.applyChanges([putRow('settings', { ...SETTINGS, crashReports: isEnabled })]);
   setEnabled(crashReports);
   ErrorUtils.setGlobalHandler(systemErrorHandler);
   const crashReporter = createRaygunCrashReporter({
