@@ -85,7 +85,7 @@ export function useDocumentActions(): DocumentActions {
           onPress: () => exportActions.saveToDevice(document.id),
         },
         ...getToolMenuItems(document, ['protect', 'removePassword']),
-        ...getVersionMenuItems(document),
+        ...getVersionMenuItems(document.id),
         {
           label: 'Delete',
           icon: 'trash-can-outline',
