@@ -1,27 +1,33 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { searchDocuments, sortDocuments } from '../../library/documentQueries';
 import type { DocumentRow } from '../../library/schema';
-import { useRows, useSettings } from '../../services/libraryHooks';
+import { useRows } from '../../services/libraryHooks';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { ErrorText } from '../../ui/ErrorText';
 import { formatCount } from '../../ui/format';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
 import { toggleMember } from '../../ui/toggleMember';
-import { DocumentList } from '../documents/DocumentList';
+import { SearchableDocumentList } from '../documents/SearchableDocumentList';
+import { useDocumentSearch } from '../documents/useDocumentSearch';
 
-/** Leaves room for the sheet's header, search field and button on a small phone. */
-const LIST_HEIGHT_FRACTION = 0.52;
+/** Leaves room for the sheet's header and buttons on a small phone. */
+const LIST_HEIGHT_FRACTION = 0.64;
+
+export interface DocumentChoice {
+  /** In the order in which they were selected. */
+  documentIds: string[];
+  /** True if the user also wants a file from outside the library. */
+  shouldImport: boolean;
+}
 
 interface DocumentPickerSheetProps {
   maxCount: number;
   excludedIds?: readonly string[];
-  /** Receives the ids in the order in which they were selected. */
-  onClose: (documentIds: string[] | null) => void;
+  onClose: (choice: DocumentChoice | null) => void;
 }
 
 export function DocumentPickerSheet({
@@ -31,53 +37,52 @@ export function DocumentPickerSheet({
 }: DocumentPickerSheetProps): ReactElement {
   const { height } = useWindowDimensions();
   const allDocuments = useRows('documents');
-  const { sortOrder } = useSettings();
-  const [query, setQuery] = useState('');
+  const documents = useMemo(
+    () => allDocuments.filter(({ id }) => !excludedIds?.includes(id)),
+    [allDocuments, excludedIds],
+  );
+  const search = useDocumentSearch(documents);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
-  const documents = useMemo(() => {
-    const candidates = allDocuments.filter(({ id }) => !excludedIds?.includes(id));
-    return searchDocuments(sortDocuments(candidates, sortOrder), query);
-  }, [allDocuments, excludedIds, sortOrder, query]);
   const toggleDocument = useCallback(
     ({ id }: DocumentRow) => setSelectedIds((ids) => toggleMember(ids, id)),
     [],
   );
-  const count = selectedIds.size;
+  const documentIds = [...selectedIds];
+  const count = documentIds.length;
 
   return (
     <Sheet title="Choose files" hasTextInput onDismiss={() => onClose(null)}>
-      <TextField
-        label="Search files"
-        icon="magnify"
-        placeholder="Search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={query}
-        onChangeText={setQuery}
-      />
-      <View style={[styles.list, { height: height * LIST_HEIGHT_FRACTION }]}>
-        {documents.length > 0 ? (
-          <DocumentList documents={documents} selectedIds={selectedIds} onPress={toggleDocument} />
-        ) : (
-          <Text color="textMuted" style={styles.emptyText}>
-            {query === ''
-              ? 'There are no more files to add. Import or create one first.'
-              : 'No file has that name. Check the spelling or try fewer words.'}
-          </Text>
-        )}
-      </View>
+      {documents.length > 0 ? (
+        <View style={[styles.list, { height: height * LIST_HEIGHT_FRACTION }]}>
+          <SearchableDocumentList
+            search={search}
+            selectedIds={selectedIds}
+            onPress={toggleDocument}
+          />
+        </View>
+      ) : (
+        <Text color="textMuted">
+          There is nothing to add from Files. Import a PDF from your device.
+        </Text>
+      )}
       {count > maxCount && <ErrorText message={`Choose up to ${formatCount(maxCount, 'file')}`} />}
-      <Button
-        label={count === 0 ? 'Add' : `Add ${formatCount(count, 'file')}`}
-        disabled={count === 0 || count > maxCount}
-        onPress={() => onClose([...selectedIds])}
-      />
+      <ButtonRow>
+        <Button
+          label="Import a PDF"
+          variant="secondary"
+          disabled={count >= maxCount}
+          onPress={() => onClose({ documentIds, shouldImport: true })}
+        />
+        <Button
+          label={count === 0 ? 'Add' : `Add ${formatCount(count, 'file')}`}
+          disabled={count === 0 || count > maxCount}
+          onPress={() => onClose({ documentIds, shouldImport: false })}
+        />
+      </ButtonRow>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
-  emptyText: { padding: spacing.xl, textAlign: 'center' },
+  list: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });

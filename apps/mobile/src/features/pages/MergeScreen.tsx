@@ -17,15 +17,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { errorMessages } from '../../ui/errorMessages';
 import { Footer } from '../../ui/Footer';
 import { formatCount } from '../../ui/format';
-import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
-import { DocumentPickerSheet } from './DocumentPickerSheet';
 import { MergeList } from './MergeList';
+import { useChooseDocuments } from './useChooseDocuments';
 import { useConfirmCopy } from './useConfirmCopy';
 
 const DISCARD_QUESTION = {
@@ -41,12 +40,12 @@ function describeFiles(documents: readonly DocumentRow[]): string {
   if (documents.length < MIN_MERGE_FILE_COUNT) return 'Add at least one more file.';
   const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
   const totals = `${formatCount(documents.length, 'file')}, ${formatCount(pageCount, 'page')}`;
-  return `${totals}. Tap or drag a file to move it.`;
+  return `${totals}. Tap or drag to reorder.`;
 }
 
 export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactElement {
   const { library, platform } = useServices();
-  const { showSheet } = useOverlays();
+  const chooseDocuments = useChooseDocuments();
   const confirmCopy = useConfirmCopy();
   const runTask = useTask();
   const allDocuments = useRows('documents');
@@ -65,11 +64,12 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
   const canMerge = hasValidName && documents.length >= MIN_MERGE_FILE_COUNT && remainingCount >= 0;
 
   function addFiles(): void {
-    runTask(async () => {
-      const addedIds = await showSheet<string[]>((close) => (
-        <DocumentPickerSheet maxCount={remainingCount} excludedIds={documentIds} onClose={close} />
-      ));
-      if (addedIds) setSelectedIds([...documentIds, ...addedIds]);
+    runTask(async (task) => {
+      const addedIds = await chooseDocuments(task, {
+        maxCount: remainingCount,
+        excludedIds: documentIds,
+      });
+      setSelectedIds([...documentIds, ...addedIds]);
     });
   }
   const addInitialFiles = useEffectEvent(() => {

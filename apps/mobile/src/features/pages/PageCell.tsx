@@ -119,7 +119,12 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
     borderBottomWidth: EDGE_WIDTH,
   },
-  frame: { aspectRatio: FRAME_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    pointerEvents: 'none',
+    aspectRatio: FRAME_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   paper: { justifyContent: 'center', backgroundColor: pageColors.paper },
   failure: { textAlign: 'center', color: pageColors.textMuted },
   caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

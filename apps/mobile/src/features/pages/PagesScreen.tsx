@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { movePages } from '../../library/pages/pagePlan';
 import { savePages } from '../../library/pages/savePages';
@@ -66,6 +67,8 @@ function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
   const { confirmAction } = useDialogs();
   const confirmEdit = useConfirmEdit();
   const runTask = useTask();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const editor = usePageEditor(source);
   const { documentId, plan, hasChanges, undoEdit, redoEdit } = editor;
   const allowLeaving = useDiscardConfirmation(hasChanges, DISCARD_QUESTION);
@@ -114,19 +117,23 @@ function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
         </>
       }
       footer={
-        <>
-          <PagesToolbar editor={editor} />
-          <Footer>
-            <Button
-              label="Split"
-              icon="content-cut"
-              variant="secondary"
-              disabled={plan.length === 1}
-              onPress={() => runTask(openSplit)}
-            />
-            <Button label="Save" disabled={!hasChanges} onPress={() => runTask(saveAndClose)} />
-          </Footer>
-        </>
+        <View style={isLandscape && styles.row}>
+          <View style={isLandscape && styles.half}>
+            <PagesToolbar editor={editor} />
+          </View>
+          <View style={isLandscape && styles.half}>
+            <Footer>
+              <Button
+                label="Split"
+                icon="content-cut"
+                variant="secondary"
+                disabled={plan.length === 1}
+                onPress={() => runTask(openSplit)}
+              />
+              <Button label="Save" disabled={!hasChanges} onPress={() => runTask(saveAndClose)} />
+            </Footer>
+          </View>
+        </View>
       }
     >
       <PageSelectionBar pages={plan} selection={editor.selection} />
@@ -142,3 +149,8 @@ export function PagesScreen({ route }: ScreenProps<'Pages'>): ReactElement {
     </DocumentLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+});

@@ -1,5 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useImperativeHandle, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -19,6 +26,15 @@ interface SortablePageGridProps extends PageGridProps {
   onMove: (key: string, targetIndex: number) => void;
 }
 
+/** Returns the number of times that the screen has regained the focus. */
+function useFocusCount(): number {
+  const isFocused = useIsFocused();
+  const [state, setState] = useState({ isFocused, count: 0 });
+  if (state.isFocused !== isFocused)
+    setState({ isFocused, count: state.count + Number(isFocused) });
+  return state.count;
+}
+
 /** A PageGrid in which a long press also drags a page. */
 export function SortablePageGrid({
   pages,
@@ -28,7 +44,8 @@ export function SortablePageGrid({
   ref,
 }: SortablePageGridProps): ReactElement {
   const { haptics } = useServices().platform;
-  const isFocused = useIsFocused();
+  const focusCount = useFocusCount();
+  const data = useMemo(() => [...pages], [pages]);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const columnCount = usePageColumnCount();
   const contentHeight = useRef(0);
@@ -74,8 +91,8 @@ export function SortablePageGrid({
       {header}
       <Sortable.Grid
         // On iOS a drag can stick after the screen is attached again, so the grid is remounted.
-        key={String(isFocused)}
-        data={[...pages]}
+        key={focusCount}
+        data={data}
         renderItem={renderItem}
         columns={columnCount}
         columnGap={spacing.sm}

@@ -11,17 +11,18 @@ import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { getRejectionMessage } from '../create/importMessages';
 import { usePickPhotos, type PhotoSource } from '../create/usePickPhotos';
-import { DocumentPickerSheet } from './DocumentPickerSheet';
+import { useChooseDocuments } from './useChooseDocuments';
 import { useConfirmCopy } from './useConfirmCopy';
 import type { PageEditor } from './usePageEditor';
 
 /** Returns a function that offers to add pages after the selection, or at the end without one. */
 export function useAddPages({ documentId, plan, selection, setPlan }: PageEditor): () => void {
   const { library } = useServices();
-  const { showSheet, showToast, reportError } = useOverlays();
+  const { showToast, reportError } = useOverlays();
   const { showMenu, showMessage } = useDialogs();
   const runTask = useTask();
   const pickPhotos = usePickPhotos();
+  const chooseDocuments = useChooseDocuments();
   const confirmCopy = useConfirmCopy();
   const [importer] = useState(() => new PageImporter(library, documentId));
   useEffect(() => () => void importer.discardFiles(), [importer]);
@@ -39,10 +40,8 @@ export function useAddPages({ documentId, plan, selection, setPlan }: PageEditor
   }
 
   async function importDocuments(task: Task): Promise<PagePlan> {
-    const documentIds = await showSheet<string[]>((close) => (
-      <DocumentPickerSheet maxCount={MAX_MERGE_FILE_COUNT} onClose={close} />
-    ));
-    if (documentIds === null || !(await confirmCopy(documentIds))) return [];
+    const documentIds = await chooseDocuments(task, { maxCount: MAX_MERGE_FILE_COUNT });
+    if (documentIds.length === 0 || !(await confirmCopy(documentIds))) return [];
     task.showProgress('Adding pages', { isCancellable: true });
     return (await Promise.all(documentIds.map((id) => importer.importDocument(id, task)))).flat();
   }
