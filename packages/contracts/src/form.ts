@@ -48,6 +48,8 @@ export const formWidgetSchema = z.object({
   rotationDegrees: rotationDegreesSchema,
   /** The export value of a check box or radio button. */
   optionValue: z.string().optional(),
+  /** By default a check box has a check mark, and a radio button a circle. */
+  markShape: z.enum(['check', 'cross', 'circle', 'square']).optional(),
   /** 0 selects the size automatically. */
   fontSize: z.number().nonnegative(),
   alignment: z.enum(['left', 'center', 'right']),
@@ -71,6 +73,10 @@ export type Form = z.infer<typeof formSchema>;
 export function findExceededLength({ maxLength }: FormField, text: string): number | undefined {
   if (maxLength !== undefined && [...text.normalize()].length > maxLength) return maxLength;
   return text.length > MAX_ANNOTATION_TEXT_LENGTH ? MAX_ANNOTATION_TEXT_LENGTH : undefined;
+}
+
+export function isButtonOn({ optionValue }: FormWidget, value: FieldValue): boolean {
+  return value === true || value === optionValue;
 }
 
 /** Returns the export values that `value` selects. */

@@ -1,1 +1,49 @@
-export const formHandlers = {};
+import { editDocument } from '@paperdesk/pdf/document/editDocument';
+import { loadDocument } from '@paperdesk/pdf/document/loadDocument';
+import { fillForm } from '@paperdesk/pdf/forms/fillForm';
+import { layoutField, listUnsupportedCharacters } from '@paperdesk/pdf/forms/layoutField';
+import { readForm } from '@paperdesk/pdf/forms/readForm';
+import { readXfaTemplate } from '@paperdesk/pdf/forms/xfa';
+import { convertLayoutToSvgPath } from '@paperdesk/pdf/text/layoutText';
+
+import { addXfaLabels } from '../forms/xfaLabels';
+import type { Handlers } from '../requestContext';
+import { loadFont } from './loadFont';
+import { readPdfSource } from './readPdfSource';
+
+const FORMTYPE_NONE = 0;
+
+export const formHandlers: Handlers<'readForm' | 'fillForm' | 'layoutField'> = {
+  async readForm({ inputFile }, context) {
+    // Every viewed document is asked for its form, and loading an encrypted one decrypts all of it.
+    const { pdfium, handle } = await context.openDocument(inputFile);
+    if (pdfium.FPDF_GetFormType(handle) === FORMTYPE_NONE) {
+      return { xfaKind: 'none', fields: [], widgets: [] };
+    }
+    const { document } = await loadDocument(await readPdfSource(inputFile, context));
+    const form = readForm(document);
+    const template = form.fields.some(({ label }) => label === '') && readXfaTemplate(document);
+    return template ? { ...form, fields: addXfaLabels(form.fields, template) } : form;
+  },
+
+  async fillForm({ inputFile, outputPath, ...edit }, context) {
+    const source = await readPdfSource(inputFile, context);
+    const chunks = await editDocument(source, 'additive', (document) =>
+      fillForm(document, edit, {
+        loadFont: (assetName) => loadFont(assetName, context),
+        reportProgress: (...counts) => context.reportProgress(...counts),
+      }),
+    );
+    return { sizeBytes: await context.writeFile(outputPath, chunks) };
+  },
+
+  async layoutField({ field, widget, value }, context) {
+    const layout = await layoutField((name) => loadFont(name, context), field, widget, value);
+    return {
+      svgPath: layout.markPath ?? layout.layouts.map(convertLayoutToSvgPath).join(''),
+      highlights: layout.highlights ?? [],
+      isClipped: layout.isClipped,
+      unsupportedCharacters: listUnsupportedCharacters(layout),
+    };
+  },
+};

@@ -18,7 +18,7 @@ import { createTextWriter, type TextWriter } from '../text/textWriter';
 import { addNoteAnnotation } from './addNoteAnnotation';
 import { drawHighlight, drawInk, drawNotePin, HIGHLIGHT_GRAPHICS_STATES } from './drawShapes';
 
-interface DrawOptions {
+export interface DrawOptions {
   loadFont: LoadFont;
   /** Called before each annotated page. */
   reportProgress: (completedCount: number, totalCount: number) => Promise<void>;

@@ -19,12 +19,23 @@ import type { Point, Rect } from '@paperdesk/contracts';
 import { clampValue, getBoundingRect } from '@paperdesk/geometry';
 
 import { darkenAppearances, traceRect } from './darkenAppearances';
-import { lookupElements } from './lookup';
+import { lookupDict, lookupElements } from './lookup';
 import { lookupNumbers, lookupRect } from './lookupGeometry';
 
 const CMYK_COMPONENT_COUNT = 4;
 /** A darker field may have light text, which the Darken blend mode would erase. */
 const MIN_BACKGROUND_LIGHTNESS = 0.5;
+/** The /MK entry that takes the place of /BG, so that a later edit can restore the color. */
+const LOWERED_BACKGROUND_KEY = 'XXLoweredBG';
+
+/** Returns the color components of a widget's background, which are empty if it has none. */
+export function readFieldBackground(widget: PDFDict): { components: number[]; isLowered: boolean } {
+  const characteristics = lookupDict(widget, 'MK');
+  if (characteristics === undefined) return { components: [], isLowered: false };
+  const isLowered = characteristics.has(PDFName.of(LOWERED_BACKGROUND_KEY));
+  const components = lookupNumbers(characteristics, isLowered ? LOWERED_BACKGROUND_KEY : 'BG');
+  return { components: components.map((value) => clampValue(value, 0, 1)), isLowered };
+}
 
 function isLightColor(components: readonly number[]): boolean {
   const sum = components.reduce((total, component) => total + component, 0);
@@ -60,15 +71,18 @@ function lowerBackground(page: PDFPage, widget: PDFDict, region: Rect): PDFOpera
   const characteristics = widget.lookup(PDFName.of('MK'));
   const isHidden = hasFlag(widget, 'F', AnnotationFlags.Hidden | AnnotationFlags.NoView);
   if (!(characteristics instanceof PDFDict) || isHidden) return [];
-  const components = lookupNumbers(characteristics, 'BG').map((value) => clampValue(value, 0, 1));
+  const { components, isLowered } = readFieldBackground(widget);
   const color = componentsToColor(components);
   if (color === undefined || !isLightColor(components)) return [];
 
   // A reader that generates the appearance takes the background from /BG (ISO 32000-2, 12.5.6.19).
   const copy = characteristics.clone();
   copy.delete(PDFName.of('BG'));
+  copy.set(PDFName.of(LOWERED_BACKGROUND_KEY), widget.context.obj(components));
   widget.set(PDFName.of('MK'), copy);
   darkenAppearances(widget, region);
+  // Painting the background again would cover what was drawn after the first time.
+  if (isLowered) return [];
 
   // A radio button may be round, and a button that is not printed must leave nothing on paper.
   const isRadioButton = [widget, widget.lookup(PDFName.Parent)].some((field) =>

@@ -8,7 +8,8 @@ import { itemizeParagraph } from './itemizeParagraph';
 import { splitParagraphs } from './segmentText';
 import { getTotalWidth, type ShapedGlyph, type ShapedRun } from './shapeText';
 
-const ASCENT_EM = 1.05;
+/** From the middle of a line down to its baseline. */
+const BASELINE_OFFSET_EM = 0.35;
 /** Absorbs the rounding error of a `width` that comes back as `maxWidth`. */
 const WIDTH_TOLERANCE_EM = 1e-6;
 
@@ -27,8 +28,18 @@ export interface TextLayout {
   unsupportedCharacters: string[];
 }
 
-/** Shapes and wraps text. Right-to-left paragraphs align with the right end of the longest line. */
-export async function layoutText(loadFont: LoadFont, block: TextBlock): Promise<TextLayout> {
+interface LineStyle {
+  lineHeightEm?: number;
+  /** Within the longest line, from 0 (left) to 1 (right). By default it follows the direction. */
+  alignment?: number;
+}
+
+/** Shapes and wraps text. */
+export async function layoutText(
+  loadFont: LoadFont,
+  block: TextBlock,
+  { lineHeightEm = LINE_HEIGHT_EM, alignment }: LineStyle = {},
+): Promise<TextLayout> {
   const { text, fontSize, maxWidth } = block;
   if (text.length > MAX_ANNOTATION_TEXT_LENGTH) {
     throw new AppError(
@@ -51,9 +62,9 @@ export async function layoutText(loadFont: LoadFont, block: TextBlock): Promise<
   const width = Math.max(...lines.map((line) => line.width));
 
   const runs = lines.flatMap((line, lineIndex) => {
-    const baselineY = (lineIndex * LINE_HEIGHT_EM + ASCENT_EM) * fontSize;
+    const baselineY = ((lineIndex + 0.5) * lineHeightEm + BASELINE_OFFSET_EM) * fontSize;
     const lineRuns = line.runs.map((run) => ({ ...run, x: 0, baselineY }));
-    let x = line.isRightToLeft ? width - line.width : 0;
+    let x = (width - line.width) * (alignment ?? (line.isRightToLeft ? 1 : 0));
     for (const run of reorderRuns(lineRuns)) {
       run.x = x;
       x += run.width * fontSize;
@@ -64,7 +75,7 @@ export async function layoutText(loadFont: LoadFont, block: TextBlock): Promise<
     runs,
     fontSize,
     width,
-    height: lines.length * LINE_HEIGHT_EM * fontSize,
+    height: lines.length * lineHeightEm * fontSize,
     unsupportedCharacters: [
       ...new Set(paragraphs.flatMap((paragraph) => paragraph.unsupportedCharacters)),
     ],

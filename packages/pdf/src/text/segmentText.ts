@@ -14,6 +14,11 @@ export function splitParagraphs(text: string): string[] {
   );
 }
 
+/** Replaces each line terminator with a space. */
+export function joinLines(text: string): string {
+  return text.split(LINE_TERMINATOR).join(' ');
+}
+
 export function splitGraphemes(text: string): Intl.SegmentData[] {
   return [...new Intl.Segmenter('en', { granularity: 'grapheme' }).segment(text)];
 }

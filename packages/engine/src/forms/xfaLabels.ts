@@ -1,0 +1,42 @@
+import type { FormField } from '@paperdesk/contracts';
+
+const CONTAINER_NAMES = ['subform', 'subformSet', 'area', 'exclGroup', 'field'];
+/** In order of preference. */
+const LABEL_SELECTORS = ['assist > toolTip', 'assist > speak', 'caption > value'];
+
+function readLabel(element: Element): string | undefined {
+  return LABEL_SELECTORS.map((selector) =>
+    element.querySelector(`:scope > ${selector}`)?.textContent?.replace(/\s+/g, ' ').trim(),
+  ).find(Boolean);
+}
+
+/** An unnamed container is transparent in the names of its descendants. */
+function listNamedChildren(parent: Element): Element[] {
+  return [...parent.children]
+    .filter(({ localName }) => CONTAINER_NAMES.includes(localName))
+    .flatMap((child) => (child.hasAttribute('name') ? [child] : listNamedChildren(child)));
+}
+
+function indexContainers(parent: Element, prefix: string, index: Map<string, Element>): void {
+  const counts = new Map<string | null, number>();
+  for (const child of listNamedChildren(parent)) {
+    const name = child.getAttribute('name');
+    const occurrenceIndex = counts.get(name) ?? 0;
+    counts.set(name, occurrenceIndex + 1);
+    const qualifiedName = `${prefix}${name}[${occurrenceIndex}]`;
+    index.set(qualifiedName, child);
+    indexContainers(child, `${qualifiedName}.`, index);
+  }
+}
+
+/** Fills in missing labels from the XFA template, which is the only place where IRS forms have them. */
+export function addXfaLabels(fields: readonly FormField[], xmlBytes: Uint8Array): FormField[] {
+  const xml = new DOMParser().parseFromString(new TextDecoder().decode(xmlBytes), 'text/xml');
+  const template = xml.querySelector('template > subform')?.parentElement;
+  const containers = new Map<string, Element>();
+  if (template) indexContainers(template, '', containers);
+  return fields.map((field) => {
+    const container = containers.get(field.name);
+    return { ...field, label: field.label || ((container && readLabel(container)) ?? '') };
+  });
+}

@@ -1,0 +1,60 @@
+import { PDFBool, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { AppError, getErrorCode, type FieldValue, type FieldValues } from '@paperdesk/contracts';
+
+import { lookupValue } from '../document/lookup';
+import type { LoadFont } from '../text/fonts';
+import { AppearanceWriter } from './appearanceWriter';
+import { getFormDict } from './fieldEntries';
+import { parseFieldValue } from './parseFieldValue';
+import type { StoredField } from './readForm';
+import { writeFieldValue } from './writeFieldValue';
+
+function parseFieldValues(
+  fields: readonly StoredField[],
+  fieldValues: FieldValues,
+): Map<StoredField, FieldValue> {
+  const fieldsByName = new Map(fields.map((stored) => [stored.field.name, stored]));
+  const entries = Object.entries(fieldValues).map(([name, value]) => {
+    const stored = fieldsByName.get(name);
+    if (!stored) throw new AppError('invalid_request', `field "${name}" does not exist`);
+    return [stored, parseFieldValue(stored, value)] as const;
+  });
+  return new Map(entries);
+}
+
+/** A stored value that cannot be drawn is left without an appearance, so readers generate one. */
+async function refreshAppearances(writer: AppearanceWriter, stored: StoredField): Promise<void> {
+  try {
+    await writer.writeAppearances(stored, stored.field.value);
+  } catch (error) {
+    if (!['unsupported_character', 'limit_exceeded'].includes(getErrorCode(error))) throw error;
+    for (const { dict } of stored.widgets) dict.delete(PDFName.of('AP'));
+  }
+}
+
+/** Stores `fieldValues` with their appearances. */
+export async function fillFields(
+  document: PDFDocument,
+  fields: readonly StoredField[],
+  fieldValues: FieldValues,
+  loadFont: LoadFont,
+): Promise<void> {
+  const values = parseFieldValues(fields, fieldValues);
+  const writer = new AppearanceWriter(document.context, loadFont);
+  for (const [stored, value] of values) {
+    writeFieldValue(stored, value);
+    await writer.writeAppearances(stored, value);
+  }
+
+  // With this flag, readers redraw every field in the form's own font, which lacks most scripts.
+  // Without it, they trust the appearances of the other fields, which may be missing or stale.
+  const formDict = getFormDict(document);
+  if (lookupValue(formDict, 'NeedAppearances') === PDFBool.True) {
+    formDict?.delete(PDFName.of('NeedAppearances'));
+    for (const stored of fields) {
+      if (values.has(stored) || stored.field.type === 'signature') continue;
+      await refreshAppearances(writer, stored);
+    }
+  }
+  writer.embedFonts();
+}
