@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { extractText } from '@paperdesk/test-support/poppler';
 import { getQpdfWarnings, readQpdfJson } from '@paperdesk/test-support/qpdf';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { describeConsequences } from '../../src/features/protect/describeConsequences';
 import { getPasswordErrors } from '../../src/features/protect/passwordErrors';
@@ -97,7 +97,7 @@ describe('protectDocument', () => {
   test('changes nothing if the commit fails', async () => {
     const documentId = await addUsedDocument();
     const expectedState = context.getState();
-    vi.spyOn(context.library.database, 'executeSql').mockRejectedValue(new Error('SQLITE_FULL'));
+    await context.library.database.executeSql('PRAGMA query_only = ON');
 
     const protecting = protectDocument(context.library, documentId, PASSWORD);
 
