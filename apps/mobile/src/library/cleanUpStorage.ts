@@ -1,3 +1,4 @@
+import { PARTIAL_OUTPUT_DIRECTORY } from '../engine/requestRunner';
 import { commitChanges } from './commitChanges';
 import { getReferencedNames } from './fileReferences';
 import type { Library } from './library';
@@ -48,6 +49,7 @@ export async function cleanUpStorage(library: Library): Promise<void> {
   const { thumbnails, signatures, drafts, temporary } = DIRECTORIES;
   await Promise.allSettled([
     library.platform.fileSystem.deletePath(temporary),
+    library.platform.fileSystem.deletePath(PARTIAL_OUTPUT_DIRECTORY),
     library.platform.fileExporter.deleteShareCopies(),
     prunePdfs(library, referencedNames).then(() => revertLostEdits(library)),
     ...[thumbnails, signatures, drafts].map((directory) =>

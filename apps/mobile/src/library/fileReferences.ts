@@ -3,8 +3,8 @@ import { getBaseName } from './paths';
 import { TABLE_NAMES, type Row, type TableName } from './schema';
 
 const pathGetters: { [T in TableName]?: (row: Row<T>) => readonly string[] } = {
-  documents: ({ filePath, thumbnailPath }) =>
-    thumbnailPath === null ? [filePath] : [filePath, thumbnailPath],
+  documents: ({ filePath, thumbnailPath, fallbackFile }) =>
+    [filePath, thumbnailPath, fallbackFile?.filePath].filter((path) => typeof path === 'string'),
   signatures: ({ pngPath }) => [pngPath],
   versions: ({ filePath }) => [filePath],
   drafts: ({ filePaths }) => filePaths,

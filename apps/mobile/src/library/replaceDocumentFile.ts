@@ -3,9 +3,10 @@ import type { InputFile } from '@paperdesk/contracts';
 import type { CallOptions } from '../engine/engineClient';
 import { commitChanges } from './commitChanges';
 import { getContentDeletions, getDocument, getInputFile } from './documents';
-import { discardShareCopies, withNewFiles } from './files';
+import { closePdf, discardShareCopies, withNewFiles } from './files';
 import type { Library } from './library';
 import { prepareFile } from './prepareFile';
+import { deleteRetainedDatabases } from './recovery/retainedDatabases';
 import { deleteRow, putRow, type RowChange } from './rowChanges';
 import type { AnnotationRow, DocumentRow, VersionRow } from './schema';
 import { createVersionRow, getVersionChanges, moveVersionFile } from './versions';
@@ -36,6 +37,8 @@ async function applyEdit(
   const inputFile = getInputFile(library, documentId);
   const annotations = [...library.store.getDocumentRows('annotations', documentId)];
   const { newPassword = inputFile.password } = edit;
+  // After a change of password, the old one must open nothing.
+  const fallbackFile = original.isProtected && !edit.newPassword ? original : undefined;
 
   await withNewFiles(library, async (allocatePath) => {
     const outputPath = allocatePath('documents', 'pdf');
@@ -52,6 +55,7 @@ async function applyEdit(
       putRow('documents', {
         ...getDocument(library, documentId),
         ...fileFields,
+        fallbackFile,
         updatedAt: new Date().toISOString(),
       }),
       // The last change of a row applies, so this deletes only the rows that are not put again.
@@ -62,6 +66,7 @@ async function applyEdit(
       ...(edit.getChanges?.() ?? []),
     ]);
     if (version) await moveVersionFile(library, version);
+    if (fallbackFile) closePdf(library, fallbackFile.filePath);
   });
 }
 
@@ -81,6 +86,10 @@ export function replaceDocumentFile(
     if (edit.newPassword !== undefined) {
       library.passwords.deletePassword(documentId);
       await discardShareCopies(library);
+    }
+    if (edit.newPassword) {
+      // They may hold the document's annotations. After a failure, Settings offers the deletion.
+      await deleteRetainedDatabases(library.platform.fileSystem).catch(() => undefined);
     }
     return getDocument(library, documentId);
   });

@@ -37,6 +37,8 @@ export const documentSchema = z.object({
   thumbnailPath: relativePathSchema.nullable(),
   /** Set, with `pageCount` 1, if a rebuild could not open the file. Unlocking clears it. */
   isPageCountUnknown: z.literal(true).optional(),
+  /** The encrypted file that the last edit replaced, until a start has checked the new one. */
+  fallbackFile: z.object(pdfFileShape).optional(),
   /** Set from the fallback to an earlier version until the user has been told of it. */
   hasLostEdit: z.literal(true).optional(),
   /** The id in its backup of the file at `filePath`. It does not apply to any later file. */

@@ -16,7 +16,7 @@ export async function runTransaction<Result>(
   action: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    await database.executeSql('BEGIN IMMEDIATE');
+    await database.executeSql('BEGIN');
     const result = await action();
     await database.executeSql('COMMIT');
     return result;

@@ -165,13 +165,14 @@ test('a locked document cannot be edited', async () => {
   await expect(result).rejects.toMatchObject({ code: 'password_required' });
 });
 
-test('an edit of a protected document keeps no version or thumbnail', async () => {
-  const { id } = await context.addProtectedDocument();
+test('an edit of a protected document keeps only encrypted files', async () => {
+  const { id, filePath: encryptedPath } = await context.addProtectedDocument();
   await unlockDocument(context.library, id, PASSWORD);
 
   const { filePath } = await replaceFile(id, context.createProtectedPdf());
 
-  expect(context.getState()).toMatchObject({ versions: [], files: [filePath] });
+  const files = [filePath, encryptedPath].sort();
+  expect(context.getState()).toMatchObject({ versions: [], files });
 });
 
 test('an edit whose result has lost its protection is refused', async () => {
@@ -185,11 +186,13 @@ test('an edit whose result has lost its protection is refused', async () => {
 });
 
 test('removing the password restores the thumbnail', async () => {
-  const { id } = await context.addProtectedDocument();
+  const { id, filePath: encryptedPath } = await context.addProtectedDocument();
   await unlockDocument(context.library, id, PASSWORD);
 
   const edited = await replaceFile(id, DEFAULT_PDF_PATH, { newPassword: null });
 
   expect(edited.isProtected).toBe(false);
-  expect(context.listFiles()).toEqual([edited.filePath, edited.thumbnailPath]);
+  expect(context.listFiles()).toEqual(
+    [edited.filePath, encryptedPath, edited.thumbnailPath].sort(),
+  );
 });

@@ -60,7 +60,7 @@ function RecoveryOptions({
   }
 
   return (
-    <EmptyState icon={isTooNew ? 'update' : 'folder-alert-outline'} {...errorMessages[errorCode]}>
+    <EmptyState icon={isTooNew ? 'update' : 'alert-circle-outline'} {...errorMessages[errorCode]}>
       {!isTooNew && <Button label="Try again" onPress={onRetry} />}
       <Button label="Rebuild file list" variant="secondary" onPress={confirmRebuild} />
     </EmptyState>

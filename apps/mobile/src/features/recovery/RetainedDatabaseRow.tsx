@@ -10,7 +10,7 @@ import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 
-/** Shown after a rebuild, because the old database keeps text that Delete and Protect remove. */
+/** Shown after a rebuild, because the old database keeps text of deleted documents. */
 export function RetainedDatabaseRow(): ReactElement | null {
   const { fileSystem } = useServices().platform;
   const { reportError } = useOverlays();
@@ -40,7 +40,7 @@ export function RetainedDatabaseRow(): ReactElement | null {
     <ListRow
       icon="delete-outline"
       label="Delete old file list"
-      description="Set aside when your list was rebuilt. It may hold names and notes of documents you have since deleted or protected."
+      description="Set aside when your list was rebuilt. It may hold names and notes of documents you have since deleted."
       onPress={confirmDeletion}
     />
   );

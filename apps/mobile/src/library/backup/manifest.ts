@@ -26,7 +26,13 @@ const imageNameSchema = z.string().regex(/^[\w-]+\.(jpg|png)$/);
 export const annotationListSchema = z.array(annotationContentSchema);
 
 const documentEntrySchema = documentSchema
-  .omit({ filePath: true, thumbnailPath: true, hasLostEdit: true, restoredFile: true })
+  .omit({
+    filePath: true,
+    thumbnailPath: true,
+    fallbackFile: true,
+    hasLostEdit: true,
+    restoredFile: true,
+  })
   .extend({
     id: z.uuid(),
     pageCount: z.int().positive().max(MAX_PAGE_COUNT),

@@ -1,6 +1,6 @@
 /** A PDF cannot be flushed, so a power loss can keep the commit of an edit but not its file. */
 import { commitChanges } from '../commitChanges';
-import { getAnnotationInsertions } from '../documents';
+import { getAnnotationInsertions, getContentDeletions } from '../documents';
 import { isFileComplete } from '../files';
 import type { Library } from '../library';
 import { changeDirectory } from '../paths';
@@ -38,12 +38,31 @@ async function revertToCompleteVersion(library: Library, document: DocumentRow):
   }
 }
 
-/** Reverts each document whose file is missing or short to its newest complete version, if any. */
+/** Reverts to the document's encrypted `fallbackFile` if necessary, and otherwise deletes it. */
+async function resolveFallback(
+  library: Library,
+  { fallbackFile, ...document }: DocumentRow,
+): Promise<void> {
+  const isReverted =
+    fallbackFile !== undefined &&
+    !(await isFileComplete(library, document)) &&
+    (await isFileComplete(library, fallbackFile));
+  if (!isReverted) return commitChanges(library, () => [putRow('documents', document)]);
+  const fileFields = { ...fallbackFile, isProtected: true, thumbnailPath: null };
+  return commitChanges(library, () => [
+    putRow('documents', { ...document, ...fileFields, hasLostEdit: true }),
+    ...getContentDeletions(library, document.id),
+  ]);
+}
+
+/** Reverts each document whose file is missing or short to its newest complete file, if any. */
 export async function revertLostEdits(library: Library): Promise<void> {
   const { store } = library;
   const editedIds = new Set(store.getRows('versions').map(({ documentId }) => documentId));
   for (const document of store.getRows('documents')) {
-    if (editedIds.has(document.id) && !(await isFileComplete(library, document))) {
+    if (document.fallbackFile) {
+      await resolveFallback(library, document);
+    } else if (editedIds.has(document.id) && !(await isFileComplete(library, document))) {
       await revertToCompleteVersion(library, document);
     }
   }

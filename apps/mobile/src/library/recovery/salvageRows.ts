@@ -11,13 +11,20 @@ const SCANS = [
   { startRowId: Number.MAX_SAFE_INTEGER, clause: 'rowid < ? ORDER BY rowid DESC' },
 ];
 
+/** Returns null if `read` fails twice. Only a failure that repeats is taken for damage. */
+function readWithRetry<Result>(read: () => Promise<Result>): Promise<Result | null> {
+  return read()
+    .catch(read)
+    .catch(() => null);
+}
+
 /** Reads one row at a time, so that a damaged page loses neither the rows before nor after it. */
 async function readIntactJson(database: Database, tableName: TableName): Promise<string[]> {
   const jsonByRowId = new Map<number, string>();
   for (const { startRowId, clause } of SCANS) {
     const sql = `SELECT rowid, json FROM ${tableName} WHERE ${clause} LIMIT 1`;
     for (let rowId = startRowId; ;) {
-      const [record] = await database.executeSql(sql, [rowId]).catch(() => []);
+      const [record] = (await readWithRetry(() => database.executeSql(sql, [rowId]))) ?? [];
       if (record === undefined || jsonByRowId.has(Number(record.rowid))) break;
       rowId = Number(record.rowid);
       jsonByRowId.set(rowId, String(record.json));
@@ -36,10 +43,10 @@ function parseValidRow(tableName: TableName, json: string): RowChange[] {
 
 async function readValidRows(platform: Platform): Promise<RowChange[]> {
   const path = await findNewestDatabase(platform.fileSystem);
-  const database = path === null ? null : await platform.openDatabase(path).catch(() => null);
+  const database = path === null ? null : await readWithRetry(() => platform.openDatabase(path));
   if (database === null) return [];
   // Without it, SQLite refuses every query on a file that is shorter than its header declares.
-  await database.executeSql('PRAGMA writable_schema = ON').catch(() => undefined);
+  await readWithRetry(() => database.executeSql('PRAGMA writable_schema = ON'));
   const changes: RowChange[] = [];
   for (const tableName of TABLE_NAMES) {
     for (const json of await readIntactJson(database, tableName)) {
