@@ -1,5 +1,6 @@
 import { getDocument, insertDocuments } from './documents';
 import { awaitWrite, requireFileSize, withNewFiles, type AllocatePath } from './files';
+import { runWithSavedValues } from './forms/saveForm';
 import type { Library } from './library';
 import type { DocumentRow } from './schema';
 
@@ -16,7 +17,7 @@ async function copyThumbnail(
 
 /** Copies the file and its annotations. It does not open the PDF, so it needs no password. */
 export function duplicateDocument(library: Library, documentId: string): Promise<DocumentRow> {
-  return library.queue.runExclusive([documentId], async () => {
+  return runWithSavedValues(library, [documentId], async () => {
     const original = getDocument(library, documentId);
     const annotations = library.store.getDocumentRows('annotations', documentId);
     const id = library.platform.generateUuid();
@@ -25,7 +26,8 @@ export function duplicateDocument(library: Library, documentId: string): Promise
       const filePath = allocatePath('documents', 'pdf');
       await awaitWrite(library.platform.fileSystem.copyFile(original.filePath, filePath));
       const thumbnailPath = await copyThumbnail(library, original.thumbnailPath, allocatePath);
-      await insertDocuments(library, [{ ...original, id, filePath, thumbnailPath, annotations }]);
+      const fileFields = { filePath, thumbnailPath, fallbackFile: undefined };
+      await insertDocuments(library, [{ ...original, ...fileFields, id, annotations }]);
     });
     return getDocument(library, id);
   });

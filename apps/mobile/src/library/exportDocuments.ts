@@ -4,6 +4,7 @@ import { throwIfAborted } from './cancellation';
 import { getDocument } from './documents';
 import { requireFileSize, withNewFiles, type AllocatePath } from './files';
 import { getFlattenedFile } from './flattenedCopy';
+import { runWithSavedValues } from './forms/saveForm';
 import type { Library } from './library';
 import { createPdfNameAllocator } from './names';
 
@@ -36,7 +37,7 @@ export function shareDocuments(
   documentIds: readonly string[],
   { signal, onProgress, onPrepared }: ShareOptions = {},
 ): Promise<void> {
-  return library.queue.runExclusive(documentIds, () =>
+  return runWithSavedValues(library, documentIds, () =>
     withNewFiles(library, async (allocatePath) => {
       const prepareExport = createExportPreparer(library, allocatePath, signal);
       const files: ExportedFile[] = [];
@@ -56,7 +57,7 @@ export function saveDocumentToDevice(
   library: Library,
   documentId: string,
 ): Promise<'saved' | 'cancelled'> {
-  return library.queue.runExclusive([documentId], () =>
+  return runWithSavedValues(library, [documentId], () =>
     withNewFiles(library, async (allocatePath) => {
       const file = await createExportPreparer(library, allocatePath)(documentId);
       return library.platform.fileExporter.saveToDevice(file);

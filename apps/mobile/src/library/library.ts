@@ -1,6 +1,7 @@
 import type { EngineClient } from '../engine/engineClient';
 import type { Database } from '../platform/database';
 import type { Platform } from '../platform/platform';
+import type { FormValueStore } from './forms/formValueStore';
 import type { KeyedQueue } from './keyedQueue';
 import type { PasswordStore } from './passwordStore';
 import type { RowChange } from './rowChanges';
@@ -14,6 +15,7 @@ export interface Library {
   database: Database;
   store: LibraryStore;
   passwords: PasswordStore;
+  formValues: FormValueStore;
   /** Serializes the operations on a document, with its id as the key. */
   queue: KeyedQueue;
   /** The changes of a transaction that reported failure, until its outcome has been read back. */

@@ -5,6 +5,7 @@ import type { Database } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { cleanUpStorage } from './cleanUpStorage';
 import { awaitWrite } from './files';
+import { FormValueStore } from './forms/formValueStore';
 import { KeyedQueue } from './keyedQueue';
 import type { Library } from './library';
 import { PasswordStore } from './passwordStore';
@@ -68,9 +69,16 @@ export async function loadLibrary(
   database: Database,
 ): Promise<Library> {
   const store = await loadStore(platform, database);
-  const passwords = new PasswordStore();
-  const queue = new KeyedQueue();
-  return { platform, engine, database, store, passwords, queue, unconfirmedChanges: [] };
+  return {
+    platform,
+    engine,
+    database,
+    store,
+    passwords: new PasswordStore(),
+    formValues: new FormValueStore(store.getRows('drafts')),
+    queue: new KeyedQueue(),
+    unconfirmedChanges: [],
+  };
 }
 
 async function loadStoredLibrary(platform: Platform, engine: EngineClient): Promise<Library> {

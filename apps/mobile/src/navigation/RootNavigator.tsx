@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -11,6 +11,7 @@ import { ImageArrangeScreen } from '../features/create/ImageArrangeScreen';
 import { useDraftRecovery } from '../features/create/useDraftRecovery';
 import { ExportImagesScreen } from '../features/export/ExportImagesScreen';
 import { FilesScreen } from '../features/files/FilesScreen';
+import { useSaveFormsOnLeave } from '../features/forms/useSaveFormsOnLeave';
 import { useIncomingFiles } from '../features/incoming/useIncomingFiles';
 import { MakeSearchableScreen } from '../features/ocr/MakeSearchableScreen';
 import { MergeScreen } from '../features/pages/MergeScreen';
@@ -60,10 +61,17 @@ function TabNavigator(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const colors = useColors();
+  const saveOtherForms = useSaveFormsOnLeave();
   const lockClosedDocuments = useLockOnLeave();
+
+  function handleStateChange(state: NavigationState | undefined): void {
+    // Saving needs the password, so it is queued first.
+    saveOtherForms(state);
+    lockClosedDocuments(state);
+  }
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
   return (
-    <NavigationContainer theme={theme} onStateChange={lockClosedDocuments}>
+    <NavigationContainer theme={theme} onStateChange={handleStateChange}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Conversion" component={ConversionScreen} />

@@ -9,14 +9,14 @@ import { inflateRect, transformRect } from '@paperdesk/geometry';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getStrokeWidth } from '../../src/features/sign/placementGeometry';
-import { renderSignaturePng } from '../../src/features/sign/signatureShape';
-import { saveSignature } from '../../src/library/signatures/savedSignatures';
+import { shareDocument } from '../forms/formActions';
 import {
   applySignatures,
   drawLine,
   drawSignature,
   fitPlacement,
   getPlacementRect,
+  saveTestSignature,
 } from '../sign/signActions';
 import { pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
@@ -27,11 +27,6 @@ const FORM_PATH = getFixturePath('linked-form-a.pdf');
 const FORM_WIDTH = 612;
 const MATRIX_PATH = getFixturePath('geometry-matrix.pdf');
 const RENDER_SCALE = 2;
-
-function saveTestSignature(library) {
-  const [svgPath, color] = ['M0 0 L0 80 M0 80 L240 80', '#000000'];
-  return saveSignature(library, { svgPath, color, pngBase64: renderSignaturePng(svgPath, color) });
-}
 
 async function startSigning({ sourcePath = FORM_PATH, signatureCount = 0 } = {}) {
   const app = await renderApp({
@@ -48,12 +43,6 @@ async function placeSavedSignature() {
   const app = await startSigning({ signatureCount: 1 });
   await pressButton('Place signature 1');
   return app;
-}
-
-async function shareDocument(app) {
-  await pressButton('Share');
-  await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
-  return app.device.sharedFiles[0].absolutePath;
 }
 
 function listSignatureFiles(app) {
@@ -188,7 +177,7 @@ describe('Signature Pad', () => {
     await drawSignature();
     await pressButton('Save');
 
-    expect(await screen.findByText('2 signatures placed')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getAllByLabelText('Placed signature')).toHaveLength(2));
   });
 });
 

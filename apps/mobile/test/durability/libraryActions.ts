@@ -23,7 +23,7 @@ export function importDocument(app: SimulatedProcess, name: string, pdf: Simulat
 
 export function signFirstPage(library: Library, documentId: string) {
   const signatures = [{ ...INK, pageIndex: 0, rect: RECT, strokeWidth: 1.5 }];
-  return signDocument(library, documentId, signatures);
+  return signDocument(library, documentId, { signatures });
 }
 
 export function saveNote(library: Library, documentId: string, text: string) {

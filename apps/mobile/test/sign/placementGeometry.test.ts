@@ -35,7 +35,8 @@ const placementArbitrary = fc
     inkSize,
     page,
     rect: edits.reduce(
-      (rect, edit) => (Array.isArray(edit) ? centerPlacement : resizePlacement)(rect, edit, page),
+      (rect, edit) =>
+        (Array.isArray(edit) ? centerPlacement : resizePlacement)(rect, edit, page, 40),
       createInitialRect(inkSize, { x: 0, y: 0, ...page }, page),
     ),
   }));
@@ -66,7 +67,7 @@ test.each([
 ])('resizing to $width points gives $expected', ({ width, expected }) => {
   const rect = { x: 400, y: 400, width: 150, height: 50 };
 
-  expect(resizePlacement(rect, width, A4).width).toBe(expected);
+  expect(resizePlacement(rect, width, A4, 40).width).toBe(expected);
 });
 
 test('a new signature is inside the visible part of a zoomed page', () => {

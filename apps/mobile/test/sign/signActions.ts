@@ -2,6 +2,8 @@ import type { Point, Rect } from '@paperdesk/contracts';
 import { inflateRect } from '@paperdesk/geometry';
 import { screen } from '@testing-library/react-native';
 
+import { renderSignaturePng } from '../../src/features/sign/signatureShape';
+import { saveSignature } from '../../src/library/signatures/savedSignatures';
 import { TOUCH_TARGET_SIZE } from '../../src/ui/theme';
 import { pressButton } from '../support/actions';
 import {
@@ -11,6 +13,11 @@ import {
   getViewportPoint,
   waitForFrames,
 } from '../viewer/pageViewDriver';
+
+export function saveTestSignature(library) {
+  const [svgPath, color] = ['M0 0 L0 80 M0 80 L240 80', '#000000'];
+  return saveSignature(library, { svgPath, color, pngBase64: renderSignaturePng(svgPath, color) });
+}
 
 export async function drawLine(start: Point, end: Point) {
   await dragThrough(await screen.findByLabelText('Signature pad'), [start, start, end]);

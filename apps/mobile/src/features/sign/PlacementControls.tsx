@@ -9,6 +9,7 @@ import { PageAnchor } from '../viewer/PageAnchor';
 import { getPageFrame, type PageLayout, type PageRect } from '../viewer/pageLayout';
 import type { PageViewController } from '../viewer/usePageView';
 import { CornerHandle, HandleBadge } from './CornerHandle';
+import { getMinWidth, MARK_NOUNS } from './marks';
 import { moveBox, resizeBox, type PlacementEdit } from './placementEdits';
 import { usePlacementDrag } from './usePlacementDrag';
 import { usePlacementBox, type EditedBoxes, type Placement } from './usePlacements';
@@ -44,21 +45,25 @@ interface PlacementControlsProps {
   controller: PageViewController;
   isSelected: boolean;
   onSelect: (id: number) => void;
+  onCommit: (id: number, box: PageRect) => void;
   onRemove: (id: number) => void;
 }
 
-/** The frame and handles with which a placed signature is moved, resized and removed. */
+/** The frame and handles with which a placed mark is moved, resized and removed. */
 export function PlacementControls({
   placement,
   editedBoxes,
   controller,
   isSelected,
   onSelect,
+  onCommit,
   onRemove,
 }: PlacementControlsProps): ReactElement {
   const { sharedViewport } = controller;
+  const { mark } = placement;
+  const noun = MARK_NOUNS[mark.kind];
   const box = usePlacementBox(placement, editedBoxes);
-  const dragOptions = { placement, editedBoxes, controller, onSelect };
+  const dragOptions = { placement, editedBoxes, controller, onSelect, onCommit };
   const moveGesture = usePlacementDrag(moveBox, dragOptions);
   const resizeGesture = usePlacementDrag(resizeBox, dragOptions);
 
@@ -66,8 +71,9 @@ export function PlacementControls({
     if (nativeEvent.actionName === 'remove') onRemove(placement.id);
     const action = EDIT_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
     if (action === undefined) return;
-    const editedBox = action.edit(sharedViewport, box.get(), action.translation);
+    const editedBox = action.edit(sharedViewport, box.get(), action.translation, getMinWidth(mark));
     editedBoxes.set({ ...editedBoxes.get(), [placement.id]: editedBox });
+    onCommit(placement.id, editedBox);
     controller.scrollToRect(editedBox);
     AccessibilityInfo.announceForAccessibility(describeBox(controller.layout, editedBox));
   }
@@ -78,7 +84,8 @@ export function PlacementControls({
         <GestureDetector gesture={moveGesture}>
           <View
             accessible
-            accessibilityLabel="Placed signature"
+            accessibilityLabel={`Placed ${noun}`}
+            aria-valuetext={mark.text}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={runAction}
             collapsable={false}
@@ -91,7 +98,7 @@ export function PlacementControls({
       {isSelected && (
         <>
           <CornerHandle corner="topLeft" box={box} sharedViewport={sharedViewport}>
-            <Touchable accessibilityLabel="Remove signature" onPress={() => onRemove(placement.id)}>
+            <Touchable accessibilityLabel={`Remove ${noun}`} onPress={() => onRemove(placement.id)}>
               <HandleBadge icon="close" color={pageColors.danger} />
             </Touchable>
           </CornerHandle>

@@ -1,12 +1,12 @@
 import { multiplyMatrices, type Matrix } from '@paperdesk/geometry';
-import { Group } from '@shopify/react-native-skia';
+import { Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { InkPath } from '../viewer/InkPath';
 import { convertToSkiaTransform } from '../viewer/PageCanvas';
 import { getPageMatrix, type SharedViewport } from '../viewer/sharedViewport';
-import { getStrokeWidth } from './placementGeometry';
+import { getMarkStrokeWidth } from './marks';
 import { usePlacementBox, type EditedBoxes, type Placement } from './usePlacements';
 
 interface PlacementInkProps {
@@ -15,13 +15,13 @@ interface PlacementInkProps {
   sharedViewport: SharedViewport;
 }
 
-/** The Skia nodes of a placed signature, in viewport space. */
+/** The Skia nodes of a placed signature or stamp, in viewport space. */
 export function PlacementInk({
   placement,
   editedBoxes,
   sharedViewport,
 }: PlacementInkProps): ReactElement {
-  const { path, bounds } = placement.shape;
+  const { kind, svgPath, bounds, color, text } = placement.mark;
   const box = usePlacementBox(placement, editedBoxes);
   const transform = useDerivedValue(() => {
     const { pageIndex, rect } = box.get();
@@ -33,11 +33,15 @@ export function PlacementInk({
   });
   const strokeWidth = useDerivedValue(() => {
     const { rect } = box.get();
-    return (getStrokeWidth(rect) * bounds.width) / rect.width;
+    return (getMarkStrokeWidth({ kind, bounds }, rect) * bounds.width) / rect.width;
   });
   return (
     <Group transform={transform}>
-      <InkPath path={path} color={placement.signature.color} strokeWidth={strokeWidth} />
+      {text === undefined ? (
+        <InkPath path={svgPath} color={color} strokeWidth={strokeWidth} />
+      ) : (
+        <Path path={svgPath} color={color} />
+      )}
     </Group>
   );
 }

@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
+import { savePlacedMarks } from '../../library/signatures/placedMarks';
 import { canSaveSignature } from '../../library/signatures/savedSignatures';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
@@ -9,6 +10,10 @@ import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
+import { createFieldLayer } from '../forms/fieldLayer';
+import { useFieldOutlines } from '../forms/useFieldOutlines';
+import { useForm } from '../forms/useForm';
+import { combineLayers } from '../viewer/pageLayers';
 import { PageView } from '../viewer/PageView';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { usePageView } from '../viewer/usePageView';
@@ -16,7 +21,8 @@ import { PlacementControls } from './PlacementControls';
 import { PlacementInk } from './PlacementInk';
 import { SignaturesSheet } from './SignaturesSheet';
 import { SignatureTray } from './SignatureTray';
-import { useApplySignatures } from './useApplySignatures';
+import { useApplyMarks } from './useApplyMarks';
+import { useMarkActions } from './useMarkActions';
 import { usePlacements } from './usePlacements';
 
 interface SignEditorProps extends ScreenProps<'Sign'> {
@@ -24,33 +30,46 @@ interface SignEditorProps extends ScreenProps<'Sign'> {
 }
 
 export function SignEditor({ source, route, navigation }: SignEditorProps): ReactElement {
-  const { documentId, pageIndex, newSignatureId } = route.params;
+  const { documentId, pageIndex, newSignatureId, widgetId } = route.params;
   const { library } = useServices();
   const { showSheet } = useOverlays();
   const runTask = useTask();
   const pageView = usePageView(source, pageIndex);
   const annotationLayer = useSavedAnnotationLayer(source, pageView);
-  const editor = usePlacements(source.info.pages, pageView);
-  const { placements, editedBoxes, addPlacement } = editor;
+  const form = useForm(source);
+  const fieldLayer = createFieldLayer(form, useFieldOutlines(form), source.info.pages);
+  const editor = usePlacements(source, pageView);
+  const actions = useMarkActions(editor, form.fields);
+  const { placements, editedBoxes, selected } = editor;
 
-  const allowLeaving = useDiscardConfirmation(placements.length > 0, {
-    title: 'Leave without signing?',
-    message: "The document isn't signed until you tap Apply.",
-  });
-  const applySignatures = useApplySignatures(documentId, () => {
+  const allowLeaving = useDiscardConfirmation(
+    placements.length > 0,
+    {
+      title: 'Leave without applying?',
+      message: "What you placed isn't part of the document until you tap Apply.",
+    },
+    () => savePlacedMarks(library, documentId, []),
+  );
+  const applyMarks = useApplyMarks(source, form, () => {
     allowLeaving();
     navigation.goBack();
   });
 
+  const placeRequestedSignature = useEffectEvent(() => {
+    navigation.setParams({ newSignatureId: undefined, widgetId: undefined });
+    const field = form.fields.find(({ widget }) => widget.id === widgetId);
+    const signature = newSignatureId && library.store.getRow('signatures', newSignatureId);
+    if (signature) actions.addSignature(signature, field);
+    else if (field) actions.signField(field);
+  });
+  const canPlace = pageView.isReady && (widgetId === undefined || !form.isLoading);
   useEffect(() => {
-    if (newSignatureId === undefined || !pageView.isReady) return;
-    navigation.setParams({ newSignatureId: undefined });
-    const signature = library.store.getRow('signatures', newSignatureId);
-    if (signature) addPlacement(signature);
-  }, [newSignatureId, pageView.isReady, navigation, library, addPlacement]);
+    if (canPlace && (newSignatureId ?? widgetId) !== undefined) placeRequestedSignature();
+  }, [canPlace, newSignatureId, widgetId]);
 
   function openPad(): void {
-    navigation.navigate('SignaturePad', { documentId, pageIndex });
+    const targetId = actions.targetField?.widget.id;
+    navigation.navigate('SignaturePad', { documentId, pageIndex, widgetId: targetId });
   }
 
   function showSignatures(): void {
@@ -64,24 +83,33 @@ export function SignEditor({ source, route, navigation }: SignEditorProps): Reac
     <StackScreen
       title="Sign"
       headerActions={
-        <IconButton
-          icon="playlist-edit"
-          accessibilityLabel="Manage signatures"
-          onPress={showSignatures}
-        />
+        <>
+          {selected?.mark.text !== undefined && (
+            <IconButton
+              icon="pencil-outline"
+              accessibilityLabel="Edit text"
+              onPress={actions.editSelectedText}
+            />
+          )}
+          <IconButton
+            icon="playlist-edit"
+            accessibilityLabel="Manage signatures"
+            onPress={showSignatures}
+          />
+        </>
       }
       footer={
         <SignatureTray
-          placementCount={placements.length}
-          onPick={addPlacement}
+          editor={editor}
+          actions={actions}
           onNewSignature={() => (canSaveSignature(library) ? openPad() : showSignatures())}
-          onApply={() => applySignatures(editor.getSignaturePlacements())}
+          onApply={() => applyMarks(placements)}
         />
       }
     >
       <PageView
         controller={pageView}
-        {...annotationLayer}
+        {...combineLayers([{ ...fieldLayer, onTap: actions.handlePageTap }, annotationLayer])}
         viewportOverlay={placements.map((placement) => (
           <PlacementInk
             key={placement.id}
@@ -97,8 +125,9 @@ export function SignEditor({ source, route, navigation }: SignEditorProps): Reac
             placement={placement}
             editedBoxes={editedBoxes}
             controller={pageView}
-            isSelected={placement.id === editor.selectedId}
+            isSelected={placement === selected}
             onSelect={editor.selectPlacement}
+            onCommit={editor.commitBox}
             onRemove={editor.removePlacement}
           />
         ))}

@@ -6,7 +6,12 @@ import { convertToPagePoint, getPageMatrix, type SharedViewport } from '../viewe
 import { centerPlacement, getDraggedWidth, resizePlacement } from './placementGeometry';
 
 /** A worklet that returns `box` after a drag by `translation`, in viewport dp. */
-export type PlacementEdit = (shared: SharedViewport, box: PageRect, translation: Point) => PageRect;
+export type PlacementEdit = (
+  shared: SharedViewport,
+  box: PageRect,
+  translation: Point,
+  minWidth: number,
+) => PageRect;
 
 /** Moves the box onto the page that is nearest to its dragged center. */
 export function moveBox(shared: SharedViewport, box: PageRect, translation: Point): PageRect {
@@ -18,11 +23,16 @@ export function moveBox(shared: SharedViewport, box: PageRect, translation: Poin
 }
 
 /** Drags the bottom right corner of the box. */
-export function resizeBox(shared: SharedViewport, box: PageRect, translation: Point): PageRect {
+export function resizeBox(
+  shared: SharedViewport,
+  box: PageRect,
+  translation: Point,
+  minWidth: number,
+): PageRect {
   'worklet';
   const { pageIndex, rect } = box;
   const [scale] = getPageMatrix(shared, pageIndex);
   const width = getDraggedWidth(rect, [translation[0] / scale, translation[1] / scale]);
   const { pageSize } = getPageFrame(shared.layout.get(), pageIndex);
-  return { pageIndex, rect: resizePlacement(rect, width, pageSize) };
+  return { pageIndex, rect: resizePlacement(rect, width, pageSize, minWidth) };
 }

@@ -1,11 +1,6 @@
-import type { PageGeometry, SignaturePlacement } from '@paperdesk/contracts';
-import {
-  getDisplayToPdfMatrix,
-  getPageGeometry,
-  getRectCenter,
-  transformRect,
-} from '@paperdesk/geometry';
-import { useCallback, useRef, useState } from 'react';
+import type { PageGeometry } from '@paperdesk/contracts';
+import { getPageGeometry, getRectCenter } from '@paperdesk/geometry';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   useDerivedValue,
   useSharedValue,
@@ -13,37 +8,52 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { SignatureRow } from '../../library/schema';
-import type { PageRect } from '../viewer/pageLayout';
+import {
+  readPlacedMarks,
+  savePlacedMarks,
+  type Mark,
+  type PlacedMark,
+} from '../../library/signatures/placedMarks';
+import { useServices } from '../../services/services';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import type { PagePoint, PageRect } from '../viewer/pageLayout';
+import type { DocumentSource } from '../viewer/useDocumentSource';
 import type { PageViewController } from '../viewer/usePageView';
-import { centerPlacement, createInitialRect, getStrokeWidth } from './placementGeometry';
-import { parseSignatureShape, type SignatureShape } from './signatureShape';
+import { getMinWidth, isSymbol } from './marks';
+import {
+  centerPlacement,
+  createInitialRect,
+  fitInField,
+  resizePlacement,
+} from './placementGeometry';
 
-/** A signature that is on a page and not yet written into the PDF. */
-export interface Placement {
+/** A signature or stamp that is on a page and not yet written into the PDF. */
+export interface Placement extends PlacedMark {
   id: number;
-  signature: SignatureRow;
-  shape: SignatureShape;
-  initialBox: PageRect;
 }
 
-/** The boxes of moved or resized placements, by id. Gestures update them without a React render. */
+/** The boxes of dragged placements, by id. Gestures update them without a React render. */
 export type EditedBoxes = SharedValue<Record<number, PageRect>>;
 
-interface Placements {
+export interface Placements {
   placements: readonly Placement[];
   editedBoxes: EditedBoxes;
-  selectedId: number | undefined;
+  selected: Placement | undefined;
+  /** True while the selected placement is still where it first appeared. */
+  isPositioning: boolean;
   selectPlacement: (id: number) => void;
-  /** Puts `signature` on the visible part of the current page. */
-  addPlacement: (signature: SignatureRow) => void;
+  /** Puts `mark` into `field`, or else on the visible part of the current page. */
+  addPlacement: (mark: Mark, field?: PageRect) => void;
+  /** Moves the selected placement if `isPositioning`, and otherwise copies a check mark or cross. */
+  placeSelectedAt: (target: PagePoint, field?: PageRect) => void;
+  /** Keeps the position and the scale. */
+  replaceMark: (placement: Placement, mark: Mark) => void;
+  commitBox: (id: number, box: PageRect) => void;
   removePlacement: (id: number) => void;
-  /** Returns the placements as displayed, in the engine's coordinates. */
-  getSignaturePlacements: () => SignaturePlacement[];
 }
 
 /** Moves `box` down past each of `otherBoxes` that it would mostly hide. */
-function separateBox(box: PageRect, otherBoxes: PageRect[], page: PageGeometry): PageRect {
+function separateBox(box: PageRect, otherBoxes: readonly PageRect[], page: PageGeometry): PageRect {
   return otherBoxes.reduce(({ pageIndex, rect }, other) => {
     const [x, y] = getRectCenter(rect);
     const [otherX, otherY] = getRectCenter(other.rect);
@@ -53,63 +63,102 @@ function separateBox(box: PageRect, otherBoxes: PageRect[], page: PageGeometry):
   }, box);
 }
 
+/** Starts from the document's draft, and keeps that draft current. */
 export function usePlacements(
-  pages: readonly PageGeometry[],
-  { getVisiblePageRect, keepRectVisible }: PageViewController,
+  { document, info: { pages } }: DocumentSource,
+  controller: PageViewController,
 ): Placements {
-  const [placements, setPlacements] = useState<readonly Placement[]>([]);
-  const [touchedId, setTouchedId] = useState<number>();
-  const editedBoxes = useSharedValue<Record<number, PageRect>>({});
-  const nextId = useRef(0);
-
-  const addPlacement = useCallback(
-    (signature: SignatureRow) => {
-      const id = nextId.current++;
-      const shape = parseSignatureShape(signature.svgPath);
-      const { pageIndex, rect: visibleRect } = getVisiblePageRect();
+  const { library } = useServices();
+  const { reportError } = useOverlays();
+  const [placements, setPlacements] = useState<readonly Placement[]>(() =>
+    readPlacedMarks(library, document.id).map(({ mark, pageIndex, rect }, id) => {
+      // The page may have been rotated since.
       const page = getPageGeometry(pages, pageIndex);
-      const box = { pageIndex, rect: createInitialRect(shape.bounds, visibleRect, page) };
-      const boxes = editedBoxes.get();
-      setPlacements((others) => {
-        const otherBoxes = others.map((other) => boxes[other.id] ?? other.initialBox);
-        return [
-          ...others,
-          { id, signature, shape, initialBox: separateBox(box, otherBoxes, page) },
-        ];
-      });
-      setTouchedId(id);
-      keepRectVisible(box);
-    },
-    [pages, getVisiblePageRect, keepRectVisible, editedBoxes],
+      return { id, mark, pageIndex, rect: centerPlacement(rect, getRectCenter(rect), page) };
+    }),
   );
+  const [touchedId, setTouchedId] = useState<number>();
+  const [unpositionedId, setUnpositionedId] = useState<number>();
+  const editedBoxes = useSharedValue<Record<number, PageRect>>({});
+  const nextId = useRef(placements.length);
+  const selected = placements.find(({ id }) => id === touchedId) ?? placements.at(-1);
+  const isPositioning = selected !== undefined && selected.id === unpositionedId;
 
-  function getSignaturePlacements(): SignaturePlacement[] {
-    return placements.map(({ id, signature, initialBox }) => {
-      const { pageIndex, rect } = editedBoxes.get()[id] ?? initialBox;
-      return {
-        pageIndex,
-        rect: transformRect(rect, getDisplayToPdfMatrix(getPageGeometry(pages, pageIndex))),
-        svgPath: signature.svgPath,
-        color: signature.color,
-        strokeWidth: getStrokeWidth(rect),
-      };
-    });
+  useEffect(() => {
+    savePlacedMarks(library, document.id, placements).catch(reportError);
+  }, [library, document.id, placements, reportError]);
+
+  /** A replacement gets a new id, which has no entry in `editedBoxes`. */
+  function insertPlacement(placedMark: PlacedMark, replaced?: Placement): number {
+    const id = nextId.current++;
+    setPlacements((all) => [
+      ...all.filter((other) => other.id !== replaced?.id),
+      { ...placedMark, id },
+    ]);
+    setTouchedId(id);
+    controller.keepRectVisible(placedMark);
+    return id;
   }
+
+  function putInField(mark: Mark, field: PageRect, replaced?: Placement): void {
+    const { pageIndex } = field;
+    const rect = fitInField(mark.bounds, field.rect, getPageGeometry(pages, pageIndex));
+    controller.scrollToRect({ pageIndex, rect });
+    insertPlacement({ mark, pageIndex, rect }, replaced);
+  }
+
+  function addPlacement(mark: Mark, field?: PageRect): void {
+    if (field) return putInField(mark, field);
+    const { pageIndex, rect: visibleRect } = controller.getVisiblePageRect();
+    const page = getPageGeometry(pages, pageIndex);
+    const rect =
+      mark.kind === 'signature'
+        ? createInitialRect(mark.bounds, visibleRect, page)
+        : centerPlacement(mark.bounds, getRectCenter(visibleRect), page);
+    setUnpositionedId(
+      insertPlacement({ mark, ...separateBox({ pageIndex, rect }, placements, page) }),
+    );
+  }
+
+  function placeSelectedAt({ pageIndex, point }: PagePoint, field?: PageRect): void {
+    if (selected === undefined || !(isPositioning || isSymbol(selected.mark))) return;
+    const { mark } = selected;
+    if (field && mark.kind === 'signature') return putInField(mark, field, selected);
+    const rect = centerPlacement(selected.rect, point, getPageGeometry(pages, pageIndex));
+    insertPlacement({ mark, pageIndex, rect }, isPositioning ? selected : undefined);
+  }
+
+  function replaceMark(placement: Placement, mark: Mark): void {
+    const { pageIndex, rect } = placement;
+    const width = (mark.bounds.width * rect.width) / placement.mark.bounds.width;
+    const unscaledRect = { ...mark.bounds, x: rect.x, y: rect.y };
+    const page = getPageGeometry(pages, pageIndex);
+    const newRect = resizePlacement(unscaledRect, width, page, getMinWidth(mark));
+    insertPlacement({ mark, pageIndex, rect: newRect }, placement);
+  }
+
+  const commitBox = useCallback((id: number, box: PageRect) => {
+    setPlacements((all) => all.map((other) => (other.id === id ? { ...other, ...box } : other)));
+    setUnpositionedId(undefined);
+  }, []);
 
   return {
     placements,
     editedBoxes,
-    selectedId: (placements.find(({ id }) => id === touchedId) ?? placements.at(-1))?.id,
+    selected,
+    isPositioning,
     selectPlacement: setTouchedId,
     addPlacement,
+    placeSelectedAt,
+    replaceMark,
+    commitBox,
     removePlacement: (id) => setPlacements((all) => all.filter((other) => other.id !== id)),
-    getSignaturePlacements,
   };
 }
 
 export function usePlacementBox(
-  { id, initialBox }: Placement,
+  { id, pageIndex, rect }: Placement,
   editedBoxes: EditedBoxes,
 ): DerivedValue<PageRect> {
-  return useDerivedValue(() => editedBoxes.get()[id] ?? initialBox);
+  return useDerivedValue(() => editedBoxes.get()[id] ?? { pageIndex, rect });
 }

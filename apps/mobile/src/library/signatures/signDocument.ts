@@ -1,21 +1,20 @@
-import type { SignaturePlacement } from '@paperdesk/contracts';
+import type { FormEdit } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
+import { saveForm } from '../forms/saveForm';
 import type { Library } from '../library';
-import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';
-import type { DocumentRow } from '../schema';
+import { getMarksDraftKey } from './placedMarks';
 
-/** Writes all `signatures` into the document in one edit. A failure leaves it unchanged. */
+/**
+ * Writes signatures, stamps and the unsaved field values in one edit, and deletes their drafts. A
+ * failure leaves the document unchanged.
+ */
 export function signDocument(
   library: Library,
   documentId: string,
-  signatures: SignaturePlacement[],
+  additions: Partial<Omit<FormEdit, 'fieldValues'>>,
   options?: CallOptions,
-): Promise<DocumentRow> {
-  const edit: DocumentEdit = {
-    operation: 'sign',
-    writeFile: ({ inputFile, outputPath }) =>
-      library.engine.call('applySignatures', { inputFile, signatures, outputPath }, options),
-  };
-  return replaceDocumentFile(library, documentId, edit, options);
+): Promise<void> {
+  const draftKey = getMarksDraftKey(documentId);
+  return saveForm(library, documentId, { ...additions, operation: 'sign', draftKey }, options);
 }

@@ -1,0 +1,67 @@
+import { useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import { listTabStops, type EditableField } from '../../library/forms/editableFields';
+import { useServices } from '../../services/services';
+import { useTask } from '../../ui/overlays/useTask';
+import { useConfirmEdit } from '../documents/useConfirmEdit';
+import type { PageViewController } from '../viewer/usePageView';
+import { getFieldLabel } from './fieldText';
+import type { FieldEditor } from './useFieldEditor';
+import type { FormState } from './useForm';
+
+/** In dp per point. The 8-point captions of a tax form are legible at this scale. */
+const MIN_FOCUS_SCALE = 1.3;
+
+export interface FieldFocus {
+  focusedField: EditableField | undefined;
+  tabStops: readonly EditableField[];
+  /** The index of the focused field in `tabStops`. */
+  stopIndex: number;
+  /**
+   * Focuses `entry`, or nothing if it is undefined, and then calls `onFocus`. The focus stays if
+   * the typed text is invalid or the user declines to edit the document.
+   */
+  focusField: (entry: EditableField | undefined, onFocus?: () => void) => void;
+}
+
+export function useFieldFocus(
+  documentId: string,
+  form: FormState,
+  editor: FieldEditor,
+  controller: PageViewController,
+): FieldFocus {
+  const { haptics } = useServices().platform;
+  const confirmEdit = useConfirmEdit();
+  const runTask = useTask();
+  const [focusedField, setFocusedField] = useState<EditableField>();
+  const tabStops = useMemo(() => listTabStops(form.fields), [form.fields]);
+  // Values are saved without another question, so it is asked before the first edit.
+  const isEditConfirmed = useRef(Object.keys(form.unsavedValues).length > 0);
+
+  function revealField(entry: EditableField): void {
+    // A zoom would move the neighboring boxes away from under the finger.
+    const isButton = entry.widget.optionValue !== undefined;
+    controller.centerOnRect(entry, isButton ? 0 : MIN_FOCUS_SCALE);
+    AccessibilityInfo.announceForAccessibility(getFieldLabel(entry.field));
+  }
+
+  return {
+    focusedField,
+    tabStops,
+    stopIndex: tabStops.findIndex(({ field }) => field === focusedField?.field),
+    focusField: (entry, onFocus) =>
+      runTask(async () => {
+        if (!(await editor.waitForCheck())) return haptics.playFeedback('error');
+        // Filling removes XFA, which a certification does not allow even where it allows filling.
+        const editKind = form.xfaKind === 'none' ? 'fill' : 'sign';
+        isEditConfirmed.current ||= await confirmEdit(documentId, editKind);
+        if (!isEditConfirmed.current) return;
+
+        setFocusedField(entry);
+        if (entry) revealField(entry);
+        if (!entry?.field.acceptsText) Keyboard.dismiss();
+        onFocus?.();
+      }),
+  };
+}

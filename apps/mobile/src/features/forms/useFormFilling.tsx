@@ -1,0 +1,122 @@
+import { getPageGeometry } from '@paperdesk/geometry';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { findFieldAt, type EditableField } from '../../library/forms/editableFields';
+import { useStackNavigation } from '../../navigation/routes';
+import { useRows } from '../../services/libraryHooks';
+import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
+import { spacing } from '../../ui/theme';
+import { useIsScreenReaderEnabled } from '../reading/useReadingLayer';
+import type { PageLayer } from '../viewer/pageLayers';
+import type { PagePoint } from '../viewer/pageLayout';
+import type { DocumentSource } from '../viewer/useDocumentSource';
+import type { PageViewController } from '../viewer/usePageView';
+import { AccessibleFields } from './AccessibleFields';
+import { FieldBar } from './FieldBar';
+import { createFieldLayer } from './fieldLayer';
+import { FormNotice } from './FormNotice';
+import { toggleOption } from './OptionList';
+import { useFieldEditor } from './useFieldEditor';
+import { useFieldFocus } from './useFieldFocus';
+import { useFieldOutlines } from './useFieldOutlines';
+import { useForm } from './useForm';
+
+/** In dp. A larger one would take the taps on links beside a field. */
+const TAP_TOLERANCE = spacing.md;
+
+interface FormFilling {
+  layer: PageLayer;
+  /** Replaces the toolbar while a field has the focus. */
+  fieldBar: ReactElement | undefined;
+  /** Goes above the toolbar. */
+  notice: ReactElement;
+}
+
+/** Lets the Viewer fill the document's form. */
+export function useFormFilling(
+  source: DocumentSource,
+  controller: PageViewController,
+): FormFilling {
+  const documentId = source.document.id;
+  const { pages } = source.info;
+  const navigation = useStackNavigation();
+  const isScreenFocused = useIsFocused();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const hasSignature = useRows('signatures').length > 0;
+  const form = useForm(source);
+  const outlines = useFieldOutlines(form);
+  const editor = useFieldEditor(documentId, form);
+  const focus = useFieldFocus(documentId, form, editor, controller);
+  const { focusedField, focusField, tabStops } = focus;
+  useDiscardConfirmation(editor.problem !== undefined, {
+    title: 'Leave without this text?',
+    message: editor.problem ?? '',
+  });
+
+  function signField({ pageIndex, widget }: EditableField): void {
+    const params = { documentId, pageIndex, widgetId: widget.id };
+    focusField(undefined, () =>
+      navigation.navigate(hasSignature ? 'Sign' : 'SignaturePad', params),
+    );
+  }
+
+  function activateField(entry: EditableField): void {
+    const { field, widget } = entry;
+    if (field.type === 'signature') return signField(entry);
+    focusField(entry, () => {
+      if (widget.optionValue === undefined) return;
+      editor.setValue(field, toggleOption(field, editor.getValue(field), widget.optionValue));
+    });
+  }
+
+  function handleTap(pagePoint: PagePoint): boolean {
+    const entry = findFieldAt(form.fields, pagePoint, TAP_TOLERANCE / pagePoint.scale);
+    if (entry) activateField(entry);
+    return entry !== undefined;
+  }
+
+  function renderAccessibleFields(pageIndex: number): ReactElement {
+    return (
+      <AccessibleFields
+        controller={controller}
+        pageIndex={pageIndex}
+        page={getPageGeometry(pages, pageIndex)}
+        fields={form.fields}
+        editor={editor}
+        onActivate={activateField}
+      />
+    );
+  }
+
+  function renderFieldBar(entry: EditableField): ReactElement {
+    const outline = outlines.get(entry.widget.id);
+    return (
+      <FieldBar
+        entry={entry}
+        editor={editor}
+        focus={focus}
+        isClipped={outline?.value === editor.getValue(entry.field) && outline.isClipped}
+        onSign={() => signField(entry)}
+      />
+    );
+  }
+
+  return {
+    layer: {
+      ...createFieldLayer(form, outlines, pages, focusedField),
+      renderPageViews: isScreenReaderEnabled ? renderAccessibleFields : undefined,
+      onTap: handleTap,
+    },
+    // Under another screen, the bar would keep the keyboard and the back button.
+    fieldBar: isScreenFocused && focusedField ? renderFieldBar(focusedField) : undefined,
+    notice: (
+      <FormNotice
+        documentId={documentId}
+        form={form}
+        fieldCount={tabStops.length}
+        onStart={() => focusField(tabStops[0])}
+      />
+    ),
+  };
+}

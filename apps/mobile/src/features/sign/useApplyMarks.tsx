@@ -1,0 +1,44 @@
+import type { PlacedMark } from '../../library/signatures/placedMarks';
+import { signDocument } from '../../library/signatures/signDocument';
+import { useServices } from '../../services/services';
+import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useTask } from '../../ui/overlays/useTask';
+import { useConfirmEdit } from '../documents/useConfirmEdit';
+import { DYNAMIC_FORM_MESSAGE } from '../forms/FormNotice';
+import type { FormState } from '../forms/useForm';
+import type { DocumentSource } from '../viewer/useDocumentSource';
+import { ApplySheet, countSignatures } from './ApplySheet';
+import { convertToFormEdit } from './marks';
+
+/** Returns a function that asks for confirmation, writes the marks and calls `onApplied`. */
+export function useApplyMarks(
+  { document, info }: DocumentSource,
+  form: FormState,
+  onApplied: () => void,
+): (marks: readonly PlacedMark[]) => void {
+  const { library, platform } = useServices();
+  const { showSheet, showToast } = useOverlays();
+  const { showMessage } = useDialogs();
+  const confirmEdit = useConfirmEdit();
+  const runTask = useTask();
+  const hasFields = form.fields.some(({ field }) => field.type !== 'signature');
+
+  return (marks) =>
+    runTask(async (task) => {
+      if (form.xfaKind === 'dynamic') return showMessage(DYNAMIC_FORM_MESSAGE);
+      if (!(await confirmEdit(document.id, 'sign'))) return;
+      const choice = await showSheet<{ makesReadOnly: boolean }>((close) => (
+        <ApplySheet marks={marks} hasFields={hasFields} onClose={close} />
+      ));
+      if (choice === null) return;
+
+      const isSigning = countSignatures(marks) > 0;
+      task.showProgress(isSigning ? 'Signing…' : 'Saving…');
+      const additions = { ...convertToFormEdit(marks, info.pages), ...choice };
+      await signDocument(library, document.id, additions, task);
+      platform.haptics.playFeedback('success');
+      showToast(isSigning ? 'Document signed' : 'Document saved');
+      onApplied();
+    });
+}

@@ -1,0 +1,83 @@
+import type { FieldValues, FormEdit, InputFile } from '@paperdesk/contracts';
+
+import type { CallOptions } from '../../engine/engineClient';
+import { getDraftId, type DraftKey } from '../drafts';
+import type { Library } from '../library';
+import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';
+import { deleteRow } from '../rowChanges';
+import { getValuesDraftKey, setUnsavedValues } from './unsavedValues';
+
+interface FormSave extends Partial<Omit<FormEdit, 'fieldValues'>> {
+  operation: 'fill' | 'sign';
+  /** Another draft that the new file makes obsolete. */
+  draftKey?: DraftKey;
+}
+
+/** A draft can outlive its fields, for example if an earlier version of the file was restored. */
+async function omitStaleValues(
+  { engine }: Library,
+  inputFile: InputFile,
+  values: FieldValues,
+): Promise<FieldValues> {
+  if (Object.keys(values).length === 0) return values;
+  const { fields } = await engine.call('readForm', { inputFile });
+  const names = new Set(fields.filter(({ isReadOnly }) => !isReadOnly).map(({ name }) => name));
+  return Object.fromEntries(Object.entries(values).filter(([name]) => names.has(name)));
+}
+
+/** Writes the unsaved values and `additions` as one version. After a failure they stay unsaved. */
+export async function saveForm(
+  library: Library,
+  documentId: string,
+  { operation, draftKey, ...additions }: FormSave,
+  options?: CallOptions,
+): Promise<void> {
+  const values = library.formValues.getValues(documentId);
+  const draftKeys = [getValuesDraftKey(documentId), ...(draftKey ? [draftKey] : [])];
+  const edit: DocumentEdit = {
+    operation,
+    async writeFile({ inputFile, outputPath }) {
+      const fieldValues = await omitStaleValues(library, inputFile, values);
+      const params = { ...additions, inputFile, fieldValues, outputPath };
+      await library.engine.call('fillForm', params, options);
+    },
+    getChanges: () => draftKeys.map((key) => deleteRow('drafts', getDraftId(key))),
+  };
+  await replaceDocumentFile(library, documentId, edit, options);
+
+  const laterEntries = Object.entries(library.formValues.getValues(documentId)).filter(
+    ([name, value]) => value !== values[name],
+  );
+  // The edit is committed, so a failed draft write must not be reported as its failure.
+  await setUnsavedValues(library, documentId, Object.fromEntries(laterEntries)).catch(
+    () => undefined,
+  );
+}
+
+/**
+ * Writes the document's unsaved values, if it has any, into its file. The write is queued
+ * synchronously, so it precedes every later operation on the document.
+ */
+export async function saveFormValues(library: Library, documentId: string): Promise<void> {
+  const { pendingSaves } = library.formValues;
+  const values = library.formValues.getValues(documentId);
+  if (Object.keys(values).length === 0) return;
+  const save =
+    pendingSaves.get(values) ??
+    saveForm(library, documentId, { operation: 'fill' }).finally(() => pendingSaves.delete(values));
+  pendingSaves.set(values, save);
+  await save;
+}
+
+/** Like `queue.runExclusive`, but saves the documents' values first and rejects if that fails. */
+export function runWithSavedValues<Result>(
+  library: Library,
+  documentIds: readonly string[],
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  const saves = Promise.allSettled(documentIds.map((id) => saveFormValues(library, id)));
+  return library.queue.runExclusive(documentIds, async () => {
+    for (const save of await saves) if (save.status === 'rejected') throw save.reason;
+    return operation();
+  });
+}

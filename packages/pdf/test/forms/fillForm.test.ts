@@ -1,0 +1,148 @@
+import { readFileSync } from 'node:fs';
+
+import { readValuesWithQpdf } from '@paperdesk/test-support/fieldValues';
+import { writeFormFixture } from '@paperdesk/test-support/formFixture';
+import { extractText } from '@paperdesk/test-support/poppler';
+import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
+import { describe, expect, test } from 'vitest';
+
+import { SIGNATURE, transformWithQpdf, writePdf } from '../support/pdfFiles';
+import { formatStream } from '../support/rawPdf';
+import { createForm, fillPdf, readPdfForm } from './fillPdf';
+
+const formPath = await writePdf('');
+await writeFormFixture(formPath);
+
+const TEXT_WIDGET = '/FT/Tx/T(a)/Rect[10 10 200 30]';
+const XFA_OPTIONS = { form: '/XFA 7 0 R', objects: { 7: formatStream('<xdp/>') } };
+
+async function readField(pdfPath, fieldName) {
+  return (await readPdfForm(pdfPath)).fields.find(({ name }) => name === fieldName);
+}
+
+describe('readForm', () => {
+  test.each([
+    { name: 'applicant.name', type: 'text', label: 'Full name', value: '' },
+    { name: 'Code', isComb: true, maxLength: 4 },
+    { name: 'Notes', isMultiline: true },
+    { name: 'Consent', type: 'checkbox', value: false },
+    { name: 'Plan', type: 'radio', options: [{ value: 'Monthly' }, { value: 'Yearly' }] },
+    {
+      name: 'Country',
+      type: 'dropdown',
+      options: [{ value: 'FR', label: 'France' }, { value: 'DE' }],
+    },
+    { name: 'Extras', type: 'list', isMultiSelect: true, value: [] },
+    { name: 'Reference', isReadOnly: true },
+    { name: 'Signature', type: 'signature', value: false },
+  ])('describes $name', async (expected) => {
+    expect(await readField(formPath, expected.name)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['', 'abc'],
+    ['/Tabs/C', 'acb'],
+    ['/Tabs/S', 'cba'],
+    ['/Rotate 90', 'cab'],
+  ])('orders the widgets of a page with "%s" as %s', async (page, expected) => {
+    const widgets = [
+      '/FT/Tx/T(c)/Rect[10 100 90 120]',
+      '/FT/Tx/T(b)/Rect[110 200 190 222]',
+      '/FT/Tx/T(a)/Rect[10 200 90 220]',
+      '/FT/Tx/T(hidden)/Rect[10 10 90 20]/F 2',
+    ];
+
+    const form = await readPdfForm(await createForm(widgets, { page }));
+
+    expect(form.widgets.map(({ fieldName }) => fieldName).join('')).toBe(expected);
+  });
+});
+
+describe('fillForm', () => {
+  test.each([
+    { name: 'applicant.name', value: 'Zoë (\\) 李', expected: 'Zoë (\\) 李' },
+    { name: 'Notes', value: 'one\ntwo', expected: 'one\ntwo' },
+    { name: 'Consent', value: true, expected: '/Yes' },
+    { name: 'Consent', value: false, expected: '/Off' },
+    { name: 'Plan', value: 'Yearly', expected: '/1' },
+    { name: 'Country', value: 'DE', expected: 'DE' },
+    { name: 'Extras', value: ['Parking', 'Garden'], expected: ['u:Parking', 'u:Garden'] },
+  ])('stores $value in $name, which stays editable', async ({ name, value, expected }) => {
+    const outputPath = await fillPdf(formPath, { [name]: value });
+
+    expect(getQpdfWarnings(outputPath)).toEqual([]);
+    expect(readValuesWithQpdf(outputPath)[name]).toEqual(expected);
+    expect(await readField(outputPath, name)).toMatchObject({ value, isReadOnly: false });
+  });
+
+  test.each([
+    [{ missing: 'a' }, 'does not exist'],
+    [{ Reference: 'a' }, 'is read-only'],
+    [{ Code: '12345' }, 'has maxLength 4'],
+    [{ Country: 'Spain' }, 'has no option'],
+    [{ Country: ['FR', 'DE'] }, 'takes 1 value'],
+    [{ Notes: true }, 'expects a string'],
+    [{ Signature: 'a' }, 'is a signature field'],
+  ])('rejects %j', async (fieldValues, expected) => {
+    await expect(fillPdf(formPath, fieldValues)).rejects.toMatchObject({
+      code: 'invalid_request',
+      message: expect.stringContaining(expected),
+    });
+  });
+
+  test('rejects a character that no bundled font covers', async () => {
+    await expect(fillPdf(formPath, { Notes: '😀' })).rejects.toMatchObject({
+      code: 'unsupported_character',
+    });
+  });
+
+  test('appends an incremental update', async () => {
+    const original = readFileSync(formPath);
+
+    const output = readFileSync(await fillPdf(formPath, { Notes: 'a' }));
+
+    expect(output.subarray(0, original.length).equals(original)).toBe(true);
+  });
+
+  test.each(['Grace', ''])('replaces an earlier value with "%s"', async (value) => {
+    const filledPath = await fillPdf(await createForm([TEXT_WIDGET]), { a: 'Ada' });
+
+    expect(extractText(await fillPdf(filledPath, { a: value })).trim()).toBe(value);
+  });
+
+  test('fills every field dictionary that has the name', async () => {
+    const inputPath = await createForm([TEXT_WIDGET, '/FT/Tx/T(a)/Rect[10 110 200 130]']);
+
+    expect(extractText(await fillPdf(inputPath, { a: 'Ada' })).match(/Ada/g)).toHaveLength(2);
+  });
+
+  test('keeps the password of an encrypted form', async () => {
+    const inputPath = transformWithQpdf(formPath, ['--encrypt', 'secret', 'owner', '256', '--']);
+
+    const outputPath = await fillPdf(inputPath, { Notes: 'Ada' }, {}, 'secret');
+
+    expect(readValuesWithQpdf(outputPath, 'secret').Notes).toBe('Ada');
+    expect(() => extractText(outputPath)).toThrow();
+  });
+
+  test('removes the XFA copy of a hybrid form', async () => {
+    const outputPath = await fillPdf(await createForm([TEXT_WIDGET], XFA_OPTIONS), { a: 'Ada' });
+
+    expect(readFileSync(transformWithQpdf(outputPath, ['--qdf']), 'latin1')).not.toContain('/XFA');
+  });
+
+  test('rejects a dynamic XFA form', async () => {
+    const inputPath = await createForm([], { ...XFA_OPTIONS, catalog: '/NeedsRendering true' });
+
+    await expect(fillPdf(inputPath, { a: 'Ada' })).rejects.toThrow('dynamic XFA');
+  });
+
+  test('makesReadOnly leaves only the empty signature field editable', async () => {
+    const edit = { signatures: [SIGNATURE], makesReadOnly: true };
+
+    const { fields } = await readPdfForm(await fillPdf(formPath, { Code: '12' }, edit));
+
+    expect(fields.filter(({ isReadOnly }) => !isReadOnly)).toMatchObject([{ name: 'Signature' }]);
+    expect(fields[1]).toMatchObject({ value: '12', isComb: true });
+  });
+});
