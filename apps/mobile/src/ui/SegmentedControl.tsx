@@ -35,6 +35,7 @@ export function SegmentedControl<Value>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.segment,
+                options.length % 2 === 0 && styles.twoPerRow,
                 isSelected
                   ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
                   : { borderColor: colors.border },
@@ -55,6 +56,7 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   segments: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  twoPerRow: { minWidth: '45%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
