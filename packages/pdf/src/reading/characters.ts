@@ -1,5 +1,10 @@
 import type { Rect } from '@paperdesk/contracts';
-import { getBoundingRect, inflateRect, intersectRects } from '@paperdesk/geometry';
+import {
+  getBoundingRect,
+  getCoveredFraction,
+  inflateRect,
+  intersectRects,
+} from '@paperdesk/geometry';
 
 import { withMemory } from '../pdfium/memory';
 import type { TextPage } from '../pdfium/textPage';
@@ -12,6 +17,8 @@ const MAX_CODE_POINT = 0x10ffff;
 const DOUBLE_BYTES = 8;
 /** How far a character's box may extend past its outline, relative to the outline's longer side. */
 const MAX_BOX_MARGIN = 0.6;
+/** The gap between two letters of a word, relative to the longer side of their box. */
+const MAX_LETTER_GAP = 0.08;
 
 export interface PlacedCharacter {
   text: string;
@@ -23,24 +30,6 @@ export interface PlacedCharacter {
 function decodeCharacter(code: number): string {
   if (code === HYPHENATION_CODE) return '\u00AD';
   return code > 0 && code <= MAX_CODE_POINT ? String.fromCodePoint(code) : '\uFFFD';
-}
-
-/** Returns one string for each of PDFium's character indexes. A hyphenation is a soft hyphen. */
-export function readCharacters(page: TextPage): string[] {
-  const { pdfium, textHandle } = page;
-  const characters: string[] = [];
-  const characterCount = pdfium.FPDFText_CountChars(textHandle);
-  let needsRepair = false;
-  for (let index = 0; index < characterCount; index++) {
-    const code = pdfium.FPDFText_GetUnicode(textHandle, index);
-    needsRepair ||= isComplexScript(code);
-    // A surrogate pair has two indexes. The first receives the whole character.
-    const isLowSurrogate = code >= 0xdc00 && code <= 0xdfff && index > 0;
-    if (isLowSurrogate) characters[index - 1] += decodeCharacter(code);
-    characters.push(isLowSurrogate ? '' : decodeCharacter(code));
-  }
-  if (needsRepair) repairCharacters(page, characters);
-  return characters;
 }
 
 /** The advance by the font's height. The outline limits it, as math fonts declare several em. */
@@ -85,4 +74,36 @@ export function placeCharacters(
       return { text, box: readBox(page, startIndex + offset, pointer), isVertical };
     }),
   );
+}
+
+/** InDesign follows an "fi" or "fl" ligature with a space that takes no room. */
+function removeLigatureSpaces(page: TextPage, characters: string[]): void {
+  for (let index = 2; index < characters.length; index++) {
+    if (characters[index - 2] !== 'f' || characters[index] !== ' ') continue;
+    if (characters[index - 1] !== 'i' && characters[index - 1] !== 'l') continue;
+    const range = { startIndex: index - 1, endIndex: index + 2 };
+    const [before, , after] = placeCharacters(page, characters, range).map(({ box }) => box);
+    if (!before || !after) continue;
+    const reach = inflateRect(before, MAX_LETTER_GAP * Math.max(before.width, before.height));
+    if (getCoveredFraction(after, reach) > 0) characters[index] = '';
+  }
+}
+
+/** Returns one string for each of PDFium's character indexes. A hyphenation is a soft hyphen. */
+export function readCharacters(page: TextPage): string[] {
+  const { pdfium, textHandle } = page;
+  const characters: string[] = [];
+  const characterCount = pdfium.FPDFText_CountChars(textHandle);
+  let needsRepair = false;
+  for (let index = 0; index < characterCount; index++) {
+    const code = pdfium.FPDFText_GetUnicode(textHandle, index);
+    needsRepair ||= isComplexScript(code);
+    // A surrogate pair has two indexes. The first receives the whole character.
+    const isLowSurrogate = code >= 0xdc00 && code <= 0xdfff && index > 0;
+    if (isLowSurrogate) characters[index - 1] += decodeCharacter(code);
+    characters.push(isLowSurrogate ? '' : decodeCharacter(code));
+  }
+  if (needsRepair) repairCharacters(page, characters);
+  removeLigatureSpaces(page, characters);
+  return characters;
 }

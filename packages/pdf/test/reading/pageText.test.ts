@@ -85,6 +85,15 @@ test('the text keeps line breaks and hyphens, with single spaces', () => {
   expect(text).toBe('early termi-\nnation\nfee');
 });
 
+test.each([
+  { kerning: 278, text: 'profit' },
+  { kerning: 0, text: 'profi t' },
+])('a space after "fi" with a kerning of $kerning gives $text', ({ kerning, text }) => {
+  const line = formatStream(`BT /F1 12 Tf 20 250 Td [(profi) ${kerning} ( t)] TJ ET`);
+
+  expect(readFirstPage({ 4: line }).text).toBe(text);
+});
+
 test('table cells on one baseline are separate lines', () => {
   const row = formatStream('BT /F1 12 Tf 20 250 Td (Rent) Tj 200 0 Td (900) Tj ET');
 

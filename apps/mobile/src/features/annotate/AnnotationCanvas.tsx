@@ -14,6 +14,8 @@ import { findAnnotationAt } from '../../library/annotations/hitTest';
 import type { AnnotationRow } from '../../library/schema';
 import { useServices } from '../../services/services';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { usePageLoader } from '../reading/usePageLoader';
+import { useVisibleContents } from '../reading/useVisibleContents';
 import type { PagePoint } from '../viewer/pageLayout';
 import { PageView } from '../viewer/PageView';
 import type { DocumentSource } from '../viewer/useDocumentSource';
@@ -68,14 +70,18 @@ export function AnnotationCanvas({
   const pageView = usePageView(source, initialPageIndex);
   const draggedBox = useDraggedBox(annotations);
   const layer = useAnnotationLayer(annotations, pages, draggedBox);
+  const loadPage = usePageLoader(source.inputFile);
+  const pageContents = useVisibleContents(pageView, loadPage, toolName === 'highlighter');
 
-  const addAnnotation = useCallback(
-    (content: AnnotationContent) =>
-      session.putAnnotation(createAnnotationRow(library, documentId, content)),
+  const addAnnotations = useCallback(
+    (...contents: AnnotationContent[]) =>
+      session.addAnnotations(
+        contents.map((content) => createAnnotationRow(library, documentId, content)),
+      ),
     [session, library, documentId],
   );
-  const highlighter = useHighlighter(pages, highlightColor, addAnnotation);
-  const pen = usePen(pages, { color: penColor, strokeWidth }, addAnnotation);
+  const highlighter = useHighlighter(pages, highlightColor, addAnnotations, pageContents);
+  const pen = usePen(pages, { color: penColor, strokeWidth }, addAnnotations);
   const drawingTool =
     toolName === 'highlighter' || toolName === 'pen' ? { highlighter, pen }[toolName] : undefined;
 

@@ -6,13 +6,13 @@ import {
   NOTE_PIN,
   traceStroke,
 } from '@paperdesk/geometry';
-import { Path, Rect, Skia, type AnimatedProp, type SkRect } from '@shopify/react-native-skia';
+import { Path, Rect, Skia, type SkRect } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 
 import { InkPath } from '../viewer/InkPath';
 
 interface HighlightShapeProps {
-  rect: AnimatedProp<SkRect>;
+  rect: SkRect;
   color: string;
 }
 

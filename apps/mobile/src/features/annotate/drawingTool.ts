@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { PagePoint } from '../viewer/pageLayout';
 import type { DragHandlers } from '../viewer/useDragGesture';
 
-/** A tool that follows one finger on the UI thread, with no React render until the finger lifts. */
+/** A tool that follows one finger, with no React render until the finger lifts. */
 export interface DrawingTool {
   handlers: DragHandlers<PagePoint>;
   /** Returns the Skia nodes of the mark in progress, in display points. */

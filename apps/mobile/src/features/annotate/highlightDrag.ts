@@ -16,7 +16,6 @@ export interface HighlightDrag {
 
 /** Returns the highlighted box in display points, or null if the drag is too short. */
 export function getHighlightRect({ start, end }: HighlightDrag): Rect | null {
-  'worklet';
   const { x, y, width, height } = getBoundingRect([start.point, end]);
   if (Math.max(width, height) * start.scale < MIN_DRAG_DISTANCE) return null;
 

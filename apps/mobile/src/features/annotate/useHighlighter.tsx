@@ -1,80 +1,100 @@
 import type { AnnotationContent, PageGeometry, Rect } from '@paperdesk/contracts';
+import { HIGHLIGHT_OPACITY } from '@paperdesk/geometry';
+import { Path, Skia } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createHighlight, getPage } from '../../library/annotations/annotationContent';
-import { HighlightShape } from './AnnotationShapes';
+import type { PageContents } from '../reading/useVisibleContents';
 import type { DrawingTool } from './drawingTool';
 import { getHighlightRect, type HighlightDrag } from './highlightDrag';
+import { snapToText } from './snapToText';
 
-const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
+/** In display points. */
+interface LiveMark {
+  pageIndex: number;
+  rects: Rect[];
+}
 
 interface LiveHighlightProps {
-  drag: SharedValue<HighlightDrag | null>;
+  liveMark: SharedValue<LiveMark | null>;
   pageIndex: number;
   color: string;
 }
 
-function LiveHighlight({ drag, pageIndex, color }: LiveHighlightProps): ReactElement {
-  const rect = useDerivedValue(() => {
-    const currentDrag = drag.get();
-    if (currentDrag?.start.pageIndex !== pageIndex) return EMPTY_RECT;
-    return getHighlightRect(currentDrag) ?? EMPTY_RECT;
+function LiveHighlight({ liveMark, pageIndex, color }: LiveHighlightProps): ReactElement {
+  const path = useDerivedValue(() => {
+    const mark = liveMark.get();
+    const builder = Skia.PathBuilder.Make();
+    for (const rect of mark?.pageIndex === pageIndex ? mark.rects : []) builder.addRect(rect);
+    return builder.build();
   });
-  return <HighlightShape rect={rect} color={color} />;
+  return <Path path={path} color={color} opacity={HIGHLIGHT_OPACITY} blendMode="multiply" />;
 }
 
+/**
+ * Calls `onAdd` once for each drag: with one highlight for each line of `contents` that it spans,
+ * or else with one box. Snapping runs on the JavaScript thread, which holds the text.
+ */
 export function useHighlighter(
   pages: readonly PageGeometry[],
   color: string,
-  onAdd: (content: AnnotationContent) => void,
+  onAdd: (...highlights: AnnotationContent[]) => void,
+  contents?: PageContents,
 ): DrawingTool {
   const drag = useSharedValue<HighlightDrag | null>(null);
-  const isDragging = useSharedValue(false);
+  const liveMark = useSharedValue<LiveMark | null>(null);
 
   const handlers = useMemo((): DrawingTool['handlers'] => {
-    function hideEndedDrag(): void {
-      'worklet';
-      if (!isDragging.get()) drag.set(null);
+    function getMark(currentDrag: HighlightDrag): LiveMark {
+      const { pageIndex } = currentDrag.start;
+      const box = getHighlightRect(currentDrag);
+      if (box === null) return { pageIndex, rects: [] };
+      const content = contents?.[pageIndex];
+      const lineRects = content && snapToText(currentDrag, content, getPage(pages, pageIndex));
+      return { pageIndex, rects: lineRects ?? [box] };
     }
 
-    function addHighlight(pageIndex: number, rect: Rect): void {
-      onAdd(createHighlight(getPage(pages, pageIndex), rect, color));
-      // The live box stays until the canvas has drawn the added one.
-      requestAnimationFrame(() => scheduleOnUI(hideEndedDrag));
+    function showDrag(currentDrag: HighlightDrag | null): void {
+      liveMark.set(currentDrag && getMark(currentDrag));
+    }
+
+    function addHighlights(endedDrag: HighlightDrag): void {
+      const { pageIndex, rects } = getMark(endedDrag);
+      const page = getPage(pages, pageIndex);
+      if (rects.length > 0) onAdd(...rects.map((rect) => createHighlight(page, rect, color)));
+      // The live mark stays until the canvas has drawn the added one.
+      requestAnimationFrame(() => showDrag(null));
     }
 
     return {
       onStart: (start) => {
         'worklet';
-        isDragging.set(true);
         drag.set({ start, end: start.point });
       },
       onMove: ({ point }) => {
         'worklet';
         const currentDrag = drag.get();
         if (currentDrag) drag.set({ start: currentDrag.start, end: point });
+        scheduleOnRN(showDrag, drag.get());
       },
       onEnd: () => {
         'worklet';
-        isDragging.set(false);
-        const currentDrag = drag.get();
-        const rect = currentDrag && getHighlightRect(currentDrag);
-        if (rect) scheduleOnRN(addHighlight, currentDrag.start.pageIndex, rect);
+        const endedDrag = drag.get();
+        if (endedDrag) scheduleOnRN(addHighlights, endedDrag);
       },
       onCancel: () => {
         'worklet';
-        isDragging.set(false);
-        drag.set(null);
+        scheduleOnRN(showDrag, null);
       },
     };
-  }, [pages, color, onAdd, drag, isDragging]);
+  }, [pages, color, onAdd, contents, drag, liveMark]);
 
   return {
     handlers,
     renderLiveMark: (pageIndex) => (
-      <LiveHighlight drag={drag} pageIndex={pageIndex} color={color} />
+      <LiveHighlight liveMark={liveMark} pageIndex={pageIndex} color={color} />
     ),
   };
 }

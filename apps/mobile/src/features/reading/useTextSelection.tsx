@@ -22,6 +22,7 @@ import { SelectionHandle } from './SelectionHandle';
 import type { LoadPage } from './usePageLoader';
 
 const SELECTION_OPACITY = 0.3;
+const TRAILING_PUNCTUATION = '.,;:!?)';
 const EDGES: SelectionEdge[] = ['start', 'end'];
 
 export interface TextSelector {
@@ -86,8 +87,11 @@ export function useTextSelection(
     const pdfPoint = transformPoint(point, getDisplayToPdfMatrix(page));
     const hit = findNearestCharacter(content.lines, pdfPoint);
     if (hit === null || hit.distance * scale > TOUCH_TARGET_SIZE / 2) return;
+    // Punctuation is too small to aim at, so a press on it means the word before it.
+    const isPunctuation = TRAILING_PUNCTUATION.includes(content.text.charAt(hit.offset));
+    const offset = Math.max(hit.line.startOffset, isPunctuation ? hit.offset - 1 : hit.offset);
     platform.haptics.playFeedback('dragStart');
-    setSelection({ ...pageSelection, ...getWordRange(content, hit.offset, hit.offset) });
+    setSelection({ ...pageSelection, ...getWordRange(content, offset, offset) });
   }
 
   return {

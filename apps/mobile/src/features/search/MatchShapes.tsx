@@ -9,7 +9,7 @@ import { pageColors } from '../../ui/theme';
 const MATCH_COLOR = '#FF9A1F';
 const MATCH_OPACITY = 0.45;
 /** In points. */
-const FRAME_WIDTH = 2.5;
+const FRAME_WIDTH = 2;
 
 interface MatchShapesProps {
   page: PageGeometry;
@@ -20,21 +20,21 @@ interface MatchShapesProps {
 /** The Skia nodes of one page's matches. The current one is framed. */
 export function MatchShapes({ page, matches, currentMatch }: MatchShapesProps): ReactElement {
   const matrix = getPdfToDisplayMatrix(page);
-  function renderRects(shownMatches: readonly TextMatch[], outset: number): ReactElement[] {
+  function renderRects(shownMatches: readonly TextMatch[]): ReactElement[] {
     return shownMatches
       .flatMap(({ rects }) => rects)
       .map((rect, index) => (
-        <Rect key={index} rect={inflateRect(transformRect(rect, matrix), outset)} />
+        <Rect key={index} rect={inflateRect(transformRect(rect, matrix), FRAME_WIDTH / 2)} />
       ));
   }
   const framedMatches = matches.filter((match) => match === currentMatch);
   return (
     <>
       <Group color={MATCH_COLOR} opacity={MATCH_OPACITY}>
-        {renderRects(matches, FRAME_WIDTH / 2)}
+        {renderRects(matches)}
       </Group>
       <Group color={pageColors.accent} style="stroke" strokeWidth={FRAME_WIDTH} strokeJoin="round">
-        {renderRects(framedMatches, FRAME_WIDTH)}
+        {renderRects(framedMatches)}
       </Group>
     </>
   );

@@ -69,7 +69,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
           <ViewerMenu source={source} controller={pageView} onSelectPage={selector.selectPage} />
         </>
       }
-      footer={<ViewerToolbar documentId={document.id} controller={pageView} />}
+      footer={renderFooter()}
     >
       <PageView
         controller={pageView}

@@ -23,8 +23,8 @@ import {
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 8;
-/** Space that `revealRect` keeps around a rectangle, in dp. */
-const REVEAL_MARGIN = 32;
+/** Space that `revealRect` keeps around a rectangle, in dp. It clears the page indicator. */
+const REVEAL_MARGIN = 56;
 
 /** A layout point is displayed at `point * zoom - offset`. */
 export interface Viewport extends Size {

@@ -28,6 +28,8 @@ export interface AnnotationSession {
   addListener: (listener: () => void) => () => void;
   /** Adds or replaces the annotation as one undo step. Blank text deletes it. */
   putAnnotation: (annotation: AnnotationRow) => void;
+  /** Adds all `annotations` as one undo step. */
+  addAnnotations: (annotations: AnnotationRow[]) => void;
   deleteAnnotation: (id: string) => void;
   /** Shows an annotation that is being typed and includes it in the draft, with no undo step. */
   setPreview: (annotation: AnnotationRow | null) => void;
@@ -104,6 +106,7 @@ export function createAnnotationSession(
       pushChanges(
         isBlank(annotation) ? { deletedIds: [annotation.id] } : { changedRows: [annotation] },
       ),
+    addAnnotations: (changedRows) => pushChanges({ changedRows }),
     deleteAnnotation: (id) => pushChanges({ deletedIds: [id] }),
     setPreview: (annotation) => updateState(history, annotation),
     undo: () => updateState(undoStep(history)),

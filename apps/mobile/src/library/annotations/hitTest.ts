@@ -1,12 +1,5 @@
-import type { AnnotationContent, Point, Rect } from '@paperdesk/contracts';
-import { clampValue, DEFAULT_STROKE_WIDTH } from '@paperdesk/geometry';
-
-function getDistanceToRect([x, y]: Point, rect: Rect): number {
-  return Math.hypot(
-    x - clampValue(x, rect.x, rect.x + rect.width),
-    y - clampValue(y, rect.y, rect.y + rect.height),
-  );
-}
+import type { AnnotationContent, Point } from '@paperdesk/contracts';
+import { clampValue, DEFAULT_STROKE_WIDTH, getDistanceToRect } from '@paperdesk/geometry';
 
 function getDistanceToSegment([x, y]: Point, [startX, startY]: Point, [endX, endY]: Point): number {
   const [deltaX, deltaY] = [endX - startX, endY - startY];
