@@ -100,7 +100,7 @@ async function photographDrawing(
       samples[offset] = (samples[offset] ?? 0) * gain + random(-noise, noise);
     }
   }
-  return sharp(samples, { raw: { width, height, channels: 3 } })
+  return sharp(Buffer.from(samples), { raw: { width, height, channels: 3 } })
     .jpeg({ quality: 85 })
     .toBuffer();
 }

@@ -2,7 +2,7 @@ import type { ScanFilter } from '@paperdesk/contracts';
 import { clampValue } from '@paperdesk/geometry';
 
 import { estimateBackground } from './estimateBackground';
-import { getLuma, readValue, type Plane, type RgbaImage } from './plane';
+import { getLuma, getQuantile, readValue, type Plane, type RgbaImage } from './plane';
 
 /** The fractions of the paper's lightness that become black and white. */
 const BLACK_POINT = 0.15;
@@ -10,7 +10,14 @@ const WHITE_POINT = 0.92;
 /** Limits the amplification of noise in an image that is dark throughout. */
 const MIN_BACKGROUND_LEVEL = 32;
 /** High enough to keep pencil and faded receipts. */
-const BLACK_THRESHOLD = 200;
+const BLACK_THRESHOLD = 208;
+/** Black and white must whiten a shaded table cell, or its text would be black on black. */
+const BILEVEL_FILL_RATIO = 0.5;
+/** The fraction of the pixels that stands for the darkest ink. */
+const INK_QUANTILE = 0.004;
+const MAX_CONTRAST_GAIN = 2.2;
+/** A prime, so that the sampled pixels do not line up in columns. */
+const SAMPLE_STEP_PIXELS = 101;
 
 /** Writes the reciprocal of the background at the fractional `row` into `gains`. */
 function interpolateGains(background: Plane, row: number, gains: Float32Array): void {
@@ -48,6 +55,19 @@ function divideChannel(
   }
 }
 
+/** Darkens a page whose darkest ink is gray. */
+function stretchContrast({ data, width, height }: RgbaImage): void {
+  const length = Math.ceil((width * height) / SAMPLE_STEP_PIXELS);
+  const samples = Float32Array.from({ length }, (_, index) => {
+    const offset = 4 * SAMPLE_STEP_PIXELS * index;
+    return Math.min(data[offset] ?? 0, data[offset + 1] ?? 0, data[offset + 2] ?? 0);
+  });
+  const gain = Math.min(MAX_CONTRAST_GAIN, 255 / (255 - getQuantile(samples, INK_QUANTILE)));
+  const levels = Uint8ClampedArray.from({ length: 256 }, (_, level) => 255 - gain * (255 - level));
+  for (let offset = 0; offset < data.length; offset++)
+    data[offset] = levels[data[offset] ?? 0] ?? 0;
+}
+
 function removeColor({ data }: RgbaImage, isBilevel: boolean): void {
   for (let offset = 0; offset < data.length; offset += 4) {
     let luma = getLuma(data[offset] ?? 0, data[offset + 1] ?? 0, data[offset + 2] ?? 0);
@@ -59,8 +79,10 @@ function removeColor({ data }: RgbaImage, isBilevel: boolean): void {
 /** Modifies `image`. Dividing by the background removes both shadows and the light's tint. */
 export function applyFilter(image: RgbaImage, filter: ScanFilter): void {
   if (filter === 'original') return;
-  estimateBackground(image).forEach((background, channelIndex) =>
-    divideChannel(image, channelIndex, background),
+  const isBilevel = filter === 'blackAndWhite';
+  estimateBackground(image, isBilevel ? BILEVEL_FILL_RATIO : 1).forEach(
+    (background, channelIndex) => divideChannel(image, channelIndex, background),
   );
-  if (filter !== 'color') removeColor(image, filter === 'blackAndWhite');
+  stretchContrast(image);
+  if (filter !== 'color') removeColor(image, isBilevel);
 }

@@ -58,8 +58,11 @@ function findNearestCells(mask: Plane): Plane {
   return nearest;
 }
 
-/** Returns a small image of the page as it would look blank, under the same light. */
-export function estimateBackground(image: RgbaImage): Triple<Plane> {
+/**
+ * Returns a small image of the page as it would look blank, under the same light. A filled area
+ * counts as background down to `minFillRatio` of the paper's lightness.
+ */
+export function estimateBackground(image: RgbaImage, minFillRatio: number): Triple<Plane> {
   const channels = mapTriple([0, 1, 2], (channelIndex) =>
     closePlane(downsampleChannel(image, channelIndex), TEXT_RADIUS_CELLS),
   );
@@ -76,6 +79,8 @@ export function estimateBackground(image: RgbaImage): Triple<Plane> {
         readValue(mask.values[index] === 1 ? channel : blurred, index),
       );
     }
-    return background;
+    return createPlane(mask, (index) =>
+      Math.max(readValue(channel, index), minFillRatio * readValue(background, index)),
+    );
   });
 }

@@ -3,8 +3,9 @@ import { clampValue } from '@paperdesk/geometry';
 const MAX_ATTEMPT_COUNT = 7;
 /** A result that uses this fraction of its limit ends the search. */
 const MIN_USED_FRACTION = 0.92;
-/** The typical increase of the logarithm of the size from position 0 to position 1. */
-const LOG_SIZE_RANGE = 4;
+/** Slopes are of the logarithm of the size over the position. */
+const TYPICAL_SLOPE = 4;
+const MIN_SLOPE = 0.5;
 
 /**
  * Finds a position from 0 to 1 on the quality scale whose result nearly fills `maxBytes`. Returns
@@ -19,6 +20,7 @@ export function searchLevel<Result extends { length: number }>(
   let best: { position: number; result: Result } | null = null;
   let [lowerBound, upperBound] = [-Infinity, Infinity];
   let position = initialPosition;
+  let previous: { position: number; length: number } | null = null;
   for (let attemptCount = 1; attemptCount <= MAX_ATTEMPT_COUNT; attemptCount++) {
     const result = encodeAt(position);
     if (result.length > maxBytes) {
@@ -28,12 +30,15 @@ export function searchLevel<Result extends { length: number }>(
       best = { position, result };
       if (result.length >= MIN_USED_FRACTION * maxBytes) break;
     }
-    // Steps grow until the limit is bracketed. Bisection replaces a step that leaves the bracket.
-    const isBracketed = Number.isFinite(upperBound - lowerBound);
-    const step = Math.log(targetBytes / result.length) / LOG_SIZE_RANGE;
-    position = clampValue(position + step * (isBracketed ? 1 : attemptCount), 0, 1);
+    // The secant method. Bisection replaces a step that leaves the bounds.
+    const slope: number = previous
+      ? Math.log(result.length / previous.length) / (position - previous.position)
+      : TYPICAL_SLOPE;
+    previous = { position, length: result.length };
+    const step = Math.log(targetBytes / result.length) / Math.max(MIN_SLOPE, slope);
+    position = clampValue(position + step, 0, 1);
     if (position > lowerBound && position < upperBound) continue;
-    if (!isBracketed) break;
+    if (!Number.isFinite(upperBound - lowerBound)) break;
     position = (lowerBound + upperBound) / 2;
   }
   return best;

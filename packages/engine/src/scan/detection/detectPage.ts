@@ -3,7 +3,7 @@
  * a contour, does not matter.
  */
 import type { Quad } from '@paperdesk/contracts';
-import { clampValue, isConvexQuad, isInsideQuad, mapQuad } from '@paperdesk/geometry';
+import { clampValue, isConvexQuad, mapQuad } from '@paperdesk/geometry';
 
 import {
   closePlane,
@@ -19,6 +19,7 @@ import {
 import { findEdges } from './findEdges';
 import { findLines } from './findLines';
 import { findOutline } from './findOutline';
+import { isPartOfPage } from './isPartOfPage';
 import { reverseLine } from './line';
 import { createLineProfile } from './lineProfile';
 import { refineCorners } from './refineCorners';
@@ -27,11 +28,8 @@ import { refineCorners } from './refineCorners';
 export const DETECTION_LENGTH_PIXELS = 400;
 
 const TEXT_RADIUS_PIXELS = 2;
-const MIN_MEAN_COVERAGE = 0.75;
-/** Print is at most this light, relative to the paper around it. */
-const MAX_INK_RATIO = 0.8;
-const MIN_SURROUNDING_INK_FRACTION = 0.02;
-const MIN_SURROUNDING_PAPER_RATIO = 1.05;
+/** A clear page scores about 0.9 for each pixel of its perimeter. */
+const MIN_SCORE_PER_PIXEL = 0.25;
 
 function getWhiteness([red, green, blue]: Triple<Plane>): Plane {
   const minima = createPlane(red, (index) =>
@@ -39,23 +37,6 @@ function getWhiteness([red, green, blue]: Triple<Plane>): Plane {
   );
   const whiteLevel = Math.max(1, getQuantile(minima.values, 0.97));
   return createPlane(minima, (index) => readValue(minima, index) / whiteLevel);
-}
-
-/** True for a picture or shaded table on a page that fills the image: printed paper surrounds it. */
-function isFigureOnPage(quad: Quad, luma: Plane, textlessLuma: Plane): boolean {
-  const inside: number[] = [];
-  const outside: number[] = [];
-  let outsideInkCount = 0;
-  textlessLuma.values.forEach((value, index) => {
-    const isInside = isInsideQuad([index % luma.width, Math.floor(index / luma.width)], quad);
-    (isInside ? inside : outside).push(value);
-    if (!isInside && readValue(luma, index) < MAX_INK_RATIO * value) outsideInkCount++;
-  });
-  const getMedian = (values: number[]): number => getQuantile(Float32Array.from(values), 0.5);
-  return (
-    outsideInkCount > MIN_SURROUNDING_INK_FRACTION * outside.length &&
-    getMedian(outside) > MIN_SURROUNDING_PAPER_RATIO * getMedian(inside)
-  );
 }
 
 /** Returns the page's corners as fractions of the image's size, or null if they are uncertain. */
@@ -71,11 +52,13 @@ export function detectPage(image: RgbaImage): Quad | null {
     .map((line) => createLineProfile(line, edges, whiteness));
   const outline = findOutline(lines, image);
   if (outline === null) return null;
-  const meanCoverage = outline.reduce((sum, { coverage }) => sum + coverage, 0) / outline.length;
-  if (meanCoverage < MIN_MEAN_COVERAGE) return null;
+  const perimeter = outline.reduce((sum, { start, end }) => sum + end - start, 0);
+  const score = outline.reduce((sum, side) => sum + side.score, 0);
+  if (score < MIN_SCORE_PER_PIXEL * perimeter) return null;
 
   const corners = refineCorners(outline, edges, image);
-  if (isFigureOnPage(corners, getLumaPlane(channels), getLumaPlane(textlessChannels))) return null;
+  const planes = { luma: getLumaPlane(channels), textlessLuma: getLumaPlane(textlessChannels) };
+  if (isPartOfPage(outline, corners, planes)) return null;
   const fractions = mapQuad(corners, ([x, y]) => [
     clampValue((x + 0.5) / image.width, 0, 1),
     clampValue((y + 0.5) / image.height, 0, 1),

@@ -14,7 +14,7 @@ interface Corner {
 
 /** The part of `line` between two positions. */
 export interface Side {
-  line: Line;
+  line: LineProfile;
   start: number;
   end: number;
   endCorner: Corner;
