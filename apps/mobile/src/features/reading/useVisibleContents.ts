@@ -28,14 +28,20 @@ export function useVisibleContents(
   useEffect(() => {
     if (firstIndex === undefined || lastIndex === undefined) return;
     let isCurrent = true;
+    const isVisible = (pageIndex: number): boolean =>
+      pageIndex >= firstIndex && pageIndex <= lastIndex;
+    async function addContent(pageIndex: number): Promise<void> {
+      const content = await loadPage(pageIndex);
+      if (!isCurrent) return;
+      setContents((previous) => ({
+        ...Object.fromEntries(Object.entries(previous).filter(([key]) => isVisible(Number(key)))),
+        [pageIndex]: content,
+      }));
+    }
     const timer = setTimeout(() => {
-      const entries = Array.from({ length: lastIndex - firstIndex + 1 }, async (_, offset) => {
-        return [firstIndex + offset, await loadPage(firstIndex + offset)] as const;
-      });
-      Promise.all(entries).then(
-        (loadedEntries) => isCurrent && setContents(Object.fromEntries(loadedEntries)),
-        (error: unknown) => isCurrent && reportError(error),
-      );
+      for (let pageIndex = firstIndex; pageIndex <= lastIndex; pageIndex++) {
+        addContent(pageIndex).catch((error: unknown) => isCurrent && reportError(error));
+      }
     }, DEBOUNCE_DELAY_MS);
     return () => {
       isCurrent = false;
