@@ -2,6 +2,7 @@ import { throwIfAborted } from './cancellation';
 import { getDocument } from './documents';
 import { withNewFiles } from './files';
 import { withFlattenedCopy } from './flattenedCopy';
+import { saveFormValues } from './forms/saveForm';
 import type { Library } from './library';
 import { getExportFileName } from './names';
 
@@ -15,11 +16,12 @@ interface PrintOptions {
  * Opens the print dialog with the document's annotations flattened. Neither platform prints an
  * encrypted file, so a decrypted copy exists until the dialog is done with it.
  */
-export function printDocument(
+export async function printDocument(
   library: Library,
   documentId: string,
   { signal, onPrepared }: PrintOptions = {},
 ): Promise<void> {
+  await saveFormValues(library, documentId);
   const { engine, platform } = library;
   const fileName = getExportFileName(getDocument(library, documentId).name, '.pdf');
   return withFlattenedCopy(

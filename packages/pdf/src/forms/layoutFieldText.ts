@@ -10,7 +10,7 @@ export const FIELD_LINE_HEIGHT_EM = 1.2;
 /** The automatic font size of multiline fields and lists. */
 export const AUTO_FONT_SIZE = 12;
 const MIN_FONT_SIZE = 4;
-const SHRINK_FACTOR = 0.92;
+const MAX_SHRINK_FACTOR = 0.95;
 const PADDING_POINTS = 2;
 const OVERFLOW_TOLERANCE_POINTS = 0.01;
 /** The fraction of the free width that is left of the text. */
@@ -94,7 +94,9 @@ export async function layoutMultiline(
     Math.min(widget.fontSize || AUTO_FONT_SIZE, getLineFontSize(widget)),
   );
   while (layout.height > height && layout.fontSize > MIN_FONT_SIZE) {
-    layout = await layoutAtSize(Math.max(MIN_FONT_SIZE, layout.fontSize * SHRINK_FACTOR));
+    // Wrapped height is about quadratic in the font size, so the cube root rarely overshoots.
+    const factor = Math.min(MAX_SHRINK_FACTOR, Math.cbrt(height / layout.height));
+    layout = await layoutAtSize(Math.max(MIN_FONT_SIZE, layout.fontSize * factor));
   }
   const offsetY = Math.max(0, Math.min(PADDING_POINTS, (height - layout.height) / 2));
   return { layouts: [alignLayout(layout, widget, offsetY)], isClipped: layout.height > height };

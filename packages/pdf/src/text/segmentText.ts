@@ -4,6 +4,9 @@ import { LineBreaker } from 'linebreak';
 const TAB_REPLACEMENT = '  ';
 const LINE_TERMINATOR = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 
+/** Creating one takes longer than segmenting a line. */
+let graphemeSegmenter: Intl.Segmenter | undefined;
+
 /** Splits typed or pasted text at its line terminators, and composes its accents. */
 export function splitParagraphs(text: string): string[] {
   return text.split(LINE_TERMINATOR).map((paragraph) =>
@@ -20,7 +23,8 @@ export function joinLines(text: string): string {
 }
 
 export function splitGraphemes(text: string): Intl.SegmentData[] {
-  return [...new Intl.Segmenter('en', { granularity: 'grapheme' }).segment(text)];
+  graphemeSegmenter ??= new Intl.Segmenter('en', { granularity: 'grapheme' });
+  return [...graphemeSegmenter.segment(text)];
 }
 
 /** Returns the offsets in `paragraph` at which a line may start (UAX #14). */

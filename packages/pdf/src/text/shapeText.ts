@@ -1,4 +1,4 @@
-import type { Glyph } from '@cantoo/fontkit';
+import type { Font, Glyph } from '@cantoo/fontkit';
 
 import { bidi, type TextRun } from './itemizeParagraph';
 
@@ -16,6 +16,8 @@ export interface ShapedRun extends TextRun {
   /** In em. */
   width: number;
 }
+
+const characterRuns = new WeakMap<Font, Map<string, ShapedRun>>();
 
 export function isRightToLeft(run: TextRun): boolean {
   return run.bidiLevel % 2 === 1;
@@ -69,6 +71,16 @@ function shapeRun(run: TextRun): ShapedRun {
   return { ...run, glyphs: shapedGlyphs, width };
 }
 
+/** fontkit's setup dominates for one character, such as a space or the digit in a comb cell. */
+function shapeRunWithCache(run: TextRun): ShapedRun {
+  if (run.text.length > 1) return shapeRun(run);
+  const fontRuns = characterRuns.get(run.font) ?? new Map<string, ShapedRun>();
+  const key = `${run.bidiLevel} ${run.text}`;
+  const shapedRun = fontRuns.get(key) ?? shapeRun(run);
+  characterRuns.set(run.font, fontRuns.set(key, shapedRun));
+  return shapedRun;
+}
+
 /** Merges adjacent graphemes into runs and shapes them. The runs stay in logical order. */
 export function shapeGraphemes(graphemes: readonly TextRun[]): ShapedRun[] {
   const runs: TextRun[] = [];
@@ -77,5 +89,5 @@ export function shapeGraphemes(graphemes: readonly TextRun[]): ShapedRun[] {
     if (lastRun && canMerge(lastRun, grapheme)) lastRun.text += grapheme.text;
     else runs.push({ ...grapheme });
   }
-  return runs.map(shapeRun);
+  return runs.map(shapeRunWithCache);
 }

@@ -31,6 +31,7 @@ interface FormFilling {
   fieldBar: ReactElement | undefined;
   /** Goes above the toolbar. */
   notice: ReactElement;
+  closeFieldBar: () => void;
 }
 
 /** Lets the Viewer fill the document's form. */
@@ -110,6 +111,7 @@ export function useFormFilling(
     },
     // Under another screen, the bar would keep the keyboard and the back button.
     fieldBar: isScreenFocused && focusedField ? renderFieldBar(focusedField) : undefined,
+    closeFieldBar: () => focusedField && focusField(undefined),
     notice: (
       <FormNotice
         documentId={documentId}

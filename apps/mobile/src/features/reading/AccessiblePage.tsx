@@ -17,7 +17,12 @@ interface AccessibleAreaProps extends Pick<ViewProps, 'role' | 'style' | 'access
 }
 
 /** An invisible element for screen readers. Touches pass through it to the page. */
-function AccessibleArea({ label, onActivate, style, ...props }: AccessibleAreaProps): ReactElement {
+export function AccessibleArea({
+  label,
+  onActivate,
+  style,
+  ...props
+}: AccessibleAreaProps): ReactElement {
   return (
     <View
       accessible
@@ -33,7 +38,7 @@ function AccessibleArea({ label, onActivate, style, ...props }: AccessibleAreaPr
 }
 
 /** Percentages let the elements follow the zoom without an animated style each. */
-function getAreaStyle(pdfRect: Rect, page: PageGeometry): ViewStyle {
+export function getAreaStyle(pdfRect: Rect, page: PageGeometry): ViewStyle {
   const { x, y, width, height } = transformRect(pdfRect, getPdfToDisplayMatrix(page));
   return {
     left: `${(100 * x) / page.width}%`,

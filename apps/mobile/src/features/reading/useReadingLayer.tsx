@@ -13,7 +13,7 @@ import { useFollowLink } from './useFollowLink';
 import type { LoadPage } from './usePageLoader';
 import { useVisibleContents } from './useVisibleContents';
 
-function useIsScreenReaderEnabled(): boolean {
+export function useIsScreenReaderEnabled(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);

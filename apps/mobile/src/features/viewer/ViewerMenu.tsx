@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { printDocument } from '../../library/printDocument';
+import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
@@ -38,6 +39,7 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
   const showOutline = useShowOutline(inputFile, controller);
   const getToolMenuItems = useToolMenuItems();
   const getVersionMenuItems = useVersionMenuItems();
+  const navigation = useStackNavigation();
   const runTask = useTask();
 
   function showRenameSheet(): void {
@@ -46,6 +48,11 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
 
   function selectCurrentPage(): void {
     onSelectPage(controller.scheduler.getCurrentPageIndex());
+  }
+
+  function openStamps(): void {
+    const pageIndex = controller.scheduler.getCurrentPageIndex();
+    navigation.navigate('Sign', { documentId: document.id, pageIndex });
   }
 
   function showPrintDialog(): void {
@@ -58,6 +65,7 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
   const items: MenuItem[] = [
     { label: 'Contents', icon: 'format-list-bulleted', onPress: showOutline },
     { label: 'Select text', icon: 'cursor-text', onPress: selectCurrentPage },
+    { label: 'Add text, date or check mark', icon: 'stamper', onPress: openStamps },
     { label: 'Print', icon: 'printer-outline', onPress: showPrintDialog },
     { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
     { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },

@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { StackScreen } from '../../ui/StackScreen';
 import { useDraftOffer } from '../annotate/useDraftOffer';
 import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
+import { useFormFilling } from '../forms/useFormFilling';
 import { SelectionToolbar } from '../reading/SelectionToolbar';
 import { usePageLoader } from '../reading/usePageLoader';
 import { useReadingLayer } from '../reading/useReadingLayer';
@@ -32,6 +33,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
   const readingLayer = useReadingLayer(source, pageView, loadPage);
   const selector = useTextSelection(source, pageView, loadPage);
   const find = useFind(source, pageView);
+  const form = useFormFilling(source, pageView);
   useReadingPosition(source, pageView);
   useDraftOffer(document.id);
 
@@ -46,12 +48,19 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
         />
       );
     }
+    if (form.fieldBar) return form.fieldBar;
     if (find.isOpen) return <FindBar documentId={document.id} find={find} />;
-    return <ViewerToolbar documentId={document.id} controller={pageView} />;
+    return (
+      <>
+        {form.notice}
+        <ViewerToolbar documentId={document.id} controller={pageView} />
+      </>
+    );
   }
 
   function toggleFind(): void {
     selector.clearSelection();
+    form.closeFieldBar();
     if (find.isOpen) find.closeFind();
     else find.findText('');
   }
@@ -74,7 +83,8 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
       <PageView
         controller={pageView}
         onLongPress={selector.selectWord}
-        {...combineLayers([readingLayer, annotationLayer, find.layer, selector.layer])}
+        isDoubleTapEnabled={form.fieldBar === undefined}
+        {...combineLayers([readingLayer, form.layer, annotationLayer, find.layer, selector.layer])}
       />
     </StackScreen>
   );

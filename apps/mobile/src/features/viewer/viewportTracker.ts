@@ -2,7 +2,14 @@ import type { Size } from '@paperdesk/geometry';
 
 import { getPageFrame, type PageLayout, type PageRect } from './pageLayout';
 import type { PageScheduler } from './pageScheduler';
-import { centerRect, getVisibleRect, revealRect, scrollViewport, type Viewport } from './viewport';
+import {
+  centerRect,
+  getVisibleRect,
+  revealRect,
+  scrollViewport,
+  zoomViewport,
+  type Viewport,
+} from './viewport';
 import {
   getTargetPageIndex,
   getViewPosition,
@@ -18,8 +25,11 @@ export interface ViewportCommands {
   scrollToPage: (pageIndex: number, offsetY?: number) => void;
   /** Scrolls by the least distance that shows `target`, then keeps it visible. */
   scrollToRect: (target: PageRect) => void;
-  /** Like `scrollToRect`, but centers a `target` that was not visible. */
-  centerOnRect: (target: PageRect) => void;
+  /**
+   * Like `scrollToRect`, but centers a `target` that was not visible, after zooming in to at least
+   * `minScale` dp per point.
+   */
+  centerOnRect: (target: PageRect, minScale?: number) => void;
   /** Shows `target` after each resize of the view, until the position changes. */
   keepRectVisible: (target: PageRect) => void;
   /** Scrolls down by a multiple of the viewport's height. */
@@ -87,7 +97,14 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
       restorePosition(viewport, pageIndex);
     },
     scrollToRect: (target) => showTarget(target, revealRect(layout, viewport, target)),
-    centerOnRect: (target) => showTarget(target, centerRect(layout, viewport, target)),
+    centerOnRect(target, minScale = 0) {
+      const zoom = Math.max(viewport.zoom, minScale / getPageFrame(layout, target.pageIndex).scale);
+      const zoomed = zoomViewport(layout, viewport, zoom, [
+        viewport.width / 2,
+        viewport.height / 2,
+      ]);
+      showTarget(target, centerRect(layout, zoomed, target));
+    },
     keepRectVisible(target) {
       anchor = { target, position: getPosition() };
     },

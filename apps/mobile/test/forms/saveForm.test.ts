@@ -1,0 +1,87 @@
+import { extractText } from '@paperdesk/test-support/poppler';
+import { expect, test, vi } from 'vitest';
+
+import { getDocument } from '../../src/library/documents';
+import { duplicateDocument } from '../../src/library/duplicateDocument';
+import { saveDocumentToDevice, shareDocuments } from '../../src/library/exportDocuments';
+import { saveFormValues } from '../../src/library/forms/saveForm';
+import { setUnsavedValues } from '../../src/library/forms/unsavedValues';
+import { printDocument } from '../../src/library/printDocument';
+import { savePlacedMarks } from '../../src/library/signatures/placedMarks';
+import { setUpTestLibrary } from '../library/testLibrary';
+
+const context = setUpTestLibrary();
+
+async function addFilledDocument(values = { name: 'Lovelace' }) {
+  const { id } = await context.addDocument();
+  await setUnsavedValues(context.library, id, values);
+  return id;
+}
+
+function extractStoredText(documentId) {
+  return extractText(context.resolvePath(getDocument(context.library, documentId).filePath));
+}
+
+test.each([
+  ['sharedFiles', (library, id) => shareDocuments(library, [id])],
+  ['savedFiles', saveDocumentToDevice],
+  ['printedFiles', printDocument],
+])('%s include unsaved values', async (listName, exportDocument) => {
+  const id = await addFilledDocument();
+
+  await exportDocument(context.library, id);
+
+  expect(extractText(context.device[listName][0].absolutePath)).toContain('Lovelace');
+});
+
+test('a duplicate includes unsaved values', async () => {
+  const copy = await duplicateDocument(context.library, await addFilledDocument());
+
+  expect(extractStoredText(copy.id)).toContain('Lovelace');
+});
+
+test('concurrent saves write one version and delete the draft', async () => {
+  const id = await addFilledDocument();
+
+  await Promise.all([saveFormValues(context.library, id), saveFormValues(context.library, id)]);
+
+  expect(context.getState()).toMatchObject({ versions: [{ operation: 'fill' }], drafts: [] });
+});
+
+test('a value typed during a save stays unsaved', async () => {
+  const id = await addFilledDocument();
+
+  const save = saveFormValues(context.library, id);
+  await setUnsavedValues(context.library, id, { name: 'Lovelace', account: '42' });
+  await save;
+
+  await context.restart();
+  expect(context.library.formValues.getValues(id)).toEqual({ account: '42' });
+});
+
+test('a value whose field no longer exists does not prevent the save', async () => {
+  const id = await addFilledDocument({ name: 'Lovelace', removed: 'a' });
+
+  await saveFormValues(context.library, id);
+
+  expect(extractStoredText(id)).toContain('Lovelace');
+});
+
+test('a failed save shares nothing and keeps the values', async () => {
+  const id = await addFilledDocument();
+  vi.spyOn(context.engine, 'call').mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(shareDocuments(context.library, [id])).rejects.toThrow('ENOSPC');
+
+  expect(context.device.sharedFiles).toEqual([]);
+  expect(context.library.formValues.getValues(id)).toEqual({ name: 'Lovelace' });
+});
+
+test("a protected document's values and stamps are not written to disk", async () => {
+  const { id } = await context.addProtectedDocument();
+
+  await setUnsavedValues(context.library, id, { name: 'Lovelace' });
+  await savePlacedMarks(context.library, id, [{ pageIndex: 0, mark: { text: 'Lovelace' } }]);
+
+  expect(context.findFilesContaining('Lovelace')).toEqual([]);
+});
