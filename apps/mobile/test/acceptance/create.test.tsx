@@ -39,7 +39,7 @@ async function selectOption(name) {
 /** Waits for the Viewer to show `pageCount` pages, and returns Poppler's rendering of them. */
 async function createPdf(pageCount) {
   await pressButton('Create PDF');
-  await screen.findByText(`1 of ${pageCount}`);
+  await screen.findByLabelText(`Page 1 of ${pageCount}`);
   const relativePath = app.listStoredFiles().find((filePath) => filePath.endsWith('.pdf'));
   const pdfPath = path.join(app.documentDirectory, relativePath);
   expect(getQpdfWarnings(pdfPath)).toEqual([]);

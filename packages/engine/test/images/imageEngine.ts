@@ -31,8 +31,8 @@ export async function setUpImageEngine() {
   }
 
   /** Returns the absolute path of a one-page PDF that has passed `qpdf --check`. */
-  async function convertImage(bytes, { rotationDegrees = 0, ...params } = {}) {
-    const images = [{ path: writeImage(bytes), rotationDegrees }];
+  async function convertImage(bytes, { rotationDegrees = 0, scan, ...params } = {}) {
+    const images = [{ path: writeImage(bytes), rotationDegrees, scan }];
     const pdfPath = await createPdf({ images, ...params });
     expect(getQpdfWarnings(pdfPath)).toEqual([]);
     return pdfPath;
@@ -51,5 +51,17 @@ export async function setUpImageEngine() {
     return Buffer.from((await engine.call('renderPage', params)).imageBase64, 'base64');
   }
 
-  return { writeImage, createPdf, convertImage, createPreview, renderWithEngine };
+  async function detectCorners(bytes) {
+    return (await engine.call('detectCorners', { imagePath: writeImage(bytes) })).corners;
+  }
+
+  return {
+    engine,
+    detectCorners,
+    writeImage,
+    createPdf,
+    convertImage,
+    createPreview,
+    renderWithEngine,
+  };
 }

@@ -46,18 +46,21 @@ export function prepareReducedCopy(
   return withFlattenedCopy(library, documentId, reduceFile, { signal });
 }
 
-/** Adds `copy` as a new document. Its temporary file stays, so a failed save can be repeated. */
-export function saveReducedCopy(
+/**
+ * Adds `copy` as a new document, unlocked for the Viewer that opens next. The temporary file stays,
+ * so a failed save can be repeated.
+ */
+export async function saveReducedCopy(
   library: Library,
   documentId: string,
   copy: ReducedCopy,
 ): Promise<DocumentRow> {
   const { name, source } = getDocument(library, documentId);
   const { password } = getInputFile(library, documentId);
-  return createDocument(
-    library,
-    { name: appendWithinLimit(name, ' (reduced)'), source, password },
-    (outputPath) =>
-      awaitWrite(library.platform.fileSystem.copyFile(copy.inputFile.path, outputPath)),
+  const newDocument = { name: appendWithinLimit(name, ' (reduced)'), source, password };
+  const document = await createDocument(library, newDocument, (outputPath) =>
+    awaitWrite(library.platform.fileSystem.copyFile(copy.inputFile.path, outputPath)),
   );
+  if (password !== undefined) library.passwords.setPassword(document.id, password);
+  return document;
 }
