@@ -64,7 +64,7 @@ describe('creating a PDF', () => {
   });
 
   async function expectOnePdf(expectedColors) {
-    await screen.findByText(`1 of ${expectedColors.length}`);
+    await screen.findByTestId('page-image-0');
     const [pdfPath, ...otherPaths] = listPdfPaths();
     const colors = expectedColors.map((_, pageIndex) =>
       getColorName(renderWithPoppler(pdfPath, { pageIndex })),
@@ -122,7 +122,6 @@ describe('creating a PDF', () => {
 
     for (let tapIndex = 0; tapIndex < 3; tapIndex++) fireEvent.press(button);
 
-    await screen.findByTestId('page-image-0');
     await expectOnePdf(['red', 'green']);
   });
 });

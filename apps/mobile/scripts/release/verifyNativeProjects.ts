@@ -69,12 +69,11 @@ async function verifyIncomingIntents(
   androidDirectory: string,
   manifest: AndroidManifest,
 ): Promise<void> {
-  const pdfActions = Manifest.getMainActivityOrThrow(manifest)
-    ['intent-filter']?.filter(({ data }) =>
-      data?.some(({ $ }) => $['android:mimeType'] === 'application/pdf'),
-    )
+  const intentFilters = Manifest.getMainActivityOrThrow(manifest)['intent-filter'] ?? [];
+  const pdfActions = intentFilters
+    .filter(({ data }) => data?.some(({ $ }) => $['android:mimeType'] === 'application/pdf'))
     .map(({ action }) => action?.[0]?.$['android:name'].split('.').at(-1));
-  assert.deepEqual(pdfActions?.sort(), ['SEND', 'SEND_MULTIPLE', 'VIEW']);
+  assert.deepEqual(pdfActions.sort(), ['SEND', 'SEND_MULTIPLE', 'VIEW']);
 
   const { contents } = await Paths.getMainActivityAsync(path.dirname(androidDirectory));
   assert.match(contents, /prepareLaunchIntent\(savedInstanceState != null\).*super\.onCreate\(/s);

@@ -123,9 +123,10 @@ export class FakeDevice {
 
   /** Opens `files` in the app from another app. */
   async deliverFiles(...files: SourceFile[]) {
+    const mimeTypes = files.map((file) => (typeof file === 'string' ? undefined : file.mimeType));
     const copies = await this.createPickedFiles(files);
     this.incomingFiles.push(
-      ...copies.map((copy, index) => ({ ...copy, mimeType: files[index].mimeType ?? null })),
+      ...copies.map((copy, index) => ({ ...copy, mimeType: mimeTypes[index] ?? null })),
     );
     this.arrivalListeners.forEach((listener) => listener());
   }
