@@ -40,19 +40,32 @@ async function prunePdfs(library: Library, referencedNames: ReadonlySet<string>)
   await commitChanges(library, () => missingVersionIds.map((id) => deleteRow('versions', id)));
 }
 
+/** Also drops a draft whose files a system backup left out. */
+async function pruneDrafts(library: Library, referencedNames: ReadonlySet<string>): Promise<void> {
+  const storedNames = await pruneDirectory(library, DIRECTORIES.drafts, referencedNames);
+  if (storedNames.size > 0) return;
+  await commitChanges(library, () =>
+    library.store
+      .getRows('drafts')
+      .filter(({ filePaths }) => filePaths.length > 0)
+      .map(({ id }) => deleteRow('drafts', id)),
+  );
+}
+
 /**
  * Deletes temporary and unreferenced files, and reverts lost edits. It must finish before the first
  * operation starts. Never rejects: the library is usable without it, and the next start repeats it.
  */
 export async function cleanUpStorage(library: Library): Promise<void> {
   const referencedNames = getReferencedNames(library);
-  const { thumbnails, signatures, drafts, temporary } = DIRECTORIES;
+  const { thumbnails, signatures, temporary } = DIRECTORIES;
   await Promise.allSettled([
     library.platform.fileSystem.deletePath(temporary),
     library.platform.fileSystem.deletePath(PARTIAL_OUTPUT_DIRECTORY),
     library.platform.fileExporter.deleteShareCopies(),
     prunePdfs(library, referencedNames).then(() => revertLostEdits(library)),
-    ...[thumbnails, signatures, drafts].map((directory) =>
+    pruneDrafts(library, referencedNames),
+    ...[thumbnails, signatures].map((directory) =>
       pruneDirectory(library, directory, referencedNames),
     ),
   ]);

@@ -69,6 +69,14 @@ test.each(Object.values(DIRECTORIES))(
   },
 );
 
+test('a start drops a draft whose photos a system backup left out', async () => {
+  await saveDraft(context.library, { kind: 'images', documentId: null }, {}, ['drafts/photo.jpg']);
+
+  await context.restart();
+
+  expect(context.library.store.getRows('drafts')).toEqual([]);
+});
+
 test('a start does not wait for the engine', async () => {
   const document = await context.addDocument();
   await context.platform.fileSystem.writeFile('library/documents/orphan.pdf', 'partial', 'utf8');
