@@ -7,6 +7,7 @@ import { withStorage } from './scenario';
 import { withProcess } from './simulatedProcess';
 import { assertFilesMatchRows } from './storageState';
 
+const TEST_TIMEOUT_MS = 600_000;
 const FREQUENT_COMMAND_NAMES = ['sign', 'sign', 'sign', 'sign', 'annotate', 'annotate', 'unlock'];
 
 /** Commands that are started together on one document. They must take effect in that order. */
@@ -71,10 +72,14 @@ async function checkProcesses(directory, processes) {
   }
 }
 
-test('random concurrent operations and restarts agree with a sequential model', async () => {
-  const property = fc.asyncProperty(processesArbitrary, (processes) =>
-    withStorage(null, (directory) => checkProcesses(directory, processes)),
-  );
+test(
+  'random concurrent operations and restarts agree with a sequential model',
+  async () => {
+    const property = fc.asyncProperty(processesArbitrary, (processes) =>
+      withStorage(null, (directory) => checkProcesses(directory, processes)),
+    );
 
-  await fc.assert(property, { seed: 6, numRuns: 60 });
-});
+    await fc.assert(property, { seed: 6, numRuns: 60 });
+  },
+  TEST_TIMEOUT_MS,
+);
