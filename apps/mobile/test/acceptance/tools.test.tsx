@@ -241,7 +241,11 @@ describe('Protect', () => {
     await enterPassword(PASSWORD);
 
     await screen.findByText('Password removed');
-    expect(extractText(getStoredPdfPath(app))).toBe(extractText(sourcePath));
+    await pressTab('Files');
+    await pressButton('More actions for Lease');
+    await pressButton('Share');
+    await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
+    expect(extractText(app.device.sharedFiles[0].absolutePath)).toBe(extractText(sourcePath));
   });
 });
 
