@@ -74,3 +74,12 @@ test(
     for (const text of turned) expect(measureWordRecall(upright, text)).toBeGreaterThan(99);
   },
 );
+
+test('a tilted receipt in shadow on a dark table is read', async () => {
+  const photoPath = getCorpusPath('images/scanic-test9.jpg');
+  runCommand('img2pdf', [photoPath, '-o', path.join(rootDirectory, 'receipt.pdf')]);
+
+  const outputPath = await recognizeFile('receipt.pdf');
+
+  expect(readWords(outputPath)).toContain('BACON');
+});

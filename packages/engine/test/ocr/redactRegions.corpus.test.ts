@@ -17,7 +17,7 @@ const MIN_DUMP_WORD_LENGTH = 5;
 const SYNTAX_WORDS =
   /annot|color|content|copyright|document|encod|font|form|identity|image|length|page|stream|text|type|version|width/;
 /** Names are the vocabulary of the format, such as /Highlight and /Caption. */
-const NAME_OBJECT = /(?<=\s)\/[\w#]+/g;
+const NAME_OBJECT = /(?<=\s|<<)\/[\w#]+/g;
 /** Its second page has the content of the first outside its crop box, so it is rendered too. */
 const SHARED_CONTENT_PATH = 'pdf/pdfplumber-issue-1181.pdf';
 
@@ -47,7 +47,7 @@ const cases = listCorpusFiles('pdf')
   .filter(({ word }) => word !== undefined);
 
 test.each(cases)('no reader finds $word in $path after its redaction', async (file) => {
-  const { word, pageIndexes, password = '' } = file;
+  const { word, password = '' } = file;
   const inputFile = { path: path.basename(file.path), password };
   const outputPath = path.join(rootDirectory, `redacted-${inputFile.path}`);
   copyFileSync(file.absolutePath, path.join(rootDirectory, inputFile.path));
@@ -75,11 +75,12 @@ test.each(cases)('no reader finds $word in $path after its redaction', async (fi
   const unmarkedIndexes = [...Array(file.pageCount).keys()].filter((pageIndex) =>
     regions.every((region) => region.pageIndex !== pageIndex),
   );
+  // Poppler widens thin lines to a pixel, so a rendered page is compared at its own resolution.
+  const [scale, tolerance] = file.path === SHARED_CONTENT_PATH ? [3, 3] : [0.337, 0];
   for (const pageIndex of unmarkedIndexes.slice(0, 1)) {
     const [before, after] = [file.absolutePath, outputPath].map((pdfPath) =>
-      renderWithPoppler(pdfPath, { pageIndex, password, scale: 0.337 }),
+      renderWithPoppler(pdfPath, { pageIndex, password, scale }),
     );
-    const tolerance = file.path === SHARED_CONTENT_PATH ? 3 : 0;
     expect(getMeanDifference(before, after)).toBeLessThanOrEqual(tolerance);
   }
 });
