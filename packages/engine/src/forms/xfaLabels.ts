@@ -31,7 +31,9 @@ function indexContainers(parent: Element, prefix: string, index: Map<string, Ele
 
 /** Fills in missing labels from the XFA template, which is the only place where IRS forms have them. */
 export function addXfaLabels(fields: readonly FormField[], xmlBytes: Uint8Array): FormField[] {
-  const xml = new DOMParser().parseFromString(new TextDecoder().decode(xmlBytes), 'text/xml');
+  // In its own namespace, rich text would become HTML elements, whose styles violate the CSP.
+  const text = new TextDecoder().decode(xmlBytes).replaceAll('/1999/xhtml', '/rich-text');
+  const xml = new DOMParser().parseFromString(text, 'text/xml');
   const template = xml.querySelector('template > subform')?.parentElement;
   const containers = new Map<string, Element>();
   if (template) indexContainers(template, '', containers);

@@ -1,22 +1,29 @@
 /** The states of check boxes and radio buttons (ISO 32000-2, 12.7.5.2). */
-import { PDFName } from '@cantoo/pdf-lib';
+import { AcroButtonFlags, PDFName } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupDicts, lookupElements } from '../document/lookup';
-import { decodeText } from './fieldEntries';
+import { decodeText, hasFlag } from './fieldEntries';
 import type { StoredWidget } from './pageWidgets';
 
 export const OFF_STATE = PDFName.of('Off');
 const DEFAULT_ON_STATE = PDFName.of('Yes');
 
-export function getOnState({ dict }: StoredWidget): PDFName {
-  const appearances = lookupDict(dict, 'AP');
-  const states = ['N', 'D'].flatMap((key) => lookupDict(appearances, key)?.keys() ?? []);
-  return states.find((state) => state !== OFF_STATE) ?? DEFAULT_ON_STATE;
+function getKidIndex({ dict, fieldDict }: StoredWidget): number {
+  return Math.max(0, lookupDicts(fieldDict, 'Kids').indexOf(dict));
 }
 
-function readOptionText({ dict, fieldDict }: StoredWidget): string {
-  const kidIndex = Math.max(0, lookupDicts(fieldDict, 'Kids').indexOf(dict));
-  return decodeText(dict.context.lookup(lookupElements(fieldDict, 'Opt')[kidIndex]));
+export function getOnState(stored: StoredWidget): PDFName {
+  const appearances = lookupDict(stored.dict, 'AP');
+  const states = ['N', 'D'].flatMap((key) => lookupDict(appearances, key)?.keys() ?? []);
+  const onState = states.find((state) => state !== OFF_STATE);
+  if (onState) return onState;
+  const isRadio = hasFlag([stored.fieldDict], AcroButtonFlags.Radio);
+  return isRadio ? PDFName.of(String(getKidIndex(stored))) : DEFAULT_ON_STATE;
+}
+
+function readOptionText(stored: StoredWidget): string {
+  const option = lookupElements(stored.fieldDict, 'Opt')[getKidIndex(stored)];
+  return decodeText(stored.dict.context.lookup(option));
 }
 
 /** Returns one field's widgets with `optionValue`: from /Opt if that tells the states apart. */

@@ -10,14 +10,17 @@ import type { FieldValue, FormField } from '@paperdesk/contracts';
 
 import { lookupDict, lookupValue } from '../document/lookup';
 import { getOnState } from './buttonStates';
-import { decodeText, findEntry, findNumber, getQualifiedName, type Ancestry } from './fieldEntries';
+import {
+  decodeText,
+  findEntry,
+  findNumber,
+  getQualifiedName,
+  hasFlag,
+  type Ancestry,
+} from './fieldEntries';
 import type { StoredWidget } from './pageWidgets';
 
 type TypedProperties = Pick<FormField, 'type' | 'value'> & Partial<FormField>;
-
-function hasFlag(ancestry: Ancestry, flag: number): boolean {
-  return ((findNumber(ancestry, 'Ff') ?? 0) & flag) !== 0;
-}
 
 function listElements(object: PDFObject | undefined): (PDFObject | undefined)[] {
   if (object === undefined) return [];

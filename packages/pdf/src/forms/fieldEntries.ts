@@ -39,6 +39,10 @@ export function findNumber(ancestry: Ancestry, key: string): number | undefined 
   return value instanceof PDFNumber ? value.asNumber() : undefined;
 }
 
+export function hasFlag(ancestry: Ancestry, flag: number): boolean {
+  return ((findNumber(ancestry, 'Ff') ?? 0) & flag) !== 0;
+}
+
 /** Returns the text of a string or a name, and an empty string for any other object. */
 export function decodeText(object: PDFObject | undefined): string {
   return isPdfString(object) || object instanceof PDFName ? object.decodeText() : '';

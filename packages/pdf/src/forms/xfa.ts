@@ -9,8 +9,8 @@ import { decodeText, getFormDict } from './fieldEntries';
 export function getXfaKind(document: PDFDocument): Form['xfaKind'] {
   const formDict = getFormDict(document);
   if (lookupElements(formDict, 'XFA').length === 0) return 'none';
-  const needsRendering = lookupValue(document.catalog, 'NeedsRendering') === PDFBool.True;
-  return needsRendering || lookupElements(formDict, 'Fields').length === 0 ? 'dynamic' : 'hybrid';
+  // Empty /Fields is no evidence: some tools flatten a form and leave its XFA behind.
+  return lookupValue(document.catalog, 'NeedsRendering') === PDFBool.True ? 'dynamic' : 'hybrid';
 }
 
 /** Returns the XML that contains the template: its packet, or the whole of an undivided resource. */

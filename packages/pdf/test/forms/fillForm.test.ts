@@ -116,6 +116,15 @@ describe('fillForm', () => {
     expect(extractText(await fillPdf(inputPath, { a: 'Ada' })).match(/Ada/g)).toHaveLength(2);
   });
 
+  test('selects one of several radio buttons that have no appearances', async () => {
+    const widgets = [10, 40].map((x) => `/Parent 7 0 R/Rect[${x} 10 ${x + 20} 30]`);
+    const objects = { 7: '<</FT/Btn/Ff 32768/T(a)/Opt[(Tea)(Coffee)]/Kids[10 0 R 11 0 R]>>' };
+
+    const outputPath = await fillPdf(await createForm(widgets, { objects }), { a: 'Coffee' });
+
+    expect(await readField(outputPath, 'a')).toMatchObject({ value: 'Coffee' });
+  });
+
   test('keeps the password of an encrypted form', async () => {
     const inputPath = transformWithQpdf(formPath, ['--encrypt', 'secret', 'owner', '256', '--']);
 

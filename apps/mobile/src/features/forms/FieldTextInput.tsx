@@ -32,7 +32,10 @@ export function FieldTextInput({
   const inputRef = useRef<TextInput>(null);
   const { isMultiline, maxLength } = field;
   useEffect(() => {
-    if (field.type === 'text') inputRef.current?.focus();
+    if (field.type !== 'text') return;
+    // Deferred until the tap or submit event that led here has finished.
+    const timer = setTimeout(() => inputRef.current?.focus());
+    return () => clearTimeout(timer);
   }, [field]);
 
   function renderTrailing(): ReactElement | null {

@@ -20,7 +20,8 @@ import type { PageLayer } from '../viewer/pageLayers';
 import type { FieldOutlines } from './useFieldOutlines';
 import type { FormState } from './useForm';
 
-const TINT_OPACITY = 0.14;
+/** Blue, as in other readers: forms use gray for the boxes that must stay empty. */
+const TINT_COLOR = 'rgba(61, 110, 255, 0.17)';
 /** In points. */
 const FOCUS_STROKE_WIDTH = 1.5;
 /** Keeps a box that is printed on the page, around the widget, visible. */
@@ -86,7 +87,7 @@ export function createFieldLayer(
             color={pageColors.accent}
           />
         ) : (
-          <Rect {...rect} color={pageColors.accent} opacity={TINT_OPACITY} />
+          <Rect {...rect} color={TINT_COLOR} />
         )}
       </Group>
     );

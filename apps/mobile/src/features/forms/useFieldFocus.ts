@@ -13,6 +13,11 @@ import type { FormState } from './useForm';
 /** In dp per point. The 8-point captions of a tax form are legible at this scale. */
 const MIN_FOCUS_SCALE = 1.3;
 
+interface FocusOptions {
+  keepsZoom?: boolean;
+  onFocus?: () => void;
+}
+
 export interface FieldFocus {
   focusedField: EditableField | undefined;
   tabStops: readonly EditableField[];
@@ -22,7 +27,7 @@ export interface FieldFocus {
    * Focuses `entry`, or nothing if it is undefined, and then calls `onFocus`. The focus stays if
    * the typed text is invalid or the user declines to edit the document.
    */
-  focusField: (entry: EditableField | undefined, onFocus?: () => void) => void;
+  focusField: (entry: EditableField | undefined, options?: FocusOptions) => void;
 }
 
 export function useFieldFocus(
@@ -39,10 +44,8 @@ export function useFieldFocus(
   // Values are saved without another question, so it is asked before the first edit.
   const isEditConfirmed = useRef(Object.keys(form.unsavedValues).length > 0);
 
-  function revealField(entry: EditableField): void {
-    // A zoom would move the neighboring boxes away from under the finger.
-    const isButton = entry.widget.optionValue !== undefined;
-    controller.centerOnRect(entry, isButton ? 0 : MIN_FOCUS_SCALE);
+  function revealField(entry: EditableField, keepsZoom: boolean): void {
+    controller.centerOnRect(entry, keepsZoom ? 0 : MIN_FOCUS_SCALE);
     AccessibilityInfo.announceForAccessibility(getFieldLabel(entry.field));
   }
 
@@ -50,7 +53,7 @@ export function useFieldFocus(
     focusedField,
     tabStops,
     stopIndex: tabStops.findIndex(({ field }) => field === focusedField?.field),
-    focusField: (entry, onFocus) =>
+    focusField: (entry, { keepsZoom = false, onFocus } = {}) =>
       runTask(async () => {
         if (!(await editor.waitForCheck())) return haptics.playFeedback('error');
         // Filling removes XFA, which a certification does not allow even where it allows filling.
@@ -59,7 +62,7 @@ export function useFieldFocus(
         if (!isEditConfirmed.current) return;
 
         setFocusedField(entry);
-        if (entry) revealField(entry);
+        if (entry) revealField(entry, keepsZoom);
         if (!entry?.field.acceptsText) Keyboard.dismiss();
         onFocus?.();
       }),

@@ -57,17 +57,20 @@ export function useFormFilling(
 
   function signField({ pageIndex, widget }: EditableField): void {
     const params = { documentId, pageIndex, widgetId: widget.id };
-    focusField(undefined, () =>
-      navigation.navigate(hasSignature ? 'Sign' : 'SignaturePad', params),
-    );
+    const routeName = hasSignature ? 'Sign' : 'SignaturePad';
+    focusField(undefined, { onFocus: () => navigation.navigate(routeName, params) });
   }
 
   function activateField(entry: EditableField): void {
-    const { field, widget } = entry;
+    const { field } = entry;
+    const { optionValue } = entry.widget;
     if (field.type === 'signature') return signField(entry);
-    focusField(entry, () => {
-      if (widget.optionValue === undefined) return;
-      editor.setValue(field, toggleOption(field, editor.getValue(field), widget.optionValue));
+    if (optionValue === undefined) return focusField(entry);
+    focusField(entry, {
+      // A zoom would move the neighboring boxes away from under the finger.
+      keepsZoom: true,
+      onFocus: () =>
+        editor.setValue(field, toggleOption(field, editor.getValue(field), optionValue)),
     });
   }
 

@@ -33,6 +33,9 @@ export function useSaveFormsOnLeave(): (state: NavigationState | undefined) => v
       async function saveValues(documentId: string): Promise<void> {
         const document = library.store.getRow('documents', documentId);
         if (document === undefined) return library.formValues.setValues(documentId, {});
+        const isLocked =
+          document.isProtected && library.passwords.getPassword(documentId) === undefined;
+        if (isLocked) return;
         const values = library.formValues.getValues(documentId);
         try {
           await saveFormValues(library, documentId);

@@ -1,5 +1,5 @@
 import type { PageGeometry } from '@paperdesk/contracts';
-import { getPageGeometry, getRectCenter } from '@paperdesk/geometry';
+import { getDistanceToRect, getPageGeometry, getRectCenter } from '@paperdesk/geometry';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   useDerivedValue,
@@ -63,6 +63,15 @@ function separateBox(box: PageRect, otherBoxes: readonly PageRect[], page: PageG
   }, box);
 }
 
+function findSignatureIn(field: PageRect, placements: readonly Placement[]): Placement | undefined {
+  return placements.find(
+    ({ mark, pageIndex, rect }) =>
+      mark.kind === 'signature' &&
+      pageIndex === field.pageIndex &&
+      getDistanceToRect(getRectCenter(rect), field.rect) === 0,
+  );
+}
+
 /** Starts from the document's draft, and keeps that draft current. */
 export function usePlacements(
   { document, info: { pages } }: DocumentSource,
@@ -108,7 +117,7 @@ export function usePlacements(
   }
 
   function addPlacement(mark: Mark, field?: PageRect): void {
-    if (field) return putInField(mark, field);
+    if (field) return putInField(mark, field, findSignatureIn(field, placements));
     const { pageIndex, rect: visibleRect } = controller.getVisiblePageRect();
     const page = getPageGeometry(pages, pageIndex);
     const rect =
