@@ -21,9 +21,10 @@ export function importDocument(app: SimulatedProcess, name: string, pdf: Simulat
   );
 }
 
-export function signFirstPage(library: Library, documentId: string) {
+export async function signFirstPage(library: Library, documentId: string) {
   const signatures = [{ ...INK, pageIndex: 0, rect: RECT, strokeWidth: 1.5 }];
-  return signDocument(library, documentId, { signatures });
+  await signDocument(library, documentId, { signatures });
+  return library.store.getRow('documents', documentId);
 }
 
 export function saveNote(library: Library, documentId: string, text: string) {
