@@ -1,4 +1,5 @@
-import type { TextMatch } from '@paperdesk/contracts';
+import type { Rect, TextMatch } from '@paperdesk/contracts';
+import { getCoveredFraction } from '@paperdesk/geometry';
 
 import type { PdfiumDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
@@ -8,6 +9,8 @@ import { groupLines } from './groupLines';
 import { findMatchRanges } from './matchText';
 import { getTextDocument } from './textDocument';
 import { withUprightTextPage } from './uprightTextPage';
+
+const MIN_DUPLICATE_OVERLAP = 0.9;
 
 /** The latest search of a page. */
 interface PageSearch {
@@ -19,9 +22,9 @@ interface PageSearch {
 /** By page index. The text is released with its document. */
 const searchCaches = new WeakMap<PdfiumDocument, Map<number, PageSearch>>();
 
-function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
+function searchContent(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
   const { cropBox } = getPageGeometry(document, pageIndex);
-  return withUprightTextPage(getTextDocument(document, pageIndex), pageIndex, (page) => {
+  return withUprightTextPage(document, pageIndex, (page) => {
     const characters = readCharacters(page);
     const folded = foldText(characters);
     const matches = findMatchRanges(folded, pattern)
@@ -30,6 +33,25 @@ function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: Re
       .map((lines) => ({ pageIndex, rects: lines.map(({ rect }) => rect) }));
     return { foldedText: folded.text, patternSource: pattern.source, matches };
   });
+}
+
+/** PDFium can sort a stamp's text into the line below it, so the page is also searched alone. */
+function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
+  const content = searchContent(document, pageIndex, pattern);
+  const textDocument = getTextDocument(document, pageIndex);
+  if (textDocument === document) return content;
+
+  const flattened = searchContent(textDocument, pageIndex, pattern);
+  const contentRects = content.matches.flatMap(({ rects }) => rects);
+  const isNew = (rect: Rect): boolean =>
+    contentRects.every(
+      (contentRect) => getCoveredFraction(rect, contentRect) < MIN_DUPLICATE_OVERLAP,
+    );
+  return {
+    foldedText: `${content.foldedText}\n${flattened.foldedText}`.trim(),
+    patternSource: pattern.source,
+    matches: [...content.matches, ...flattened.matches.filter(({ rects }) => rects.some(isNew))],
+  };
 }
 
 /**

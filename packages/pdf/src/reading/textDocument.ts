@@ -1,3 +1,4 @@
+import { hideOtherAnnotations } from '../pdfium/annotationAppearances';
 import { openDocument, type PdfiumDocument } from '../pdfium/openDocument';
 import { PageLoader } from '../pdfium/pageLoader';
 
@@ -14,16 +15,15 @@ interface FlattenedCopy {
 
 const flattenedCopies = new WeakMap<PdfiumDocument, FlattenedCopy>();
 
-/** Parses no page content. */
-function hasTextAnnotation({ pdfium, handle }: PdfiumDocument, pageIndex: number): boolean {
-  const annotationCount = pdfium.EPDFPage_GetAnnotCountRaw(handle, pageIndex);
-  for (let index = 0; index < annotationCount; index++) {
+/** Returns indexes in /Annots. Parses no page content. */
+function listTextAnnotations({ pdfium, handle }: PdfiumDocument, pageIndex: number): number[] {
+  const length = pdfium.EPDFPage_GetAnnotCountRaw(handle, pageIndex);
+  return Array.from({ length }, (_, index) => index).filter((index) => {
     const annotation = pdfium.EPDFPage_GetAnnotRaw(handle, pageIndex, index);
     const subtype = pdfium.FPDFAnnot_GetSubtype(annotation);
     pdfium.FPDFPage_CloseAnnot(annotation);
-    if (TEXT_ANNOTATION_SUBTYPES.includes(subtype)) return true;
-  }
-  return false;
+    return TEXT_ANNOTATION_SUBTYPES.includes(subtype);
+  });
 }
 
 function createFlattenedCopy(original: PdfiumDocument): FlattenedCopy {
@@ -39,11 +39,14 @@ function createFlattenedCopy(original: PdfiumDocument): FlattenedCopy {
  * from form fields and annotations, so a page that has those is flattened in a copy, without links.
  */
 export function getTextDocument(original: PdfiumDocument, pageIndex: number): PdfiumDocument {
-  if (!hasTextAnnotation(original, pageIndex)) return original;
+  const annotationIndexes = listTextAnnotations(original, pageIndex);
+  if (annotationIndexes.length === 0) return original;
   const { document, loader, pageIndexes } =
     flattenedCopies.get(original) ?? createFlattenedCopy(original);
   if (!pageIndexes.has(pageIndex)) {
-    document.pdfium.FPDFPage_Flatten(loader.loadPage(pageIndex), FLAT_NORMALDISPLAY);
+    const pageHandle = loader.loadPage(pageIndex);
+    hideOtherAnnotations(document.pdfium, pageHandle, annotationIndexes);
+    document.pdfium.FPDFPage_Flatten(pageHandle, FLAT_NORMALDISPLAY);
     loader.closePage();
     pageIndexes.add(pageIndex);
   }

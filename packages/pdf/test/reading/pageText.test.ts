@@ -157,6 +157,12 @@ describe('a form field', () => {
     expect(getCoveredFraction(uniteRects(rects), widgetRect)).toBeCloseTo(1);
   });
 
+  test('does not split or duplicate a word of the page under it', () => {
+    const line = formatStream('BT /F1 10 Tf 90 106 Td (depo) Tj 22.24 0 Td (sit) Tj ET');
+
+    expect(searchRawPdf({ ...createForm('/AP<</N 8 0 R>>'), 4: line }, 'deposit')).toHaveLength(1);
+  });
+
   test('is not searched while it is hidden', () => {
     expect(searchRawPdf(createForm('/F 2/AP<</N 8 0 R>>'), '48151623')).toEqual([]);
   });

@@ -1,7 +1,7 @@
 const MAX_URL_LENGTH = 8_000;
 
 export interface ExternalLink {
-  kind: 'web' | 'email' | 'phone';
+  kind: 'website' | 'email' | 'phone';
   /** Printable ASCII, so that the address that is shown is the address that is opened. */
   url: string;
   /** The host, email address or phone number. */
@@ -10,7 +10,7 @@ export interface ExternalLink {
 
 /** The host follows the last "@" of the authority: bank.example@other.example is not the bank. */
 const LINK_PATTERNS: [ExternalLink['kind'], RegExp][] = [
-  ['web', /^https?:\/\/(?:[^/?#]*@)?([^/?#@]+)(?:[/?#]|$)/],
+  ['website', /^https?:\/\/(?:[^/?#]*@)?([^/?#@]+)(?:[/?#]|$)/],
   ['email', /^mailto:([^?]*)/],
   ['phone', /^tel:(.+)/],
 ];

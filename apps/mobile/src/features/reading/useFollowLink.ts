@@ -6,7 +6,7 @@ import type { PageViewController } from '../viewer/usePageView';
 import { parseExternalLink, type ExternalLink } from './externalLinks';
 
 const LINK_VERBS: Record<ExternalLink['kind'], string> = {
-  web: 'Open',
+  website: 'Open',
   email: 'Email',
   phone: 'Call',
 };
