@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { AppError } from '@paperdesk/contracts';
 import type * as Playwright from 'playwright-core';
+import type * as Puppeteer from 'puppeteer-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const MACOS_PATHS = [
@@ -29,8 +30,17 @@ const DISABLED_FEATURES = [
   'Translate',
 ];
 
+const ENGINE_ARGUMENTS = [
+  '--allow-file-access-from-files',
+  '--disable-component-update',
+  '--disable-field-trial-config',
+  '--no-startup-window',
+  // The sandbox cannot start in an unprivileged container. Playwright omits it too.
+  '--no-sandbox',
+];
+
 /**
- * Node's own `require`. Jest has no `import.meta`, and its module loader would run Playwright with
+ * Node's own `require`. Jest has no `import.meta`, and its module loader would run the drivers with
  * React Native's globals and export conditions.
  */
 export const nodeRequire = process
@@ -56,15 +66,40 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** Launches the installed Chromium without a window. */
-export async function launchChromium(args: string[] = []): Promise<Playwright.Browser> {
-  const { chromium } = nodeRequire('playwright-core') as typeof Playwright;
+async function launchWithDriver<Browser>(
+  args: string[],
+  launch: (options: { executablePath: string; args: string[] }) => Promise<Browser>,
+): Promise<Browser> {
   try {
-    return await chromium.launch({
+    return await launch({
       executablePath: findChromium(),
       args: [`--disable-features=${DISABLED_FEATURES.join(',')}`, ...args],
     });
   } catch (cause) {
     throw new AppError('internal_error', `Chromium failed to launch: ${String(cause)}`, { cause });
   }
+}
+
+/** Launches the installed Chromium without a window, to operate the app's preview. */
+export function launchChromium(args: string[] = []): Promise<Playwright.Browser> {
+  const { chromium } = nodeRequire('playwright-core') as typeof Playwright;
+  return launchWithDriver(args, (options) => chromium.launch(options));
+}
+
+/**
+ * Launches it for the engine. Playwright always inspects network traffic, which keeps a copy of
+ * every file that the page reads and doubles the duration of the read.
+ */
+export function launchEngineBrowser(): Promise<Puppeteer.Browser> {
+  const { launch } = nodeRequire('puppeteer-core') as typeof Puppeteer;
+  return launchWithDriver(ENGINE_ARGUMENTS, (options) =>
+    launch({
+      ...options,
+      pipe: true,
+      networkEnabled: false,
+      waitForInitialPage: false,
+      // The engine's supervisor has its own timeout.
+      timeout: 0,
+    }),
+  );
 }

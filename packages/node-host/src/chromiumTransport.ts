@@ -2,9 +2,9 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import type { EngineListener, EngineTransport } from '@paperdesk/mobile/platform/engineTransport';
-import type { Browser, CDPSession, Page } from 'playwright-core';
+import type { Browser, CDPSession, Page } from 'puppeteer-core';
 
-import { launchChromium } from './chromiumLauncher';
+import { launchEngineBrowser } from './chromiumLauncher';
 import { findRendererPid } from './chromiumProcess';
 import { BINDING_NAME, getRestrictionScript } from './chromiumRestrictions';
 import { getEnginePageDirectory } from './enginePage';
@@ -23,7 +23,6 @@ export interface ChromiumControls {
 }
 
 interface OpenPage {
-  browser: Browser;
   page: Page;
   session: CDPSession;
 }
@@ -45,8 +44,8 @@ export function createChromiumTransport(
 
   async function getBrowser(): Promise<Browser> {
     const browser = await launchedBrowser?.catch(() => undefined);
-    if (browser?.isConnected()) return browser;
-    launchedBrowser = launchChromium(['--allow-file-access-from-files']);
+    if (browser?.connected) return browser;
+    launchedBrowser = launchEngineBrowser();
     return launchedBrowser;
   }
 
@@ -58,24 +57,27 @@ export function createChromiumTransport(
     const bundleUrl = getDirectoryUrl(options.bundleDirectory ?? getEnginePageDirectory());
     const browser = await getBrowser();
     const page = await browser.newPage();
-    page.on('crash', () => reportTermination(listener));
-    page.on('close', () => reportTermination(listener));
-    // Playwright's own bindings serialize large strings several times as slowly.
-    const session = await page.context().newCDPSession(page);
+    const onTerminated = (): void => reportTermination(listener);
+    page.on('error', onTerminated).on('close', onTerminated);
+    browser.on('disconnected', onTerminated);
+    // The driver's own bindings serialize large strings several times as slowly.
+    const session = await page.createCDPSession();
     session.on('Runtime.bindingCalled', ({ payload }) => {
       if (listener === currentListener) listener.onMessage(payload);
     });
     await session.send('Runtime.enable');
     await session.send('Runtime.addBinding', { name: BINDING_NAME });
-    await page.addInitScript(getRestrictionScript([getDirectoryUrl(rootDirectory), bundleUrl]));
-    await page.goto(`${bundleUrl}index.html`, { waitUntil: 'commit' });
-    return { browser, page, session };
+    await page.evaluateOnNewDocument(
+      getRestrictionScript([getDirectoryUrl(rootDirectory), bundleUrl]),
+    );
+    await session.send('Page.navigate', { url: `${bundleUrl}index.html` });
+    return { page, session };
   }
 
   async function getRendererPid(): Promise<number> {
     const openedPage = await currentPage;
     if (openedPage === undefined) throw new Error('no page is loaded; make a call first');
-    return findRendererPid(openedPage.browser, openedPage.page);
+    return findRendererPid(openedPage.page);
   }
 
   return {
@@ -83,7 +85,8 @@ export function createChromiumTransport(
       if (isClosed) return listener.onTerminated(new Error('the transport is closed'));
       currentListener = listener;
       currentPage = currentPage
-        .then((previous) => previous?.page.context().close())
+        // Closing fails if the browser has exited.
+        .then((previous) => previous?.page.close().catch(() => undefined))
         .then(() => openPage(listener))
         .catch((error: unknown) => reportTermination(listener, error));
     },

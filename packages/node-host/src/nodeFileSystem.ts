@@ -1,16 +1,16 @@
-import { closeSync, constants, existsSync, openSync, readSync } from 'node:fs';
-import * as fs from 'node:fs/promises';
+import * as fs from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileRange, FileSystem } from '@paperdesk/mobile/platform/fileSystem';
 
-const COPY_BUFFER_BYTES = 2 ** 22;
+const { COPYFILE_EXCL, COPYFILE_FICLONE } = fs.constants;
+const copyBuffer = Buffer.allocUnsafe(2 ** 20);
 
 /** Returns `fallback` if `operation` fails because its path does not exist. */
-async function defaultIfMissing<T>(operation: Promise<T>, fallback: T): Promise<T> {
+function defaultIfMissing<T>(operation: () => T, fallback: T): T {
   try {
-    return await operation;
+    return operation();
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code === 'ENOENT' || code === 'ENOTDIR') return fallback;
@@ -18,11 +18,24 @@ async function defaultIfMissing<T>(operation: Promise<T>, fallback: T): Promise<
   }
 }
 
+function withDescriptor<T>(path: string, flags: string, action: (descriptor: number) => T): T {
+  const descriptor = fs.openSync(path, flags);
+  try {
+    return action(descriptor);
+  } finally {
+    fs.closeSync(descriptor);
+  }
+}
+
+/**
+ * Only whole-file copies leave the JavaScript thread, much as on a phone. A thread pool round trip
+ * takes longer than most of the other calls.
+ */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
   const resolvePath = (path: string): string => resolve(rootDirectory, path);
 
-  async function prepareOutputPath(path: string): Promise<string> {
-    await fs.mkdir(dirname(resolvePath(path)), { recursive: true });
+  function prepareOutputPath(path: string): string {
+    fs.mkdirSync(dirname(resolvePath(path)), { recursive: true });
     return resolvePath(path);
   }
 
@@ -30,84 +43,77 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
 
     async getFileSize(path) {
-      const stats = await defaultIfMissing(fs.stat(resolvePath(path)), null);
+      const stats = defaultIfMissing(() => fs.statSync(resolvePath(path)), null);
       return stats?.isFile() ? stats.size : null;
     },
 
     async getFreeBytes() {
-      const { bavail, bsize } = await fs.statfs(rootDirectory);
+      const { bavail, bsize } = fs.statfsSync(rootDirectory);
       return bavail * bsize;
     },
 
-    listDirectory: (path) => defaultIfMissing(fs.readdir(resolvePath(path)), []),
+    listDirectory: async (path) => defaultIfMissing(() => fs.readdirSync(resolvePath(path)), []),
 
-    async readHeader(path, length) {
-      const file = await fs.open(resolvePath(path));
-      try {
-        const { buffer, bytesRead } = await file.read(Buffer.alloc(length), 0, length, 0);
-        return new Uint8Array(buffer.subarray(0, bytesRead));
-      } finally {
-        await file.close();
-      }
-    },
+    readHeader: async (path, length) =>
+      withDescriptor(resolvePath(path), 'r', (input) => {
+        const header = new Uint8Array(length);
+        return header.slice(0, fs.readSync(input, header));
+      }),
 
-    readText: (path) => fs.readFile(resolvePath(path), 'utf8'),
+    readText: async (path) => fs.readFileSync(resolvePath(path), 'utf8'),
 
     async writeFile(path, content, encoding) {
-      await fs.writeFile(await prepareOutputPath(path), content, encoding);
+      fs.writeFileSync(prepareOutputPath(path), content, encoding);
     },
 
     async appendRanges(path, ranges) {
       const absoluteRanges = ranges.map((range) => ({ ...range, path: resolvePath(range.path) }));
-      await fs.writeFile(await prepareOutputPath(path), readRanges(absoluteRanges), { flag: 'a' });
+      withDescriptor(prepareOutputPath(path), 'a', (output) => {
+        for (const bytes of readRanges(absoluteRanges)) fs.appendFileSync(output, bytes);
+      });
     },
 
     async copyFile(sourcePath, destinationPath) {
-      const outputPath = await prepareOutputPath(destinationPath);
-      const mode = constants.COPYFILE_EXCL | constants.COPYFILE_FICLONE;
-      await fs.copyFile(resolvePath(sourcePath), outputPath, mode);
+      const mode = COPYFILE_EXCL | COPYFILE_FICLONE;
+      await fs.promises.copyFile(resolvePath(sourcePath), prepareOutputPath(destinationPath), mode);
     },
 
     async moveFile(sourcePath, destinationPath) {
-      const outputPath = await prepareOutputPath(destinationPath);
-      if (existsSync(outputPath)) throw new Error(`destinationPath ${destinationPath} exists`);
-      await fs.rename(resolvePath(sourcePath), outputPath);
+      const outputPath = prepareOutputPath(destinationPath);
+      if (fs.existsSync(outputPath)) throw new Error(`destinationPath ${destinationPath} exists`);
+      fs.renameSync(resolvePath(sourcePath), outputPath);
     },
 
     async importFile(sourceUri, destinationPath) {
       // The source can be on another volume, where rename fails.
-      const outputPath = await prepareOutputPath(destinationPath);
-      await fs.copyFile(fileURLToPath(sourceUri), outputPath, constants.COPYFILE_EXCL);
-      await fs.rm(fileURLToPath(sourceUri));
+      const sourcePath = fileURLToPath(sourceUri);
+      await fs.promises.copyFile(sourcePath, prepareOutputPath(destinationPath), COPYFILE_EXCL);
+      fs.rmSync(sourcePath);
     },
 
-    deletePath: (path) => fs.rm(resolvePath(path), { recursive: true, force: true }),
+    deletePath: async (path) => fs.rmSync(resolvePath(path), { recursive: true, force: true }),
   };
 }
 
-/**
- * Yields the bytes of `ranges` in one reused buffer. The reads are synchronous, because a thread
- * pool round trip for each of thousands of small ranges costs more than the copy.
- */
+/** Yields the bytes of `ranges` in `copyBuffer`, so the caller must consume them synchronously. */
 function* readRanges(ranges: readonly FileRange[]): Generator<Buffer> {
-  const buffer = Buffer.allocUnsafe(COPY_BUFFER_BYTES);
   const descriptors = new Map<string, number>();
   let filledLength = 0;
   try {
     for (const { path, offset, length } of ranges) {
-      const descriptor = descriptors.get(path) ?? openSync(path, 'r');
+      const descriptor = descriptors.get(path) ?? fs.openSync(path, 'r');
       descriptors.set(path, descriptor);
       for (let position = offset; position < offset + length;) {
-        const maxLength = Math.min(offset + length - position, buffer.length - filledLength);
-        const readLength = readSync(descriptor, buffer, filledLength, maxLength, position);
+        const maxLength = Math.min(offset + length - position, copyBuffer.length - filledLength);
+        const readLength = fs.readSync(descriptor, copyBuffer, filledLength, maxLength, position);
         if (readLength === 0) throw new RangeError(`${path} ends before offset ${position}`);
         position += readLength;
-        filledLength = (filledLength + readLength) % buffer.length;
-        if (filledLength === 0) yield buffer;
+        filledLength = (filledLength + readLength) % copyBuffer.length;
+        if (filledLength === 0) yield copyBuffer;
       }
     }
-    yield buffer.subarray(0, filledLength);
+    yield copyBuffer.subarray(0, filledLength);
   } finally {
-    for (const descriptor of descriptors.values()) closeSync(descriptor);
+    for (const descriptor of descriptors.values()) fs.closeSync(descriptor);
   }
 }
