@@ -230,14 +230,14 @@ describe('the document menu', () => {
 });
 
 describe('a selection', () => {
-  test('is shared in one sheet', async () => {
+  test('is shared in one sheet, in the order of selection', async () => {
     const { device } = await renderWithDocuments('Bill', 'Contract', 'Lease');
     await selectDocuments('Bill', 'Lease');
 
     await pressButton('Share');
 
     await waitFor(() =>
-      expect(device.sharedFiles.map(({ fileName }) => fileName)).toEqual(['Lease.pdf', 'Bill.pdf']),
+      expect(device.sharedFiles.map(({ fileName }) => fileName)).toEqual(['Bill.pdf', 'Lease.pdf']),
     );
   });
 
