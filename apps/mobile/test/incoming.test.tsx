@@ -89,7 +89,7 @@ describe('an Office file', () => {
 
     await pressButton('Convert');
 
-    expect(await findViewer('letter')).toBeVisible();
+    await waitFor(() => expect(screen.getByRole('heading', { name: 'letter' })).toBeVisible());
   });
 
   test('is neither uploaded nor kept if the user cancels', async () => {

@@ -213,7 +213,7 @@ describe('an open protected document', () => {
     await pressButton('Done');
     await pressButton('Save');
     await waitForViewer();
-    expect(extractText(listPdfPaths()[0], { password: PASSWORD })).toContain('Confidential');
+    expect(extractText(await shareDocument(app), { password: PASSWORD })).toContain('Confidential');
   });
 
   test('can be locked and unlocked during a share, which completes', async () => {
@@ -245,6 +245,6 @@ describe('an open protected document', () => {
 
     await app.device.deliverFiles({ path: SOURCE_PATH, name: 'Bill.pdf' });
 
-    expect(await screen.findByRole('heading', { name: 'Bill' })).toBeVisible();
+    await waitFor(() => expect(screen.getByRole('heading', { name: 'Bill' })).toBeVisible());
   });
 });

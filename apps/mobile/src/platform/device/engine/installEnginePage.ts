@@ -10,19 +10,21 @@ async function downloadAsset(assetModule: number): Promise<File> {
   return new File(localUri);
 }
 
-/** The directory gets its name last, so an interrupted installation is never used. */
+/** The directory is moved to its path last, so an interrupted installation is never used. */
 async function replacePages(pagesDirectory: Directory): Promise<void> {
   if (pagesDirectory.exists) pagesDirectory.delete();
   const stagingDirectory = new Directory(pagesDirectory, 'staging');
-  stagingDirectory.create({ intermediates: true });
+  const pageDirectory = new Directory(stagingDirectory, contentHash);
+  pageDirectory.create({ intermediates: true });
   const assetFiles: File[] = [];
   for (const [fileName, assetModule] of Object.entries(assetModules)) {
     const assetFile = await downloadAsset(assetModule);
-    await assetFile.copy(new File(stagingDirectory, fileName));
+    await assetFile.copy(new File(pageDirectory, fileName));
     assetFiles.push(assetFile);
   }
   // On Android 7, `rename` creates an empty directory.
-  await stagingDirectory.move(new Directory(pagesDirectory, contentHash));
+  await pageDirectory.move(pagesDirectory);
+  stagingDirectory.delete();
   for (const assetFile of assetFiles) {
     if (assetFile.uri.startsWith(Paths.cache.uri) && assetFile.exists) assetFile.delete();
   }
