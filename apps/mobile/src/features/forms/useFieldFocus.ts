@@ -1,5 +1,7 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { listTabStops, type EditableField } from '../../library/forms/editableFields';
 import { useServices } from '../../services/services';
@@ -30,6 +32,21 @@ export interface FieldFocus {
   focusField: (entry: EditableField | undefined, options?: FocusOptions) => void;
 }
 
+/** Shows `entry` whenever the keyboard takes height from the view, also after a scroll. */
+function useRevealOnShrink(entry: EditableField | undefined, controller: PageViewController): void {
+  const { size } = controller.sharedViewport;
+  const revealEntry = useCallback(
+    () => entry && controller.scrollToRect(entry),
+    [entry, controller],
+  );
+  useAnimatedReaction(
+    () => size.get().height,
+    (height, previousHeight) => {
+      if (previousHeight !== null && height < previousHeight) scheduleOnRN(revealEntry);
+    },
+  );
+}
+
 export function useFieldFocus(
   documentId: string,
   form: FormState,
@@ -43,6 +60,7 @@ export function useFieldFocus(
   const tabStops = useMemo(() => listTabStops(form.fields), [form.fields]);
   // Values are saved without another question, so it is asked before the first edit.
   const isEditConfirmed = useRef(Object.keys(form.unsavedValues).length > 0);
+  useRevealOnShrink(controller.isReady ? focusedField : undefined, controller);
 
   function revealField(entry: EditableField, keepsZoom: boolean): void {
     controller.centerOnRect(entry, keepsZoom ? 0 : MIN_FOCUS_SCALE);
