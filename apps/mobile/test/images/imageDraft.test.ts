@@ -77,7 +77,12 @@ test('images over the limit of 100 are counted and left out', async () => {
 
   const result = await addPhotos(context, [red, green, blue]);
 
-  expect(result).toEqual({ addedCount: 1, excessCount: 2, rejectedFiles: [] });
+  expect(result).toEqual({
+    addedCount: 1,
+    hasProposedCrop: false,
+    excessCount: 2,
+    rejectedFiles: [],
+  });
 });
 
 test('cancelling an addition leaves the draft as it was', async () => {

@@ -22,6 +22,11 @@ function listWarningKinds(pdfPath, options) {
   return getQpdfWarnings(pdfPath, options).map((warning) => warning.replace(/^.*: |\d+/g, ''));
 }
 
+/** The value of a signature field is a reference, whose number a rewrite changes. */
+function describeStructure(pdfPath, options) {
+  return JSON.stringify(readPdfStructure(pdfPath, options), null, 1).replace(/"\d+ \d+ R"/g, 'R');
+}
+
 test.each(listCorpusFiles('pdf'))(
   'reducing $path keeps its content and does not enlarge it',
   async (file) => {
@@ -42,7 +47,7 @@ test.each(listCorpusFiles('pdf'))(
     const pages = [inputPath, outputPath].map((pdfPath) => renderWithPoppler(pdfPath, options));
     expect(statSync(outputPath).size).toBeLessThanOrEqual(size);
     expect(extractText(outputPath, options)).toBe(extractText(inputPath, options));
-    expect(readPdfStructure(outputPath, options)).toEqual(readPdfStructure(inputPath, options));
+    expect(describeStructure(outputPath, options)).toBe(describeStructure(inputPath, options));
     expect(listWarningKinds(inputPath, options)).toEqual(
       expect.arrayContaining(listWarningKinds(outputPath, options)),
     );

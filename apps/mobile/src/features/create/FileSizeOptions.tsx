@@ -20,11 +20,8 @@ export function FileSizeOptions({ draft }: { draft: ImageDraft }): ReactElement 
   const images = draft.images
     .map(({ path, scan }) => ({ path, scan }))
     .sort((first, second) => (first.path < second.path ? -1 : 1));
-  const { result, errorCode, isPending } = useEngineQuery('estimatePdfSize', {
-    images,
-    jpgQuality,
-    preset: draft.preset,
-  });
+  const params = { images, jpgQuality, preset: draft.preset };
+  const { result, errorCode, isPending } = useEngineQuery('estimatePdfSize', params, 'low');
   const status = errorCode ? "The size couldn't be estimated" : 'Estimating the size…';
   return (
     <View style={styles.container}>

@@ -7,6 +7,7 @@ import {
 } from '@paperdesk/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { CallOptions } from '../../engine/engineClient';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 
@@ -22,6 +23,7 @@ interface QueryOutcome<Method extends EngineMethod> {
 export function useEngineQuery<Method extends EngineMethod>(
   method: Method,
   params: EngineParams<Method>,
+  priority?: CallOptions['priority'],
 ): QueryOutcome<Method> & { isPending: boolean; retry: () => void } {
   const { engine } = useServices();
   const { reportError } = useOverlays();
@@ -29,7 +31,7 @@ export function useEngineQuery<Method extends EngineMethod>(
   const [outcome, setOutcome] = useState<QueryOutcome<Method> & { queryKey?: string }>({});
   const queryKey = JSON.stringify([method, params, attemptCount]);
   const callEngine = useEffectEvent((signal: AbortSignal) =>
-    engine.call(method, params, { signal, priority: 'low' }),
+    engine.call(method, params, { signal, priority }),
   );
 
   useEffect(() => {

@@ -19,7 +19,8 @@ const PAPER_TOLERANCE = 0.04;
 const PAPER_DISTANCES = [4, 7, 10, 13, 16];
 const INK_DISTANCES = Array.from({ length: 36 }, (_, index) => 4 + index);
 const OVERSHOOT_DISTANCES = { near: 4, far: 20 };
-const MIN_OVERSHOOT_EVIDENCE = 0.3;
+/** Relative to the evidence of the side itself, so that the table's texture does not count. */
+const MIN_OVERSHOOT_RATIO = 0.7;
 
 function getMedian(values: readonly number[]): number {
   return getQuantile(Float32Array.from(values), 0.5);
@@ -82,10 +83,12 @@ function hasEqualPaperOnBothSides(side: Side, textlessLuma: Plane): boolean {
 /** True if both adjacent sides continue beyond `side`, or the same paper does with one or with print. */
 function crossesPaper(previous: Side, side: Side, next: Side, planes: LumaPlanes): boolean {
   const { near, far } = OVERSHOOT_DISTANCES;
-  const overshootCount = [
-    previous.line.getEvidence(previous.end + near, previous.end + far),
-    next.line.getEvidence(next.start - far, next.start - near),
-  ].filter((evidence) => evidence >= MIN_OVERSHOOT_EVIDENCE).length;
+  const continuesAt = ({ line, start, end }: Side, position: number): boolean =>
+    line.getEvidence(position, position + far - near) >=
+    MIN_OVERSHOOT_RATIO * line.getEvidence(start, end);
+  const overshootCount =
+    Number(continuesAt(previous, previous.end + near)) +
+    Number(continuesAt(next, next.start - far));
   if (overshootCount === 2) return true;
   if (!hasEqualPaperOnBothSides(side, planes.textlessLuma)) return false;
   const outsideIndexes = sampleStrip(side, 'outward', INK_DISTANCES, planes.luma).flat();
