@@ -7,6 +7,7 @@ import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { PAGE_GAP } from '../../src/features/viewer/pageLayout';
 import {
   addBox,
   dragOnPage,
@@ -195,7 +196,7 @@ describe('links', () => {
 
     await findPageIndicator(5);
     await waitForFrames();
-    expect(getViewportPoint(4, [0, 100], PAGE_WIDTH)[1]).toBeCloseTo(24 * DP_PER_POINT);
+    expect(getViewportPoint(4, [0, 100], PAGE_WIDTH)[1]).toBeCloseTo(PAGE_GAP + 24 * DP_PER_POINT);
   });
 
   test.each([

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createHighlight, getPage } from '../../library/annotations/annotationContent';
 import type { PageContents } from '../reading/useVisibleContents';
+import { useStableCallback } from '../viewer/useStableCallback';
 import type { DrawingTool } from './drawingTool';
 import { getHighlightRect, type HighlightDrag } from './highlightDrag';
 import { snapToText } from './snapToText';
@@ -46,28 +47,28 @@ export function useHighlighter(
   const drag = useSharedValue<HighlightDrag | null>(null);
   const liveMark = useSharedValue<LiveMark | null>(null);
 
+  function getMark(currentDrag: HighlightDrag): LiveMark {
+    const { pageIndex } = currentDrag.start;
+    const box = getHighlightRect(currentDrag);
+    if (box === null) return { pageIndex, rects: [] };
+    const content = contents?.[pageIndex];
+    const lineRects = content && snapToText(currentDrag, content, getPage(pages, pageIndex));
+    return { pageIndex, rects: lineRects ?? [box] };
+  }
+
+  const showDrag = useStableCallback((currentDrag: HighlightDrag | null) => {
+    liveMark.set(currentDrag && getMark(currentDrag));
+  });
+
+  const addHighlights = useStableCallback((endedDrag: HighlightDrag) => {
+    const { pageIndex, rects } = getMark(endedDrag);
+    const page = getPage(pages, pageIndex);
+    if (rects.length > 0) onAdd(...rects.map((rect) => createHighlight(page, rect, color)));
+    // The live mark stays until the canvas has drawn the added one.
+    requestAnimationFrame(() => showDrag(null));
+  });
+
   const handlers = useMemo((): DrawingTool['handlers'] => {
-    function getMark(currentDrag: HighlightDrag): LiveMark {
-      const { pageIndex } = currentDrag.start;
-      const box = getHighlightRect(currentDrag);
-      if (box === null) return { pageIndex, rects: [] };
-      const content = contents?.[pageIndex];
-      const lineRects = content && snapToText(currentDrag, content, getPage(pages, pageIndex));
-      return { pageIndex, rects: lineRects ?? [box] };
-    }
-
-    function showDrag(currentDrag: HighlightDrag | null): void {
-      liveMark.set(currentDrag && getMark(currentDrag));
-    }
-
-    function addHighlights(endedDrag: HighlightDrag): void {
-      const { pageIndex, rects } = getMark(endedDrag);
-      const page = getPage(pages, pageIndex);
-      if (rects.length > 0) onAdd(...rects.map((rect) => createHighlight(page, rect, color)));
-      // The live mark stays until the canvas has drawn the added one.
-      requestAnimationFrame(() => showDrag(null));
-    }
-
     return {
       onStart: (start) => {
         'worklet';
@@ -89,7 +90,7 @@ export function useHighlighter(
         scheduleOnRN(showDrag, null);
       },
     };
-  }, [pages, color, onAdd, contents, drag, liveMark]);
+  }, [drag, showDrag, addHighlights]);
 
   return {
     handlers,

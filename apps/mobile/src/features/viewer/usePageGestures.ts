@@ -9,6 +9,7 @@ import { getPageFrame, type PagePoint } from './pageLayout';
 import { convertToPagePoint, type SharedViewport } from './sharedViewport';
 import { useDragGesture, type DragHandlers } from './useDragGesture';
 import type { PageViewController } from './usePageView';
+import { useStableCallback } from './useStableCallback';
 import {
   createDoubleTapGesture,
   createPinchGesture,
@@ -89,23 +90,27 @@ export function usePageGestures(
 ): PageGestures {
   const toolGesture = useDragGesture(useToolHandlers(shared, tool));
   const hasTool = tool !== undefined;
+  const hasTap = onTap !== undefined;
+  const hasLongPress = onLongPress !== undefined;
+  const handleTap = useStableCallback(onTap);
+  const handleLongPress = useStableCallback(onLongPress);
 
   return useMemo(() => {
     const scroll = createScrollGesture(shared, hasTool ? 2 : 1).withRef(scrollGestureRef);
     const pinch = createPinchGesture(shared);
     const tap = Gesture.Tap()
-      .enabled(onTap !== undefined)
+      .enabled(hasTap)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(({ x, y }) => {
         const pagePoint = findPagePoint(shared, [x, y]);
-        if (pagePoint && onTap) scheduleOnRN(onTap, pagePoint);
+        if (pagePoint) scheduleOnRN(handleTap, pagePoint);
       });
     const longPress = Gesture.LongPress()
-      .enabled(onLongPress !== undefined)
+      .enabled(hasLongPress)
       .minDuration(LONG_PRESS_DURATION_MS)
       .onStart(({ x, y }) => {
         const pagePoint = findPagePoint(shared, [x, y]);
-        if (pagePoint && onLongPress) scheduleOnRN(onLongPress, pagePoint);
+        if (pagePoint) scheduleOnRN(handleLongPress, pagePoint);
       });
     // The double tap is omitted rather than disabled, because the tap would wait for it to fail.
     const hasDoubleTap = isDoubleTapEnabled && !hasTool;
@@ -117,5 +122,15 @@ export function usePageGestures(
       ),
       contentGesture: Gesture.Simultaneous(toolGesture, Gesture.Race(longPress, taps)),
     };
-  }, [shared, scrollGestureRef, toolGesture, hasTool, onTap, onLongPress, isDoubleTapEnabled]);
+  }, [
+    shared,
+    scrollGestureRef,
+    toolGesture,
+    hasTool,
+    hasTap,
+    hasLongPress,
+    handleTap,
+    handleLongPress,
+    isDoubleTapEnabled,
+  ]);
 }
