@@ -17,7 +17,7 @@ import { DocumentCache } from './documentCache';
 import { completeFileOperation, runFileOperation } from './files/fileOperations';
 import { sendInBatches } from './files/outputBatches';
 import { readUri } from './files/readUri';
-import { getSourcePath, readSourceFile } from './files/sourceFiles';
+import { getSourcePath, readSourceFile, releaseSourceFile } from './files/sourceFiles';
 import { handlerTable } from './handlers/handlerTable';
 import { createProgressReporter } from './progressReporter';
 import type { RequestContext } from './requestContext';
@@ -49,7 +49,7 @@ function callHandler<M extends EngineMethod>(
 /** Returns the function that serves the app's messages. The app schedules the requests. */
 export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void {
   const pageRenderer = createPageRenderer(pdfium, readUri);
-  const documentCache = new DocumentCache(pdfium, readSourceFile);
+  const documentCache = new DocumentCache(pdfium, readSourceFile, releaseSourceFile);
   const runningRequests = new Map<number, RunningRequest>();
 
   function createContext(request: RunningRequest): RequestContext {
@@ -62,7 +62,7 @@ export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void 
       evictDocument: (path) => documentCache.evictFiles([path]),
       getFileSize: async (path) => (await locateFile(path)).sizeBytes,
       readFile: async (path) =>
-        documentCache.getCachedBytes(path) ?? readSourceFile(path, await locateFile(path)),
+        documentCache.getCachedBytes(path, request) ?? readSourceFile(path, await locateFile(path)),
       readAsset: readUri,
       async writeFile(path, chunks) {
         if (outputPaths.has(path))

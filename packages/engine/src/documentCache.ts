@@ -30,6 +30,7 @@ export class DocumentCache {
   constructor(
     private readonly pdfium: Pdfium,
     private readonly readFile: (path: string, location: FileLocation) => Promise<FileBytes>,
+    private readonly releaseFile: (bytes: FileBytes) => void,
   ) {}
 
   /** The document stays open at least until `releaseClient(client)`. */
@@ -50,8 +51,11 @@ export class DocumentCache {
     return document;
   }
 
-  getCachedBytes(path: string): Promise<FileBytes> | undefined {
-    return this.cachedFiles.get(path)?.bytes;
+  /** The bytes stay valid at least until `releaseClient(client)`. */
+  getCachedBytes(path: string, client: CacheClient): Promise<FileBytes> | undefined {
+    const file = this.cachedFiles.get(path);
+    file?.clients.add(client);
+    return file?.bytes;
   }
 
   releaseClient(client: CacheClient): void {
@@ -99,6 +103,8 @@ export class DocumentCache {
       if (file.clients.size > 0) continue;
       this.evictedFiles.delete(file);
       file.documents.forEach((document) => document.close());
+      // A failed read has been reported to its clients.
+      file.bytes.then(this.releaseFile, () => undefined);
     }
   }
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { setImmediate } from 'node:timers/promises';
 
 import { loadPdfium } from '@paperdesk/pdf/pdfium/pdfium';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
@@ -26,10 +27,14 @@ test.each([
   { description: 'only one large file stays open', sizeBytes: 1e8, opens: 'aaba', reads: 'aba' },
 ])('$description', async ({ sizeBytes, opens, reads }) => {
   const readPaths = [];
-  const cache = new DocumentCache(pdfium, async (path) => {
-    readPaths.push(path);
-    return fileBytes;
-  });
+  const cache = new DocumentCache(
+    pdfium,
+    async (path) => {
+      readPaths.push(path);
+      return fileBytes;
+    },
+    () => {},
+  );
 
   for (const path of opens) {
     const client = createClient(sizeBytes);
@@ -41,7 +46,11 @@ test.each([
 });
 
 test('an evicted document is closed only when its client is released', async () => {
-  const cache = new DocumentCache(pdfium, async () => fileBytes);
+  const cache = new DocumentCache(
+    pdfium,
+    async () => fileBytes,
+    () => {},
+  );
   const client = createClient();
   const events = [];
   const document = await cache.openDocument({ path: 'a' }, client);
@@ -52,4 +61,25 @@ test('an evicted document is closed only when its client is released', async () 
   cache.releaseClient(client);
 
   expect(events).toEqual(['evicted', 'closed']);
+});
+
+test('the bytes of an evicted file are freed only when their last reader is released', async () => {
+  const events = [];
+  const cache = new DocumentCache(
+    pdfium,
+    async () => fileBytes,
+    () => events.push('freed'),
+  );
+  const [opener, reader] = [createClient(), createClient()];
+  await cache.openDocument({ path: 'a' }, opener);
+  await cache.getCachedBytes('a', reader);
+
+  cache.evictFiles();
+  for (const client of [opener, reader]) {
+    cache.releaseClient(client);
+    events.push('released');
+    await setImmediate();
+  }
+
+  expect(events).toEqual(['released', 'released', 'freed']);
 });

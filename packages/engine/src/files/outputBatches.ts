@@ -5,13 +5,15 @@ import { encodeBase64 } from '../base64';
 /** A shorter range costs less to send than to seek and copy. */
 const MIN_COPIED_RANGE_BYTES = 4096;
 /** Bounds the size of one bridge message. */
-const MAX_INLINE_BYTES = 2 ** 20;
+const MAX_INLINE_BYTES = 2 ** 19;
+/** A message passes through several threads, which work on consecutive batches in parallel. */
+const MAX_PENDING_BATCH_COUNT = 4;
 /** These two bound the time for which one batch occupies the app. */
 const MAX_RANGE_COUNT = 1024;
 const MAX_BATCH_BYTES = 2 ** 24;
 
 class BatchBuilder {
-  private readonly inlineBytes = new Uint8Array(MAX_INLINE_BYTES);
+  private inlineBytes = new Uint8Array();
   private inlineLength = 0;
   private totalLength = 0;
   private ranges: OutputBatch['ranges'] = [];
@@ -31,6 +33,7 @@ class BatchBuilder {
       return chunk.length;
     }
     const length = Math.min(chunk.length, MAX_INLINE_BYTES - this.inlineLength);
+    this.reserveInlineBytes(this.inlineLength + length);
     this.inlineBytes.set(chunk.subarray(0, length), this.inlineLength);
     this.addRange(undefined, this.inlineLength, length);
     this.inlineLength += length;
@@ -42,6 +45,14 @@ class BatchBuilder {
     this.inlineLength = 0;
     this.totalLength = 0;
     return { inlineBase64, ranges: this.ranges.splice(0) };
+  }
+
+  /** The buffer grows on demand, because a split writes hundreds of small files. */
+  private reserveInlineBytes(length: number): void {
+    if (length <= this.inlineBytes.length) return;
+    const grownBytes = new Uint8Array(Math.min(2 * length, MAX_INLINE_BYTES));
+    grownBytes.set(this.inlineBytes);
+    this.inlineBytes = grownBytes;
   }
 
   private addRange(path: string | undefined, offset: number, length: number): void {
@@ -56,8 +67,8 @@ class BatchBuilder {
 }
 
 /**
- * Passes `chunks` to `sendBatch` as one or more batches and returns their total length. The next
- * batch is built while the app writes the current one, and is sent after its acknowledgement.
+ * Passes `chunks` to `sendBatch` as one or more batches and returns their total length. It stops
+ * reading `chunks` while MAX_PENDING_BATCH_COUNT batches await their acknowledgement.
  */
 export async function sendInBatches(
   chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
@@ -65,15 +76,16 @@ export async function sendInBatches(
   sendBatch: (batch: OutputBatch) => Promise<unknown>,
 ): Promise<number> {
   const builder = new BatchBuilder();
-  let acknowledgement: Promise<unknown> | undefined;
+  const acknowledgements: Promise<unknown>[] = [];
   let sizeBytes = 0;
 
   async function flushBatch(): Promise<void> {
     const batch = builder.takeBatch();
-    await acknowledgement;
-    acknowledgement = sendBatch(batch);
-    // A rejection is rethrown by the next `await acknowledgement`.
+    await acknowledgements.at(-MAX_PENDING_BATCH_COUNT);
+    const acknowledgement = sendBatch(batch);
+    // A rejection is rethrown when the acknowledgement is awaited.
     acknowledgement.catch(() => undefined);
+    acknowledgements.push(acknowledgement);
   }
 
   for await (const chunk of chunks) {
@@ -85,6 +97,6 @@ export async function sendInBatches(
     sizeBytes += chunk.length;
   }
   await flushBatch();
-  await acknowledgement;
+  await Promise.all(acknowledgements);
   return sizeBytes;
 }

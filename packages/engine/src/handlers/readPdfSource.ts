@@ -8,6 +8,5 @@ export async function readPdfSource(
   inputFile: InputFile,
   context: RequestContext,
 ): Promise<PdfSource> {
-  const { pdfium, bytes } = await context.openDocument(inputFile);
-  return { pdfium, bytes, password: inputFile.password };
+  return context.openDocument(inputFile);
 }

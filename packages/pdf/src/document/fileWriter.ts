@@ -21,6 +21,8 @@ const MIN_CHUNK_BYTES = 4 * 1024;
 /** ISO 32000-2, table 18. */
 const ENTRY_TYPE = { free: 0, uncompressed: 1, compressed: 2 } as const;
 const MAX_GENERATION_NUMBER = 65535;
+/** Deflate gains nothing on a shorter cross-reference stream, and allocates its tables anew. */
+const MIN_COMPRESSED_ENTRY_COUNT = 32;
 
 type CrossReferenceEntry = Parameters<typeof PDFCrossRefStream.of>[1][number];
 
@@ -75,7 +77,8 @@ export class FileWriter {
       const ref = PDFRef.of(nextObjectNumber);
       entries.push({ type: ENTRY_TYPE.uncompressed, ref, offset });
       trailer.set(PDFName.of('Size'), PDFNumber.of(nextObjectNumber + 1));
-      this.writeDefinition(ref, PDFCrossRefStream.of(trailer, entries));
+      const isCompressed = entries.length >= MIN_COMPRESSED_ENTRY_COUNT;
+      this.writeDefinition(ref, PDFCrossRefStream.of(trailer, entries, isCompressed));
     } else {
       const table = PDFCrossRefSection.create();
       for (const entry of entries) {

@@ -2,7 +2,7 @@ import { PDFDict, PDFDocument, PDFName, PDFRef } from '@cantoo/pdf-lib';
 import { AppError } from '@paperdesk/contracts';
 
 import type { Protection } from '../encryption/securityHandler';
-import { withDocument } from '../pdfium/openDocument';
+import { type PdfiumDocument, withDocument } from '../pdfium/openDocument';
 import type { Pdfium } from '../pdfium/pdfium';
 import { type IndexedFile, openOriginal, openRepairedCopy, type OriginalFile } from './indexedFile';
 import { enableLazyLoading } from './objectLoader';
@@ -14,6 +14,7 @@ import { normalizePageTree } from './pageTree';
  */
 export const RESERVED_OBJECT_COUNT = 64;
 
+/** An open PdfiumDocument is a source too, and saves opening the file again. */
 export interface PdfSource {
   pdfium: Pdfium;
   /** Loaded streams are views of these bytes, so they must not change. */
@@ -30,14 +31,14 @@ interface LoadedDocument {
 }
 
 /** Opening the file in PDFium also checks the password, the size and the page count. */
-function readProtection({ pdfium, bytes, password = '' }: PdfSource): Protection | undefined {
-  return withDocument(pdfium, bytes, password, ({ handle, needsPassword }) => {
-    if (!pdfium.EPDF_IsEncrypted(handle)) return undefined;
-    return {
-      password: needsPassword ? password : '',
-      permissionFlags: pdfium.FPDF_GetDocUserPermissions(handle),
-    };
-  });
+function readProtection(source: PdfSource | PdfiumDocument): Protection | undefined {
+  const { pdfium, bytes, password = '' } = source;
+  if (!('handle' in source)) return withDocument(pdfium, bytes, password, readProtection);
+  if (!pdfium.EPDF_IsEncrypted(source.handle)) return undefined;
+  return {
+    password: source.needsPassword ? password : '',
+    permissionFlags: pdfium.FPDF_GetDocUserPermissions(source.handle),
+  };
 }
 
 /** Replaces the contents of the empty `document` with those of the file. */

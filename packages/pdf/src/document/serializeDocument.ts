@@ -20,6 +20,8 @@ const MIN_OBJECT_STREAM_VERSION = 1.5;
 const MAX_OBJECT_STREAM_MEMBER_COUNT = 200;
 /** Dictionaries are so repetitive that a higher level gains little. */
 const OBJECT_STREAM_DEFLATE_LEVEL = 1;
+/** A shorter object stream gains a few hundred bytes, and Deflate allocates its tables anew. */
+const MIN_COMPRESSED_BYTES = 1024;
 const MAX_BATCH_OBJECT_COUNT = 200;
 const MAX_BATCH_BYTES = 2 * 1024 * 1024;
 
@@ -30,7 +32,7 @@ export interface Encryptor {
   encryptObject(object: PDFObject): Promise<PDFObject>;
 }
 
-function* splitIntoBatches(objects: readonly IndirectObject[]): Generator<IndirectObject[]> {
+function* splitIntoBatches(objects: Iterable<IndirectObject>): Generator<IndirectObject[]> {
   let batch: IndirectObject[] = [];
   let batchBytes = 0;
   for (const [ref, object] of objects) {
@@ -52,9 +54,11 @@ function createObjectStream(members: Map<PDFRef, string>, context: PDFContext): 
     header += `${ref.objectNumber} ${body.length} `;
     body += `${text}\n`;
   }
-  const contents = zlibSync(typedArrayFor(header + body), { level: OBJECT_STREAM_DEFLATE_LEVEL });
-  const entries = { Type: 'ObjStm', Filter: 'FlateDecode', N: members.size, First: header.length };
-  return context.stream(contents, entries);
+  const contents = typedArrayFor(header + body);
+  const entries = { Type: 'ObjStm', N: members.size, First: header.length };
+  if (contents.length < MIN_COMPRESSED_BYTES) return context.stream(contents, entries);
+  const compressedContents = zlibSync(contents, { level: OBJECT_STREAM_DEFLATE_LEVEL });
+  return context.stream(compressedContents, { ...entries, Filter: 'FlateDecode' });
 }
 
 /** Encrypts concurrently, because the latency of a WebCrypto call exceeds a small stream's work. */
@@ -91,27 +95,30 @@ export async function* serializeDocument(
   // The catalog stays uncompressed, as it does in the encrypted files that qpdf writes.
   const catalogRef = trailer.get(PDFName.of('Root'));
   const hasObjectStreams = Number(context.header.getVersionString()) >= MIN_OBJECT_STREAM_VERSION;
-  const topLevelObjects: IndirectObject[] = [];
   const members = new Map<PDFRef, string>();
 
-  function closeObjectStream(): void {
+  function takeObjectStream(): IndirectObject {
     const streamRef = numbering.allocateRef();
+    const stream = createObjectStream(members, context);
     writer.addCompressedEntries(streamRef, [...members.keys()]);
-    topLevelObjects.push([streamRef, createObjectStream(members, context)]);
     members.clear();
+    return [streamRef, stream];
   }
 
-  for (const [ref, object] of numbering.objects) {
-    if (hasObjectStreams && ref !== catalogRef && !(object instanceof PDFStream)) {
-      members.set(ref, formatObject(object, numbering.renumberLeaf));
-      if (members.size === MAX_OBJECT_STREAM_MEMBER_COUNT) closeObjectStream();
-    } else {
-      topLevelObjects.push([ref, mapLeaves(object, context, numbering.renumberLeaf)]);
+  /** It is lazy, so that the app writes the first objects while later ones are formatted. */
+  function* generateTopLevelObjects(): Generator<IndirectObject> {
+    for (const [ref, object] of numbering.objects) {
+      if (hasObjectStreams && ref !== catalogRef && !(object instanceof PDFStream)) {
+        members.set(ref, formatObject(object, numbering.renumberLeaf));
+        if (members.size === MAX_OBJECT_STREAM_MEMBER_COUNT) yield takeObjectStream();
+      } else {
+        yield [ref, mapLeaves(object, context, numbering.renumberLeaf)];
+      }
     }
+    if (members.size > 0) yield takeObjectStream();
   }
-  if (members.size > 0) closeObjectStream();
 
-  for (const batch of splitIntoBatches(topLevelObjects)) {
+  for (const batch of splitIntoBatches(generateTopLevelObjects())) {
     const outputObjects = encryptor ? await encryptBatch(batch, encryptor) : batch;
     for (const [ref, object] of outputObjects) writer.writeObject(ref, object);
     yield* writer.takeChunks();

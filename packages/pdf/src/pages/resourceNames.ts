@@ -7,7 +7,7 @@ import {
   PDFRawStream,
   type PDFStream,
 } from '@cantoo/pdf-lib';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 
 import { createByteClass, skipInlineImageData, skipToken } from '../document/contentTokens';
 import { decodeStream } from '../document/decodeStream';
@@ -28,6 +28,9 @@ const STREAM_SEPARATOR = Uint8Array.of(CharCodes.Newline);
 const ZLIB_HEADER_BYTES = 2;
 /** The most compressed bytes that are lost before the damaged position of a stream. */
 const RECOVERY_CHUNK_BYTES = 64;
+
+/** Without it, fflate allocates over 128 KiB for each stream. It truncates what does not fit. */
+const inflateBuffer = new Uint8Array(2 ** 20);
 
 /** Numbers, spaces and brackets are most of a content stream, and need no tokenization. */
 const isSkipped = createByteClass('0123456789.+-[] \r\n');
@@ -55,6 +58,15 @@ function inflateLeniently(bytes: Uint8Array, chunkBytes = bytes.length): Uint8Ar
   return chunks;
 }
 
+function inflateContent(bytes: Uint8Array): Uint8Array[] {
+  try {
+    const content = inflateSync(bytes.subarray(ZLIB_HEADER_BYTES), { out: inflateBuffer });
+    return content.length < inflateBuffer.length ? [content.slice()] : inflateLeniently(bytes);
+  } catch {
+    return inflateLeniently(bytes);
+  }
+}
+
 function decodeContent(stream: PDFStream): Uint8Array[] {
   const [filter, ...otherFilters] = lookupElements(stream.dict, 'Filter');
   const isPlainFlate =
@@ -62,7 +74,7 @@ function decodeContent(stream: PDFStream): Uint8Array[] {
     otherFilters.length === 0 &&
     !lookupValue(stream.dict, 'DecodeParms');
   const contents = stream.getContents();
-  if (isPlainFlate) return inflateLeniently(contents);
+  if (isPlainFlate) return inflateContent(contents);
   return [decodeStream(PDFRawStream.of(stream.dict, contents))];
 }
 

@@ -8,6 +8,9 @@ import { getPageGeometry, hasPageDictionary } from './pageGeometry';
 /** 1-based bit positions in /P (ISO 32000-2, table 22). */
 const PERMISSION_BITS = { modify: 4, annotate: 6, fillForms: 9, assemble: 11 };
 
+/** The app inspects a file when it validates it, and again for each screen and edit. */
+const infoCache = new WeakMap<PdfiumDocument, DocumentInfo>();
+
 function readPermissions({ pdfium, handle }: PdfiumDocument): DocumentInfo['permissions'] {
   const flags = pdfium.FPDF_GetDocPermissions(handle);
   const isSet = (position: number): boolean => (flags & (1 << (position - 1))) !== 0;
@@ -47,8 +50,7 @@ function countPages(document: PdfiumDocument): number {
   return pageCount;
 }
 
-/** Throws `corrupt_file` if a page is missing. Parses no page content. */
-export function inspectDocument(document: PdfiumDocument): DocumentInfo {
+function readDocumentInfo(document: PdfiumDocument): DocumentInfo {
   const { pdfium, handle, needsPassword } = document;
   const pageCount = countPages(document);
   const signatures = listSignatures(document);
@@ -64,4 +66,11 @@ export function inspectDocument(document: PdfiumDocument): DocumentInfo {
     certificationLevel: readCertificationLevel(document, signatures),
     supportsIncrementalUpdate: supportsIncrementalUpdate(document.bytes),
   };
+}
+
+/** Throws `corrupt_file` if a page is missing. Parses no page content. */
+export function inspectDocument(document: PdfiumDocument): DocumentInfo {
+  const info = infoCache.get(document) ?? readDocumentInfo(document);
+  infoCache.set(document, info);
+  return info;
 }

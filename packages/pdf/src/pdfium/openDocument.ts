@@ -1,8 +1,8 @@
 import { AppError, MAX_PAGE_COUNT, MAX_PDF_BYTES } from '@paperdesk/contracts';
 
 import { preparePassword } from '../encryption/preparePassword';
+import { createFileAccess } from './fileAccess';
 import { addMissingHeader, endsInsideObject, hasEndMarker } from './fileStructure';
-import { allocateStruct } from './memory';
 import type { Pdfium } from './pdfium';
 
 const FPDF_ERR_PASSWORD = 4;
@@ -66,24 +66,13 @@ function loadProtectedHandle(pdfium: Pdfium, fileAccess: number, password: strin
  */
 export function openDocument(pdfium: Pdfium, bytes: Uint8Array, password = ''): PdfiumDocument {
   assertPdfSize(bytes.length);
-  const runtime = pdfium.pdfium;
-  const content = addMissingHeader(bytes);
   const closeListeners: (() => void)[] = [];
   const addCloseListener = (callback: () => void): void => void closeListeners.unshift(callback);
   const close = (): void => closeListeners.splice(0).forEach((callback) => callback());
 
   try {
-    const getBlock = runtime.addFunction(
-      (_param: number, offset: number, pointer: number, length: number) => {
-        runtime.HEAPU8.set(content.subarray(offset, offset + length), pointer);
-        return 1;
-      },
-      'iiiii',
-    );
-    addCloseListener(() => runtime.removeFunction(getBlock));
-    // FPDF_FILEACCESS: m_FileLen, m_GetBlock, m_Param.
-    const fileAccess = allocateStruct(pdfium, [content.length, getBlock, 0]);
-    addCloseListener(() => runtime.wasmExports.free(fileAccess));
+    const { pointer: fileAccess, release } = createFileAccess(pdfium, addMissingHeader(bytes));
+    addCloseListener(release);
 
     const unprotectedHandle = loadHandle(pdfium, fileAccess, '');
     const needsPassword = unprotectedHandle === 0;

@@ -2,6 +2,8 @@ import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
 export type Pdfium = WrappedPdfiumModule;
 
+type WasmExports = Pdfium['pdfium']['wasmExports'] & Pick<Pdfium, 'FPDFText_GetUnicode'>;
+
 /** Instantiates PDFium. The caller supplies `wasmBinary`, because the default source is a CDN. */
 export async function loadPdfium(wasmBinary: Uint8Array): Promise<Pdfium> {
   const pdfium = await init({
@@ -10,5 +12,7 @@ export async function loadPdfium(wasmBinary: Uint8Array): Promise<Pdfium> {
     locateFile: (fileName) => fileName,
   });
   pdfium.PDFiumExt_Init();
-  return pdfium;
+  // It is called for every character, and Emscripten's wrapper costs more than the function.
+  const { FPDFText_GetUnicode } = pdfium.pdfium.wasmExports as WasmExports;
+  return { ...pdfium, FPDFText_GetUnicode };
 }
