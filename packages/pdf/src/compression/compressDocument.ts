@@ -4,6 +4,7 @@ import { loadDocument, type PdfSource } from '../document/loadDocument';
 import { serializeDocument } from '../document/serializeDocument';
 import { serializeEncrypted } from '../encryption/serializeEncrypted';
 import { compactStructure, listStreams } from './compactStructure';
+import { findImagePages } from './findImagePages';
 import { reduceImages, restoreQuality, type ReducerServices } from './imageReducer';
 import type { OpenJpegEncoder } from './imageSource';
 import { LOWEST_LEVEL, PRESET_LEVELS } from './qualityLevels';
@@ -68,7 +69,8 @@ export async function compressDocument(
   await onProgress(0);
   compactStructure(document, streams);
   if (images.length > 0 && (maxBytes === undefined || (await measureSize()) > maxBytes)) {
-    const getReadingLength = await measureReadingLengths(source, () => onProgress(0));
+    const pageIndexes = findImagePages(document, images);
+    const getReadingLength = await measureReadingLengths(source, pageIndexes, () => onProgress(0));
     const services = {
       context,
       pdfium: source.pdfium,

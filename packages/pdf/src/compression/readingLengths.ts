@@ -31,16 +31,17 @@ function getPlacementLength(image: Size, { page, size }: Placement): number {
   return pageScale * enlargedLength;
 }
 
-/** Parses every page. An image that only an annotation or a pattern draws counts as a full page. */
+/** An image that only an annotation or a pattern draws counts as a full page. */
 export async function measureReadingLengths(
   { pdfium, bytes, password }: PdfSource,
+  pageIndexes: readonly number[],
   onPageParsed: () => Promise<void>,
 ): Promise<GetReadingLength> {
   const placements = new Map<string, Placement[]>();
   // PDFium keeps every stream that it has parsed until its document is closed.
   const document = openDocument(pdfium, bytes, password);
   try {
-    for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
+    for (const pageIndex of pageIndexes) {
       const { cropBox } = getPageGeometry(document, pageIndex);
       const images = withTextPage(document, pageIndex, (page) => listPageImages(page, cropBox));
       for (const { fingerprint, matrix } of images) {
