@@ -263,7 +263,7 @@ describe('saving', () => {
     await pressButton('Save');
 
     await waitForViewer();
-    expect(extractText(getStoredPath(app), { password: PASSWORD })).toContain('Confidential');
+    expect(extractText(await shareDocument(app), { password: PASSWORD })).toContain('Confidential');
   });
 
   test('Back asks first, and Discard drops the changes', async () => {
