@@ -11,6 +11,7 @@ import { openServices } from '../../src/startup/openServices';
 import { importTestPdf } from '../library/importTestPdf';
 import { startAppProcess } from './appProcess';
 import { FakeDevice, type SourceFile } from './fakeDevice';
+import { ReusableEnginePage } from './reusableEnginePage';
 import { createTestPlatform } from './testPlatform';
 
 interface RenderAppOptions {
@@ -28,12 +29,14 @@ const testDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-screens-'));
 const documentDirectory = path.join(testDirectory, 'documents');
 mkdirSync(documentDirectory);
 const chromiumTransport = createChromiumTransport(documentDirectory);
+const enginePage = new ReusableEnginePage(chromiumTransport);
 let appProcess: ReturnType<typeof startAppProcess> | undefined;
 
 async function terminateApp() {
   await cleanupAsync();
   await appProcess?.terminate();
   appProcess = undefined;
+  enginePage.releasePage();
 }
 
 afterEach(async () => {
@@ -62,7 +65,7 @@ function listStoredFiles() {
 export async function renderApp(options: RenderAppOptions = {}) {
   const { documents = [], seed, incomingFiles = [], serverUrl = '' } = options;
   const device = new FakeDevice(path.join(testDirectory, 'cache'));
-  const platform = createTestPlatform(documentDirectory, device, chromiumTransport);
+  const platform = createTestPlatform(documentDirectory, device, enginePage);
 
   async function startProcess() {
     await terminateApp();

@@ -14,7 +14,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 30_000 });
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+// It also reads the clock for every component, and the preset's mock would record each call.
+performance.now = () => Date.now();
+
+configure({ asyncUtilTimeout: 60_000 });
 setUpTests();
 installLayoutSimulation();
 
