@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 
 import type { Config } from './config';
 
-const BUSY_RETRY_AFTER_SECONDS = 5;
+export const BUSY_RETRY_AFTER_SECONDS = 5;
 /** Includes the time in the queue. */
 const RESPONSE_DEADLINE_SECONDS = CLIENT_TIMEOUT_SECONDS - 5;
 

@@ -1,10 +1,11 @@
-import { CLIENT_TIMEOUT_SECONDS, RetryLaterError, type ErrorResponse } from '@paperdesk/contracts';
+import { CLIENT_TIMEOUT_SECONDS, type ErrorResponse } from '@paperdesk/contracts';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import type { Config } from './config';
 import type { ProtectRequest } from './entryPoints/protectThread';
 import { registerDocumentRoutes } from './http/documentRoutes';
 import { sendError, serializeError } from './http/errors';
+import { enableGracefulShutdown } from './http/gracefulShutdown';
 import { registerMonitoringRoutes } from './http/monitoringRoutes';
 import { createRateLimiter } from './http/rateLimiter';
 import { createJobQueue } from './jobQueue';
@@ -26,33 +27,16 @@ function createApp(config: Config): FastifyInstance {
     },
     trustProxy: config.TRUSTED_PROXIES,
     requestTimeout: CLIENT_TIMEOUT_SECONDS * 1_000,
+    // Frees the PDF of a client that has stopped reading.
+    connectionTimeout: CLIENT_TIMEOUT_SECONDS * 1_000,
     return503OnClosing: false,
+    forceCloseConnections: true,
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) => {
     reply.status(404).send({ code: 'failed' } satisfies ErrorResponse);
   });
   return app;
-}
-
-/** On SIGTERM or SIGINT, answers the accepted requests, refuses new ones and then closes. */
-function enableGracefulShutdown(app: FastifyInstance): void {
-  let isClosing = false;
-  app.addHook('onRequest', async () => {
-    if (isClosing) throw new RetryLaterError('server_busy', 1);
-  });
-  app.addHook('onSend', async (_request, reply) => {
-    if (isClosing) reply.header('Connection', 'close');
-  });
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, () => {
-      if (isClosing) return;
-      isClosing = true;
-      void app.close();
-      // A closing server no longer applies `requestTimeout` to a stalled upload.
-      setTimeout(() => app.server.closeAllConnections(), CLIENT_TIMEOUT_SECONDS * 1_000).unref();
-    });
-  }
 }
 
 /** Starts the workers, then listens. */

@@ -1,6 +1,6 @@
 import { MAX_UPLOAD_BYTES } from '@paperdesk/contracts';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import {
   convertToText,
@@ -60,6 +60,7 @@ test.each([
   ['a photo named .xls', new File([readSharedFixture('orientation-zero.jpg')], 'a.xls')],
   ['a .docx with malformed XML', new File([createDocx('<w:p><w:r>')], 'a.docx')],
   ['another ZIP archive', new File([zipTextFiles({ 'notes.txt': 'text' })], 'a.doc')],
+  ['a MIME message without HTML', new File(['MIME-Version: 1.0\n\ntext'], 'a.doc')],
   ['a truncated .docx', truncateFile(letter)],
   ['a truncated .doc', truncateFile(readOfficeFixture('letter.doc'))],
   ['a truncated .xls', truncateFile(readOfficeFixture('hidden-sheets.xls'))],
@@ -146,12 +147,28 @@ test.each([letter, readSharedFixture('random-bytes.docx'), readOfficeFixture('pr
   },
 );
 
-test('no file remains after a client disconnects during its upload', async () => {
-  const controller = new AbortController();
+function startStalledUpload(signal: AbortSignal) {
   const body = new ReadableStream({
     start: (stream) => stream.enqueue(Buffer.from(UNFINISHED_FORM)),
   });
-  const request = postBody(FORM_TYPE, body, controller.signal);
+  return postBody(FORM_TYPE, body, signal);
+}
+
+test('the 20th stalled upload from one address gives status 503', async () => {
+  const controller = new AbortController();
+  onTestFinished(async () => {
+    controller.abort();
+    await vi.waitFor(() => expect(listJobFiles(server)).toEqual([]), { timeout: 30_000 });
+  });
+
+  const requests = Array.from({ length: 20 }, () => startStalledUpload(controller.signal));
+
+  expect(await readFailure(await Promise.any(requests))).toEqual({ status: 503, code: 'failed' });
+});
+
+test('no file remains after a client disconnects during its upload', async () => {
+  const controller = new AbortController();
+  const request = startStalledUpload(controller.signal);
   await expect.poll(() => listJobFiles(server), { timeout: 30_000 }).toHaveLength(1);
 
   controller.abort();

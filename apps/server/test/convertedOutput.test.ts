@@ -1,19 +1,24 @@
+import { dumpObjects } from '@paperdesk/test-support/qpdf';
 import { describe, expect, test } from 'vitest';
 
 import {
   convertToText,
+  postDocument,
   readMetric,
   readOfficeFixture,
   readSharedFixture,
+  savePdf,
   setUpServer,
 } from './support/client';
-import { createDocx, createXlsx } from './support/officeFiles';
+import { createDocx, createXlsx, encryptWithDefaultPassword } from './support/officeFiles';
+import { createWebArchive } from './support/webArchive';
 
 const server = setUpServer();
 
 const PAYEE = 'Café Müller €';
 const ACCOUNT = '00123456789012345678';
 const WIDE_ROW = Array.from({ length: 16 }, (_, index) => `Col${index + 1}`);
+const SHEET_PROTECTION = '<sheetProtection password="CC1A" sheet="1"/>';
 const SPREADSHEET_NAMESPACE = 'urn:schemas-microsoft-com:office:spreadsheet';
 
 function encodeWindows1252(text: string) {
@@ -67,6 +72,8 @@ describe('exports from other systems', () => {
     ['Excel 2003 XML', '.xls', encodeWindows1252(formatXmlWorkbook(formatXmlSheet(PAYEE)))],
     ['Windows-1252 HTML', '.xls', encodeWindows1252(html)],
     ['Windows-1252 HTML', '.doc', encodeWindows1252(html)],
+    ['MHTML', '.xls', createWebArchive(['main.htm', html])],
+    ['MHTML after a blank line', '.doc', `\r\n${createWebArchive(['main.htm', html])}`],
     ['Word 2003 XML', '.doc', wordXml],
     ['plain text', '.doc', `${PAYEE}\n${ACCOUNT}`],
     ['RTF after a blank line', '.doc', `\r\n{\\rtf1\\ansi Caf\\'e9 M\\'fcller \\'80 ${ACCOUNT}}`],
@@ -75,6 +82,15 @@ describe('exports from other systems', () => {
 
     expect(text).toContain(PAYEE);
     expect(text).toMatch(new RegExp(`\\s${ACCOUNT}\\s`));
+  });
+
+  test('MHTML named .doc keeps its image', async () => {
+    const image = Buffer.from(await readSharedFixture('orientation-zero.jpg').arrayBuffer());
+    const archive = createWebArchive(['main.htm', '<p><img src="a1"></p>'], ['a1', image]);
+
+    const response = await postDocument(server, new File([archive], 'export.doc'));
+
+    expect(dumpObjects(await savePdf(response))).toContain('/DCTDecode');
   });
 
   test.each(['=1+41', '<b>R&D</b>', '1E5', '03/04/26'])(
@@ -119,20 +135,58 @@ describe('sheets', () => {
     expect(pages).toEqual([expect.stringContaining('Col16'), expect.stringContaining('Col16')]);
   });
 
-  test('a number wider than its column is printed in full', async () => {
-    const file = createWorkbook(
-      { rows: [['first']] },
-      { rows: [[{ value: 123456789.5, format: 'amount' }, 'next']] },
-    );
+  test.each([
+    ['an editable sheet', '', ''],
+    ['a protected sheet', SHEET_PROTECTION, ''],
+    ['a workbook that recommends read-only', '', '<fileSharing readOnlyRecommended="1"/>'],
+    ['a workbook with a password to modify', '', '<fileSharing reservationPassword="CC1A"/>'],
+  ])(
+    'a number wider than its column is printed in %s',
+    async (_kind, xmlAfterRows, workbookXml) => {
+      const rows = [[{ value: 123456789.5, format: 'amount' }, 'next']];
+      const file = new File(
+        [createXlsx([{ rows: [['first']] }, { rows, xmlAfterRows }], workbookXml)],
+        'a.xlsx',
+      );
 
-    expect(await convertToText(server, file)).toMatch(/first\s+123,456,789\.50\s+next/);
-  });
+      expect(await convertToText(server, file)).toMatch(/first\s+123,456,789\.50\s+next/);
+    },
+  );
 
   test.each([
     ['.xls', readOfficeFixture('hidden-sheets.xls')],
     [
       '.xlsx, as the active sheet',
       createWorkbook({ rows: [['SECRET']], state: 'hidden' }, { rows: [['Visible']] }),
+    ],
+    [
+      '.xlsx, as the active sheet under the default password',
+      new File(
+        [
+          encryptWithDefaultPassword(
+            createXlsx([{ rows: [['SECRET']], state: 'hidden' }, { rows: [['Visible']] }]),
+          ),
+        ],
+        'a.xlsx',
+      ),
+    ],
+    [
+      'MHTML',
+      new File(
+        [
+          createWebArchive(
+            [
+              'main.htm',
+              '<frameset rows="*,39"><frame src="a.htm"><frame src="tabstrip.htm"></frameset>',
+            ],
+            ['tabstrip.htm', '<a href="a.htm">A</a><a href="b.htm">B</a>'],
+            ['a.htm', '<table><tr><td>Visible</table>'],
+            ['b.htm', '<xml><x:Visible>SheetHidden</x:Visible></xml><table><tr><td>SECRET</table>'],
+            ['c.htm', '<table><tr><td>SECRET</table>'],
+          ),
+        ],
+        'a.xls',
+      ),
     ],
     [
       '.xlsx, with a print area',
@@ -166,7 +220,7 @@ describe('sheets', () => {
   });
 
   test('a hidden sheet stays hidden in a workbook that is locked against changes', async () => {
-    const xmlAfterRows = '<sheetProtection password="CC1A" sheet="1"/>';
+    const xmlAfterRows = SHEET_PROTECTION;
     const workbook = createXlsx(
       [
         { rows: [['SECRET']], state: 'hidden', printArea: '$A$1:$B$2', xmlAfterRows },

@@ -104,26 +104,33 @@ test('a file name field shows no path of the server', async () => {
   expect(text.trim()).toBe('/documents/Lease.docx');
 });
 
-test("a sandboxed program sees its own document and not another worker's", async () => {
-  const [ownDirectory, otherDirectory, installationDirectory] = Array.from(
-    { length: 3 },
-    createTestDirectory,
-  );
-  for (const name of Object.values(WORKER_SUBDIRECTORIES)) mkdirSync(path.join(ownDirectory, name));
-  writeFileSync(path.join(ownDirectory, 'documents/own.doc'), '');
-  writeFileSync(path.join(ownDirectory, 'socket'), '');
-  writeFileSync(path.join(otherDirectory, 'other.doc'), '');
-  const programPath = path.join(installationDirectory, 'program/soffice');
+/** Runs a shell script as the program of a worker that holds `own.doc`, and returns its output. */
+async function runInSandbox(script: string) {
+  const workerDirectory = createTestDirectory();
+  const socketPath = path.join(workerDirectory, 'socket');
+  for (const name of Object.values(WORKER_SUBDIRECTORIES)) {
+    mkdirSync(path.join(workerDirectory, name));
+  }
+  writeFileSync(path.join(workerDirectory, 'documents/own.doc'), '');
+  writeFileSync(socketPath, '');
+  const programPath = path.join(createTestDirectory(), 'program/soffice');
   mkdirSync(path.dirname(programPath));
-  writeFileSync(programPath, '#!/bin/sh\nls -d "$@"\n', { mode: 0o755 });
+  writeFileSync(programPath, `#!/bin/sh\n${script}\nexit 0\n`, { mode: 0o755 });
   const launcher = await createSandboxLauncher(programPath);
-  const { executablePath, args } = await launcher(ownDirectory, path.join(ownDirectory, 'socket'));
+  const { executablePath, args } = await launcher(workerDirectory, socketPath);
+  return runCommand(executablePath, args).stdout.toString();
+}
 
-  const { stdout } = runCommand(
-    executablePath,
-    [...args, '/documents/own.doc', path.join(otherDirectory, 'other.doc')],
-    [2],
-  );
+test("a sandboxed program sees its own document and not another worker's", async () => {
+  const otherPath = path.join(createTestDirectory(), 'other.doc');
+  writeFileSync(otherPath, '');
 
-  expect(stdout.toString()).toBe('/documents/own.doc\n');
+  expect(await runInSandbox(`ls -d /documents/own.doc ${otherPath}`)).toBe('/documents/own.doc\n');
 });
+
+test.each([/data size +2000000000 /, /Max file size +300000000 /, /core file size +0 +0 /])(
+  'a sandboxed program has the limit %s',
+  async (expected) => {
+    expect(await runInSandbox('cat /proc/self/limits')).toMatch(expected);
+  },
+);

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdirSync, readdirSync, utimesSync } from 'node:fs';
+import { connect } from 'node:net';
 import path from 'node:path';
 
 import type { RunningServer } from '@paperdesk/test-support/conversionServer';
@@ -99,6 +101,17 @@ test('shutdown answers the running request, then leaves TMPDIR empty', async () 
   expect(await (await response).text()).toMatch(/^%PDF/);
   await shutdown;
   expect(readdirSync(temporaryDirectory)).toEqual([]);
+});
+
+test('shutdown does not wait for a connection that has sent no request', async () => {
+  const server = await startTestServer();
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(socket, 'connect');
+  await fetch(`${server.url}/health`);
+
+  void server.stop();
+
+  await expect.poll(() => socket.closed, { timeout: 30_000 }).toBe(true);
 });
 
 test("the cleanup deletes only the server's directories that are older than 5 minutes", async () => {

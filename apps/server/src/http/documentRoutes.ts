@@ -16,8 +16,9 @@ import type { JobQueue } from '../jobQueue';
 import type { Converter } from '../office/converter';
 import { createTemporaryDirectory, deletePath } from '../temporaryFiles';
 import type { ThreadPool } from '../threads/threadPool';
+import { ByteQuota } from './byteQuota';
 import type { RateLimiter } from './rateLimiter';
-import { assertContentLength, receiveUpload, type Upload } from './upload';
+import { assertContentLength, getContentLength, receiveUpload, type Upload } from './upload';
 
 interface DocumentRouteOptions {
   converter: Converter;
@@ -29,6 +30,7 @@ interface DocumentRouteOptions {
 /** Returns a handler that receives a form, queues `createPdf` and deletes the upload. */
 function createUploadHandler<Fields>(
   jobQueue: JobQueue,
+  quota: ByteQuota,
   fieldsSchema: z.ZodType<Fields>,
   createPdf: (upload: Upload<Fields>, signal: AbortSignal) => Promise<Uint8Array>,
 ): RouteHandlerMethod {
@@ -39,12 +41,13 @@ function createUploadHandler<Fields>(
     });
     const directory = await createTemporaryDirectory('upload');
     try {
-      disconnection.signal.throwIfAborted();
+      quota.reserveBytes(request.ip, getContentLength(request), disconnection.signal);
       const upload = await receiveUpload(request, directory, fieldsSchema);
       const pdf = await jobQueue.runJob(
         (signal) => createPdf(upload, signal),
         disconnection.signal,
       );
+      quota.reserveBytes(request.ip, pdf.length, disconnection.signal);
       reply.type('application/pdf').header('Cache-Control', 'no-store');
       return pdf;
     } finally {
@@ -72,13 +75,14 @@ export async function registerDocumentRoutes(
     await rateLimiter.countRequest(installId.data, request.ip);
   });
 
+  const quota = new ByteQuota();
   app.post(
     CONVERT_PATH,
-    createUploadHandler(jobQueue, convertFieldsSchema, converter.convertDocument),
+    createUploadHandler(jobQueue, quota, convertFieldsSchema, converter.convertDocument),
   );
   app.post(
     PROTECT_PATH,
-    createUploadHandler(jobQueue, protectFieldsSchema, ({ filePath, fields }, signal) =>
+    createUploadHandler(jobQueue, quota, protectFieldsSchema, ({ filePath, fields }, signal) =>
       protectThreads.runTask({ filePath, password: fields.password }, signal),
     ),
   );

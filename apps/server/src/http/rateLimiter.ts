@@ -16,7 +16,7 @@ export interface RateLimiter {
 }
 
 /** An IPv6 client controls a whole /64 network. */
-function getAddressKey(ipAddress: string): string {
+export function getAddressKey(ipAddress: string): string {
   if (!ipaddr.isValid(ipAddress)) return ipAddress;
   const address = ipaddr.process(ipAddress);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();

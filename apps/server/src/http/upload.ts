@@ -9,7 +9,7 @@ import sanitizeFilename from 'sanitize-filename';
 import type { z } from 'zod';
 
 const MULTIPART_LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 8, fieldSize: 1_024 };
-const MAX_FORM_OVERHEAD_BYTES = 64 * 1_024;
+const MAX_BODY_BYTES = MAX_UPLOAD_BYTES + 64 * 1_024;
 /** At 4 bytes for each code point, the name and its extensions fit in 255 bytes. */
 const MAX_STEM_LENGTH = 60;
 
@@ -29,10 +29,15 @@ export function getSafeFileName(clientFileName: string): string {
   return ([...stem].slice(0, MAX_STEM_LENGTH).join('') || 'document') + extension;
 }
 
+/** A chunked body declares no length, and counts as the largest valid form. */
+export function getContentLength(request: FastifyRequest): number {
+  return Number(request.headers['content-length'] ?? MAX_BODY_BYTES);
+}
+
 /** Throws `too_large` for a request that declares a larger body than any valid form has. */
 export function assertContentLength(request: FastifyRequest): void {
-  const contentLength = Number(request.headers['content-length']);
-  if (contentLength > MAX_UPLOAD_BYTES + MAX_FORM_OVERHEAD_BYTES) {
+  const contentLength = getContentLength(request);
+  if (contentLength > MAX_BODY_BYTES) {
     throw new AppError('too_large', `Content-Length is ${contentLength}`);
   }
 }

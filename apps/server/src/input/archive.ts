@@ -10,6 +10,12 @@ const MAX_EXPANDED_BYTES = 250 * BYTES_PER_MEGABYTE;
 const MAX_ENTRY_COUNT = 10_000;
 const STORED_METHOD = 0;
 
+export function assertExpandedSize(expandedBytes: number): void {
+  if (expandedBytes > MAX_EXPANDED_BYTES) {
+    throw new AppError('too_large', `archive expands past ${MAX_EXPANDED_BYTES} bytes`);
+  }
+}
+
 /** Throws as soon as the entry exceeds its declared size. */
 async function expandEntry(bytes: Buffer, archive: ZipFile, entry: Entry): Promise<Buffer> {
   const { fileDataStart } = await archive.readLocalFileHeaderPromise(entry);
@@ -28,9 +34,7 @@ async function readEntries(bytes: Buffer): Promise<PreparedInput> {
   let input: PreparedInput = { format: 'container' };
   for await (const entry of archive.eachEntry()) {
     expandedBytes += entry.uncompressedSize;
-    if (expandedBytes > MAX_EXPANDED_BYTES) {
-      throw new AppError('too_large', `archive expands past ${MAX_EXPANDED_BYTES} bytes`);
-    }
+    assertExpandedSize(expandedBytes);
     const content = await expandEntry(bytes, archive, entry);
     if (entry.fileName === 'word/document.xml') input = { format: 'docx' };
     if (entry.fileName === 'xl/workbook.xml') {

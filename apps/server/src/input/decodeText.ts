@@ -19,8 +19,11 @@ const CODE_PAGES: [locales: RegExp, encoding: string][] = [
   [/^zh-/, 'big5'],
 ];
 
-/** A byte order mark or a declared charset takes precedence over `locale`. */
-export function decodeText(bytes: Buffer, locale: string): string {
+/** A byte order mark, `charset` or a charset declared in `bytes` takes precedence over `locale`. */
+export function decodeText(bytes: Buffer, locale: string, charset?: string): string {
   const codePage = CODE_PAGES.find(([locales]) => locales.test(locale))?.[1] ?? 'windows-1252';
-  return decodeBuffer(bytes, { defaultEncoding: isUtf8(bytes) ? 'utf-8' : codePage });
+  return decodeBuffer(bytes, {
+    transportLayerEncodingLabel: charset,
+    defaultEncoding: isUtf8(bytes) ? 'utf-8' : codePage,
+  });
 }

@@ -12,8 +12,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const CONTROL_CHARACTER_PATTERN = /[^\s -\uFFFF]/g;
 /** A tenth of random or compressed bytes are control characters. Exports have a few at most. */
 const MAX_CONTROL_CHARACTER_FRACTION = 0.04;
-/** PDF and MIME (web archive) files can be pure ASCII, and would print as source text. */
-const OTHER_FORMAT_PATTERN = /^%PDF-|^MIME-Version:/im;
+/** A PDF can be pure ASCII, and would print as source text. */
+const PDF_PATTERN = /^%PDF-/m;
 const HTML_PATTERN = /<(!doctype html|html|head|body|meta|style|table|div|p|h[1-6])[\s>]/i;
 const XML_DECLARATION_PATTERN = /^<\?xml[^>]*>/;
 /** LibreOffice prefers a declared charset to the byte order mark. */
@@ -31,8 +31,8 @@ interface TextExport {
 function validateText(text: string): string {
   const content = text.replace(CONTROL_CHARACTER_PATTERN, '');
   const isBinary = content.length < text.length * (1 - MAX_CONTROL_CHARACTER_FRACTION);
-  if (isBinary || content.trim() === '' || OTHER_FORMAT_PATTERN.test(content.slice(0, 512))) {
-    throw new AppError('unsupported', 'content is empty, binary or of another format');
+  if (isBinary || content.trim() === '' || PDF_PATTERN.test(content.slice(0, 512))) {
+    throw new AppError('unsupported', 'content is empty, binary or a PDF');
   }
   return content;
 }

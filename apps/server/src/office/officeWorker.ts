@@ -62,6 +62,8 @@ export async function startOfficeWorker(launcher: Launcher, locale: string): Pro
         // Otherwise the first encrypted document creates a certificate database in TMPDIR.
         MOZILLA_CERTIFICATE_FOLDER: profileDirectory,
         TMPDIR: path.join(mountDirectory, temporary),
+        // The default is a thread for each core, whose stack counts toward the memory limit.
+        MAX_CONCURRENCY: '8',
         PIPE_NAME: listener.pipeName,
       },
     },

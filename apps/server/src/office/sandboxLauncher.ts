@@ -3,6 +3,7 @@ import { realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { BYTES_PER_MEGABYTE } from '@paperdesk/contracts';
 import which from 'which';
 
 import { WORKER_SUBDIRECTORIES, type Launcher } from './launcher';
@@ -20,12 +21,24 @@ const ISOLATION_ARGS = [
   ...READ_ONLY_PATHS.flatMap((hostPath) => ['--ro-bind-try', hostPath, hostPath]),
 ];
 
+const MAX_MEMORY_BYTES = 2_000 * BYTES_PER_MEGABYTE;
+const MAX_FILE_BYTES = 300 * BYTES_PER_MEGABYTE;
+
+/** Runs inside the sandbox. A core dump would contain the document. */
+const LIMIT_COMMAND = [
+  '/usr/bin/prlimit',
+  `--data=${MAX_MEMORY_BYTES}`,
+  `--fsize=${MAX_FILE_BYTES}`,
+  '--core=0',
+  '--',
+];
+
 /** Returns a launcher that runs `sofficePath` in bubblewrap. Throws if bubblewrap cannot run. */
 export async function createSandboxLauncher(sofficePath: string): Promise<Launcher> {
   let executablePath: string;
   try {
     executablePath = await which('bwrap');
-    await promisify(execFile)(executablePath, [...ISOLATION_ARGS, '/bin/true']);
+    await promisify(execFile)(executablePath, [...ISOLATION_ARGS, ...LIMIT_COMMAND, '/bin/true']);
   } catch (cause) {
     throw new Error(`The sandbox needs bubblewrap, which cannot run: ${String(cause)}`, { cause });
   }
@@ -48,6 +61,7 @@ export async function createSandboxLauncher(sofficePath: string): Promise<Launch
           path.join(workerDirectory, name),
           `/${name}`,
         ]),
+        ...LIMIT_COMMAND,
         programPath,
       ],
       mountDirectory: '/',

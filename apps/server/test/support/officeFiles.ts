@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { encrypt } from 'officecrypto-tool';
 
 const OOXML = 'http://schemas.openxmlformats.org';
 const RELATIONSHIPS = `${OOXML}/officeDocument/2006/relationships`;
@@ -39,6 +40,10 @@ function createPackage(mainPart: string, contentType: string, parts: Record<stri
     '_rels/.rels': formatRelationships([['officeDocument', mainPart]]),
     ...parts,
   });
+}
+
+export function encryptWithDefaultPassword(archive: Buffer) {
+  return encrypt(archive, { password: 'VelvetSweatshop' });
 }
 
 export function formatParagraph(text: string) {

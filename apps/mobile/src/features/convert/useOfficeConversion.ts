@@ -14,11 +14,13 @@ export function useOfficeConversion(): (kind: OfficeKind) => void {
   const runTask = useTask();
 
   return (kind) =>
-    runTask(async () => {
+    runTask(async (task) => {
       const { mimeTypes } = OFFICE_KINDS[kind];
       const [file] = await platform.filePicker.pickFiles({ mimeTypes, allowMultiple: false });
       if (file === undefined) return;
       const inputPath = generateFilePath(library, 'temporary', 'bin');
+      // On Android, the copy downloads a file that is in cloud storage.
+      task.showProgress('Opening…');
       await awaitWrite(platform.fileSystem.importFile(file.uri, inputPath));
       navigation.navigate('Conversion', { kind, inputPath, inputName: file.name });
     });

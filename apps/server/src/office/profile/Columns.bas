@@ -8,14 +8,22 @@ Const MEASUREMENT_ZOOM_PERCENT = 400
 Const COLUMN_WIDTH_TOLERANCE = 1.05
 ' A digit is about 0.57 em wide.
 Const DIGIT_WIDTH_PER_POINT = 20
+Const LENGTH_PER_POINT = 35.28
+Const MEASUREMENT_FONT_PIXELS = 200
+Const CELL_PADDING = 100
 
 Sub WidenColumns(cellType As String)
   Dim sheet, widths, cells As Object
   For Each sheet In document.getSheets()
-    If sheet.IsVisible And Not sheet.isProtected() Then
+    If sheet.IsVisible Then
       widths = GetColumnWidths(sheet)
-      If cellType = "all" Then cells = GetUsedRange(sheet) Else cells = FindWideNumbers(sheet, widths)
-      If Not IsNull(cells) Then WidenColumnsToFit(sheet, widths, cells.queryVisibleCells())
+      If sheet.isProtected() Or document.isReadonly() Then
+        cells = FindWideNumbers(sheet, widths)
+        If Not IsNull(cells) Then WidenLockedColumns(cells)
+      Else
+        If cellType = "all" Then cells = GetUsedRange(sheet) Else cells = FindWideNumbers(sheet, widths)
+        If Not IsNull(cells) Then WidenColumnsToFit(sheet, widths, cells.queryVisibleCells())
+      End If
     End If
   Next
 End Sub
@@ -43,16 +51,24 @@ Function FindWideNumbers(sheet As Object, widths) As Object
   If numbers.hasElements() Then FindWideNumbers = numbers Else FindWideNumbers = Nothing
 End Function
 
+' Returns the texts of the minimum and the maximum of equally formatted cells.
+Function FormatExtremes(cells As Object)
+  Dim formatter As Object
+  formatter = CreateUnoService("com.sun.star.util.NumberFormatter")
+  formatter.attachNumberFormatsSupplier(document)
+  FormatExtremes = Array( _
+    formatter.convertNumberToString(cells.NumberFormat, cells.computeFunction(com.sun.star.sheet.GeneralFunction.MIN)), _
+    formatter.convertNumberToString(cells.NumberFormat, cells.computeFunction(com.sun.star.sheet.GeneralFunction.MAX)))
+End Function
+
 ' A fast estimate for a group of equally formatted cells, which spares most sheets the measurement.
 Function CanOverflow(group As Object, widths) As Boolean
-  Dim formatter As Object, extreme, address, columnIndex As Long, textWidth As Double
+  Dim text, address, columnIndex As Long, textWidth As Double
   If group.NumberFormat Mod FORMAT_KEYS_PER_LOCALE = 0 Or group.ShrinkToFit Then Exit Function
   On Error GoTo HasErrorValue
   If group.computeFunction(com.sun.star.sheet.GeneralFunction.COUNTNUMS) = 0 Then Exit Function
-  formatter = CreateUnoService("com.sun.star.util.NumberFormatter")
-  formatter.attachNumberFormatsSupplier(document)
-  For Each extreme In Array(com.sun.star.sheet.GeneralFunction.MIN, com.sun.star.sheet.GeneralFunction.MAX)
-    textWidth = Len(formatter.convertNumberToString(group.NumberFormat, group.computeFunction(extreme))) * group.CharHeight * DIGIT_WIDTH_PER_POINT
+  For Each text In FormatExtremes(group)
+    textWidth = Len(text) * group.CharHeight * DIGIT_WIDTH_PER_POINT
     For Each address In group.getRangeAddresses()
       For columnIndex = address.StartColumn To address.EndColumn
         CanOverflow = textWidth > widths(columnIndex)
@@ -79,5 +95,32 @@ Sub WidenColumnsToFit(sheet As Object, originalWidths, cells As Object)
     ElseIf column.Width < originalWidths(columnIndex) Then
       column.Width = originalWidths(columnIndex)
     End If
+  Next
+End Sub
+
+' Calc disables the command of WidenColumnsToFit in a protected sheet or a read-only workbook.
+Sub WidenLockedColumns(numbers As Object)
+  Dim device As Object, range, columnIndex As Long
+  document.IsChangeReadOnlyEnabled = True
+  device = CreateUnoService("com.sun.star.awt.Toolkit").createScreenCompatibleDevice(1, 1)
+  For Each range In numbers
+    For columnIndex = 0 To range.getColumns().getCount() - 1
+      WidenLockedColumn(device, range.getCellRangeByPosition(columnIndex, 0, columnIndex, range.getRows().getCount() - 1))
+    Next
+  Next
+End Sub
+
+' `numbers` is a range of equally formatted cells in one column.
+Sub WidenLockedColumn(device As Object, numbers As Object)
+  Dim column As Object, text, requiredWidth As Double
+  Dim descriptor As New com.sun.star.awt.FontDescriptor
+  column = numbers.getColumns().getByIndex(0)
+  If numbers.getIsMerged() Or Not column.IsVisible Then Exit Sub
+  descriptor.Name = numbers.CharFontName
+  descriptor.Weight = numbers.CharWeight
+  descriptor.Height = MEASUREMENT_FONT_PIXELS
+  For Each text In FormatExtremes(numbers)
+    requiredWidth = device.getFont(descriptor).getStringWidth(text) / MEASUREMENT_FONT_PIXELS * numbers.CharHeight * LENGTH_PER_POINT + numbers.ParaIndent + CELL_PADDING
+    If requiredWidth > column.Width Then column.Width = requiredWidth * COLUMN_WIDTH_TOLERANCE
   Next
 End Sub
