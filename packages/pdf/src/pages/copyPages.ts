@@ -13,6 +13,7 @@ import { LETTER_BOX, lookupInherited, readPageGeometry } from '../document/pages
 import { copyDestination, findTargetPageIndex, isPageRemoved } from './destinations';
 import type { Entries } from './objectCopier';
 import type { OutputPage, OutputPart } from './outputParts';
+import { checkUnprunedResources } from './unprunedResources';
 import { getUsedPageResources } from './usedResources';
 
 /** A link to a removed page keeps its border, but loses its target and the description of it. */
@@ -24,11 +25,13 @@ function getLinkOverrides(part: OutputPart, annotation: PDFDict): Entries {
     : { Dest };
 }
 
-function copyResources({ copier, isComplete }: OutputPart, page: PDFPage): PDFObject | undefined {
+function copyResources(part: OutputPart, page: PDFPage): PDFObject | undefined {
+  const { copier, isComplete } = part;
+  const inheritedResources = lookupInherited(page, PDFName.Resources);
   const usedResources = isComplete ? undefined : getUsedPageResources(page);
+  if (!isComplete && !usedResources) checkUnprunedResources(part, inheritedResources);
   const ownResources = copier.copyObject(usedResources ?? page.node.get(PDFName.Resources));
   if (ownResources) return ownResources;
-  const inheritedResources = lookupInherited(page, PDFName.Resources);
   return inheritedResources instanceof PDFDict
     ? copier.copyAsIndirect(inheritedResources)
     : copier.outputContext.obj({});

@@ -1,21 +1,22 @@
-import { PDFDict, type PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+import { PDFDict, type PDFDocument, PDFName, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
 
 import { decodeStream } from '../document/decodeStream';
 import { lookupValue } from '../document/lookup';
 import { isXfaValid } from './acroForm';
 import { copyDestination } from './destinations';
+import { isScriptAction, keepsDocumentScripts } from './documentScripts';
 import type { Entries } from './objectCopier';
 import type { OutputPart } from './outputParts';
 
 /** The catalog entries that hold no page content and apply to any selection of pages. */
 const GENERAL_KEYS = [
-  ...['AA', 'Extensions', 'Lang', 'OutputIntents', 'PageLayout', 'PageMode'],
+  ...['Extensions', 'Lang', 'OutputIntents', 'PageLayout', 'PageMode'],
   ...['URI', 'Version', 'ViewerPreferences'],
 ];
 /** A whole document keeps every catalog entry but these, which are rebuilt or conditional. */
 const UNCOPIED_KEYS = new Set([
-  ...['AF', 'AcroForm', 'DPartRoot', 'Dests', 'MarkInfo', 'Metadata', 'Names', 'NeedsRendering'],
-  ...['OCProperties', 'OpenAction', 'Outlines', 'PageLabels', 'Pages', 'Perms'],
+  ...['AA', 'AF', 'AcroForm', 'DPartRoot', 'Dests', 'MarkInfo', 'Metadata', 'Names'],
+  ...['NeedsRendering', 'OCProperties', 'OpenAction', 'Outlines', 'PageLabels', 'Pages', 'Perms'],
   ...['StructTreeRoot', 'Threads', 'Type'],
 ]);
 /** The XMP properties in which Adobe's applications store page thumbnails and page text. */
@@ -31,6 +32,18 @@ function canKeepXmp({ input, isComplete, isPrimary }: OutputPart): boolean {
   } catch {
     return false;
   }
+}
+
+/** Returns the catalog's /OpenAction and /AA. All actions of the latter are scripts. */
+function copyDocumentActions(part: OutputPart): Entries {
+  const { input, copier } = part;
+  const openAction = lookupValue(input.document.catalog, 'OpenAction');
+  const copyScripts = (value?: PDFObject): PDFObject | undefined =>
+    value && keepsDocumentScripts(part) ? copier.copyObject(value) : undefined;
+  const AA = copyScripts(lookupValue(input.document.catalog, 'AA'));
+  if (isScriptAction(openAction)) return { AA, OpenAction: copyScripts(openAction) };
+  if (openAction instanceof PDFDict) return { AA, OpenAction: copier.copyObject(openAction) };
+  return { AA, OpenAction: copyDestination(part, openAction) };
 }
 
 /**
@@ -62,14 +75,10 @@ export function copyDocumentProperties(
     .filter((key) => (isWholeDocument ? !UNCOPIED_KEYS.has(key) : GENERAL_KEYS.includes(key)));
   if (canKeepXmp(part)) keys.push('Metadata');
   if (isXfaValid(parts)) keys.push('NeedsRendering');
-  const openAction = lookupValue(catalog, 'OpenAction');
   return {
     ...Object.fromEntries(
       keys.map((key) => [key, copier.copyObject(catalog.get(PDFName.of(key)))]),
     ),
-    OpenAction:
-      openAction instanceof PDFDict
-        ? copier.copyObject(openAction)
-        : copyDestination(part, openAction),
+    ...copyDocumentActions(part),
   };
 }

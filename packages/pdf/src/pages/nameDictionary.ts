@@ -3,6 +3,7 @@ import type { PDFContext, PDFObject } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupElements } from '../document/lookup';
 import { copyNamedDestinations } from './destinations';
+import { keepsDocumentScripts } from './documentScripts';
 import { createNameTree, readNameTree } from './keyedTrees';
 import type { Entries } from './objectCopier';
 import type { OutputPart } from './outputParts';
@@ -15,8 +16,8 @@ function keepsAttachments({ isComplete, isRevision }: OutputPart): boolean {
 
 function keepsNameTree(part: OutputPart, category: string): boolean {
   if (category === 'EmbeddedFiles') return keepsAttachments(part);
-  // The scripts of fields call the functions that document-level scripts define.
-  return category === 'JavaScript' || (part.isComplete && category !== 'Dests');
+  if (category === 'JavaScript') return keepsDocumentScripts(part);
+  return part.isComplete && category !== 'Dests';
 }
 
 /** Returns the catalog's /Names and /AF. */

@@ -5,6 +5,7 @@ import { getFieldIndex } from './fieldIndex';
 import { getDefaultResources } from './formResources';
 import type { OutputPart } from './outputParts';
 import { getStructureIndex } from './structureIndex';
+import { checkUnprunedResources } from './unprunedResources';
 import { getUsedResources } from './usedResources';
 
 /** A reference to a dictionary of one of these types leads to every page of the input. */
@@ -42,9 +43,11 @@ export function addPruningRules(part: OutputPart): void {
       isField(dict) ||
       elements.has(dict),
   );
-  copier.setEntryRule('Resources', (value, owner) =>
-    copier.copyObject(getUsedResources(owner) ?? value),
-  );
+  copier.setEntryRule('Resources', (value, owner) => {
+    const usedResources = getUsedResources(owner);
+    if (!usedResources) checkUnprunedResources(part, value);
+    return copier.copyObject(usedResources ?? value);
+  });
   copier.setEntryRule('DR', (value, owner) => {
     const isFieldEntry = owner instanceof PDFDict && (isField(owner) || annotations.has(owner));
     return copier.copyObject(isFieldEntry ? getDefaultResources(part, owner) : value);

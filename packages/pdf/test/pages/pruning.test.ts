@@ -11,6 +11,10 @@ import { FONTS, formatForm, readTrailer, selectPages, writeTwoPagePdf } from './
 
 const RECT = '/Rect[10 10 90 30]';
 const SQUARE = '20 20 50 50 re f';
+const SCRIPT_CALL = '<</S/JavaScript/JS(validate)>>';
+const DOCUMENT_SCRIPTS =
+  '/Names<</JavaScript<</Names[(a)30 0 R]>>>>/AA<</WP 30 0 R>>/OpenAction 30 0 R';
+const UNDECODABLE_STREAM = formatStream('data', '/Filter/Unknown/Length 4');
 
 /** The second page draws the form /Hidden. `resources` continues the /XObject dictionary. */
 function withHiddenForm({ resources = '>>', objects = {}, ...options }) {
@@ -155,6 +159,15 @@ const REFERENCES_TO_SECOND_PAGE = {
       10: formatStream('<image xmlns="http://ns.adobe.com/xap/1.0/g/img/">SECRET</image>'),
     },
   },
+  'document-level scripts': {
+    catalog: DOCUMENT_SCRIPTS,
+    secondPage: `/AA<</O${SCRIPT_CALL}>>`,
+    objects: { 30: '<</S/JavaScript/JS(SECRET)>>' },
+  },
+  'undecodable content with its own resources': withHiddenForm({
+    firstPage: '/Resources<</XObject<</Shape 11 0 R>>>>',
+    objects: { 4: UNDECODABLE_STREAM, 11: formatForm(SQUARE) },
+  }),
   tags: TAGGED,
 };
 
@@ -169,6 +182,43 @@ test.each(Object.entries(REFERENCES_TO_SECOND_PAGE))(
     expect(findChangedRect(renderWithPoppler(inputPath), renderWithPoppler(outputPath))).toBeNull();
   },
 );
+
+test.each([
+  ['page', { objects: { 4: UNDECODABLE_STREAM } }],
+  [
+    'form',
+    {
+      resources: '/Outer 10 0 R>>',
+      firstContent: '/Outer Do',
+      objects: { 10: formatForm('data', '/Filter/Unknown/Resources 5 0 R') },
+    },
+  ],
+])('a deletion is refused if an undecodable %s shares its resources', async (_name, options) => {
+  const inputPath = await writeTwoPagePdf(withHiddenForm(options));
+
+  await expect(selectPages(inputPath, [0])).rejects.toMatchObject({
+    code: 'corrupt_file',
+    message: expect.stringContaining('undecodable content'),
+  });
+});
+
+test.each([
+  ['page', `/AA<</O${SCRIPT_CALL}>>`],
+  ['link', `/Annots[<</Subtype/Link${RECT}/A<</S/Named/N/Print/Next${SCRIPT_CALL}>>>>]`],
+  ['field', '/Annots[11 0 R]'],
+])('document-level scripts are kept for the script of a remaining %s', async (_name, firstPage) => {
+  const objects = {
+    10: `<</T(a)/FT/Tx/Kids[11 0 R]/AA<</V${SCRIPT_CALL}>>>>`,
+    11: `<</Subtype/Widget${RECT}/Parent 10 0 R>>`,
+    30: '<</S/JavaScript/JS(library)>>',
+  };
+  const inputPath = await writeTwoPagePdf({ catalog: DOCUMENT_SCRIPTS, firstPage, objects });
+
+  const { Names, AA, OpenAction } = readTrailer(await selectPages(inputPath, [0])).Root;
+
+  const actions = [Names.JavaScript.Names[1], AA.WP, OpenAction];
+  expect(actions.map(({ JS }) => JS)).toEqual(['library', 'library', 'library']);
+});
 
 test('the remaining beads of a thread form a circular list', async () => {
   const inputPath = await writeTwoPagePdf(REFERENCES_TO_SECOND_PAGE['article threads']);
