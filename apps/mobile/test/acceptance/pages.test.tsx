@@ -11,6 +11,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lightColors } from '../../src/ui/theme';
 import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 import { findPageIndicator, openDocument, pressDocument } from '../viewer/viewerActions';
 
 const directory = createTemporaryDirectory();
@@ -78,10 +79,6 @@ async function toggleCheckBoxes(...names) {
   for (const name of names) fireEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function saveAndWait(pageCount) {
   await pressButton('Save');
   await screen.findByRole('button', { name: new RegExp(`^Page \\d+ of ${pageCount}`) });
@@ -123,14 +120,16 @@ describe('Merge', () => {
     expect(describeNewDocuments()).toEqual(['B1 B2 B3 A1 A2']);
   });
 
-  test('adds a file from outside the library after the selected ones', async () => {
+  test('adds the readable files from outside the library to the selected ones', async () => {
     await openTool('Merge', twoPages);
     await toggleCheckBoxes(/^Two,/);
-    app.device.queueFiles(threePages.sourcePath);
+    const unreadablePath = getFixturePath('orientation-zero.jpg');
+    app.device.queueFiles(threePages.sourcePath, unreadablePath, fourPages.sourcePath);
 
-    await pressButton('Import a PDF');
+    await pressButton('Import PDFs');
+    await pressButton('OK');
 
-    expect(await screen.findByText(/^2 files, 5 pages/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^3 files, 9 pages/)).toBeOnTheScreen();
   });
 
   test('needs at least 2 files', async () => {
@@ -236,6 +235,18 @@ describe('Pages', () => {
 
     await screen.findByText('Saved as a new PDF');
     expect(describeNewDocuments()).toEqual(['B2 B3']);
+  });
+
+  test('Extract does not offer Remove password, which would discard unsaved changes', async () => {
+    await startApp(lockedSample);
+    await pressDocument('Locked');
+    await typeText('Password', lockedSample.password);
+    for (const name of ['Open', 'Pages', 'Select all', 'Rotate']) await pressButton(name);
+
+    await pressButton('Extract');
+
+    await screen.findByText(/Save your changes, then remove its password/);
+    expect(screen.queryByRole('button', { name: 'Remove password' })).toBeNull();
   });
 
   test('adds a photo and a file after the selection, and leaves no temporary file', async () => {

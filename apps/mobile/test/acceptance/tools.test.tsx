@@ -19,6 +19,7 @@ import { Icon } from '../../src/ui/Icon';
 import { addTestAnnotation } from '../library/addTestAnnotation';
 import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 import { findFilesContaining } from '../tools/findFilesContaining';
 import { openDocument, pressDocument } from '../viewer/viewerActions';
 
@@ -40,10 +41,6 @@ function renderWithProtectedLease() {
 function getStoredPdfPath(app) {
   const filePath = app.listStoredFiles().find((name) => name.endsWith('.pdf'));
   return path.join(app.documentDirectory, filePath);
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function pressControl(role: string, name: string) {

@@ -28,6 +28,8 @@ export function DocumentList({
       numColumns={getColumnCount(width / Math.max(fontScale, 1), 1)}
       // The default keeps the former first row in view, which hides a new document above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      // On Android, the scroll view of an enclosing sheet would otherwise intercept every drag.
+      nestedScrollEnabled
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       renderItem={({ item }) => (

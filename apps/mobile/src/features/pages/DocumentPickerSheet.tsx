@@ -20,7 +20,7 @@ const LIST_HEIGHT_FRACTION = 0.64;
 export interface DocumentChoice {
   /** In the order in which they were selected. */
   documentIds: string[];
-  /** True if the user also wants a file from outside the library. */
+  /** True if the user also requested files from outside the library. */
   shouldImport: boolean;
 }
 
@@ -62,13 +62,13 @@ export function DocumentPickerSheet({
         </View>
       ) : (
         <Text color="textMuted">
-          There is nothing to add from Files. Import a PDF from your device.
+          There is nothing to add from Files. Import PDFs from your device.
         </Text>
       )}
       {count > maxCount && <ErrorText message={`Choose up to ${formatCount(maxCount, 'file')}`} />}
       <ButtonRow>
         <Button
-          label="Import a PDF"
+          label="Import PDFs"
           variant="secondary"
           disabled={count >= maxCount}
           onPress={() => onClose({ documentIds, shouldImport: true })}

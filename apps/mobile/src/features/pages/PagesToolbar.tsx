@@ -22,7 +22,7 @@ export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
   const { showSheet } = useOverlays();
   const { showMessage, confirmAction } = useDialogs();
   const runTask = useTask();
-  const confirmCopy = useConfirmCopy();
+  const confirmCopy = useConfirmCopy(editor);
   const showAddMenu = useAddPages(editor);
   const { documentId, plan, selection, setPlan } = editor;
   const keys = selection.selectedKeys;

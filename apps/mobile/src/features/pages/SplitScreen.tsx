@@ -104,20 +104,19 @@ function SplitForm({ document }: { document: DocumentRow }): ReactElement {
 export function SplitScreen({ route, navigation }: ScreenProps<'Split'>): ReactElement {
   const { documentId } = route.params;
   const document = useRow('documents', documentId);
-  if (document && !document.isProtected && document.pageCount > 1) {
-    return <SplitForm document={document} />;
-  }
+  const hasOnePage = document?.pageCount === 1 && !document.isPageCountUnknown;
+  if (document && !document.isProtected && !hasOnePage) return <SplitForm document={document} />;
   return (
     <StackScreen title={TITLE}>
       {document === undefined && <ErrorState errorCode="file_not_found" />}
-      {document?.pageCount === 1 && (
+      {hasOnePage && (
         <EmptyState
           icon="file-outline"
           title="There is only one page"
           message="Go back and choose a file with two or more pages."
         />
       )}
-      {document?.isProtected && document.pageCount > 1 && (
+      {document?.isProtected && !hasOnePage && (
         <EmptyState icon="lock-outline" {...errorMessages.protected_input}>
           <Button
             label="Remove password"

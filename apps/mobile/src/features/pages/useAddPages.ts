@@ -16,14 +16,15 @@ import { useConfirmCopy } from './useConfirmCopy';
 import type { PageEditor } from './usePageEditor';
 
 /** Returns a function that offers to add pages after the selection, or at the end without one. */
-export function useAddPages({ documentId, plan, selection, setPlan }: PageEditor): () => void {
+export function useAddPages(editor: PageEditor): () => void {
+  const { documentId, plan, selection, setPlan } = editor;
   const { library } = useServices();
   const { showToast, reportError } = useOverlays();
   const { showMenu, showMessage } = useDialogs();
   const runTask = useTask();
   const pickPhotos = usePickPhotos();
   const chooseDocuments = useChooseDocuments();
-  const confirmCopy = useConfirmCopy();
+  const confirmCopy = useConfirmCopy(editor);
   const [importer] = useState(() => new PageImporter(library, documentId));
   useEffect(() => () => void importer.discardFiles(), [importer]);
 

@@ -1,6 +1,6 @@
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import type { Task } from '../../ui/overlays/useTask';
-import { usePickPdf } from '../documents/usePickPdf';
+import { usePickPdfs } from '../documents/usePickPdfs';
 import { DocumentPickerSheet, type DocumentChoice } from './DocumentPickerSheet';
 
 type ChooseDocuments = (
@@ -11,13 +11,14 @@ type ChooseDocuments = (
 /** Returns a function that resolves with the ids of the documents that the user selects or imports. */
 export function useChooseDocuments(): ChooseDocuments {
   const { showSheet } = useOverlays();
-  const pickPdf = usePickPdf();
+  const pickPdfs = usePickPdfs();
   return async (task, options) => {
     const choice = await showSheet<DocumentChoice>((close) => (
       <DocumentPickerSheet {...options} onClose={close} />
     ));
     if (choice === null) return [];
-    const importedDocument = choice.shouldImport ? await pickPdf(task) : null;
-    return importedDocument ? [...choice.documentIds, importedDocument.id] : choice.documentIds;
+    if (!choice.shouldImport) return choice.documentIds;
+    const importedIds = await pickPdfs(task, { allowMultiple: true, staysUnlocked: false });
+    return [...choice.documentIds, ...importedIds];
   };
 }

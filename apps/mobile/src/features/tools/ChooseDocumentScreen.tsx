@@ -1,8 +1,10 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 
+import { getDocument } from '../../library/documents';
 import type { DocumentRow } from '../../library/schema';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
+import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
@@ -11,7 +13,7 @@ import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { SearchableDocumentList } from '../documents/SearchableDocumentList';
 import { useDocumentSearch } from '../documents/useDocumentSearch';
-import { usePickPdf } from '../documents/usePickPdf';
+import { usePickPdfs } from '../documents/usePickPdfs';
 import { documentTools, isToolApplicable } from './documentTools';
 
 /** Chooses the document for a tool, and is then replaced by the tool's screen. */
@@ -21,8 +23,9 @@ export function ChooseDocumentScreen({
 }: ScreenProps<'ChooseDocument'>): ReactElement {
   const { toolId } = route.params;
   const { chooserTitle, icon, routeName, requiresProtection } = documentTools[toolId];
+  const { library } = useServices();
   const { showMessage } = useDialogs();
-  const pickPdf = usePickPdf();
+  const pickPdfs = usePickPdfs();
   const runTask = useTask();
   const allDocuments = useRows('documents');
   const documents = useMemo(
@@ -40,8 +43,9 @@ export function ChooseDocumentScreen({
 
   async function importDocument(task: Task): Promise<void> {
     const staysUnlocked = isToolApplicable(toolId, { isProtected: true });
-    const document = await pickPdf(task, { staysUnlocked });
-    if (document === null) return;
+    const [documentId] = await pickPdfs(task, { allowMultiple: false, staysUnlocked });
+    if (documentId === undefined) return;
+    const document = getDocument(library, documentId);
     if (isToolApplicable(toolId, document)) return openTool(document);
     await showMessage({
       title: document.isProtected ? 'This PDF already has a password' : 'This PDF has no password',
