@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import { getDefaultOcrLanguage } from '../../src/library/ocr/ocrLanguage';
 import { createRedactedCopy } from '../../src/library/redaction/createRedactedCopy';
+import { findTextRegions } from '../../src/library/redaction/findTextRegions';
 import { setUpTestLibrary } from '../library/testLibrary';
 
 const context = setUpTestLibrary();
@@ -26,6 +27,27 @@ test("the copy's annotations and name lack the text of a covered annotation", as
   expect(store.getDocumentRows('annotations', id)).toHaveLength(3);
   expect(extractText(copyPath)).not.toContain('Okafor');
   expect(dumpSearchableObjects(copyPath).match(/okafor|confidential/)).toBeNull();
+});
+
+test('a search marks only its match in a text box that the user added', async () => {
+  const { id } = await context.addDocument();
+  await context.addAnnotation(id, { type: 'text', rect: COVERED_RECT, text: 'Dial Okafor' });
+  const { regions } = await findTextRegions(context.library, id, 'okafor');
+
+  const { document } = await createRedactedCopy(context.library, id, regions);
+
+  const text = extractText(context.resolvePath(document.filePath));
+  expect(text.match(/Dial|Okafor/g)).toEqual(['Dial']);
+  expect(context.library.store.getDocumentRows('annotations', document.id)).toEqual([]);
+});
+
+test('a name of the maximum length keeps the suffix that identifies the copy', async () => {
+  const { id } = await context.addDocument({ name: 'x'.repeat(300) });
+  await context.addAnnotation(id, { type: 'text', rect: COVERED_RECT, text: 'Okafor' });
+
+  const { document } = await createRedactedCopy(context.library, id, REGIONS);
+
+  expect(document.name).toMatch(/x \(redacted\)$/);
 });
 
 test('a cancelled redaction changes nothing', async () => {

@@ -1,17 +1,7 @@
-import {
-  arrayAsString,
-  CharCodes,
-  type PDFDict,
-  PDFHexString,
-  PDFName,
-  type PDFObject,
-  PDFRawStream,
-  PDFString,
-} from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFObject } from '@cantoo/pdf-lib';
 
-import { skipToken } from '../document/contentTokens';
-import { decodeStream } from '../document/decodeStream';
 import { lookupDict, lookupElements, lookupValue } from '../document/lookup';
+import { listValues, readFormText } from './contentText';
 import { decodeObjectText } from './objectText';
 
 export function hasSubtype(dict: PDFDict, ...subtypes: string[]): boolean {
@@ -35,36 +25,11 @@ export function readFieldValue(widget: PDFDict): string {
     .join('\n');
 }
 
-/** Concatenates the string operands, which is the shown text if the fonts have a Latin encoding. */
-function readContentStrings(stream: PDFRawStream): string {
-  let text = '';
-  try {
-    const content = decodeStream(stream);
-    for (let start = 0, end; start < content.length; start = end) {
-      end = skipToken(content, start);
-      const token = arrayAsString(content.subarray(start, end));
-      if (content[start] === CharCodes.LeftParen) {
-        text += decodeObjectText(PDFString.of(token.slice(1, -1)));
-      } else if (content[start - 1] === CharCodes.LessThan && /^[\da-f]+$/i.test(token)) {
-        text += decodeObjectText(PDFHexString.of(token));
-      }
-    }
-  } catch {
-    // A reader also shows only what precedes the damage.
-  }
-  return text;
-}
-
-function readAppearanceText(annotation: PDFDict): string {
-  const texts: string[] = [];
-  const forms = new Set<PDFObject | undefined>([lookupValue(lookupDict(annotation, 'AP'), 'N')]);
-  for (const form of forms) {
-    if (!(form instanceof PDFRawStream) || hasSubtype(form.dict, 'Image')) continue;
-    texts.push(readContentStrings(form));
-    const xObjects = lookupDict(lookupDict(form.dict, 'Resources'), 'XObject');
-    xObjects?.keys().forEach((name) => forms.add(xObjects.lookup(name)));
-  }
-  return texts.join('\n');
+/** Returns the appearances of every mode and state, and the icons of a button. */
+function listAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
+  return ['AP', 'MK']
+    .flatMap((key) => listValues(lookupDict(annotation, key)))
+    .flatMap((value) => (value instanceof PDFDict ? listValues(value) : [value]));
 }
 
 /** Returns the text that was typed into a field or text box. */
@@ -74,7 +39,7 @@ export function readTypedText(annotation: PDFDict): string {
   return isTextBox ? decodeObjectText(lookupValue(annotation, 'Contents')) : '';
 }
 
-/** Returns the text that `annotation` draws on the page, as opposed to a comment on it. */
+/** Returns the text that `annotation` can draw on the page, as opposed to a comment on it. */
 export function readDrawnText(annotation: PDFDict): string {
-  return `${readTypedText(annotation)}\n${readAppearanceText(annotation)}`;
+  return `${readTypedText(annotation)}\n${readFormText(listAppearances(annotation))}`;
 }

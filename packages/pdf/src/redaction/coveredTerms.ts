@@ -28,7 +28,7 @@ export class CoveredTerms {
   exemptValues(values: readonly string[]): void {
     const matcher = new TermMatcher(this.words);
     for (const value of values) {
-      for (const { term } of matcher.findMatches(value)) this.words.delete(term);
+      for (const term of matcher.findTerms(value)) this.words.delete(term);
     }
   }
 

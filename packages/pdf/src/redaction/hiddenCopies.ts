@@ -7,8 +7,10 @@ import {
   transformRect,
 } from '@paperdesk/geometry';
 
+import type { PdfiumDocument } from '../pdfium/openDocument';
+import { getPageGeometry } from '../pdfium/pageGeometry';
 import { listPageImages } from '../pdfium/pageImages';
-import type { TextPage } from '../pdfium/textPage';
+import { type TextPage, withTextPage } from '../pdfium/textPage';
 
 const MIN_VISIBLE_FRACTION = 0.98;
 
@@ -33,14 +35,16 @@ export function findCoveredImageParts(
   );
 }
 
-/** Returns true if `page` draws the image of one of `parts` but crops that part away. */
+/** Returns true if the page draws the image of one of `parts` but crops that part away. */
 export function hidesImagePart(
-  page: TextPage,
-  cropBox: Rect,
+  source: PdfiumDocument,
+  pageIndex: number,
   parts: readonly CoveredImagePart[],
 ): boolean {
   if (parts.length === 0) return false;
-  return listPageImages(page, cropBox).some(({ fingerprint, matrix, visibleRect }) =>
+  const { cropBox } = getPageGeometry(source, pageIndex);
+  const images = withTextPage(source, pageIndex, (page) => listPageImages(page, cropBox));
+  return images.some(({ fingerprint, matrix, visibleRect }) =>
     parts.some(
       (part) =>
         part.fingerprint === fingerprint &&

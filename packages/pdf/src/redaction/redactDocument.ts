@@ -5,18 +5,15 @@ import { loadDocument } from '../document/loadDocument';
 import { getPage } from '../document/pages';
 import { createTextLayerWriter } from '../ocr/textLayer';
 import { assertPdfSize, type PdfiumDocument } from '../pdfium/openDocument';
-import { readPageCharacters, readPlainText } from '../ocr/pageCharacters';
-import { getPageGeometry } from '../pdfium/pageGeometry';
-import { withTextPage } from '../pdfium/textPage';
 import { assembleRedacted } from './assembleRedacted';
 import { CoveredTerms } from './coveredTerms';
-import { type CoveredImagePart, hidesImagePart } from './hiddenCopies';
+import { hidesImagePart } from './hiddenCopies';
+import { readUnmarkedText } from './hiddenText';
 import type { MarkedPage } from './markedPage';
 import { type CoveredContent, readCoveredContent } from './readCoveredContent';
 import type { RedactionServices } from './redactionServices';
 import { selectRemovedAnnotations } from './removeAnnotations';
 import { createReplacementPage } from './replacementPage';
-import { getTextOutside } from './splitPageText';
 import type { TermMatcher } from './termMatcher';
 import { verifyRedaction } from './verifyRedaction';
 
@@ -38,28 +35,6 @@ function groupRegions(
     markedPages.set(pageIndex, { page: getPage(document, pageIndex), pageIndex, rects });
   }
   return markedPages;
-}
-
-/**
- * Returns true if an unmarked page has covered content that it does not show, so that the user could
- * not mark it. Otherwise the page stays, and its words become exempt in `terms`.
- */
-function checkForHiddenCopy(
-  source: PdfiumDocument,
-  pageIndex: number,
-  terms: CoveredTerms,
-  imageParts: readonly CoveredImagePart[],
-): boolean {
-  const { cropBox } = getPageGeometry(source, pageIndex);
-  return withTextPage(source, pageIndex, (page) => {
-    const text = readPlainText(page);
-    const hidesText =
-      terms.phraseMatcher.hasMatch(text) &&
-      terms.phraseMatcher.hasMatch(getTextOutside(readPageCharacters(page), cropBox));
-    if (hidesText || hidesImagePart(page, cropBox, imageParts)) return true;
-    terms.exemptWords(text);
-    return false;
-  });
 }
 
 /**
@@ -90,23 +65,39 @@ export async function redactDocument(
 
   const textWriter = createTextLayerWriter(input.document.context, services.font);
   // Where a region shows words but has no text, the page's text can have them at a wrong position.
-  const layerOptions = { textWriter, omittedText: new CoveredTerms(recognizedTexts).phraseMatcher };
+  const omittedText = new CoveredTerms(recognizedTexts).phraseMatcher;
+  const layerOptions = { textWriter, omittedText, coveredText: terms.phraseMatcher };
   const replacements = new Map<number, PDFPage>();
   let imageBytes = 0;
-  for (const [pageIndex, page] of pages.entries()) {
-    await services.reportProgress(pageIndex, pageCount);
-    const rects = markedPages.get(pageIndex)?.rects ?? [];
-    if (rects.length === 0 && !checkForHiddenCopy(source, pageIndex, terms, imageParts)) continue;
-    const markedPage = { page, pageIndex, rects };
+  async function replacePage(markedPage: MarkedPage): Promise<void> {
     const replacement = await createReplacementPage(source, markedPage, layerOptions, services);
-    replacements.set(pageIndex, replacement.page);
+    replacements.set(markedPage.pageIndex, replacement.page);
     terms.exemptWords(replacement.text);
     imageBytes += replacement.sizeBytes;
     assertPdfSize(imageBytes);
   }
+
+  const hiddenTermsByPage = new Map<MarkedPage, string[]>();
+  for (const [pageIndex, page] of pages.entries()) {
+    await services.reportProgress(pageIndex, pageCount);
+    const markedPage = markedPages.get(pageIndex) ?? { page, pageIndex, rects: [] };
+    if (markedPages.has(pageIndex) || hidesImagePart(source, pageIndex, imageParts)) {
+      await replacePage(markedPage);
+    } else {
+      const text = await readUnmarkedText(source, markedPage, terms, services.pageRenderer);
+      terms.exemptWords(text.shownText);
+      hiddenTermsByPage.set(markedPage, text.hiddenTerms);
+    }
+  }
+  // Only now is it known which covered words no page shows.
+  const matcher = terms.createMatcher();
+  for (const [markedPage, hiddenTerms] of hiddenTermsByPage) {
+    if (!hiddenTerms.some((term) => matcher.hasMatch(term))) continue;
+    await services.reportProgress(pageCount, pageCount);
+    await replacePage(markedPage);
+  }
   textWriter.embedFont();
 
-  const matcher = terms.createMatcher();
   const plan = { replacements, removedAnnotations: removed, matcher };
   const bytes = await assembleRedacted(input, plan);
   await verifyRedaction(

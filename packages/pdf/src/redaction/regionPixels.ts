@@ -44,6 +44,16 @@ export function paintRegion(bitmap: PageBitmap, page: PageGeometry, rect: Rect):
   for (const row of listRows(bitmap, page, rect, PAINT_OUTSET_PIXELS)) row.fill(OPAQUE_BLACK);
 }
 
+export function haveOneColor(
+  bitmap: PageBitmap,
+  page: PageGeometry,
+  rects: readonly Rect[],
+): boolean {
+  const rows = rects.flatMap((rect) => [...listRows(bitmap, page, rect, 0)]);
+  const color = rows[0]?.[0];
+  return rows.every((row) => row.every((pixel) => pixel === color));
+}
+
 export function isRegionBlack(bitmap: PageBitmap, page: PageGeometry, rect: Rect): boolean {
   return [...listRows(bitmap, page, rect, -CHECK_INSET_PIXELS)].every((row) =>
     row.every((pixel) => (pixel & BRIGHT_BITS) === 0),

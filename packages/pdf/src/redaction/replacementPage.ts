@@ -10,11 +10,12 @@ import type { PdfiumDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { getRasterScale } from '../pdfium/rasterScale';
 import { groupWords } from './groupWords';
+import { blankHiddenMatches } from './hiddenText';
 import { type MarkedPage, readRenderedCharacters } from './markedPage';
 import type { RedactionServices } from './redactionServices';
 import { paintRegion } from './regionPixels';
 import { findCoveredAnnotations } from './removeAnnotations';
-import { blankMatches, splitPageText } from './splitPageText';
+import { blankMatches, joinCharacters, splitPageText } from './splitPageText';
 import type { TermMatcher } from './termMatcher';
 
 const PIXELS_PER_INCH = 216;
@@ -25,6 +26,8 @@ interface TextLayerOptions {
   textWriter: TextLayerWriter;
   /** Matches text that is left out wherever it is on the page. */
   omittedText: TermMatcher;
+  /** Matches text that is left out where the page does not show it. */
+  coveredText: TermMatcher;
 }
 
 function createImagePage(
@@ -65,7 +68,7 @@ function createImagePage(
 export async function createReplacementPage(
   source: PdfiumDocument,
   markedPage: MarkedPage,
-  { textWriter, omittedText }: TextLayerOptions,
+  { textWriter, omittedText, coveredText }: TextLayerOptions,
   { pageRenderer, encodeBitmap }: RedactionServices,
 ): Promise<{ page: PDFPage; text: string; sizeBytes: number }> {
   const { page: original, pageIndex, rects } = markedPage;
@@ -75,19 +78,20 @@ export async function createReplacementPage(
     scale: getRasterScale(geometry, PIXELS_PER_INCH),
     annotationIndexes: findCoveredAnnotations(original, rects).map((item) => item.annotationIndex),
   };
+  const { characters } = readRenderedCharacters(source, markedPage);
+  const { remainingCharacters } = splitPageText(characters, rects, geometry.cropBox);
+  let layerCharacters = blankMatches(remainingCharacters, omittedText);
   const image = await pageRenderer.renderPage(source, options, (bitmap) => {
+    layerCharacters = blankHiddenMatches(layerCharacters, coveredText, bitmap, geometry);
     for (const rect of rects) paintRegion(bitmap, geometry, rect);
     return encodeBitmap(bitmap);
   });
-  const page = createImagePage(original, geometry, image);
 
-  const { characters } = readRenderedCharacters(source, markedPage);
-  const { remainingCharacters } = splitPageText(characters, rects, geometry.cropBox);
-  const layerCharacters = blankMatches(remainingCharacters, omittedText);
+  const page = createImagePage(original, geometry, image);
   textWriter.addLayer(page, groupWords(layerCharacters));
   return {
     page,
-    text: layerCharacters.map(({ text }) => text).join(''),
+    text: joinCharacters(layerCharacters),
     sizeBytes: image.chunks.reduce((sum, { length }) => sum + length, 0),
   };
 }

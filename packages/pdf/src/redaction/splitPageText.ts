@@ -30,13 +30,20 @@ export function blankCharacter(character: PageCharacter): PageCharacter {
   return { ...character, text: '\n' };
 }
 
+export function joinCharacters(characters: readonly PageCharacter[]): string {
+  return characters.map(({ text }) => text).join('');
+}
+
 export function blankMatches(
   characters: readonly PageCharacter[],
   matcher: TermMatcher,
+  isBlanked: (match: PageCharacter[]) => boolean = () => true,
 ): PageCharacter[] {
   const byOffset = characters.flatMap((character) => character.text.split('').map(() => character));
-  const matches = [...matcher.findMatches(characters.map(({ text }) => text).join(''))];
-  const matched = new Set(matches.flatMap(({ start, end }) => byOffset.slice(start, end)));
+  const matches = Array.from(matcher.findMatches(joinCharacters(characters)), ({ start, end }) =>
+    byOffset.slice(start, end).filter((character) => !isWhitespace(character)),
+  );
+  const matched = new Set(matches.filter(isBlanked).flat());
   return characters.map((character) =>
     matched.has(character) ? blankCharacter(character) : character,
   );
@@ -61,10 +68,6 @@ function joinSelection(
     .join('')
     .replaceAll(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '))
     .trim();
-}
-
-export function getTextOutside(characters: readonly PageCharacter[], cropBox: Rect): string {
-  return joinSelection(characters, (character) => !isInside(character, [cropBox]));
 }
 
 /** `remainingCharacters` has a blank in place of each character that is covered or cropped. */

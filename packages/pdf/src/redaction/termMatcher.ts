@@ -89,6 +89,10 @@ export class TermMatcher {
     }
   }
 
+  findTerms(text: string): Set<string> {
+    return new Set(Array.from(this.findMatches(text), ({ term }) => term));
+  }
+
   hasMatch(text: string): boolean {
     return !this.findMatches(text).next().done;
   }

@@ -8,6 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { isPdfString, lookupDict } from '../document/lookup';
+import { hasSubtype } from './annotationText';
 import { decodeObjectText } from './objectText';
 
 /** The strings under these keys are operators, dates or font and color data, and not content. */
@@ -21,7 +22,7 @@ const TEXT_STREAM_KEYS = new Set(['JS', 'RC', 'RV', 'V', 'DV'].map(PDFName.of));
 /** The name under one of these keys is a button state, which the form's author chose. */
 const STATE_KEYS = new Set(['AS', 'V', 'DV'].map(PDFName.of));
 
-/** A string, text stream or button state. */
+/** A string, a text stream or a name that the document's author chose. */
 export interface TextEntry {
   owner: PDFDict;
   /** The key of the value, or of the array that contains it. */
@@ -53,8 +54,14 @@ function decodePercentEscapes(uri: string): string {
   return [...new URLSearchParams(uri)].flat().join(' ');
 }
 
-function readText(key: PDFName, value: PDFObject): string | undefined {
-  if (value instanceof PDFName) return STATE_KEYS.has(key) ? value.decodeText() : undefined;
+/** Returns true if a name under `key` is a button state, a destination or the name of a stamp. */
+function hasCustomName(owner: PDFDict, key: PDFName): boolean {
+  if (key === PDFName.of('D')) return owner.lookup(key) instanceof PDFName;
+  return key === PDFName.of('Name') ? hasSubtype(owner, 'Stamp') : STATE_KEYS.has(key);
+}
+
+function readText(owner: PDFDict, key: PDFName, value: PDFObject): string | undefined {
+  if (value instanceof PDFName) return hasCustomName(owner, key) ? value.decodeText() : undefined;
   // An XObject or an appearance can have the same key as a text stream.
   const isTextStream =
     value instanceof PDFStream &&
@@ -78,7 +85,7 @@ function* listValueEntries(owner: PDFDict, key: PDFName): Generator<TextEntry> {
         slots.push([value.lookup(index), (element) => value.set(index, element)]);
       }
     }
-    const text = value && readText(key, value);
+    const text = value && readText(owner, key, value);
     if (value && text) yield { owner, key: key.decodeText(), value, text, replaceValue };
   }
 }

@@ -69,6 +69,64 @@ test.each(
         8: formatStream('/X Do'),
       },
     },
+    'a form XObject that another page clips': {
+      objects: {
+        ...secretForm,
+        ...sharedResources,
+        4: formatStream('/X Do'),
+        8: formatStream('0 0 300 100 re W n /X Do'),
+      },
+    },
+    'white text on another page': { objects: { 8: formatStream(`1 g ${formatText(SECRET)}`) } },
+    'text under a drawn box on the same page': {
+      objects: {
+        4: formatStream(
+          `${formatText(`Tenant ${SECRET}`)} ${formatText(SECRET, 50)} 0 40 300 30 re f`,
+        ),
+      },
+    },
+    'a tag in the content of another page': {
+      objects: { 8: formatStream(`/Figure<</Alt(Photo of ${SECRET})>>BDC 0 0 9 9 re f EMC`) },
+    },
+    'a tag in a form XObject of another page': {
+      objects: {
+        ...sharedResources,
+        8: formatStream('/X Do'),
+        9: formatStreamWith(
+          '/Subtype/Form/BBox[0 0 9 9]',
+          `/Span<</ActualText (${SECRET})>>BDC 0 0 9 9 re f EMC`,
+        ),
+      },
+    },
+    'a form XObject that a tag refers to': {
+      catalog: '/StructTreeRoot 10 0 R',
+      objects: {
+        ...secretForm,
+        ...sharedResources,
+        4: formatStream('/X Do'),
+        10: '<</Type/StructTreeRoot/K 11 0 R>>',
+        11: '<</S/Div/P 10 0 R/Pg 7 0 R/K[0<</Type/MCR/Stm 9 0 R/MCID 0>><</Type/OBJR/Obj 9 0 R>>]>>',
+      },
+    },
+    'a page template': {
+      catalog: '/Names<</Templates<</Names[(a)9 0 R]>>>>',
+      objects: { 9: '<</Type/Template/MediaBox[0 0 300 300]/Resources 5 0 R/Contents 4 0 R>>' },
+    },
+    'validation data of a signature': { catalog: '/DSS<</Certs[9 0 R]>>', objects: secretStream },
+    'a destination that is a name object': {
+      ...addAnnotation(`/Subtype/Link/Dest/Ms#20${SECRET}`),
+      catalog: `/Dests<</Ms#20${SECRET}[7 0 R/Fit]>>`,
+    },
+    'a destination in another file': addAnnotation(
+      `/Subtype/Link/A<</S/GoToR/F(a.pdf)/D/${SECRET}>>`,
+    ),
+    'the name of a stamp': addAnnotation(`/Subtype/Stamp/Name/${SECRET}`),
+    'the appearance of a pressed button': addField('/FT/Btn/T(a)/AP<</D 9 0 R>>', secretForm),
+    'the appearance of a button state': addField(
+      '/FT/Btn/T(a)/AS/Off/AP<</N<</Yes 9 0 R>>>>',
+      secretForm,
+    ),
+    'the icon of a button': addField('/FT/Btn/T(a)/MK<</I 9 0 R>>', secretForm),
     'an image that another page clips': {
       objects: {
         ...secretImage,
@@ -142,6 +200,16 @@ test.each(
         9: `<</FT/Tx/T(a)/V(${SECRET})/Kids[10 0 R 11 0 R]>>`,
         10: `<</Subtype/Widget/Parent 9 0 R${COVERED_RECT}>>`,
         11: `<</Subtype/Widget/Parent 9 0 R${OTHER_RECT}>>`,
+      },
+    },
+    'the group of a covered radio button': {
+      catalog: '/AcroForm<</Fields[9 0 R]>>',
+      firstPage: '/Annots[10 0 R 11 0 R]',
+      objects: {
+        4: formatStream(''),
+        9: `<</FT/Btn/Ff 32768/T(a)/V/${SECRET}/DV/${SECRET}/Kids[10 0 R 11 0 R]>>`,
+        10: `<</Subtype/Widget/Parent 9 0 R/AS/${SECRET}/AP<</N<</${SECRET} 4 0 R>>>>${COVERED_RECT}>>`,
+        11: `<</Subtype/Widget/Parent 9 0 R/AS/Off/AP<</N<</Other 4 0 R>>>>${OTHER_RECT}>>`,
       },
     },
     'a covered comment and its reply': {

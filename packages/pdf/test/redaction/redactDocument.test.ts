@@ -140,6 +140,31 @@ test('text that a region shows is removed from a wrong position of the same page
   expect(extractText(outputPath).match(/Okafor|pays/g)).toEqual(['pays']);
 });
 
+test('a short covered word is removed from outside the crop box of another page', async () => {
+  const lease = buildLease({
+    secondPage: '/CropBox[0 0 300 100]',
+    objects: { 4: formatStream(formatText('Tenant Kim')), 8: formatStream(formatText('Ms Kim')) },
+  });
+
+  const { outputPath } = await redactPdf(await writeRawPdf(lease));
+
+  expect(dumpObjects(outputPath)).not.toContain('Ms Kim');
+});
+
+test('a page is unchanged if it hides only a covered word that the document still shows', async () => {
+  const lease = buildLease({
+    secondPage: '/CropBox[0 0 300 100]',
+    objects: {
+      4: formatStream(`${formatText('Tenant the')} ${formatText('the rent', 100)}`),
+      8: formatStream(formatText('the rules')),
+    },
+  });
+
+  const { outputPath } = await redactPdf(await writeRawPdf(lease));
+
+  expect(dumpObjects(outputPath)).toContain('the rules');
+});
+
 test('a protected file stays protected', async () => {
   const password = 'abcd1234';
   const encryption = ['--encrypt', password, 'owner', '256', '--'];

@@ -1,7 +1,7 @@
 import { MAX_QUERY_LENGTH } from '@paperdesk/contracts';
-import { inflateRect } from '@paperdesk/geometry';
 import { useState, type ReactElement } from 'react';
 
+import { findTextRegions } from '../../library/redaction/findTextRegions';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/format';
@@ -15,9 +15,6 @@ import type { DocumentSource } from '../viewer/useDocumentSource';
 import { describePages } from './describePages';
 import type { Mark } from './useMarks';
 
-/** Covers the ink of letters that overhang their advance. */
-const MATCH_MARGIN_POINTS = 0.5;
-
 function describeUnsearchedPages(pageCount: number): string {
   return `${formatCount(pageCount, 'page')} had no text to search. For scans, use Make searchable first or mark them yourself.`;
 }
@@ -28,8 +25,8 @@ interface FindTextSheetProps {
 }
 
 export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactElement {
-  const { inputFile, info } = source;
-  const { engine } = useServices();
+  const { document, info } = source;
+  const { library } = useServices();
   const { showToast } = useOverlays();
   const { showMessage } = useDialogs();
   const runTask = useTask();
@@ -41,20 +38,14 @@ export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactEle
     if (query === '') return setError('Enter a name, number or phrase');
     runTask(async (task) => {
       task.showProgress('Searching…', { isCancellable: true });
-      const { matches, textPageCount } = await engine.call(
-        'searchText',
-        { inputFile, query },
-        task,
-      );
+      const { regions, textPageCount } = await findTextRegions(library, document.id, query, task);
       task.hideProgress();
       const isComplete = textPageCount === info.pageCount;
       const warning = describeUnsearchedPages(info.pageCount - textPageCount);
-      if (matches.length === 0)
+      if (regions.length === 0)
         return setError(isComplete ? 'No matches' : `No matches. ${warning}`);
 
-      const marks = matches.flatMap(({ pageIndex, rects }) =>
-        rects.map((rect) => ({ pageIndex, rect: inflateRect(rect, MATCH_MARGIN_POINTS), query })),
-      );
+      const marks = regions.map((region) => ({ ...region, query }));
       onClose(marks);
       const summary = `Marked ${formatCount(marks.length, 'area')} on ${describePages(marks)}`;
       if (isComplete) showToast(summary);
@@ -82,8 +73,8 @@ export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactEle
         onSubmitEditing={markMatches}
       />
       <Text variant="caption" color="textMuted">
-        Search can miss words in scans, pictures and your annotations. Look through the pages and
-        mark those yourself.
+        Search can miss words in scans, pictures and handwriting. Look through the pages and mark
+        those yourself.
       </Text>
       <Button label="Mark all matches" onPress={markMatches} />
     </Sheet>

@@ -7,7 +7,7 @@ import { getDocument, getInputFile } from '../documents';
 import { awaitWrite, withNewFiles } from '../files';
 import { getFlattenedFile } from '../flattenedCopy';
 import type { Library } from '../library';
-import { getNameFromFileName } from '../names';
+import { appendWithinLimit, getNameFromFileName } from '../names';
 import { getDefaultOcrLanguage } from '../ocr/ocrLanguage';
 import type { DocumentRow } from '../schema';
 
@@ -26,7 +26,8 @@ function isCovered(annotation: AnnotationContent, regions: readonly RedactionReg
 
 /** The engine puts asterisks in place of covered text, and a name cannot contain them. */
 function getCopyName(redactedName: string): string {
-  return `${getNameFromFileName(redactedName.replace(/[\s*_-]*\*[\s*_-]*/g, ' '))} (redacted)`;
+  const name = getNameFromFileName(redactedName.replace(/[\s*_-]*\*[\s*_-]*/g, ' '));
+  return appendWithinLimit(name, ' (redacted)');
 }
 
 /**
