@@ -52,8 +52,11 @@ async function uploadWithTimeout(
   { signal, onProgress }: UploadOptions,
 ): Promise<UploadResponse> {
   const controller = new AbortController();
-  const abortUpload = (): void => controller.abort();
   const timer = setTimeout(abortUpload, CLIENT_TIMEOUT_SECONDS * 1_000);
+  function abortUpload(): void {
+    clearTimeout(timer);
+    controller.abort();
+  }
   signal.addEventListener('abort', abortUpload);
   if (signal.aborted) abortUpload();
   try {

@@ -55,7 +55,7 @@ describe('with the real server', () => {
   beforeAll(async () => void (server = await startServer()));
   afterAll(() => server.stop());
 
-  test('Acceptance check 3, Word conversion: a PDF with source "word" opens within 90 s', async () => {
+  test('acceptance check 3: a converted PDF with source "word" opens within 90 s', async () => {
     const app = await convertLetter(server.url);
 
     expect(await findFirstPage()).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe('with the real server', () => {
   });
 });
 
-test('Acceptance check 4, Conversion offline: the message is shown and no document is created', async () => {
+test('acceptance check 4: offline, the message is shown and no document is created', async () => {
   const app = await renderApp({ serverUrl: standIn.url });
   app.device.isConnected = false;
 
@@ -96,7 +96,7 @@ test('Back from the Viewer returns to Create, where the next conversion needs no
   await pressButton('Back');
   await pickFile(app);
 
-  expect(await screen.findByRole('heading', { name: 'letter (2)' })).toBeVisible();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'letter (2)' })).toBeVisible());
 });
 
 test('Cancel closes the request and leaves no file', async () => {
@@ -137,7 +137,7 @@ test('another file can be chosen after a protected one', async () => {
   app.device.queueFiles({ path: LETTER_PATH, name: 'Unlocked.docx' });
   await pressButton('Choose another file');
 
-  expect(await screen.findByRole('heading', { name: 'Unlocked' })).toBeVisible();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Unlocked' })).toBeVisible());
   await waitFor(() => expect(app.listStoredFiles().join()).not.toContain('tmp/'));
 });
 

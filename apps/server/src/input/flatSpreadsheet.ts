@@ -34,10 +34,10 @@ const CELL_STYLES = [
   ),
 );
 
-/** An upper estimate in ems for Liberation Sans, so that a number never wraps. */
+/** An upper estimate in ems that covers the fallback, DejaVu Sans, so a number never wraps. */
 function estimateCharacterWidth(character: string): number {
   if (character > '\u2DFF' || 'MWmw@%'.includes(character)) return 1;
-  return character === character.toLowerCase() ? 0.58 : 0.78;
+  return character === character.toLowerCase() ? 0.66 : 0.78;
 }
 
 function estimateTextWidth(text: string): number {

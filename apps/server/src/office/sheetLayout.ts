@@ -5,7 +5,8 @@ import type { PreparedInput } from '../input/prepareInput';
 import type { RunCommand } from './macroChannel';
 
 const MIN_PORTRAIT_SCALE = 0.8;
-const MIN_LEGIBLE_SCALE = 0.4;
+/** Fits 25 columns of 12 digits on a page, even in a wide substitute for the workbook's font. */
+const MIN_LEGIBLE_SCALE = 0.3;
 
 /** Lengths are in hundredths of a millimeter. */
 const sheetSchema = z.object({
