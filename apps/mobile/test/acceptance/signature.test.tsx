@@ -70,8 +70,8 @@ function expectSignature(originalPath, signedPath, pageIndex, rect) {
   expect(getRed(rect.x + rect.width / 2, rect.y + rect.height)).toBeLessThan(100);
 }
 
-describe('acceptance check 6: Signature', () => {
-  test('a drawn, placed, resized and applied signature is at that place in the shared copy', async () => {
+describe('Apply', () => {
+  test('acceptance check 6: a drawn, placed, resized and applied signature is at that position in the shared copy', async () => {
     const rect = { x: 300, y: 500, width: 240, height: 80 };
     const app = await startSigning();
 
