@@ -52,7 +52,7 @@ function getPageColors(pages) {
   return pages.map((page) => getColorName(page));
 }
 
-test('acceptance check 2, image order: three photos reordered to 3, 1, 2 become 3 pages in that order', async () => {
+test('acceptance check 2: three photos reordered to 3, 1, 2 become 3 pages in that order', async () => {
   await arrangePhotos(photos.red, photos.green, photos.blue);
 
   await pressButton('Move page 3');

@@ -1,6 +1,7 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { AppError } from '@paperdesk/contracts';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { createDocumentFromDraft } from '../../src/library/images/createFromDraft';
@@ -50,6 +51,18 @@ test('an unreadable image is named, and only the others are stored', async () =>
   ]);
   expect(getImages()).toHaveLength(2);
   expect(context.listFiles()).toEqual(listImageFiles());
+});
+
+test('an unavailable file is named, and the others are added', async () => {
+  const error = new AppError('unavailable_file', 'the provider is offline');
+  vi.spyOn(context.platform.fileSystem, 'importFile').mockRejectedValueOnce(error);
+
+  const result = await addPhotos(context, [red, green, blue]);
+
+  expect(result).toMatchObject({
+    addedCount: 2,
+    rejectedFiles: [{ name: path.basename(red), error }],
+  });
 });
 
 test.each([
@@ -155,6 +168,15 @@ test('the document replaces the draft and its files', async () => {
     drafts: [],
     files: [filePath, thumbnailPath],
   });
+});
+
+test('a name change that arrives after the document was created starts no draft', async () => {
+  await addPhotos(context, [red]);
+  await createDocumentFromDraft(context.library);
+
+  await editImageDraft(context.library, () => ({ name: 'Autocorrected' }));
+
+  expect(readImageDraft(context.library)).toBeUndefined();
 });
 
 test('a failed write keeps the draft and adds nothing', async () => {

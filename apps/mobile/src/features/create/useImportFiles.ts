@@ -1,17 +1,12 @@
-import { getErrorCode } from '@paperdesk/contracts';
-
 import { throwIfAborted } from '../../library/cancellation';
-import type { RejectedFile } from '../../library/images/prepareImages';
 import { withStagedFiles, type DetectedFile } from '../../library/images/stagedFiles';
 import { useStackNavigation } from '../../navigation/routes';
 import type { PickedFile } from '../../platform/pickers';
 import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
-import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask, type Task } from '../../ui/overlays/useTask';
-import { useImportPdf } from '../documents/useImportPdf';
-import { getRejectionMessage } from './importMessages';
+import { useImportPdfs } from '../documents/useImportPdfs';
 import { useArrangeImages } from './useArrangeImages';
 
 const MIME_TYPES = [
@@ -33,33 +28,9 @@ export function useImportPickedFiles(): (
 ) => Promise<void> {
   const { library } = useServices();
   const navigation = useStackNavigation();
-  const dialogs = useDialogs();
-  const { showToast, reportError } = useOverlays();
-  const importPdf = useImportPdf();
+  const { showToast } = useOverlays();
+  const importPdfs = useImportPdfs();
   const arrangeImages = useArrangeImages();
-
-  /** Returns the new document ids. A failure or a dismissed password prompt skips only its file. */
-  async function importPdfs(
-    files: readonly DetectedFile[],
-    task: Task,
-    options: { staysUnlocked: boolean },
-  ): Promise<string[]> {
-    const documentIds: string[] = [];
-    const rejectedFiles: RejectedFile[] = [];
-    for (const [index, file] of files.entries()) {
-      if (task.signal.aborted) break;
-      task.onProgress({ completedCount: index, totalCount: files.length });
-      try {
-        documentIds.push((await importPdf(file, task, options)).id);
-      } catch (error) {
-        if (getErrorCode(error) === 'cancelled') continue;
-        reportError(error);
-        rejectedFiles.push({ name: file.name, error });
-      }
-    }
-    if (rejectedFiles.length > 0) void dialogs.showMessage(getRejectionMessage(rejectedFiles));
-    return documentIds;
-  }
 
   async function importFiles(files: readonly DetectedFile[], task: Task): Promise<void> {
     const pdfFiles = files.filter(({ imageFormat }) => imageFormat === null);

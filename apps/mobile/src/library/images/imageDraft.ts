@@ -23,6 +23,8 @@ const draftImageSchema = z.object({
   rotationDegrees: rotationDegreesSchema,
   /** Absent until a crop has been proposed or chosen. */
   scan: scanSettingsSchema.optional(),
+  /** True once the user has applied a crop to this image, even that of the whole image. */
+  isCropConfirmed: z.boolean().optional(),
   /** Where a camera shot was stored first, so that its recovery does not add it twice. */
   shotPath: z.string().optional(),
 });
@@ -60,12 +62,13 @@ export function countDraftImages(library: Library): number {
 }
 
 /**
- * Applies `edit` after all earlier edits, to a new draft if there is none. Deletes the files of
- * the images that it removes.
+ * Applies `edit` after all earlier edits, and deletes the files of the images that it removes.
+ * Only an edit that adds images creates a draft.
  */
 export function editImageDraft(library: Library, edit: DraftEdit): Promise<void> {
-  return library.queue.runExclusive([IMAGE_DRAFT_ID], () => {
-    const currentDraft: ImageDraft = readImageDraft(library) ?? {
+  return library.queue.runExclusive([IMAGE_DRAFT_ID], async () => {
+    const storedDraft = readImageDraft(library);
+    const currentDraft: ImageDraft = storedDraft ?? {
       images: [],
       name: getDefaultScanName(new Date()),
       pageSize: getSettings(library).defaultPageSize,
@@ -73,8 +76,9 @@ export function editImageDraft(library: Library, edit: DraftEdit): Promise<void>
       preset: null,
     };
     const draft = { ...currentDraft, ...edit(currentDraft) };
+    if (storedDraft === undefined && draft.images.length === 0) return;
     const filePaths = draft.images.flatMap(({ path, previewPath }) => [path, previewPath]);
-    return saveDraft(library, DRAFT_KEY, draft, filePaths);
+    await saveDraft(library, DRAFT_KEY, draft, filePaths);
   });
 }
 

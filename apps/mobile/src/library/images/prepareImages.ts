@@ -44,10 +44,11 @@ async function proposeScan(
 
 async function prepareImage(
   library: Library,
-  { path: stagedPath, imageFormat, isCameraShot }: DetectedFile,
+  { path: stagedPath, imageFormat, isCameraShot, stagingError }: DetectedFile,
   allocatePath: AllocatePath,
   signal: AbortSignal | undefined,
 ): Promise<PreparedImage> {
+  if (stagingError !== undefined) throw stagingError;
   if (imageFormat === null) throw new AppError('unreadable_image', `${stagedPath} is no image`);
   const path = allocatePath('drafts', imageFormat === 'heic' ? 'jpeg' : imageFormat);
   const previewPath = allocatePath('drafts', 'jpeg');

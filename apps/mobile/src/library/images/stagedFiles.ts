@@ -1,4 +1,9 @@
-import { detectImageFormat, IMAGE_HEADER_LENGTH, type ImageFormat } from '@paperdesk/contracts';
+import {
+  detectImageFormat,
+  getErrorCode,
+  IMAGE_HEADER_LENGTH,
+  type ImageFormat,
+} from '@paperdesk/contracts';
 
 import type { PickedFile } from '../../platform/pickers';
 import { awaitWrite, withNewFiles } from '../files';
@@ -10,6 +15,8 @@ export interface DetectedFile extends StagedFile {
   imageFormat: ImageFormat | null;
   /** A camera shot is copied rather than moved, and gets a proposed crop. */
   isCameraShot?: boolean;
+  /** Set if the picked file could not be read. There is then no file at `path`. */
+  stagingError?: unknown;
 }
 
 export async function detectFile({ platform }: Library, file: StagedFile): Promise<DetectedFile> {
@@ -19,7 +26,7 @@ export async function detectFile({ platform }: Library, file: StagedFile): Promi
 
 /**
  * Moves `pickedFiles` into private storage and runs `action` on them. Afterwards it deletes every
- * file that `action` has not moved.
+ * file that `action` has not moved. An unavailable file among several gets a `stagingError`.
  */
 export function withStagedFiles<Result>(
   library: Library,
@@ -31,8 +38,13 @@ export function withStagedFiles<Result>(
     const files: DetectedFile[] = [];
     for (const { uri, name } of pickedFiles) {
       const path = allocatePath('temporary', 'bin');
-      await awaitWrite(fileSystem.importFile(uri, path));
-      files.push(await detectFile(library, { path, name }));
+      try {
+        await awaitWrite(fileSystem.importFile(uri, path));
+        files.push(await detectFile(library, { path, name }));
+      } catch (error) {
+        if (pickedFiles.length === 1 || getErrorCode(error) !== 'unavailable_file') throw error;
+        files.push({ path, name, imageFormat: null, stagingError: error });
+      }
     }
     return action(files);
   });
