@@ -81,6 +81,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withBackupRules.cjs',
     './plugins/withIncomingIntents.cjs',
+    // An app built with Xcode 27 or later crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-sharing',
       {

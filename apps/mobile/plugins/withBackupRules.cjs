@@ -9,7 +9,7 @@ const {
   withDangerousMod,
 } = require('expo/config-plugins');
 
-/** As in src/library/paths.ts. */
+/** DURABLE_DIRECTORY of src/platform/fileSystem.ts. */
 const BACKUP_DIRECTORY = 'library';
 
 /** An `include` rule excludes everything else. */

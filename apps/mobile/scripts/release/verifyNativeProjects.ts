@@ -42,14 +42,27 @@ function verifyIosProject(iosDirectory: string): void {
   assert.notEqual(info.UIFileSharingEnabled, true, 'The Files app must not see private storage');
   assert.ok(info.CFBundleDocumentTypes[0].LSItemContentTypes.includes('com.adobe.pdf'));
   assert.equal(info.LSSupportsOpeningDocumentsInPlace, false, 'Open in must receive a copy');
-  assert.match(readText('Paperdesk/AppDelegate.swift'), /isExcludedFromBackup = true/);
+  assert.ok(info.UIApplicationSceneManifest, 'The iOS 27 SDK requires the scene life cycle');
+  const appDelegate = readText('Paperdesk/AppDelegate.swift');
+  assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.match(appDelegate, /isExcludedFromBackup = true/);
   console.log(`Info.plist: ${purposes.join(', ')}`);
+}
+
+function runAutolinking(command: string, platformName = 'android') {
+  return JSON.parse(runExpoTool('autolinking', [command, '--platform', platformName, '--json']));
+}
+
+function verifyLocalModule(): void {
+  for (const platformName of ['apple', 'android']) {
+    const { modules } = runAutolinking('resolve', platformName);
+    const message = `modules/file-flush is not linked for ${platformName}`;
+    assert.match(JSON.stringify(modules), /FileFlushModule/, message);
+  }
 }
 
 /** Returns the manifests that Gradle merges into the app's own in a release build. */
 function listLibraryManifests(): string[] {
-  const runAutolinking = (command: string) =>
-    JSON.parse(runExpoTool('autolinking', [command, '--platform', 'android', '--json']));
   const libraries: { sourceDir: string }[] = [
     ...runAutolinking('resolve').modules.flatMap((module) => module.projects ?? []),
     ...Object.values(runAutolinking('react-native-config').dependencies).flatMap(
@@ -133,6 +146,7 @@ export async function verifyNativeProjects(): Promise<void> {
     symlinkSync(moduleDirectory, path.join(projectDirectory, 'node_modules'), 'junction');
     runExpoTool('cli', ['prebuild', '--no-install'], { projectDirectory });
 
+    verifyLocalModule();
     verifyIosProject(path.join(projectDirectory, 'ios'));
     await verifyAndroidProject(path.join(projectDirectory, 'android'));
   } finally {

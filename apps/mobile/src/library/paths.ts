@@ -1,17 +1,15 @@
+import { DURABLE_DIRECTORY } from '../platform/fileSystem';
 import type { Library } from './library';
 
-/** The only directory that belongs in the phone's system backup. */
-const BACKUP_DIRECTORY = 'library';
-
-export const DATABASE_PATH = `${BACKUP_DIRECTORY}/library.db`;
+export const DATABASE_PATH = `${DURABLE_DIRECTORY}/library.db`;
 
 /** Holds the databases that a rebuild has replaced. Cleanup does not visit it. */
-export const RETAINED_DATABASE_DIRECTORY = `${BACKUP_DIRECTORY}/retained`;
+export const RETAINED_DATABASE_DIRECTORY = `${DURABLE_DIRECTORY}/retained`;
 
 export const DIRECTORIES = {
-  documents: `${BACKUP_DIRECTORY}/documents`,
-  thumbnails: `${BACKUP_DIRECTORY}/thumbnails`,
-  signatures: `${BACKUP_DIRECTORY}/signatures`,
+  documents: `${DURABLE_DIRECTORY}/documents`,
+  thumbnails: `${DURABLE_DIRECTORY}/thumbnails`,
+  signatures: `${DURABLE_DIRECTORY}/signatures`,
   versions: 'versions',
   drafts: 'drafts',
   temporary: 'tmp',

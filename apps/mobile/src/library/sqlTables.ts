@@ -9,6 +9,8 @@ export async function configureConnection(database: Database): Promise<void> {
   await database.executeSql('PRAGMA secure_delete = ON');
   // Below EXTRA, a power loss can roll back a commit whose replaced file is already deleted.
   await database.executeSql('PRAGMA synchronous = EXTRA');
+  // On iOS, a plain fsync leaves the data in the drive's cache, which reorders writes.
+  await database.executeSql('PRAGMA fullfsync = ON');
 }
 
 export async function runTransaction<Result>(

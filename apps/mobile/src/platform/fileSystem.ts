@@ -1,3 +1,9 @@
+/**
+ * A file that is copied or moved into this directory is flushed before the call resolves. No other
+ * directory is in the phone's system backup.
+ */
+export const DURABLE_DIRECTORY = 'library';
+
 export interface FileRange {
   path: string;
   offset: number;

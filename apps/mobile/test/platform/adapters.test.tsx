@@ -43,6 +43,17 @@ describe('device adapters', () => {
     expect(new File(sourceUri).exists).toBe(expectedToExist);
   });
 
+  test.each([
+    ['moveFile', 'library/documents/1.pdf', ['0123456789']],
+    ['copyFile', 'library/documents/1.pdf', ['0123456789']],
+    ['moveFile', 'tmp/1.pdf', []],
+    ['copyFile', 'tmp/1.pdf', []],
+  ])('%s to %s flushes %j', async (methodName, destinationPath, expectedContents) => {
+    await fileSystem[methodName](LEASE.path, destinationPath);
+
+    expect(phone.flushedContents).toEqual(expectedContents);
+  });
+
   test('importFile does not blame storage for a file that is not downloaded', async () => {
     await expect(fileSystem.importFile('content://drive/offline', 'tmp/a')).rejects.toMatchObject({
       code: 'unavailable_file',

@@ -8,10 +8,16 @@ import { nativeArchiver } from './nativeArchiver';
 import { imagePicker, phone, resetPhone, writeNativeFile } from './nativeModules';
 import { installNativeNetworking } from './nativeNetworking';
 
+jest.mock(
+  '../../src/platform/device/fileFlush',
+  () => jest.requireActual('./nativeModules').flushing,
+);
 jest.mock('@react-native-documents/picker', () => jest.requireActual('./nativeModules').saveDialog);
 jest.mock('expo-clipboard', () => jest.requireActual('./nativeModules').clipboard);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => jest.requireActual('./nativeModules').documentPicker);
+jest.mock('expo-haptics', () => jest.requireActual('./nativeModules').haptics);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./nativeModules').imageManipulator);
 jest.mock('expo-image-picker', () => jest.requireActual('./nativeModules').imagePicker);
 jest.mock('expo-media-library', () => jest.requireActual('./nativeModules').mediaLibrary);
 jest.mock('expo-network', () => jest.requireActual('./nativeModules').network);

@@ -19,6 +19,8 @@ function createPhoneState() {
     isHiddenInAppSwitcher: false,
     clipboardText: '',
     receivedFiles: [],
+    flushedContents: [],
+    hapticEvents: [],
   };
 }
 
@@ -29,7 +31,7 @@ export function resetPhone() {
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
 }
 
-export function writeNativeFile(uri: string, content: string) {
+export function writeNativeFile(uri: string, content: string | Uint8Array) {
   const file = new File(uri);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
@@ -134,6 +136,35 @@ export const screenCapture = isIos
       disableAppSwitcherProtectionAsync: setHidden(false),
     }
   : { preventScreenCaptureAsync: setHidden(true), allowScreenCaptureAsync: setHidden(false) };
+
+export const flushing = {
+  fileFlush: { flushFile: async (uri) => phone.flushedContents.push(new File(uri).textSync()) },
+};
+
+export const haptics = {
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: async (style) => phone.hapticEvents.push(style),
+  notificationAsync: async (type) => phone.hapticEvents.push(type),
+};
+
+/** Decodes nothing: it checks the input's brand, and writes only the signature of a JPEG. */
+export const imageManipulator = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: (inputUri) => ({
+      release() {},
+      async renderAsync() {
+        if (!new File(inputUri).textSync().includes('ftyp')) throw new Error('Corrupted image');
+        return { release() {}, saveAsync: saveJpeg };
+      },
+    }),
+  },
+};
+
+async function saveJpeg() {
+  const uri = `${Paths.cache.uri}ImageManipulator/${randomUUID()}.jpg`;
+  return { uri: writeNativeFile(uri, Uint8Array.of(0xff, 0xd8, 0xff)) };
+}
 
 export const sqlite = {
   async openDatabaseAsync() {

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+
+import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { waitFor } from '@testing-library/react-native';
 
 import { NO_REPLY, startStandInServer } from '../conversion/standInServer';
@@ -170,6 +173,33 @@ export function describeSystemContract(createDriver) {
 
       await expect(upload).rejects.toBeDefined();
     });
+  });
+
+  describe('image converter', () => {
+    test('convertToJpeg writes a JPEG into a new directory', async () => {
+      const heicBase64 = readFileSync(getFixturePath('red-square.heic'), 'base64');
+      await platform.fileSystem.writeFile('tmp/photo', heicBase64, 'base64');
+
+      await platform.imageConverter.convertToJpeg('tmp/photo', 'drafts/photo', 85);
+
+      const header = await platform.fileSystem.readHeader('drafts/photo', 3);
+      expect([...header]).toEqual([0xff, 0xd8, 0xff]);
+    });
+
+    test('convertToJpeg rejects a file that is not an image, and writes nothing', async () => {
+      const conversion = platform.imageConverter.convertToJpeg(EXPORTS[0].path, 'drafts/photo', 85);
+
+      await expect(conversion).rejects.toBeDefined();
+      expect(await platform.fileSystem.listDirectory('drafts')).toEqual([]);
+    });
+  });
+
+  test('each haptic event plays a different feedback', () => {
+    const events = ['dragStart', 'drop', 'success', 'error'];
+
+    for (const event of events) platform.haptics.playFeedback(event);
+
+    expect(new Set(driver.state.hapticEvents).size).toBe(events.length);
   });
 
   test('a lifecycle listener receives each state until it is removed', () => {

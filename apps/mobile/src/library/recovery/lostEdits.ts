@@ -1,4 +1,4 @@
-/** A PDF cannot be flushed, so a power loss can keep the commit of an edit but not its file. */
+/** On storage that ignores a flush, a power loss can keep an edit's commit but not its file. */
 import { commitChanges } from '../commitChanges';
 import { getAnnotationInsertions, getContentDeletions } from '../documents';
 import { isFileComplete } from '../files';

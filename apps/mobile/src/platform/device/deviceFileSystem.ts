@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
-import type { FileRange, FileSystem } from '../fileSystem';
+import { DURABLE_DIRECTORY, type FileRange, type FileSystem } from '../fileSystem';
+import { fileFlush } from './fileFlush';
 import { copyRange, withHandle } from './fileHandles';
 import { convertImportError } from './nativeErrors';
 import { listEntries, transferFile } from './temporaryCopies';
@@ -25,6 +26,10 @@ function getUri(path: string): string {
 
 function getFile(path: string): File {
   return new File(getUri(path));
+}
+
+function isDurablePath(path: string): boolean {
+  return path.startsWith(`${DURABLE_DIRECTORY}/`);
 }
 
 function writeRanges(output: FileHandle, ranges: readonly FileRange[]): void {
@@ -70,9 +75,11 @@ export const deviceFileSystem: FileSystem = {
 
   async copyFile(sourcePath, destinationPath) {
     await getFile(sourcePath).copy(createParentDirectory(getFile(destinationPath)));
+    if (isDurablePath(destinationPath)) await fileFlush.flushFile(getUri(destinationPath));
   },
 
   async moveFile(sourcePath, destinationPath) {
+    if (isDurablePath(destinationPath)) await fileFlush.flushFile(getUri(sourcePath));
     await getFile(sourcePath).move(createParentDirectory(getFile(destinationPath)));
   },
 
