@@ -10,6 +10,7 @@ import { BackgroundLock } from './features/privacy/BackgroundLock';
 import { LostEditNotice } from './features/recovery/LostEditNotice';
 import { RecoveryScreen } from './features/recovery/RecoveryScreen';
 import { PageViewProvider } from './features/viewer/PageViewProvider';
+import { lockAllDocuments } from './library/locking';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform/platform';
 import { ServicesContext } from './services/services';
@@ -46,11 +47,18 @@ function StartupFailure({ platform, errorCode, onRetry }: StartupFailureProps): 
 }
 
 function Screens({ services }: { services: AppServices }): ReactElement {
-  const { platform, reportError } = services;
+  const { platform, library, reportError } = services;
+
+  function handleRenderError(error: unknown): void {
+    // The navigator, which locks a document when its screens close, has been unmounted.
+    lockAllDocuments(library);
+    reportError(error, 'render');
+  }
+
   return (
     <ServicesContext value={services}>
       <BackgroundLock onError={reportError}>
-        <ErrorBoundary onError={(error) => reportError(error, 'render')}>
+        <ErrorBoundary onError={handleRenderError}>
           <OverlayProvider onError={reportError}>
             <PageViewProvider lifecycle={platform.lifecycle}>
               <RootNavigator />

@@ -9,6 +9,7 @@ import { getColorName } from '@paperdesk/test-support/testImages';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { LibraryStore } from '../src/library/store';
 import { addBox, shareDocument, startAnnotating, waitForViewer } from './annotate/annotateActions';
 import { writeSamplePhotos } from './images/samplePhotos';
 import { pressButton, pressTab } from './support/actions';
@@ -234,6 +235,19 @@ describe('an open protected document', () => {
 
     await pressButton('Close document');
     await pressButton('Close it');
+
+    await pressDocument('Lease');
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  test('needs its password again after a render error', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(LibraryStore.prototype, 'addListener').mockImplementationOnce(() => {
+      throw new TypeError('mounting the screen failed');
+    });
+    await pressButton('Annotate');
+
+    await pressButton('Try again');
 
     await pressDocument('Lease');
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();

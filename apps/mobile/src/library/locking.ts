@@ -42,3 +42,7 @@ export function lockDocument(library: Library, documentId: string): Promise<void
     closePdf(library, getDocument(library, documentId).filePath);
   });
 }
+
+export function lockAllDocuments(library: Library): void {
+  for (const id of library.passwords.listDocumentIds()) void lockDocument(library, id);
+}

@@ -3,6 +3,10 @@ export class PasswordStore {
   private readonly passwords = new Map<string, string>();
   private readonly listeners = new Set<() => void>();
 
+  listDocumentIds(): string[] {
+    return [...this.passwords.keys()];
+  }
+
   getPassword(documentId: string): string | undefined {
     return this.passwords.get(documentId);
   }

@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { lockAllDocuments } from '../../library/locking';
 import { useServices } from '../../services/services';
 import { OverlayProvider } from '../../ui/overlays/OverlayProvider';
 import { useColors } from '../../ui/theme';
 import { LockScreen } from './LockScreen';
-import { lockAllDocuments, useBackgroundLock } from './useBackgroundLock';
+import { useBackgroundLock } from './useBackgroundLock';
 
 interface BackgroundLockProps {
   onError: (error: unknown) => void;

@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Library } from '../../library/library';
-import { lockDocument } from '../../library/locking';
+import { lockAllDocuments } from '../../library/locking';
 import { useServices } from '../../services/services';
 
 /** Long enough to copy a value from another app, or to finish a share. */
@@ -16,17 +15,6 @@ interface BackgroundLock {
   renewDocument: (documentId: string) => void;
 }
 
-function listUnlockedIds({ store, passwords }: Library): string[] {
-  return store
-    .getRows('documents')
-    .map(({ id }) => id)
-    .filter((id) => passwords.getPassword(id) !== undefined);
-}
-
-export function lockAllDocuments(library: Library): void {
-  for (const documentId of listUnlockedIds(library)) void lockDocument(library, documentId);
-}
-
 /** Hides unlocked documents in the app switcher, and expires them after time in the background. */
 export function useBackgroundLock(): BackgroundLock {
   const { library, platform } = useServices();
@@ -34,7 +22,7 @@ export function useBackgroundLock(): BackgroundLock {
   const [expiredIds, setExpiredIds] = useState<readonly string[]>([]);
   const hasUnlockedDocument = useSyncExternalStore(
     useCallback((listener) => library.passwords.addListener(listener), [library]),
-    () => listUnlockedIds(library).length > 0,
+    () => library.passwords.listDocumentIds().length > 0,
   );
 
   useEffect(
@@ -45,7 +33,7 @@ export function useBackgroundLock(): BackgroundLock {
   useEffect(
     () =>
       library.passwords.addListener(() => {
-        const unlockedIds = listUnlockedIds(library);
+        const unlockedIds = library.passwords.listDocumentIds();
         setExpiredIds((ids) => ids.filter((id) => unlockedIds.includes(id)));
       }),
     [library],
@@ -66,7 +54,7 @@ export function useBackgroundLock(): BackgroundLock {
       backgroundStartMs = null;
       // A negative time means that the clock was set back.
       if (elapsedMs >= 0 && elapsedMs < LOCK_TIMEOUT_MS) return;
-      const unlockedIds = listUnlockedIds(library);
+      const unlockedIds = library.passwords.listDocumentIds();
       if (unlockedIds.length > 0) Keyboard.dismiss();
       setExpiredIds(unlockedIds);
     });
