@@ -12,8 +12,8 @@ const ERROR_NAMES = [
   'ZodError',
 ];
 
-/** Hermes writes `at name (address at bundle:line:column)` for bytecode. */
-const STACK_FRAME = /^ +at ([\w$.]+) \((?!.*InternalBytecode).*:(\d+):(\d+)\)$/gm;
+/** Hermes writes `at name (address at bundle:line:column)` for bytecode. A name can be `?anon_0_`. */
+const STACK_FRAME = /^ +at ([\w$.?]+) \((?!.*InternalBytecode).*:(\d+):(\d+)\)$/gm;
 
 function parseStackFrames({ stack = '', message }: Error): CrashReport['stackFrames'] {
   // The stack starts with the message, which can contain a file name or a document's text.

@@ -98,6 +98,7 @@ test("a Hermes stack keeps its positions, without the container's path", async (
   const error = new TypeError('SECRET');
   error.stack = `TypeError: SECRET
     at savePage (address at /var/containers/SECRET/Paperdesk.app/main.jsbundle:1:4711)
+    at ?anon_0_ (address at index.android.bundle:1:815)
     at tryCallOne (address at InternalBytecode.js:1:1296)
     at forEach (native)`;
 
@@ -106,6 +107,7 @@ test("a Hermes stack keeps its positions, without the container's path", async (
   const [payload] = await collectPayloads();
   expect(payload.Error.StackTrace).toMatchObject([
     { MethodName: 'savePage', LineNumber: 1, ColumnNumber: 4711 },
+    { MethodName: '?anon_0_', LineNumber: 1, ColumnNumber: 815 },
   ]);
   expect(JSON.stringify(payload)).not.toContain('SECRET');
 });

@@ -66,12 +66,15 @@ export function createRaygunCrashReporter(options: RaygunOptions): CrashReporter
   const savedReportFile = new File(Paths.cache, 'crash-report.json');
   let isInitialized = false;
 
+  async function postReport(report: CrashReport): Promise<void> {
+    if (!isInitialized) initializeProvider(options);
+    isInitialized = true;
+    await Raygun.sendError(new Error(report.errorCode), { customData: report });
+  }
+
   return {
     sendReport(report) {
-      if (!options.apiKey) return;
-      if (!isInitialized) initializeProvider(options);
-      isInitialized = true;
-      Raygun.sendError(new Error(report.errorCode), { customData: report }).catch(console.warn);
+      if (options.apiKey) postReport(report).catch(console.warn);
     },
 
     setUncaughtErrorHandler(handler) {
