@@ -13,7 +13,7 @@ import { hasReliableText, isAnchoredIn, splitPageText } from './splitPageText';
 export interface CoveredContent {
   /** From the page's text and annotations. */
   extractedTexts: string[];
-  /** From the pixels of the rectangles that have no text. */
+  /** From the pixels of the rectangles that have little or no text. */
   recognizedTexts: string[];
   imageParts: CoveredImagePart[];
   annotations: PDFDict[];

@@ -7,7 +7,7 @@ import { createTextLayerWriter } from '../ocr/textLayer';
 import { assertPdfSize, type PdfiumDocument } from '../pdfium/openDocument';
 import { assembleRedacted } from './assembleRedacted';
 import { CoveredTerms } from './coveredTerms';
-import { hidesImagePart } from './hiddenCopies';
+import { cropsMarkedContent, hidesImagePart } from './hiddenCopies';
 import { readUnmarkedText } from './hiddenText';
 import type { MarkedPage } from './markedPage';
 import { type CoveredContent, readCoveredContent } from './readCoveredContent';
@@ -81,7 +81,11 @@ export async function redactDocument(
   for (const [pageIndex, page] of pages.entries()) {
     await services.reportProgress(pageIndex, pageCount);
     const markedPage = markedPages.get(pageIndex) ?? { page, pageIndex, rects: [] };
-    if (markedPages.has(pageIndex) || hidesImagePart(source, pageIndex, imageParts)) {
+    const isReplaced =
+      markedPages.has(pageIndex) ||
+      cropsMarkedContent(source, markedPage, [...markedPages.values()]) ||
+      hidesImagePart(source, pageIndex, imageParts);
+    if (isReplaced) {
       await replacePage(markedPage);
     } else {
       const text = await readUnmarkedText(source, markedPage, terms, services.pageRenderer);

@@ -9,6 +9,10 @@ import type { TermMatcher } from './termMatcher';
 const MIN_COVERED_FRACTION = 0.25;
 /** In em from the origin: a point that the ink of nearly every letter and digit surrounds. */
 const ANCHOR_OFFSET: Point = [0.1, 0.3];
+/** In square em. */
+const CHARACTER_AREA = 0.5;
+/** A box that has less text than this fraction of its area can also have pictured words. */
+const MIN_TEXT_FRACTION = 0.15;
 
 /** Locates a character without its outline, which the fonts of some OCR layers leave blank. */
 export function isAnchoredIn(character: PageCharacter, { x, y, width, height }: Rect): boolean {
@@ -96,7 +100,9 @@ export function splitPageText(
 
 /** Returns true if the page's text says what `rect` shows. */
 export function hasReliableText(characters: readonly PageCharacter[], rect: Rect): boolean {
-  return characters.some(
-    (character) => character.hasUnicode && !isWhitespace(character) && isInside(character, [rect]),
-  );
+  const textArea = characters
+    .filter((character) => character.hasUnicode && !isWhitespace(character))
+    .filter((character) => isInside(character, [rect]))
+    .reduce((sum, { fontSize }) => sum + CHARACTER_AREA * fontSize ** 2, 0);
+  return textArea >= MIN_TEXT_FRACTION * rect.width * rect.height;
 }

@@ -11,7 +11,7 @@ import { withDocument } from '../../src/pdfium/openDocument';
 import { TermMatcher } from '../../src/redaction/termMatcher';
 import { verifyRedaction } from '../../src/redaction/verifyRedaction';
 import { pdfium, readSource, transformWithQpdf } from '../support/pdfFiles';
-import { formatStream, formatText, writeRawPdf } from '../support/rawPdf';
+import { formatPage, formatStream, formatText, writeRawPdf } from '../support/rawPdf';
 import { buildLease, redactPdf, REGION, SECRET, services } from './redactPdf';
 
 function formatField(name, value, rect) {
@@ -163,6 +163,37 @@ test('a page is unchanged if it hides only a covered word that the document stil
   const { outputPath } = await redactPdf(await writeRawPdf(lease));
 
   expect(dumpObjects(outputPath)).toContain('the rules');
+});
+
+test('a covered drawing is removed from another page that crops the same content', async () => {
+  const path = '61 248 m 77 259 l 95 249 l S';
+  const lease = buildLease({
+    objects: { 4: formatStream(path), 7: formatPage('/Contents 4 0 R/CropBox[0 0 300 100]') },
+  });
+
+  const { outputPath } = await redactPdf(await writeRawPdf(lease));
+
+  expect(dumpObjects(outputPath)).not.toContain(path);
+});
+
+test('pictured words are covered text even if their region also has a little text', async () => {
+  const region = { pageIndex: 0, rect: { x: 59, y: 100, width: 200, height: 161 } };
+
+  const { matcher } = await redactPdf(await writeRawPdf(buildLease()), [region], {
+    recognizedText: 'Lindqvist',
+  });
+
+  expect(matcher.replaceMatches(`Lindqvist and ${SECRET}`)).toBe('*** and ***');
+});
+
+test('a word that is hyphenated across two covered lines is covered text', async () => {
+  const content = `${formatText('Tenant Lind-')} ${formatText('qvist pays', 236)}`;
+  const lease = buildLease({ objects: { 4: formatStream(content) } });
+  const secondLine = { pageIndex: 0, rect: { x: 19, y: 233, width: 27, height: 12 } };
+
+  const { matcher } = await redactPdf(await writeRawPdf(lease), [REGION, secondLine]);
+
+  expect(matcher.replaceMatches('Ms Lindqvist')).toMatch(/^Ms \*+$/);
 });
 
 test('a protected file stays protected', async () => {
