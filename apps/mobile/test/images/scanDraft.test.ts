@@ -1,5 +1,6 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
+import { generateScene } from '@paperdesk/test-support/documentScenes';
 import { afterAll, expect, test } from 'vitest';
 
 import { addDraftImages } from '../../src/library/images/addDraftImages';
@@ -16,6 +17,8 @@ import { writeSamplePhotos } from './samplePhotos';
 
 const context = setUpTestLibrary();
 const photos = await writeSamplePhotos();
+const scenePath = `${photos.directory}/scene.jpg`;
+writeFileSync(scenePath, (await generateScene(0)).jpeg);
 afterAll(() => rmSync(photos.directory, { recursive: true }));
 
 const scan = {
@@ -65,6 +68,24 @@ test.each(['filter', 'filterAndCrop'])(
     expect(readImageDraft(context.library).images[0].scan).toEqual({ ...scan, filter: 'color' });
   },
 );
+
+test('filterAndCrop keeps the whole image where the user chose it', async () => {
+  await addPhotos(context, [scenePath, photos.red]);
+  await scanImage(0, { scan: { corners: null, filter: 'original' } });
+
+  await scanImage(1, { otherImages: 'filterAndCrop' });
+
+  expect(readImageDraft(context.library).images[0].scan.corners).toBeNull();
+});
+
+test('filterAndCrop crops an image that has only received a filter', async () => {
+  await addPhotos(context, [scenePath, photos.red]);
+  await scanImage(1, { otherImages: 'filter' });
+
+  await scanImage(1, { otherImages: 'filterAndCrop' });
+
+  expect(readImageDraft(context.library).images[0].scan.corners).toHaveLength(4);
+});
 
 test('cancelling a scan of all images changes nothing', async () => {
   await addPhotos(context, [photos.red, photos.green]);

@@ -6,7 +6,7 @@ import { withNewFiles } from '../files';
 import type { Library } from '../library';
 import { editImageDraft, readImageDraft, type DraftImage } from './imageDraft';
 
-/** What happens to the other images. `filterAndCrop` keeps a crop that an image already has. */
+/** What happens to the other images. `filterAndCrop` keeps a proposed or confirmed crop. */
 export type OtherImagesEdit = 'none' | 'filter' | 'filterAndCrop';
 
 interface ScanEdit {
@@ -24,11 +24,16 @@ export function scanDraftImages(
   edit: ScanEdit,
   { signal, onProgress }: CallOptions = {},
 ): Promise<void> {
-  async function chooseSettings({ path, scan }: DraftImage): Promise<ScanSettings> {
+  async function chooseSettings({
+    path,
+    scan,
+    isCropConfirmed,
+  }: DraftImage): Promise<ScanSettings> {
     if (path === edit.imagePath) return edit.scan;
     const { filter } = edit.scan;
     const corners = scan?.corners ?? null;
-    if (corners !== null || edit.otherImages === 'filter') return { filter, corners };
+    const keepsCrop = corners !== null || isCropConfirmed || edit.otherImages === 'filter';
+    if (keepsCrop) return { filter, corners };
     return {
       filter,
       ...(await library.engine.call('detectCorners', { imagePath: path }, { signal })),
@@ -45,7 +50,8 @@ export function scanDraftImages(
       const previewPath = allocatePath('drafts', 'jpeg');
       const params = { imagePath: image.path, scan, outputPath: previewPath };
       const size = await library.engine.call('createImagePreview', params, { signal });
-      updates.set(image.path, { ...size, scan, previewPath });
+      const isCropConfirmed = image.isCropConfirmed || image.path === edit.imagePath;
+      updates.set(image.path, { ...size, scan, previewPath, isCropConfirmed });
       onProgress?.({ completedCount: updates.size, totalCount: images.length });
     }
     throwIfAborted(signal);
