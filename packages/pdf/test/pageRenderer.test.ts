@@ -9,7 +9,7 @@ import { createPageRenderer } from '../src/pdfium/pageRenderer';
 import { saveAsCopy } from '../src/pdfium/saveAsCopy';
 import { fontAssets } from '../src/text/fontAssets';
 import { pdfium } from './support/pdfFiles';
-import { buildPdf, formatPage, formatStream, formatText } from './support/rawPdf';
+import { buildPdf, formatPage, formatPageTree, formatStream, formatText } from './support/rawPdf';
 
 const require = createRequire(import.meta.url);
 const renderer = createPageRenderer(pdfium, (name) => readFile(require.resolve(fontAssets[name])));
@@ -52,7 +52,7 @@ function formatCjkFont(encoding, ordering) {
 }
 
 function formatArialFont(glyphName) {
-  return `/Subtype/TrueType/BaseFont/Arial/Encoding<</BaseEncoding/WinAnsiEncoding/Differences[65/${glyphName}]>>`;
+  return `/Subtype/TrueType/BaseFont/Arial/FirstChar 65/LastChar 66/Widths[600 600]/Encoding<</BaseEncoding/WinAnsiEncoding/Differences[65/${glyphName}]>>`;
 }
 
 test('a page is drawn in RGB order on white', async () => {
@@ -83,13 +83,32 @@ test.each([
   ['Korean', formatCjkFont('UniKS-UCS2-H', 'Korea1'), 'D55C'],
   ['Cyrillic', formatArialFont('afii10024'), '41'],
   ['Czech', formatArialFont('Ccaron'), '41'],
+  ['Hebrew', formatArialFont('afii57676'), '41'],
+  ['Arabic', formatArialFont('uniFEDD'), '41'],
+  ['Thai', formatArialFont('uni0E1B'), '41'],
 ])('%s text without an embedded font is visible', async (_script, fontEntries, hexCode) => {
   const drawnRect = await findDrawnRect({
-    4: formatStream(`BT /F1 50 Tf 100 100 Td <${hexCode}> Tj ET`),
+    4: formatStream(`BT /F1 50 Tf 100 100 Td <${hexCode.repeat(2)}> Tj ET`),
     5: `<</Font<</F1<</Type/Font${fontEntries}>>>>>>`,
   });
 
   expect(drawnRect?.height).toBeGreaterThan(30);
+});
+
+test('pages that use one missing font for different scripts are each visible', async () => {
+  const document = openObjects({
+    2: formatPageTree('3 0 R 7 0 R', 2),
+    4: formatStream(formatText('AA')),
+    5: `<</Font<</F1<</Type/Font${formatArialFont('afii57676/afii10024')}>>>>>>`,
+    7: formatPage('/Contents 8 0 R'),
+    8: formatStream(formatText('BB')),
+  });
+
+  const bitmaps = await Promise.all(
+    [0, 1, 0].map((pageIndex) => renderBitmap(document, { pageIndex })),
+  );
+
+  expect(bitmaps.map(({ data }) => data.some((value) => value < 128))).toEqual([true, true, true]);
 });
 
 test('Helvetica in an annotation is not replaced by the fallback font', async () => {
@@ -110,6 +129,8 @@ test.each([
   '/Subtype/Line/L[100 100 200 140]',
   '/Subtype/Polygon/Vertices[100 100 150 140 200 100]',
   '/Subtype/Ink/InkList[[100 100 200 140]]',
+  '/Subtype/Ink/InkList[[10 200 60 240]]',
+  '/Subtype/Ink/InkList[[100 120 200 120]]',
   '/Subtype/Widget/FT/Tx/T(name)/V(Value)',
 ])('the annotation %s is drawn without an appearance stream', async (entries) => {
   const drawnRect = await findDrawnRect({ 3: formatAnnotatedPage(entries) });

@@ -1,8 +1,9 @@
 import type { EmbeddableImage } from '@paperdesk/pdf/images/sourceImage';
 import type { PageBitmap } from '@paperdesk/pdf/pdfium/pageRenderer';
 
+import { withBitmap } from './decodeImage';
 import { encodeJpeg } from './encodeJpeg';
-import { encodeLossless } from './encodeLossless';
+import { deflateStream, encodeLossless } from './encodeLossless';
 
 const JPG_QUALITY = 85;
 /** In text and drawings, at least this fraction of the pixels equal the one to their left. */
@@ -32,8 +33,7 @@ async function encodeGray({ pixels, width, height }: PageBitmap): Promise<Embedd
       rows[index + y + 1] = pixels[4 * index] ?? 0;
     }
   }
-  const deflatedRows = new Blob([rows]).stream().pipeThrough(new CompressionStream('deflate'));
-  const chunks = [new Uint8Array(await new Response(deflatedRows).arrayBuffer())];
+  const chunks = [await deflateStream(new Blob([rows]).stream())];
   return { width, height, compression: 'png', chunks, bitsPerComponent: 8, componentCount: 1 };
 }
 
@@ -43,11 +43,9 @@ export async function encodePageBitmap(page: PageBitmap): Promise<EmbeddableImag
   const { isFlat, isGray } = classifyPixels(page);
   if (isFlat && isGray) return encodeGray(page);
   const bitmap = await createImageBitmap(new ImageData(page.pixels.slice(), width, height));
-  try {
-    if (isFlat) return await encodeLossless(bitmap);
+  return withBitmap(bitmap, async (): Promise<EmbeddableImage> => {
+    if (isFlat) return encodeLossless(bitmap);
     const chunks = [encodeJpeg(bitmap, JPG_QUALITY)];
     return { width, height, compression: 'jpeg', chunks, bitsPerComponent: 8, componentCount: 3 };
-  } finally {
-    bitmap.close();
-  }
+  });
 }

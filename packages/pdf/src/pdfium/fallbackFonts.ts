@@ -18,11 +18,13 @@ const CJK_ASSET_NAMES = new Map<number, FontAssetName>([
  * content is parsed.
  */
 const MISSING_GLYPH_FACE_NAME = 'Helvetica';
-const MISSING_GLYPH_ASSET_NAME: FontAssetName = 'NotoSans.ttf';
 
 export interface FallbackFonts {
-  /** Supplies missing glyphs while `draw` runs. It must draw only content that is already parsed. */
-  withGlyphFallback(draw: () => void): void;
+  /**
+   * Supplies missing glyphs from `assetName` while `draw` runs, and returns true if any was
+   * requested. `draw` must draw only content that is already parsed.
+   */
+  withGlyphFallback(assetName: FontAssetName, draw: () => void): boolean;
   /** True if PDFium has requested a font that is not loaded, so that text is missing. */
   hasMissingFonts(): boolean;
   loadMissingFonts(): Promise<void>;
@@ -37,7 +39,7 @@ export function installFallbackFonts(pdfium: Pdfium, readAsset: ReadAsset): Fall
   /** A font's handle is its index plus 1. */
   const loadedFonts: { assetName: FontAssetName; bytes: Uint8Array }[] = [];
   const missingAssetNames = new Set<FontAssetName>();
-  let isDrawing = false;
+  let glyphFallback: { assetName: FontAssetName; isRequested: boolean } | null = null;
 
   function mapFont(
     _self: number,
@@ -47,9 +49,11 @@ export function installFallbackFonts(pdfium: Pdfium, readAsset: ReadAsset): Fall
     _pitchFamily: number,
     facePointer: number,
   ): number {
-    const isMissingGlyph =
-      isDrawing && runtime.UTF8ToString(facePointer) === MISSING_GLYPH_FACE_NAME;
-    const assetName = isMissingGlyph ? MISSING_GLYPH_ASSET_NAME : CJK_ASSET_NAMES.get(charset);
+    let assetName = CJK_ASSET_NAMES.get(charset);
+    if (glyphFallback && runtime.UTF8ToString(facePointer) === MISSING_GLYPH_FACE_NAME) {
+      glyphFallback.isRequested = true;
+      assetName = glyphFallback.assetName;
+    }
     if (assetName === undefined) return 0;
     const fontHandle = loadedFonts.findIndex((font) => font.assetName === assetName) + 1;
     if (fontHandle === 0) missingAssetNames.add(assetName);
@@ -97,12 +101,13 @@ export function installFallbackFonts(pdfium: Pdfium, readAsset: ReadAsset): Fall
   pdfium.FPDF_SetSystemFontInfo(allocateStruct(pdfium, Object.values(systemFontInfo)));
 
   return {
-    withGlyphFallback(draw) {
-      isDrawing = true;
+    withGlyphFallback(assetName, draw) {
+      glyphFallback = { assetName, isRequested: false };
       try {
         draw();
+        return glyphFallback.isRequested;
       } finally {
-        isDrawing = false;
+        glyphFallback = null;
       }
     },
     hasMissingFonts: () => missingAssetNames.size > 0,

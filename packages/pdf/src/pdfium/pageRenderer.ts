@@ -1,6 +1,8 @@
 import { AppError, getRenderSize, type Rect } from '@paperdesk/contracts';
 
+import type { FontAssetName } from '../text/fontAssets';
 import { hideOtherAnnotations } from './annotationAppearances';
+import { chooseGlyphFont, DEFAULT_GLYPH_FONT } from './chooseGlyphFont';
 import { installFallbackFonts, type ReadAsset } from './fallbackFonts';
 import { openDocument, type PdfiumDocument } from './openDocument';
 import { getPageGeometry } from './pageGeometry';
@@ -93,7 +95,14 @@ function viewBitmap(pdfium: Pdfium, bitmap: number, { width, height }: Viewport)
 export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRenderer {
   const fallbackFonts = installFallbackFonts(pdfium, readAsset);
   const pageLoaders = new WeakMap<PdfiumDocument, PageLoader>();
+  const reopenedDocuments = new WeakMap<PdfiumDocument, PdfiumDocument>();
+  /** PDFium takes all missing glyphs from one font. This is the one that a page last needed. */
+  const glyphFonts = new WeakMap<PdfiumDocument, FontAssetName>();
   let activeLoader: PageLoader | undefined;
+
+  function getGlyphFont(document: PdfiumDocument): FontAssetName {
+    return glyphFonts.get(document) ?? DEFAULT_GLYPH_FONT;
+  }
 
   /** A parsed page holds its decoded images, so only one document keeps one. */
   function activateLoader(document: PdfiumDocument): PageLoader {
@@ -108,6 +117,8 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
   function replaceLoader(document: PdfiumDocument): void {
     const reopenedDocument = openDocument(pdfium, document.bytes, document.password);
     document.addCloseListener(reopenedDocument.close);
+    reopenedDocuments.get(document)?.close();
+    reopenedDocuments.set(document, reopenedDocument);
     pageLoaders.set(document, new PageLoader(reopenedDocument));
   }
 
@@ -115,6 +126,7 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
     const viewport = getViewport(document, options);
     const loader = activateLoader(document);
     const pageHandle = loader.loadPage(options.pageIndex);
+    const glyphFont = getGlyphFont(document);
     const bitmap = createBitmap(pdfium, viewport);
     const drawPage = (pageRect: Viewport['pageRect']): void => {
       pdfium.FPDF_RenderPageBitmap(bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
@@ -126,8 +138,14 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
     try {
       // Annotations are parsed when they are first drawn, which must precede the glyph fallback.
       drawPage(RECT_OUTSIDE_BITMAP);
-      fallbackFonts.withGlyphFallback(() => drawPage(viewport.pageRect));
-      if (!fallbackFonts.hasMissingFonts()) {
+      const lacksGlyphs = fallbackFonts.withGlyphFallback(glyphFont, () =>
+        drawPage(viewport.pageRect),
+      );
+      // PDFium requests the fallback once for each font, and later pages may share that font.
+      if (lacksGlyphs || glyphFonts.has(document)) {
+        glyphFonts.set(document, chooseGlyphFont(pdfium, pageHandle));
+      }
+      if (getGlyphFont(document) === glyphFont && !fallbackFonts.hasMissingFonts()) {
         return consumeBitmap(viewBitmap(pdfium, bitmap, viewport));
       }
     } finally {
@@ -135,7 +153,7 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
       pdfium.FPDFBitmap_Destroy(bitmap);
     }
     replaceLoader(document);
-    await fallbackFonts.loadMissingFonts();
+    if (fallbackFonts.hasMissingFonts()) await fallbackFonts.loadMissingFonts();
     return renderPage(document, options, consumeBitmap);
   };
 
