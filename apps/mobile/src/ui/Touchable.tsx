@@ -32,7 +32,9 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE },
+  // On Android, Gesture Handler passes a touch through a view without a background drawable, to
+  // the page below it. Setting any border width creates that drawable.
+  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, borderWidth: 0 },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { renderHook, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { useBackButton } from '../../src/ui/overlays/useBackButton';
 import { pressBackButton, pressButton } from '../support/actions';
 import { CONFIRMATION, renderOverlays, runUntilCancelled } from './renderOverlays';
 
@@ -32,4 +33,15 @@ test('the back button does not leave the app during a task that cannot be cancel
 
   expect(await screen.findByText('Saving')).toBeVisible();
   expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('the back button closes the top layer after a lower one has rendered again', () => {
+  const closedLayers = [];
+  const bar = renderHook(() => useBackButton(() => closedLayers.push('bar')));
+  renderHook(() => useBackButton(() => closedLayers.push('sheet')));
+  bar.rerender({});
+
+  pressBackButton();
+
+  expect(closedLayers).toEqual(['sheet']);
 });

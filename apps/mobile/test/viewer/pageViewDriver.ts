@@ -1,7 +1,9 @@
 /** Gestures on, and measurements of, the page view of the focused screen. */
 import type { Point } from '@paperdesk/contracts';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import type { ReactTestInstance } from 'react-test-renderer';
 
@@ -54,6 +56,15 @@ export function dragTool(viewportPoints: Point[]) {
 /** A positive `deltaY` scrolls towards the end of the document. */
 export function scrollBy(deltaX: number, deltaY: number) {
   return dragBy(screen.getByTestId('page-viewport'), [-deltaX, -deltaY]);
+}
+
+/** Releases a scroll at `velocityY`, and touches down again before the next frame. */
+export function interruptFling(velocityY: number) {
+  const [scroll] = screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture.toGestureArray();
+  act(() => {
+    fireGestureHandler(scroll, [{ translationX: 0, translationY: 0, velocityX: 0, velocityY }]);
+    scroll.handlers.onTouchesDown();
+  });
 }
 
 export async function pinchBy(scale: number, [x, y]: Point) {

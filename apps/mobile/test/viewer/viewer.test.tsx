@@ -15,6 +15,7 @@ import {
   getDisplayedRect,
   getPageView,
   getViewportPoint,
+  interruptFling,
   pinchBy,
   scrollBy,
   tapViewport,
@@ -64,6 +65,22 @@ describe('scrolling', () => {
 
     expect(await findPageIndicator(2)).toHaveTextContent('2 of 3');
   });
+
+  test.each([
+    { velocityY: 0, isFocused: true },
+    { velocityY: -2000, isFocused: false },
+  ])(
+    'a tap on a field after a release at $velocityY dp/s focuses it: $isFocused',
+    async ({ velocityY, isFocused }) => {
+      await openViewer();
+      await screen.findByRole('button', { name: 'Fill in' });
+      interruptFling(velocityY);
+
+      await tapViewport(getViewportPoint(0, [172, 382], FORM_WIDTH));
+
+      expect(screen.queryByText(/^Field 1 of/) !== null).toBe(isFocused);
+    },
+  );
 
   test('a screen reader can scroll', async () => {
     await openViewer();

@@ -40,6 +40,11 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
     scrollViewRef.current?.scrollToEnd();
   }
 
+  /** The keyboard shrinks the view and an error extends the content. iOS scrolls for neither. */
+  function revealFocusedName(): void {
+    if (nameFieldRef.current?.isFocused()) scrollToOptions();
+  }
+
   function createPdf(): void {
     if (normalizeName(draft.name) === '') {
       scrollToOptions();
@@ -75,10 +80,8 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLayout={() => {
-          // The keyboard shrinks this view, and iOS does not scroll the focused field into it.
-          if (nameFieldRef.current?.isFocused()) scrollToOptions();
-        }}
+        onLayout={revealFocusedName}
+        onContentSizeChange={revealFocusedName}
       >
         <Text variant="caption" color="textMuted">
           {formatCount(pageCount, 'page')}

@@ -1,9 +1,11 @@
 import type { Point } from '@paperdesk/contracts';
 import { extendStroke, traceStroke } from '@paperdesk/geometry';
 import { Skia, type SkPath } from '@shopify/react-native-skia';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { useStableCallback } from './useStableCallback';
 
 /** The functions are worklets with a stable identity. */
 interface LiveStroke<Context> {
@@ -29,14 +31,10 @@ export function useLiveStroke<Context = void>(
   const revision = useSharedValue(0);
   const [committedStrokeId, setCommittedStrokeId] = useState<number | null>(null);
 
-  const latestOnStrokeEnd = useRef(onStrokeEnd);
-  useEffect(() => {
-    latestOnStrokeEnd.current = onStrokeEnd;
-  });
-  const commitStroke = useCallback((strokeId: number, points: Point[], context: Context) => {
-    latestOnStrokeEnd.current(points, context);
+  const commitStroke = useStableCallback((strokeId: number, points: Point[], context: Context) => {
+    onStrokeEnd(points, context);
     setCommittedStrokeId(strokeId);
-  }, []);
+  });
 
   const path = useDerivedValue(() => {
     // The builder is mutable, so `revision` is what subscribes this value to its changes.

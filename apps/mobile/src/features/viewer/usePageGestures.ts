@@ -14,6 +14,7 @@ import {
   createDoubleTapGesture,
   createPinchGesture,
   createScrollGesture,
+  type FlingState,
 } from './viewportGestures';
 
 const MAX_TAP_DISTANCE = 10;
@@ -94,14 +95,19 @@ export function usePageGestures(
   const hasLongPress = onLongPress !== undefined;
   const handleTap = useStableCallback(onTap);
   const handleLongPress = useStableCallback(onLongPress);
+  const flingState = useSharedValue<FlingState>('idle');
 
   return useMemo(() => {
-    const scroll = createScrollGesture(shared, hasTool ? 2 : 1).withRef(scrollGestureRef);
+    const scroll = createScrollGesture(shared, hasTool ? 2 : 1, flingState).withRef(
+      scrollGestureRef,
+    );
     const pinch = createPinchGesture(shared);
     const tap = Gesture.Tap()
       .enabled(hasTap)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(({ x, y }) => {
+        // A touch that stops a fling must not activate the link or check box that is passing by.
+        if (flingState.get() === 'interrupted') return;
         const pagePoint = findPagePoint(shared, [x, y]);
         if (pagePoint) scheduleOnRN(handleTap, pagePoint);
       });
@@ -125,6 +131,7 @@ export function usePageGestures(
   }, [
     shared,
     scrollGestureRef,
+    flingState,
     toolGesture,
     hasTool,
     hasTap,

@@ -6,7 +6,12 @@ import {
   type PinchGesture,
   type TapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, ReduceMotion, withDecay } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  ReduceMotion,
+  withDecay,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { animateViewport, getViewport, setViewport, type SharedViewport } from './sharedViewport';
 import { getOffsetRange, MIN_ZOOM, scrollViewport, zoomViewport } from './viewport';
@@ -16,20 +21,37 @@ export const HANDLE_DRAG_DISTANCE = 2;
 const DOUBLE_TAP_ZOOM = 2.5;
 /** Above this zoom a double tap zooms out. */
 const ZOOM_OUT_THRESHOLD = 1.2;
+/** In dp per second. A slower release leaves no visible momentum. */
+const MIN_FLING_VELOCITY = 100;
+
+/** `interrupted` lasts from the touch that stops a fling until the next touch. */
+export type FlingState = 'idle' | 'running' | 'interrupted';
 
 export type GestureRef = RefObject<GestureType | undefined>;
 
-function createDecay(fingerVelocity: number, clamp: [number, number]): number {
+function createDecay(
+  fingerVelocity: number,
+  clamp: [number, number],
+  flingState?: SharedValue<FlingState>,
+): number {
   'worklet';
   // The system's scroll views keep their momentum under Reduce Motion too.
-  return withDecay({ velocity: -fingerVelocity, clamp, reduceMotion: ReduceMotion.Never });
+  const config = { velocity: -fingerVelocity, clamp, reduceMotion: ReduceMotion.Never };
+  return withDecay(config, () => {
+    if (flingState?.get() === 'running') flingState.set('idle');
+  });
 }
 
-export function createScrollGesture(shared: SharedViewport, minPointerCount: number): PanGesture {
+export function createScrollGesture(
+  shared: SharedViewport,
+  minPointerCount: number,
+  flingState: SharedValue<FlingState>,
+): PanGesture {
   return Gesture.Pan()
     .minPointers(minPointerCount)
     .averageTouches(true)
     .onTouchesDown(() => {
+      flingState.set(flingState.get() === 'running' ? 'interrupted' : 'idle');
       cancelAnimation(shared.zoom);
       cancelAnimation(shared.offsetX);
       cancelAnimation(shared.offsetY);
@@ -42,7 +64,9 @@ export function createScrollGesture(shared: SharedViewport, minPointerCount: num
       const layout = shared.layout.get();
       const { zoom, width, height } = getViewport(shared);
       shared.offsetX.set(createDecay(velocityX, getOffsetRange(layout.width * zoom, width)));
-      shared.offsetY.set(createDecay(velocityY, getOffsetRange(layout.height * zoom, height)));
+      const rangeY = getOffsetRange(layout.height * zoom, height);
+      if (Math.abs(velocityY) > MIN_FLING_VELOCITY) flingState.set('running');
+      shared.offsetY.set(createDecay(velocityY, rangeY, flingState));
     });
 }
 
