@@ -1,16 +1,15 @@
 import type { FieldValues, FormEdit, InputFile } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
-import { getDraftId, type DraftKey } from '../drafts';
+import { getDraftId } from '../drafts';
 import type { Library } from '../library';
 import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';
 import { deleteRow } from '../rowChanges';
+import { getMarksDraftKey } from '../signatures/placedMarks';
 import { getValuesDraftKey, setUnsavedValues } from './unsavedValues';
 
 interface FormSave extends Partial<Omit<FormEdit, 'fieldValues'>> {
   operation: 'fill' | 'sign';
-  /** Another draft that the new file makes obsolete. */
-  draftKey?: DraftKey;
 }
 
 /** A draft can outlive its fields, for example if an earlier version of the file was restored. */
@@ -29,11 +28,12 @@ async function omitStaleValues(
 export async function saveForm(
   library: Library,
   documentId: string,
-  { operation, draftKey, ...additions }: FormSave,
+  { operation, ...additions }: FormSave,
   options?: CallOptions,
 ): Promise<void> {
   const values = library.formValues.getValues(documentId);
-  const draftKeys = [getValuesDraftKey(documentId), ...(draftKey ? [draftKey] : [])];
+  const draftKeys = [getValuesDraftKey(documentId)];
+  if (operation === 'sign') draftKeys.push(getMarksDraftKey(documentId));
   const edit: DocumentEdit = {
     operation,
     async writeFile({ inputFile, outputPath }) {
