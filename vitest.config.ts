@@ -7,11 +7,14 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
     projects: [
       {
         extends: true,
         test: {
           name: 'unit',
+          isolate: false,
+          setupFiles: ['./vitest.setup.ts'],
           include: ['{apps,packages}/*/test/**/*.test.ts'],
           exclude: SEPARATE_SUITES.map((suite) => `**/*.${suite}.test.ts`),
         },
