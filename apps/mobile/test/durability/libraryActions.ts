@@ -1,11 +1,11 @@
 /** Library operations with fixed arguments, for a SimulatedProcess. */
 import { saveAnnotations } from '../../src/library/annotations/saveAnnotations';
+import { saveForm } from '../../src/library/forms/saveForm';
 import { addDraftImages } from '../../src/library/images/addDraftImages';
 import { withStagedFiles } from '../../src/library/images/stagedFiles';
 import { importPdf } from '../../src/library/importPdf';
 import type { Library } from '../../src/library/library';
 import { saveSignature } from '../../src/library/signatures/savedSignatures';
-import { signDocument } from '../../src/library/signatures/signDocument';
 import { serializePdf, type SimulatedPdf } from './simulatedEnginePage';
 import type { SimulatedProcess } from './simulatedProcess';
 
@@ -23,7 +23,7 @@ export function importDocument(app: SimulatedProcess, name: string, pdf: Simulat
 
 export async function signFirstPage(library: Library, documentId: string) {
   const signatures = [{ ...INK, pageIndex: 0, rect: RECT, strokeWidth: 1.5 }];
-  await signDocument(library, documentId, { signatures });
+  await saveForm(library, documentId, { operation: 'sign', signatures });
   return library.store.getRow('documents', documentId);
 }
 

@@ -9,6 +9,7 @@ import { saveImagesToPhotos, shareImages } from '../../../src/library/export/exp
 import { saveDocumentToDevice, shareDocuments } from '../../../src/library/exportDocuments';
 import { printDocument } from '../../../src/library/printDocument';
 import { shareProtectedCopy } from '../../../src/library/protection/documentProtection';
+import { findTextRegions } from '../../../src/library/redaction/findTextRegions';
 import { deleteSignature } from '../../../src/library/signatures/savedSignatures';
 import { PASSWORD, signFirstPage } from '../libraryActions';
 import type { Scenario } from '../scenario';
@@ -35,6 +36,7 @@ const readOnlyScenarios: Scenario[] = [
   { name: 'share images', run: applyToDocument('Lease', shareImages, IMAGE_PLAN) },
   { name: 'save images', run: applyToDocument('Payslip', saveImagesToPhotos, IMAGE_PLAN) },
   { name: 'print', run: applyToDocument('Payslip', printDocument) },
+  { name: 'find text to redact', run: applyToDocument('Lease', findTextRegions, 'rent') },
   { name: 'export a backup', run: ({ library }) => exportBackup(library) },
 ];
 
