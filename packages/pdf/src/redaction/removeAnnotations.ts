@@ -4,6 +4,7 @@ import { getCoveredFraction, intersectRects } from '@paperdesk/geometry';
 
 import { lookupDict, lookupDicts, lookupElements } from '../document/lookup';
 import { lookupNumbers, lookupRect } from '../document/lookupGeometry';
+import { listPathBounds } from './annotationPaths';
 import {
   findValueOwner,
   hasSubtype,
@@ -33,7 +34,10 @@ export function findCoveredAnnotations(page: PDFPage, rects: readonly Rect[]): C
     const annotation = page.doc.context.lookup(entry);
     if (!(annotation instanceof PDFDict)) return [];
     const bounds = lookupRect(annotation, 'Rect');
-    if (!rects.some((rect) => getCoveredFraction(bounds, rect) > 0)) return [];
+    const isCovered = [bounds, ...listPathBounds(annotation)].some((area) =>
+      rects.some((rect) => getCoveredFraction(area, rect) > 0),
+    );
+    if (!isCovered) return [];
     const coversText = rects
       .map((rect) => intersectRects(bounds, rect))
       .some(({ width, height }) => Math.min(width, height) >= MIN_TEXT_OVERLAP);

@@ -46,6 +46,13 @@ function addField(entries, objects = {}) {
   return { ...annotation, catalog: '/AcroForm<</Fields[20 0 R]>>' };
 }
 
+function addMisplacedAnnotation(entries) {
+  return {
+    firstPage: '/Annots[9 0 R]',
+    objects: { 4: formatStream(''), 9: `<<${entries}/Contents(${SECRET})${OTHER_RECT}>>` },
+  };
+}
+
 const namedDestination = {
   ...addAnnotation(`/Subtype/Link/Dest(z.${SECRET})`),
   catalog: `/Names<</Dests<</Names[(rules)[7 0 R/Fit](z.${SECRET})[7 0 R/FitH 77]]>>>>`,
@@ -212,6 +219,12 @@ test.each(
         11: `<</Subtype/Widget/Parent 9 0 R/AS/Off/AP<</N<</Other 4 0 R>>>>${OTHER_RECT}>>`,
       },
     },
+    'covered ink whose /Rect is elsewhere': addMisplacedAnnotation(
+      '/Subtype/Ink/InkList[[61 250 95 250]]',
+    ),
+    'a covered highlight whose /Rect is elsewhere': addMisplacedAnnotation(
+      '/Subtype/Highlight/QuadPoints[61 259 95 259 61 248 95 248]',
+    ),
     'a covered comment and its reply': {
       firstPage: '/Annots[9 0 R 10 0 R]',
       objects: {
