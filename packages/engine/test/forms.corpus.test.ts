@@ -123,6 +123,16 @@ test('a field without /TU gets its label from the XFA template', async () => {
   expect(fields.filter(({ label }) => label === '')).toEqual([]);
 });
 
+test('the labels of the XFA template survive a save', async () => {
+  const inputFile = stageFile('pdf/pdflib-with_xfa_fields.pdf');
+  await engine.call('fillForm', { inputFile, fieldValues: {}, outputPath: 'saved.pdf' });
+
+  const form = await engine.call('readForm', { inputFile: { path: 'saved.pdf' } });
+
+  expect(form.xfaKind).toBe('none');
+  expect(form.fields[6].label).toBe('Your first name and middle initial.');
+});
+
 test('a dynamic XFA form is reported as such', async () => {
   const inputFile = stageFile('pdf/pdfjs-xfa_issue14315.pdf');
 

@@ -1,5 +1,3 @@
-import type { FormField } from '@paperdesk/contracts';
-
 const CONTAINER_NAMES = ['subform', 'subformSet', 'area', 'exclGroup', 'field'];
 /** In order of preference. */
 const LABEL_SELECTORS = ['assist > toolTip', 'assist > speak', 'caption > value'];
@@ -29,16 +27,16 @@ function indexContainers(parent: Element, prefix: string, index: Map<string, Ele
   }
 }
 
-/** Fills in missing labels from the XFA template, which is the only place where IRS forms have them. */
-export function addXfaLabels(fields: readonly FormField[], xmlBytes: Uint8Array): FormField[] {
+/** Parses an XFA template. The result returns the label of a fully qualified field name. */
+export function parseXfaLabels(xmlBytes: Uint8Array): (fieldName: string) => string | undefined {
   // In its own namespace, rich text would become HTML elements, whose styles violate the CSP.
   const text = new TextDecoder().decode(xmlBytes).replaceAll('/1999/xhtml', '/rich-text');
   const xml = new DOMParser().parseFromString(text, 'text/xml');
   const template = xml.querySelector('template > subform')?.parentElement;
   const containers = new Map<string, Element>();
   if (template) indexContainers(template, '', containers);
-  return fields.map((field) => {
-    const container = containers.get(field.name);
-    return { ...field, label: field.label || ((container && readLabel(container)) ?? '') };
-  });
+  return (fieldName) => {
+    const container = containers.get(fieldName);
+    return container && readLabel(container);
+  };
 }

@@ -1,39 +1,37 @@
 import { editDocument } from '@paperdesk/pdf/document/editDocument';
 import { loadDocument } from '@paperdesk/pdf/document/loadDocument';
+import { copyXfaLabels } from '@paperdesk/pdf/forms/copyXfaLabels';
 import { fillForm } from '@paperdesk/pdf/forms/fillForm';
 import { layoutField, listUnsupportedCharacters } from '@paperdesk/pdf/forms/layoutField';
+import { hasForm } from '@paperdesk/pdf/forms/orphanFields';
 import { readForm } from '@paperdesk/pdf/forms/readForm';
-import { readXfaTemplate } from '@paperdesk/pdf/forms/xfa';
 import { convertLayoutToSvgPath } from '@paperdesk/pdf/text/layoutText';
 
-import { addXfaLabels } from '../forms/xfaLabels';
+import { parseXfaLabels } from '../forms/xfaLabels';
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
 import { readPdfSource } from './readPdfSource';
 
-const FORMTYPE_NONE = 0;
-
 export const formHandlers: Handlers<'readForm' | 'fillForm' | 'layoutField'> = {
   async readForm({ inputFile }, context) {
     // Every viewed document is asked for its form, and loading an encrypted one decrypts all of it.
-    const { pdfium, handle } = await context.openDocument(inputFile);
-    if (pdfium.FPDF_GetFormType(handle) === FORMTYPE_NONE) {
+    if (!hasForm(await context.openDocument(inputFile))) {
       return { xfaKind: 'none', fields: [], widgets: [] };
     }
     const { document } = await loadDocument(await readPdfSource(inputFile, context));
-    const form = readForm(document);
-    const template = form.fields.some(({ label }) => label === '') && readXfaTemplate(document);
-    return template ? { ...form, fields: addXfaLabels(form.fields, template) } : form;
+    copyXfaLabels(document, parseXfaLabels);
+    return readForm(document);
   },
 
   async fillForm({ inputFile, outputPath, ...edit }, context) {
     const source = await readPdfSource(inputFile, context);
-    const chunks = await editDocument(source, 'additive', (document) =>
-      fillForm(document, edit, {
+    const chunks = await editDocument(source, 'additive', (document) => {
+      copyXfaLabels(document, parseXfaLabels);
+      return fillForm(document, edit, {
         loadFont: (assetName) => loadFont(assetName, context),
         reportProgress: (...counts) => context.reportProgress(...counts),
-      }),
-    );
+      });
+    });
     return { sizeBytes: await context.writeFile(outputPath, chunks) };
   },
 

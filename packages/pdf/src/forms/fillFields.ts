@@ -4,7 +4,9 @@ import { AppError, getErrorCode, type FieldValue, type FieldValues } from '@pape
 import { lookupValue } from '../document/lookup';
 import type { LoadFont } from '../text/fonts';
 import { AppearanceWriter } from './appearanceWriter';
+import { describeField } from './describeField';
 import { getFormDict } from './fieldEntries';
+import type { StoredWidget } from './pageWidgets';
 import { parseFieldValue } from './parseFieldValue';
 import type { StoredField } from './readForm';
 import { writeFieldValue } from './writeFieldValue';
@@ -22,13 +24,18 @@ function parseFieldValues(
   return new Map(entries);
 }
 
-/** A stored value that cannot be drawn is left without an appearance, so readers generate one. */
-async function refreshAppearances(writer: AppearanceWriter, stored: StoredField): Promise<void> {
+/**
+ * Draws the widget's own stored value: in concatenated forms, fields with one name differ in value.
+ * A value that cannot be drawn is left without an appearance, so readers generate one.
+ */
+async function refreshAppearance(writer: AppearanceWriter, stored: StoredWidget): Promise<void> {
+  const field = describeField(stored.fieldAncestry, [stored]);
+  if (field === undefined || field.type === 'signature') return;
   try {
-    await writer.writeAppearances(stored, stored.field.value);
+    await writer.writeAppearances({ field, widgets: [stored] }, field.value);
   } catch (error) {
     if (!['unsupported_character', 'limit_exceeded'].includes(getErrorCode(error))) throw error;
-    for (const { dict } of stored.widgets) dict.delete(PDFName.of('AP'));
+    stored.dict.delete(PDFName.of('AP'));
   }
 }
 
@@ -51,10 +58,8 @@ export async function fillFields(
   const formDict = getFormDict(document);
   if (lookupValue(formDict, 'NeedAppearances') === PDFBool.True) {
     formDict?.delete(PDFName.of('NeedAppearances'));
-    for (const stored of fields) {
-      if (values.has(stored) || stored.field.type === 'signature') continue;
-      await refreshAppearances(writer, stored);
-    }
+    const otherWidgets = fields.flatMap((stored) => (values.has(stored) ? [] : stored.widgets));
+    for (const stored of otherWidgets) await refreshAppearance(writer, stored);
   }
   writer.embedFonts();
 }

@@ -4,8 +4,9 @@ import { getDistanceToRect, getRectCenter } from '@paperdesk/geometry';
 
 import { drawAnnotations, type DrawOptions } from '../annotations/drawAnnotations';
 import { drawSignatures } from '../signatures/drawSignatures';
-import { findNumber, listAncestry } from './fieldEntries';
+import { findNumber } from './fieldEntries';
 import { fillFields } from './fillFields';
+import { registerOrphanFields } from './orphanFields';
 import { listFields, type StoredField } from './readForm';
 import { removeXfa } from './xfa';
 
@@ -25,8 +26,8 @@ function makeReadOnly(fields: readonly StoredField[], signatures: SignaturePlace
   for (const stored of fields) {
     const isSigned = signatures.some((signature) => containsSignature(stored, signature));
     if (stored.field.type === 'signature' && !isSigned) continue;
-    for (const { dict, fieldDict } of stored.widgets) {
-      const flags = findNumber([...listAncestry(fieldDict), dict], 'Ff') ?? 0;
+    for (const { dict, fieldDict, fieldAncestry } of stored.widgets) {
+      const flags = findNumber(fieldAncestry, 'Ff') ?? 0;
       const readOnlyFlags = PDFNumber.of(flags | AcroFieldFlags.ReadOnly);
       fieldDict.set(key, readOnlyFlags);
       if (dict.has(key)) dict.set(key, readOnlyFlags);
@@ -46,6 +47,7 @@ export async function fillForm(
   removeXfa(document);
   if (Object.keys(fieldValues).length > 0 || makesReadOnly) {
     const fields = listFields(document);
+    registerOrphanFields(document, fields);
     await fillFields(document, fields, fieldValues, options.loadFont);
     if (makesReadOnly) makeReadOnly(fields, signatures);
   }

@@ -5,7 +5,13 @@ import { getCoveredFraction, getPdfToDisplayMatrix, transformRect } from '@paper
 import { lookupDicts, lookupValue } from '../document/lookup';
 import { lookupRect } from '../document/lookupGeometry';
 import { readPageGeometry } from '../document/pages';
-import { decodeText, findNumber, getQualifiedName, listAncestry } from './fieldEntries';
+import {
+  decodeText,
+  findNumber,
+  getQualifiedName,
+  listAncestry,
+  type Ancestry,
+} from './fieldEntries';
 import { readWidgetStyle } from './widgetStyle';
 
 /** Widgets whose leading edges are this close, in points, are in one row or column. */
@@ -18,6 +24,8 @@ export interface StoredWidget {
   dict: PDFDict;
   /** The terminal field, which is `dict` itself if the two are merged. */
   fieldDict: PDFDict;
+  /** `fieldDict` and its parents, then `dict`, in which some producers put field entries. */
+  fieldAncestry: Ancestry;
   isVisible: boolean;
 }
 
@@ -55,7 +63,7 @@ function sortByTabOrder(widgets: StoredWidget[], page: PDFPage): StoredWidget[] 
 export function listPageWidgets(
   page: PDFPage,
   pageIndex: number,
-  formDict: PDFDict,
+  formDict: PDFDict | undefined,
 ): StoredWidget[] {
   const { cropBox } = readPageGeometry(page);
   const widgets = lookupDicts(page.node, 'Annots').flatMap((dict, annotationIndex) => {
@@ -73,7 +81,8 @@ export function listPageWidgets(
     };
     const isHidden = ((findNumber([dict], 'F') ?? 0) & HIDDEN_FLAGS) !== 0;
     const isVisible = !isHidden && getCoveredFraction(widget.rect, cropBox) > 0;
-    return { widget, dict, fieldDict, isVisible };
+    const fieldAncestry = [...new Set([...listAncestry(fieldDict), dict])];
+    return { widget, dict, fieldDict, fieldAncestry, isVisible };
   });
   return sortByTabOrder(widgets, page);
 }

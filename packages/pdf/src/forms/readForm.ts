@@ -2,10 +2,9 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { Form, FormField } from '@paperdesk/contracts';
 
-import { lookupElements } from '../document/lookup';
 import { addOptionValues } from './buttonStates';
 import { describeField } from './describeField';
-import { decodeText, findEntry, getFormDict, listAncestry } from './fieldEntries';
+import { decodeText, findEntry, getFormDict } from './fieldEntries';
 import { listPageWidgets, type StoredWidget } from './pageWidgets';
 import { getXfaKind } from './xfa';
 
@@ -17,7 +16,6 @@ export interface StoredField {
 
 function listWidgets(document: PDFDocument): StoredWidget[] {
   const formDict = getFormDict(document);
-  if (formDict === undefined || lookupElements(formDict, 'Fields').length === 0) return [];
   return document.getPages().flatMap((page, index) => listPageWidgets(page, index, formDict));
 }
 
@@ -29,12 +27,10 @@ function groupByField(allWidgets: readonly StoredWidget[]): StoredField[] {
     else groups.set(stored.widget.fieldName, [stored]);
   }
   return [...groups.values()].flatMap((group) => {
-    const [{ dict, fieldDict }] = group;
-    // Some producers put field entries in the widget.
-    const ancestry = [...new Set([...listAncestry(fieldDict), dict])];
-    const isButton = decodeText(findEntry(ancestry, 'FT')) === 'Btn';
+    const [{ fieldAncestry }] = group;
+    const isButton = decodeText(findEntry(fieldAncestry, 'FT')) === 'Btn';
     const widgets = isButton ? addOptionValues(group) : group;
-    const field = describeField(ancestry, widgets);
+    const field = describeField(fieldAncestry, widgets);
     return field ? { field, widgets } : [];
   });
 }

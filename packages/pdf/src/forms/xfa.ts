@@ -3,8 +3,8 @@ import { PDFBool, PDFName, PDFRawStream, type PDFDocument } from '@cantoo/pdf-li
 import { AppError, type Form } from '@paperdesk/contracts';
 
 import { decodeStream } from '../document/decodeStream';
-import { lookupDict, lookupElements, lookupValue } from '../document/lookup';
-import { decodeText, getFormDict } from './fieldEntries';
+import { isPdfString, lookupDict, lookupElements, lookupValue } from '../document/lookup';
+import { getFormDict } from './fieldEntries';
 
 export function getXfaKind(document: PDFDocument): Form['xfaKind'] {
   const formDict = getFormDict(document);
@@ -18,7 +18,10 @@ export function readXfaTemplate(document: PDFDocument): Uint8Array | undefined {
   const elements = lookupElements(getFormDict(document), 'XFA').map((element) =>
     document.context.lookup(element),
   );
-  const stream = elements[elements.findIndex((element) => decodeText(element) === 'template') + 1];
+  const nameIndex = elements.findIndex(
+    (element) => isPdfString(element) && element.decodeText() === 'template',
+  );
+  const stream = elements[nameIndex + 1];
   return stream instanceof PDFRawStream ? decodeStream(stream) : undefined;
 }
 

@@ -6,8 +6,10 @@ import { extractText } from '@paperdesk/test-support/poppler';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
 import { describe, expect, test } from 'vitest';
 
+import { hasForm } from '../../src/forms/orphanFields';
+import { withRawPdf } from '../reading/readPdf';
 import { SIGNATURE, transformWithQpdf, writePdf } from '../support/pdfFiles';
-import { formatStream } from '../support/rawPdf';
+import { buildPdf, formatPage, formatStream, writeRawPdf } from '../support/rawPdf';
 import { createForm, fillPdf, readPdfForm } from './fillPdf';
 
 const formPath = await writePdf('');
@@ -37,6 +39,19 @@ describe('readForm', () => {
     { name: 'Signature', type: 'signature', value: false },
   ])('describes $name', async (expected) => {
     expect(await readField(formPath, expected.name)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['a UTF-8 string', '/FT/Tx/V<EFBBBF5A6FC3AB>'],
+    ['a text stream', '/FT/Tx/V 7 0 R'],
+    ['a UTF-8 name', '/FT/Btn/Ff 32768/AS/Zo#C3#AB/AP<</N<</Zo#C3#AB 4 0 R>>>>'],
+    ['a Latin-1 name', '/FT/Btn/Ff 32768/AS/Zo#EB/AP<</N<</Zo#EB 4 0 R>>>>'],
+  ])('decodes a value that is %s', async (_name, entries) => {
+    const objects = { 7: formatStream('Zoë') };
+
+    const pdfPath = await createForm([`/T(a)/Rect[10 10 200 30]${entries}`], { objects });
+
+    expect(await readField(pdfPath, 'a')).toMatchObject({ value: 'Zoë' });
   });
 
   test.each([
@@ -116,6 +131,14 @@ describe('fillForm', () => {
     expect(extractText(await fillPdf(inputPath, { a: 'Ada' })).match(/Ada/g)).toHaveLength(2);
   });
 
+  test('clearing /NeedAppearances keeps the values of fields that share a name', async () => {
+    const copies = ['/V(Ada)/Rect[10 210 200 230]', '/V(Grace)/Rect[10 110 200 130]'];
+    const widgets = [...copies.map((entries) => `/FT/Tx/T(b)${entries}`), TEXT_WIDGET];
+    const inputPath = await createForm(widgets, { form: '/NeedAppearances true' });
+
+    expect(extractText(await fillPdf(inputPath, { a: 'Joan' }))).toMatch(/Ada\s+Grace\s+Joan/);
+  });
+
   test('selects one of several radio buttons that have no appearances', async () => {
     const widgets = [10, 40].map((x) => `/Parent 7 0 R/Rect[${x} 10 ${x + 20} 30]`);
     const objects = { 7: '<</FT/Btn/Ff 32768/T(a)/Opt[(Tea)(Coffee)]/Kids[10 0 R 11 0 R]>>' };
@@ -154,4 +177,31 @@ describe('fillForm', () => {
     expect(fields.filter(({ isReadOnly }) => !isReadOnly)).toMatchObject([{ name: 'Signature' }]);
     expect(fields[1]).toMatchObject({ value: '12', isComb: true });
   });
+});
+
+describe.each([
+  ['no /AcroForm', ''],
+  ['empty /Fields', '/AcroForm<</Fields[]>>'],
+])('a widget in a file with %s', (_name, catalogEntries) => {
+  const objects = {
+    1: `<</Type/Catalog/Pages 2 0 R${catalogEntries}>>`,
+    3: formatPage('/Annots[7 0 R]'),
+    7: '<</Subtype/Widget/Parent 8 0 R/Rect[10 10 200 30]>>',
+    8: '<</FT/Tx/T(a)/Kids[7 0 R]>>',
+  };
+
+  test('is detected', () => {
+    expect(withRawPdf(objects, hasForm)).toBe(true);
+  });
+
+  test('takes a value that qpdf reads', async () => {
+    const outputPath = await fillPdf(await writeRawPdf(buildPdf(objects)), { a: 'Ada' });
+
+    expect(getQpdfWarnings(outputPath)).toEqual([]);
+    expect(readValuesWithQpdf(outputPath)).toEqual({ a: 'Ada' });
+  });
+});
+
+test('a file without widgets has no form', () => {
+  expect(withRawPdf({}, hasForm)).toBe(false);
 });
