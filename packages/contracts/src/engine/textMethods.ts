@@ -71,7 +71,7 @@ export const textMethods = {
       matches: z.array(textMatchSchema),
       /** The first page that was not searched. */
       nextPageIndex: pageIndexSchema,
-      /** The number of searched pages that have any text. */
+      /** The number of searched pages that are neither blank nor an unrecognized scan. */
       textPageCount: z.int().nonnegative(),
     }),
   },

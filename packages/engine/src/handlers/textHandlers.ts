@@ -13,21 +13,22 @@ export const textHandlers: Handlers<keyof typeof textMethods> = {
     const document = await context.openDocument(inputFile);
     const endPageIndex = Math.min(params.endPageIndex ?? Infinity, document.pageCount);
     const pattern = createQueryPattern(query);
-    if (pattern === null) return { matches: [], nextPageIndex: endPageIndex, textPageCount: 0 };
 
     const deadline = performance.now() + maxDurationMs;
     const matchesByPage: TextMatch[][] = [];
+    let textPageCount = 0;
     let nextPageIndex = startPageIndex;
     while (nextPageIndex < endPageIndex) {
       const pageIndex = nextPageIndex++;
       // The page tree's /Count can be too high.
       if (!hasPageDictionary(document, pageIndex)) continue;
       const { matches, hasText } = searchPage(document, pageIndex, pattern);
-      if (hasText) matchesByPage.push(matches);
+      matchesByPage.push(matches);
+      if (hasText) textPageCount++;
       if (performance.now() >= deadline) break;
       await context.reportProgress(nextPageIndex - startPageIndex, endPageIndex - startPageIndex);
     }
-    return { matches: matchesByPage.flat(), nextPageIndex, textPageCount: matchesByPage.length };
+    return { matches: matchesByPage.flat(), nextPageIndex, textPageCount };
   },
 
   async readPage({ inputFile, pageIndex }, context) {

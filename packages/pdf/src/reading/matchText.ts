@@ -33,11 +33,11 @@ function createPatternSource(foldedQuery: string): string {
   return patterns.join('') + SYLLABLE_END;
 }
 
-/** Returns the expression that finds `query` in folded text, or null if `query` is blank. */
-export function createQueryPattern(query: string): RegExp | null {
+/** Returns the expression that finds `query` in folded text. A blank `query` matches nothing. */
+export function createQueryPattern(query: string): RegExp {
   const characters = Array.from(query.trim());
   const { text } = foldText(characters);
-  if (text === '' || text === OPTIONAL_HYPHEN) return null;
+  if (text === '' || text === OPTIONAL_HYPHEN) return /(?!)/gu;
   const source = createPatternSource(text);
   if (text.length < MIN_LETTER_SPACED_LENGTH) return new RegExp(source, 'gu');
 

@@ -1,6 +1,7 @@
 import type { Rect, TextMatch } from '@paperdesk/contracts';
 import { getCoveredFraction } from '@paperdesk/geometry';
 
+import { inspectPageText } from '../ocr/inspectPageText';
 import type { PdfiumDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { placeCharacters, readCharacters } from './characters';
@@ -11,18 +12,25 @@ import { getTextDocument } from './textDocument';
 import { withUprightTextPage } from './uprightTextPage';
 
 const MIN_DUPLICATE_OVERLAP = 0.9;
+/** A page with less text may be a scan with only a page number or a watermark. */
+const MAX_SPARSE_TEXT_LENGTH = 200;
+
+interface TextSearch {
+  foldedText: string;
+  matches: TextMatch[];
+}
 
 /** The latest search of a page. */
-interface PageSearch {
-  foldedText: string;
+interface PageSearch extends TextSearch {
   patternSource: string;
-  matches: TextMatch[];
+  /** False for a scan, also if a stamp or a field on it has text. */
+  hasText: boolean;
 }
 
 /** By page index. The text is released with its document. */
 const searchCaches = new WeakMap<PdfiumDocument, Map<number, PageSearch>>();
 
-function searchContent(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
+function searchContent(document: PdfiumDocument, pageIndex: number, pattern: RegExp): TextSearch {
   const { cropBox } = getPageGeometry(document, pageIndex);
   return withUprightTextPage(document, pageIndex, (page) => {
     const characters = readCharacters(page);
@@ -31,15 +39,21 @@ function searchContent(document: PdfiumDocument, pageIndex: number, pattern: Reg
       .map((range) => groupLines(placeCharacters(page, characters, range), cropBox).lines)
       .filter((lines) => lines.length > 0)
       .map((lines) => ({ pageIndex, rects: lines.map(({ rect }) => rect) }));
-    return { foldedText: folded.text, patternSource: pattern.source, matches };
+    return { foldedText: folded.text, matches };
   });
+}
+
+function hasBodyText(document: PdfiumDocument, pageIndex: number, foldedText: string): boolean {
+  if (foldedText.length > MAX_SPARSE_TEXT_LENGTH) return true;
+  return foldedText !== '' && !inspectPageText(document, pageIndex).needsRecognition;
 }
 
 /** PDFium can sort a stamp's text into the line below it, so the page is also searched alone. */
 function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
   const content = searchContent(document, pageIndex, pattern);
+  const hasText = hasBodyText(document, pageIndex, content.foldedText);
   const textDocument = getTextDocument(document, pageIndex);
-  if (textDocument === document) return content;
+  if (textDocument === document) return { ...content, patternSource: pattern.source, hasText };
 
   const flattened = searchContent(textDocument, pageIndex, pattern);
   const contentRects = content.matches.flatMap(({ rects }) => rects);
@@ -50,6 +64,7 @@ function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: Re
   return {
     foldedText: `${content.foldedText}\n${flattened.foldedText}`.trim(),
     patternSource: pattern.source,
+    hasText,
     matches: [...content.matches, ...flattened.matches.filter(({ rects }) => rects.some(isNew))],
   };
 }
@@ -68,11 +83,11 @@ export function searchPage(
 
   let search = cache.get(pageIndex);
   if (search?.foldedText.search(pattern) === -1) {
-    return { matches: [], hasText: search.foldedText !== '' };
+    return { matches: [], hasText: search.hasText };
   }
   if (search?.patternSource !== pattern.source) {
     search = parseAndSearch(document, pageIndex, pattern);
     cache.set(pageIndex, search);
   }
-  return { matches: search.matches, hasText: search.foldedText !== '' };
+  return { matches: search.matches, hasText: search.hasText };
 }

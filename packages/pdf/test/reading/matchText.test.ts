@@ -58,14 +58,14 @@ test.each([
   expect(findMatches(text, query)).toEqual([]);
 });
 
-test.each(['', ' \n', '\u200B', '\u0301'])('the query %j has no pattern', (query) => {
-  expect(createQueryPattern(query)).toBeNull();
+test.each(['', ' \n', '\u200B', '\u0301'])('the query %j matches nothing', (query) => {
+  expect(findMatches(`a ${query} b`, query)).toEqual([]);
 });
 
 test.each(['grapheme', 'grapheme-ascii', 'binary'])('any %s string finds itself', (unit) => {
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
-      fc.pre(createQueryPattern(text) !== null);
+      fc.pre(createQueryPattern(text).source !== createQueryPattern('').source);
 
       expect(findMatches(text, text)).not.toEqual([]);
     }),

@@ -11,7 +11,9 @@ import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { describe, expect, test } from 'vitest';
 
 import { getPageGeometry } from '../../src/pdfium/pageGeometry';
+import { createQueryPattern } from '../../src/reading/matchText';
 import { readPage } from '../../src/reading/readPage';
+import { searchPage } from '../../src/reading/searchPage';
 import { flattenText } from '../annotations/flattenPdf';
 import { BIDIRECTIONAL_TEXTS, SAMPLE_TEXTS } from '../annotations/sampleTexts';
 import { buildPdf, formatPage, formatStream, formatText, writeRawPdf } from '../support/rawPdf';
@@ -174,6 +176,23 @@ describe('a form field', () => {
     });
   });
 });
+
+test.each([
+  { imageSize: 300, hasText: false },
+  { imageSize: 30, hasText: true },
+])(
+  'a watermark over an image of $imageSize points gives hasText $hasText',
+  ({ imageSize, hasText }) => {
+    const image = `q ${imageSize} 0 0 ${imageSize} 0 0 cm BI /W 1/H 1/BPC 8/CS/G ID x EI Q`;
+    const objects = { 4: formatStream(`${image} ${formatText('Scanned')}`) };
+
+    const result = withRawPdf(objects, (document) =>
+      searchPage(document, 0, createQueryPattern('scanned')),
+    );
+
+    expect(result).toMatchObject({ hasText, matches: { length: 1 } });
+  },
+);
 
 test('cached text gives each of several queries its own matches', () => {
   const matchCounts = withRawPdf({ 4: formatLines('rent and rental') }, (document) =>

@@ -14,7 +14,7 @@ export interface SearchResults {
   /** The first match from the start page onward, wrapping around at the end. */
   firstMatch: TextMatch | undefined;
   searchedPageCount: number;
-  /** The number of searched pages that have any text. */
+  /** The number of searched pages that are neither blank nor an unrecognized scan. */
   textPageCount: number;
   status: 'searching' | 'complete' | 'truncated';
 }
