@@ -2,7 +2,7 @@ import { readdirSync, statSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 
 /** `effect` is how much of the step is performed before its `outcome`. */
-export const FAULT_KINDS = {
+const FAULT_KINDS = {
   failure: { effect: 'none', outcome: 'reject' },
   partialWriteFailure: { effect: 'partial', outcome: 'reject' },
   failureAfterEffect: { effect: 'full', outcome: 'reject' },

@@ -95,7 +95,7 @@ function createHandlers(rootDirectory: string, appendOutput) {
     compressDocument: (params) => appendMark(params, '+reduced'),
     readForm: () => ({ xfaKind: 'none', fields: [], widgets: [] }),
     fillForm: (params) => appendMark(params, params.signatures ? '+signed' : '+filled'),
-    searchText: () => ({ matches: [], textPageCount: 0 }),
+    searchText: () => ({ matches: [], nextPageIndex: 0, textPageCount: 0 }),
     detectCorners: () => ({ corners: null }),
     encryptDocument: ({ inputFile, newPassword, outputPath }) =>
       writePdf(outputPath, { ...openPdf(inputFile), password: newPassword }),
