@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { devNull } from 'node:os';
+import path from 'node:path';
+
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 
 const EXECUTABLES = {
   'darwin-arm64': 'osx-bin/hermesc',
@@ -18,12 +21,15 @@ export function findHermesSyntaxErrors(code: string) {
   const compilerPath = createRequire(import.meta.url).resolve(
     `hermes-compiler/hermesc/${executable}`,
   );
-  const args = ['-emit-binary', '-O0', '-w', '-out', devNull, '-'];
+  // hermesc renames a temporary file to its output path, which would replace the null device.
+  const outputDirectory = createTemporaryDirectory();
+  const args = ['-emit-binary', '-O0', '-w', '-out', path.join(outputDirectory, 'output.hbc'), '-'];
   const { status, stderr } = spawnSync(compilerPath, args, {
     input: code,
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
+  rmSync(outputDirectory, { recursive: true });
   return status === 0
     ? []
     : (stderr?.match(/error: .*/g) ?? [`hermesc exited with status ${status}`]);
