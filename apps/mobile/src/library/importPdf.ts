@@ -11,6 +11,8 @@ import type { DocumentRow } from './schema';
 export interface StagedFile {
   path: string;
   name: string;
+  /** Set if the picked file could not be read. There is then no file at `path`. */
+  stagingError?: unknown;
 }
 
 /** Rejects with `incorrect_password` unless `password` opens the file. */
@@ -52,6 +54,7 @@ export async function importPdf(
   stagedFile: StagedFile,
   options: ImportOptions,
 ): Promise<DocumentRow> {
+  if (stagedFile.stagingError !== undefined) throw stagedFile.stagingError;
   const id = library.platform.generateUuid();
   const name = getNameFromFileName(stagedFile.name);
   await withNewFiles(library, async (allocatePath) => {

@@ -2,12 +2,14 @@ import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 
-import { MAX_PDF_BYTES } from '@paperdesk/contracts';
+import { AppError, MAX_PDF_BYTES } from '@paperdesk/contracts';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { describe, expect, test, vi } from 'vitest';
 
 import { createDocument, createDocuments } from '../../src/library/createDocuments';
+import { withStagedFiles } from '../../src/library/images/stagedFiles';
+import { importPdf } from '../../src/library/importPdf';
 import { putRow } from '../../src/library/rowChanges';
 import { DEFAULT_PDF_PATH, PASSWORD, setUpTestLibrary } from './testLibrary';
 
@@ -85,6 +87,17 @@ describe('importPdf', () => {
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' });
     expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
+  test('gives unavailable_file, not storage_full, for an unavailable file among several', async () => {
+    const { library, platform, device } = context;
+    const pickedFiles = await device.createPickedFiles([DEFAULT_PDF_PATH, DEFAULT_PDF_PATH]);
+    const error = new AppError('unavailable_file', 'the provider is offline');
+    vi.spyOn(platform.fileSystem, 'importFile').mockRejectedValueOnce(error);
+
+    const result = withStagedFiles(library, pickedFiles, ([file]) => importPdf(library, file, {}));
+
+    await expect(result).rejects.toBe(error);
   });
 
   test.each(['moveFile', 'writeFile'])('gives storage_full if %s fails', async (methodName) => {
