@@ -9,8 +9,8 @@ export function dumpSearchableObjects(
   options: { password?: string } = {},
 ): string {
   return dumpObjects(pdfPath, options)
-    .replaceAll(/<([\da-f]+)>/gi, (_, digits: string) =>
-      Buffer.from(digits, 'hex').toString('latin1'),
+    .replaceAll(/<([\da-f\s]+)>/gi, (_, digits: string) =>
+      Buffer.from(digits.replaceAll(/\s/g, ''), 'hex').toString('latin1'),
     )
     .replaceAll('\0', '')
     .toLowerCase();

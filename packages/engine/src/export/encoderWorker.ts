@@ -1,12 +1,11 @@
 /** The entry point of the worker that encodes pixels as an image file, one request at a time. */
 import type { PageBitmap } from '@paperdesk/pdf/pdfium/pageRenderer';
+import type { WorkerResponse } from '../workerClient';
 
 export interface EncoderRequest {
   bitmap: PageBitmap;
   options: ImageEncodeOptions;
 }
-
-export type EncoderResponse = { fileBuffer: ArrayBuffer } | { errorMessage: string };
 
 /** iOS frees a discarded canvas late, so the worker resizes a single one. */
 const canvas = new OffscreenCanvas(0, 0);
@@ -21,11 +20,15 @@ async function encodeBitmap({ bitmap, options }: EncoderRequest): Promise<ArrayB
   return (await canvas.convertToBlob(options)).arrayBuffer();
 }
 
+function sendResponse(response: WorkerResponse<ArrayBuffer>, transfer: ArrayBuffer[] = []): void {
+  self.postMessage(response, { transfer });
+}
+
 self.onmessage = async ({ data: request }: MessageEvent<EncoderRequest>) => {
   try {
     const fileBuffer = await encodeBitmap(request);
-    self.postMessage({ fileBuffer } satisfies EncoderResponse, { transfer: [fileBuffer] });
+    sendResponse({ type: 'result', result: fileBuffer }, [fileBuffer]);
   } catch (error) {
-    self.postMessage({ errorMessage: String(error) } satisfies EncoderResponse);
+    sendResponse({ type: 'error', message: String(error) });
   }
 };

@@ -1,25 +1,21 @@
 /** The entry point of the worker that runs Tesseract. It serves one request at a time. */
+import type { WorkerResponse } from '../workerClient';
 import type { GrayImage } from './grayImage';
 import { type RecognizedWord, recognizeImage } from './recognizeImage';
 import { loadTesseract, type ReadLines, type TesseractAssets } from './tesseract';
 
-export interface WorkerRequest {
+export interface OcrRequest {
   image: GrayImage;
   /** Sent with the first request only. */
   assets?: TesseractAssets;
 }
-
-export type WorkerResponse =
-  | { type: 'progress' }
-  | { type: 'result'; words: RecognizedWord[] }
-  | { type: 'error'; message: string };
 
 const PROGRESS_INTERVAL_MS = 250;
 
 let readLines: ReadLines | undefined;
 let lastProgressTime = 0;
 
-function sendResponse(response: WorkerResponse): void {
+function sendResponse(response: WorkerResponse<RecognizedWord[]>): void {
   self.postMessage(response);
 }
 
@@ -29,11 +25,11 @@ function reportProgress(): void {
   sendResponse({ type: 'progress' });
 }
 
-self.onmessage = async ({ data: { image, assets } }: MessageEvent<WorkerRequest>) => {
+self.onmessage = async ({ data: { image, assets } }: MessageEvent<OcrRequest>) => {
   try {
     if (assets) readLines = await loadTesseract(assets, reportProgress);
     if (readLines === undefined) throw new Error('the first request has no assets');
-    sendResponse({ type: 'result', words: recognizeImage(readLines, image) });
+    sendResponse({ type: 'result', result: recognizeImage(readLines, image) });
   } catch (error) {
     sendResponse({ type: 'error', message: String(error) });
   }

@@ -1,9 +1,9 @@
 import type { OcrLanguage } from '@paperdesk/contracts';
 
 import type { RequestContext } from '../requestContext';
-import { startWorker } from '../startWorker';
+import { createWorkerClient } from '../workerClient';
 import type { GrayImage } from './grayImage';
-import type { WorkerRequest, WorkerResponse } from './ocrWorker';
+import type { OcrRequest } from './ocrWorker';
 import type { RecognizedWord } from './recognizeImage';
 
 /** Takes ownership of the samples of `image`. Calls must not overlap. */
@@ -15,26 +15,6 @@ interface RecognizerOptions {
   onProgress(): Promise<void>;
 }
 
-function callWorker(
-  worker: Worker,
-  request: WorkerRequest,
-  onProgress: RecognizerOptions['onProgress'],
-): Promise<RecognizedWord[]> {
-  return new Promise((resolve, reject) => {
-    worker.onmessage = ({ data: response }: MessageEvent<WorkerResponse>) => {
-      if (response.type === 'progress') onProgress().catch(reject);
-      else if (response.type === 'result') resolve(response.words);
-      else reject(new Error(`recognition failed: ${response.message}`));
-    };
-    worker.onerror = (event) => {
-      // By default the error also reaches the page, which treats it as fatal.
-      event.preventDefault();
-      reject(new Error(`the OCR worker failed: ${event.message}`));
-    };
-    worker.postMessage(request, [request.image.samples.buffer]);
-  });
-}
-
 /**
  * Provides a recognizer for the duration of `callback`. Its worker starts with the first image
  * and is terminated at the end, which is the only way to release WebAssembly memory.
@@ -44,18 +24,20 @@ export async function withRecognizer<Result>(
   { language, onProgress }: RecognizerOptions,
   callback: (recognizer: Recognizer) => Promise<Result>,
 ): Promise<Result> {
-  let worker: Worker | undefined;
+  const worker = createWorkerClient<OcrRequest, RecognizedWord[]>('ocrWorker', onProgress);
+  let hasSentAssets = false;
   try {
     return await callback(async (image) => {
-      if (worker) return callWorker(worker, { image }, onProgress);
+      const buffers = [image.samples.buffer];
+      if (hasSentAssets) return worker.sendRequest({ image }, buffers);
       const [wasmBinary, model] = await Promise.all([
         readAsset('tesseract.wasm'),
         readAsset(`tesseract-${language}.model`),
       ]);
-      worker = await startWorker('ocrWorker');
-      return callWorker(worker, { image, assets: { wasmBinary, model } }, onProgress);
+      hasSentAssets = true;
+      return worker.sendRequest({ image, assets: { wasmBinary, model } }, buffers);
     });
   } finally {
-    worker?.terminate();
+    worker.terminate();
   }
 }

@@ -70,9 +70,9 @@ export async function reduceImages(
 }
 
 /**
- * Spends at most `spareBytes` on better versions of the reduced images. Each gets a share in
- * proportion to its reduced size, which measures its detail. Those whose originals are cheapest
- * come first, so what they leave goes to the others.
+ * Distributes at most `spareBytes` over the reduced images, in proportion to their reduced sizes,
+ * which measure their detail. The order is by ascending ratio of original to reduced size, so the
+ * unused bytes of a restored original are available to the later images.
  */
 export async function restoreQuality(
   services: ReducerServices,

@@ -1,8 +1,9 @@
-import { mergeUint8Arrays, PDFDocument, PDFName, PDFObjectCopier } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName, PDFObjectCopier } from '@cantoo/pdf-lib';
 import { MAX_CANVAS_PIXELS } from '@paperdesk/contracts';
 import { limitPixelSize, type Size } from '@paperdesk/geometry';
 
 import { copyStream } from '../document/chunkedStream';
+import { collectBytes } from '../document/collectBytes';
 import { lookupElements } from '../document/lookup';
 import { serializeDocument } from '../document/serializeDocument';
 import type { Bytes } from '../images/imageBytes';
@@ -68,9 +69,7 @@ async function isolateImage({ stream, colorModel }: StoredImage): Promise<Uint8A
   const { node } = document.addPage([100, 100]);
   node.set(PDFName.Resources, context.obj({ XObject: { Image: context.register(image) } }));
   node.set(PDFName.Contents, context.register(context.stream('100 0 0 100 0 0 cm /Image Do')));
-  const chunks: Uint8Array[] = [];
-  for await (const chunk of serializeDocument(document)) chunks.push(chunk);
-  return mergeUint8Arrays(chunks);
+  return collectBytes(serializeDocument(document));
 }
 
 /** PDFium silently skips an image that it cannot decode, which leaves the bitmap transparent. */

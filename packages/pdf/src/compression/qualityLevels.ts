@@ -22,7 +22,7 @@ export const PRESET_LEVELS: Record<QualityPreset, QualityLevel> = {
 /** The lowest level at which small print stays legible. */
 export const LOWEST_LEVEL: QualityLevel = { pixelsPerInch: 100, jpgQuality: 25 };
 
-/** Text survives coarse quantization better than downsampling, so resolution is given up last. */
+/** Downsampling degrades text more than coarse quantization, so resolution is reduced last. */
 const LEVEL_SCALE: QualityLevel[] = [
   LOWEST_LEVEL,
   { pixelsPerInch: 150, jpgQuality: 28 },

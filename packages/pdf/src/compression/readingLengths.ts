@@ -1,6 +1,7 @@
 import type { Size } from '@paperdesk/geometry';
 
 import type { PdfSource } from '../document/loadDocument';
+import { appendToGroup } from '../pages/assemblyInput';
 import { openDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { listPageImages } from '../pdfium/pageImages';
@@ -47,8 +48,7 @@ export async function measureReadingLengths(
       for (const { fingerprint, matrix } of images) {
         const [a, b, c, d] = matrix;
         const size = { width: Math.hypot(a, b), height: Math.hypot(c, d) };
-        if (!placements.has(fingerprint)) placements.set(fingerprint, []);
-        placements.get(fingerprint)?.push({ page: cropBox, size });
+        appendToGroup(placements, fingerprint, { page: cropBox, size });
       }
       await onPageParsed();
     }

@@ -1,8 +1,9 @@
 import { PDFDict, PDFName, type PDFObject } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupElements, lookupValue } from '../document/lookup';
+import { decodeText } from '../document/objectText';
+import { listAncestry } from '../forms/fieldEntries';
 import { listValues, readFormText } from './contentText';
-import { decodeObjectText } from './objectText';
 
 export function hasSubtype(dict: PDFDict, ...subtypes: string[]): boolean {
   return subtypes.some((subtype) => lookupValue(dict, 'Subtype') === PDFName.of(subtype));
@@ -10,18 +11,15 @@ export function hasSubtype(dict: PDFDict, ...subtypes: string[]): boolean {
 
 /** Returns the field that defines the value of `widget`, which can be the widget itself. */
 export function findValueOwner(widget: PDFDict): PDFDict | undefined {
-  // The iteration also visits the ancestors that it adds, each once.
-  const fields = new Set([widget]);
-  for (const field of fields) {
-    if (lookupValue(field, 'V')) return field;
-    fields.add(lookupDict(field, 'Parent') ?? field);
-  }
-  return undefined;
+  return listAncestry(widget).find((field) => lookupValue(field, 'V'));
 }
 
+/** Returns '' for a button, whose value is a name. */
 export function readFieldValue(widget: PDFDict): string {
   return lookupElements(findValueOwner(widget), 'V')
-    .map((element) => decodeObjectText(widget.context.lookup(element)))
+    .map((element) => widget.context.lookup(element))
+    .filter((value) => !(value instanceof PDFName))
+    .map(decodeText)
     .join('\n');
 }
 
@@ -36,7 +34,7 @@ function listAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
 export function readTypedText(annotation: PDFDict): string {
   if (hasSubtype(annotation, 'Widget')) return readFieldValue(annotation);
   const isTextBox = hasSubtype(annotation, 'FreeText');
-  return isTextBox ? decodeObjectText(lookupValue(annotation, 'Contents')) : '';
+  return isTextBox ? decodeText(lookupValue(annotation, 'Contents')) : '';
 }
 
 /** Returns the text that `annotation` can draw on the page, as opposed to a comment on it. */

@@ -1,5 +1,6 @@
-import { mergeUint8Arrays, type PDFDict, type PDFPage } from '@cantoo/pdf-lib';
+import { type PDFDict, type PDFPage } from '@cantoo/pdf-lib';
 
+import { collectBytes } from '../document/collectBytes';
 import { assembleDocument } from '../pages/assembleDocument';
 import type { AssemblyInput } from '../pages/assemblyInput';
 import { moveAnnotations } from './removeAnnotations';
@@ -34,11 +35,9 @@ export async function assembleRedacted(
     return { ...reference, pageIndex: document.getPageCount() - 1, replacedPageIndex: pageIndex };
   });
 
-  const chunks: Uint8Array[] = [];
   const output = await assembleDocument([input], {
     pages,
     editOutput: (assembled) => scrubDocument(assembled, matcher),
   });
-  for await (const chunk of output) chunks.push(chunk);
-  return mergeUint8Arrays(chunks);
+  return collectBytes(output);
 }

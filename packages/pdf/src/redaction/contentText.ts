@@ -13,8 +13,8 @@ import {
 import { skipToken } from '../document/contentTokens';
 import { decodeStream } from '../document/decodeStream';
 import { lookupDict, lookupElements, lookupValue } from '../document/lookup';
+import { decodeText } from '../document/objectText';
 import { getUsedPageResources, getUsedResources } from '../pages/usedResources';
-import { decodeObjectText } from './objectText';
 
 /** A text property of marked content (ISO 32000-2, 14.9.3 to 14.9.5), up to its string. */
 const TAG_TEXT_KEY = /\/(?:Alt|ActualText|E)\s*(?=[(<])/g;
@@ -47,11 +47,12 @@ function decodeContents(roots: readonly (PDFObject | undefined)[]): Uint8Array[]
 function readString(content: Uint8Array, start: number): string {
   if (content[start] === CharCodes.LeftParen) {
     const literal = arrayAsString(content.subarray(start + 1, skipToken(content, start) - 1));
-    return decodeObjectText(PDFString.of(literal));
+    return decodeText(PDFString.of(literal));
   }
   if (content[start] !== CharCodes.LessThan) return '';
-  const digits = arrayAsString(content.subarray(start + 1, skipToken(content, start + 1)));
-  return /^[\da-f]+$/i.test(digits) ? decodeObjectText(PDFHexString.of(digits)) : '';
+  const end = content.indexOf(CharCodes.GreaterThan, start);
+  const digits = arrayAsString(content.subarray(start + 1, end)).replaceAll(/\s/g, '');
+  return /^[\da-f]+$/i.test(digits) ? decodeText(PDFHexString.of(digits)) : '';
 }
 
 function concatenateStrings(content: Uint8Array): string {

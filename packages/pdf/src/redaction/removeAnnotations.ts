@@ -1,4 +1,4 @@
-import { PDFDict, PDFName, type PDFPage } from '@cantoo/pdf-lib';
+import { AnnotationFlags, PDFDict, PDFName, type PDFPage } from '@cantoo/pdf-lib';
 import type { Rect } from '@paperdesk/contracts';
 import { getCoveredFraction, intersectRects } from '@paperdesk/geometry';
 
@@ -14,8 +14,7 @@ import {
 } from './annotationText';
 import type { CoveredTerms } from './coveredTerms';
 
-/** Hidden and NoView (ISO 32000-2, table 167). */
-const UNDISPLAYED_FLAGS = 2 | 32;
+const UNDISPLAYED_FLAGS = AnnotationFlags.Hidden | AnnotationFlags.NoView;
 /** These embed files, whose content cannot be checked. */
 const FILE_SUBTYPES = ['FileAttachment', 'Sound', 'Movie', 'Screen', 'RichMedia', '3D'];
 /** A thinner overlap, in points, is the margin of a box that covers something adjacent. */

@@ -4,6 +4,7 @@ import { getDisplayToPdfMatrix, multiplyMatrices } from '@paperdesk/geometry';
 
 import { LETTER_BOX, lookupInherited } from '../document/pages';
 import { writeImage } from '../images/serializeImagePages';
+import { getEmbeddedSize } from '../images/sizeBudget';
 import type { EmbeddableImage } from '../images/sourceImage';
 import type { TextLayerWriter } from '../ocr/textLayer';
 import type { PdfiumDocument } from '../pdfium/openDocument';
@@ -92,6 +93,6 @@ export async function createReplacementPage(
   return {
     page,
     text: joinCharacters(layerCharacters),
-    sizeBytes: image.chunks.reduce((sum, { length }) => sum + length, 0),
+    sizeBytes: getEmbeddedSize(image),
   };
 }

@@ -1,4 +1,5 @@
 /** Finds covered text in other strings, whatever their case, accents, spacing and punctuation. */
+import { appendToGroup } from '../pages/assemblyInput';
 import { foldText } from '../reading/foldText';
 
 export const REDACTION_MARK = '***';
@@ -61,8 +62,7 @@ export class TermMatcher {
   /** `terms` must be folded. */
   constructor(terms: Iterable<string>) {
     for (const term of [...new Set(terms)].sort((first, second) => second.length - first.length)) {
-      const prefix = term.slice(0, PREFIX_LENGTH);
-      this.termsByPrefix.set(prefix, [...(this.termsByPrefix.get(prefix) ?? []), term]);
+      appendToGroup(this.termsByPrefix, term.slice(0, PREFIX_LENGTH), term);
     }
   }
 

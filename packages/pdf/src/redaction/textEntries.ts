@@ -8,8 +8,8 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { isPdfString, lookupDict } from '../document/lookup';
+import { decodeText } from '../document/objectText';
 import { hasSubtype } from './annotationText';
-import { decodeObjectText } from './objectText';
 
 /** The strings under these keys are operators, dates or font and color data, and not content. */
 const TECHNICAL_KEYS = new Set(
@@ -61,14 +61,14 @@ function hasCustomName(owner: PDFDict, key: PDFName): boolean {
 }
 
 function readText(owner: PDFDict, key: PDFName, value: PDFObject): string | undefined {
-  if (value instanceof PDFName) return hasCustomName(owner, key) ? value.decodeText() : undefined;
+  if (value instanceof PDFName) return hasCustomName(owner, key) ? decodeText(value) : undefined;
   // An XObject or an appearance can have the same key as a text stream.
   const isTextStream =
     value instanceof PDFStream &&
     TEXT_STREAM_KEYS.has(key) &&
     !['Subtype', 'BBox'].some((name) => value.dict.has(PDFName.of(name)));
   if (!isTextStream && !isPdfString(value)) return undefined;
-  const text = decodeObjectText(value);
+  const text = decodeText(value);
   return key === PDFName.of('URI') ? decodePercentEscapes(text) : text;
 }
 
@@ -100,7 +100,7 @@ function* listStateEntries(widget: PDFDict): Generator<TextEntry> {
         states.delete(state);
         if (newState instanceof PDFName) states.set(newState, appearance);
       };
-      yield { owner: widget, key: 'AP', value: state, text: state.decodeText(), replaceValue };
+      yield { owner: widget, key: 'AP', value: state, text: decodeText(state), replaceValue };
     }
   }
 }

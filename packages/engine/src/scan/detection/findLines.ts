@@ -11,7 +11,7 @@ const INLIER_DISTANCE_PIXELS = 2;
 const MIN_VOTES = 12;
 const MAX_PEAK_COUNT = 140;
 const MAX_LINE_COUNT = 64;
-/** Keeps wood grain or stripes from using up all the lines. */
+/** Prevents a striped background from exhausting MAX_LINE_COUNT. */
 const MAX_PARALLEL_COUNT = 16;
 const MAX_PARALLEL_SINE = 0.1;
 

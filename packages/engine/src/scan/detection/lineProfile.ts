@@ -15,7 +15,7 @@ export interface LineProfile extends Line {
   getEvidence: GetMean;
 }
 
-/** Paper is rarely flat, so its sides stray this far from a straight line. */
+/** Paper is rarely flat, so its sides deviate this far from a straight line. */
 export const SIDE_TOLERANCE_PIXELS = 2.5;
 const SAMPLE_DISTANCE_PIXELS = 4;
 /** The evidence of an edge whose outer side is the whiter one, relative to the opposite case. */

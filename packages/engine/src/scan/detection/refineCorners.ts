@@ -7,7 +7,7 @@ import type { Outline, Side } from './findOutline';
 import { findInliers, fitLine, getPosition, intersectLines, type Line } from './line';
 import { SIDE_TOLERANCE_PIXELS } from './lineProfile';
 
-/** Keeps a sliver of the table out of the result. */
+/** Excludes the edge pixels, which are blended with the background. */
 const INSET_PIXELS = 0.8;
 /** Fractions of a side are measured from the corner that is being refined. */
 const END_FRACTION = 0.3;
