@@ -5,7 +5,7 @@ import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { startTestServer } from './support/client';
-import { countAccepted, postWithoutFile } from './support/rateLimitRequests';
+import { countAcceptedRequests, postWithoutFile } from './support/rateLimitRequests';
 
 const { REDIS_URL } = process.env;
 if (!REDIS_URL) throw new Error('REDIS_URL must name a running Redis server');
@@ -15,7 +15,7 @@ test('two replicas share the limit of an install id', async () => {
   const replicas = [await startTestServer({ environment }), await startTestServer({ environment })];
   const headers = { 'X-Install-Id': randomUUID() };
 
-  const acceptedCount = await countAccepted(40, (index) =>
+  const acceptedCount = await countAcceptedRequests(40, (index) =>
     postWithoutFile(replicas[index % 2], headers),
   );
 
@@ -29,7 +29,7 @@ test('a replica counts requests itself while Redis is unavailable', async () => 
   const environment = { REDIS_URL: `redis://127.0.0.1:${failingRedis.address().port}` };
   const server = await startTestServer({ environment });
 
-  const acceptedCount = await countAccepted(40, () =>
+  const acceptedCount = await countAcceptedRequests(40, () =>
     postWithoutFile(server, { 'X-Install-Id': 'install' }),
   );
 

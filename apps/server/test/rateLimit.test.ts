@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { readFailure, setUpServer, startTestServer } from './support/client';
-import { countAccepted, postWithoutFile } from './support/rateLimitRequests';
+import { countAcceptedRequests, postWithoutFile } from './support/rateLimitRequests';
 
 describe('behind a trusted proxy', () => {
   const server = setUpServer({
@@ -10,7 +10,7 @@ describe('behind a trusted proxy', () => {
 
   test('the 31st request of an install id gets 429 with the remaining time', async () => {
     const headers = { 'X-Install-Id': 'install', 'X-Forwarded-For': '192.0.2.1' };
-    expect(await countAccepted(30, () => postWithoutFile(server, headers))).toBe(30);
+    expect(await countAcceptedRequests(30, () => postWithoutFile(server, headers))).toBe(30);
 
     const response = await postWithoutFile(server, headers);
 
@@ -24,7 +24,7 @@ describe('behind a trusted proxy', () => {
     ['one IPv6 network', (index) => `2001:db8::${index}`, 40],
     ['separate addresses', (index) => `203.0.113.${index}`, 42],
   ])('limits 42 install ids from %s', async (_source, getAddress, expectedCount) => {
-    const acceptedCount = await countAccepted(42, (index) =>
+    const acceptedCount = await countAcceptedRequests(42, (index) =>
       postWithoutFile(server, { 'X-Forwarded-For': getAddress(index) }),
     );
 
@@ -35,7 +35,7 @@ describe('behind a trusted proxy', () => {
 test('X-Forwarded-For is ignored by default', async () => {
   const server = await startTestServer({ environment: { RATE_LIMIT_PER_IP: '2' } });
 
-  const acceptedCount = await countAccepted(3, (index) =>
+  const acceptedCount = await countAcceptedRequests(3, (index) =>
     postWithoutFile(server, { 'X-Forwarded-For': `192.0.2.${index}` }),
   );
 

@@ -1,6 +1,7 @@
 import type { Library } from './library';
 import { getBaseName } from './paths';
 import { TABLE_NAMES, type Row, type TableName } from './schema';
+import type { LibraryStore } from './store';
 
 const pathGetters: { [T in TableName]?: (row: Row<T>) => readonly string[] } = {
   documents: ({ filePath, thumbnailPath, fallbackFile }) =>
@@ -19,12 +20,16 @@ export function getReferencedPaths<T extends TableName>(
   return row && getPaths ? getPaths(row) : [];
 }
 
+export function listReferencedPaths(store: LibraryStore): string[] {
+  return TABLE_NAMES.flatMap((tableName) =>
+    store.getRows(tableName).flatMap((row) => getReferencedPaths(tableName, row)),
+  );
+}
+
 /** Returns the base names of the files that a row in the database owns, or may own. */
 export function getReferencedNames({ store, unconfirmedChanges }: Library): Set<string> {
   const paths = [
-    ...TABLE_NAMES.flatMap((tableName) =>
-      store.getRows(tableName).flatMap((row) => getReferencedPaths(tableName, row)),
-    ),
+    ...listReferencedPaths(store),
     ...unconfirmedChanges.flatMap(({ tableName, row }) => getReferencedPaths(tableName, row)),
   ];
   return new Set(paths.map(getBaseName));

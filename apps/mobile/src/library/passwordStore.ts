@@ -21,10 +21,10 @@ export class PasswordStore {
   }
 
   /** Returns the function that removes `listener`. */
-  addListener(listener: () => void): () => void {
+  addListener = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
-  }
+  };
 
   private notifyListeners(): void {
     for (const listener of this.listeners) listener();

@@ -1,5 +1,5 @@
 import type { Library } from './library';
-import { DIRECTORIES, getBaseName } from './paths';
+import { changeDirectory } from './paths';
 import type { VersionRow } from './schema';
 
 /** The operations that only add to the pages, and leave their order and geometry as they are. */
@@ -9,5 +9,5 @@ const ADDITIVE_OPERATIONS: VersionRow['operation'][] = ['sign', 'flatten', 'fill
 export function findPathBeforeAdditiveEdit({ store }: Library, documentId: string): string | null {
   const version = store.getDocumentRows('versions', documentId).at(-1);
   if (version === undefined || !ADDITIVE_OPERATIONS.includes(version.operation)) return null;
-  return `${DIRECTORIES.documents}/${getBaseName(version.filePath)}`;
+  return changeDirectory(version.filePath, 'documents');
 }

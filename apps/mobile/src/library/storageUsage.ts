@@ -1,7 +1,6 @@
-import { getReferencedPaths } from './fileReferences';
+import { listReferencedPaths } from './fileReferences';
 import type { Library } from './library';
 import { DATABASE_PATH } from './paths';
-import { TABLE_NAMES } from './schema';
 
 /** A phone reads a file's size on the JavaScript thread, so input is handled between batches. */
 const BATCH_FILE_COUNT = 100;
@@ -14,9 +13,7 @@ export function sumFileSizes(files: readonly { sizeBytes: number }[]): number {
 export async function measureStorageUsage({ store, platform }: Library): Promise<number> {
   const pdfRows = [...store.getRows('documents'), ...store.getRows('versions')];
   const pdfPaths = new Set(pdfRows.map(({ filePath }) => filePath));
-  const referencedPaths = TABLE_NAMES.flatMap((tableName) =>
-    store.getRows(tableName).flatMap((row) => getReferencedPaths(tableName, row)),
-  );
+  const referencedPaths = listReferencedPaths(store);
   const otherPaths = [DATABASE_PATH, ...referencedPaths.filter((path) => !pdfPaths.has(path))];
 
   let totalBytes = sumFileSizes(pdfRows);

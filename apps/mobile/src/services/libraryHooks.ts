@@ -45,11 +45,9 @@ export function useSettings(): Settings {
 export function useInputFile(documentId: string): InputFile | null {
   const { passwords } = useServices().library;
   const { filePath, isProtected } = useRow('documents', documentId) ?? {};
-  const subscribe = useCallback(
-    (listener: () => void) => passwords.addListener(listener),
-    [passwords],
+  const password = useSyncExternalStore(passwords.addListener, () =>
+    passwords.getPassword(documentId),
   );
-  const password = useSyncExternalStore(subscribe, () => passwords.getPassword(documentId));
   return useMemo(() => {
     if (filePath === undefined) return null;
     if (!isProtected) return { path: filePath };

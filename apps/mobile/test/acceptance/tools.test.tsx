@@ -18,9 +18,9 @@ import { formatFileSize } from '../../src/ui/format';
 import { Icon } from '../../src/ui/Icon';
 import { addTestAnnotation } from '../library/addTestAnnotation';
 import { pressButton, pressTab } from '../support/actions';
+import { findFilesContaining } from '../support/findFilesContaining';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
-import { findFilesContaining } from '../tools/findFilesContaining';
 import { openDocument, pressDocument } from '../viewer/viewerActions';
 
 const sourcePath = getFixturePath('linked-form-a.pdf');

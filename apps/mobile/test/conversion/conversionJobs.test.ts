@@ -71,14 +71,20 @@ test('upload progress rises in steps to the total', async () => {
   expect(fractions.at(-1)).toBe(1);
 });
 
-test('the request has the form and the locale', async () => {
+test("Accept-Language has the phone's language and region", async () => {
   context.platform.getLocale = () => ({ languageTag: 'en-US', regionCode: 'DE' });
 
   await runJob();
 
+  expect(server.requests[0].headers['accept-language']).toBe('en-DE');
+});
+
+test('the request posts the kind and the file to /convert', async () => {
+  await runJob();
+
   const [{ url, headers, body }] = server.requests;
   const form = await new Response(body, { headers }).formData();
-  expect([url, headers['accept-language']]).toEqual(['/convert', 'en-DE']);
+  expect(url).toBe('/convert');
   expect([form.get('kind'), form.get('file').name, form.get('file').size]).toEqual([
     'excel',
     'Salaries.xlsx',

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 
 import { listFiles } from '@paperdesk/test-support/temporaryDirectory';
 
-import { getReferencedPaths } from '../../src/library/fileReferences';
+import { listReferencedPaths } from '../../src/library/fileReferences';
 import {
   changeDirectory,
   DATABASE_PATH,
@@ -23,12 +23,6 @@ function listStoredFiles(app: SimulatedProcess) {
   return listFiles(app.resolvePath('')).filter((filePath) => !filePath.startsWith(DATABASE_PATH));
 }
 
-function listReferencedPaths({ library: { store } }: SimulatedProcess) {
-  return TABLE_NAMES.flatMap((name) =>
-    store.getRows(name).flatMap((row) => getReferencedPaths(name, row)),
-  );
-}
-
 /** Until the next start, a version whose move failed is in the documents directory. */
 function readStoredFile(app: SimulatedProcess, filePath: string) {
   const candidates = [filePath, changeDirectory(filePath, 'documents')];
@@ -38,13 +32,13 @@ function readStoredFile(app: SimulatedProcess, filePath: string) {
 /** Throws unless every row has its files and every file has exactly one row. */
 export function assertFilesMatchRows(app: SimulatedProcess) {
   const storedPaths = listStoredFiles(app).filter((filePath) => !isRetainedDatabase(filePath));
-  deepStrictEqual(storedPaths, listReferencedPaths(app).sort());
+  deepStrictEqual(storedPaths, listReferencedPaths(app.library.store).sort());
 }
 
 /** Returns the rows and the bytes of their files, with ids numbered and timestamps removed. */
 export function readState(app: SimulatedProcess) {
   const filePaths = [
-    ...listReferencedPaths(app),
+    ...listReferencedPaths(app.library.store),
     ...listStoredFiles(app).filter(isRetainedDatabase),
   ];
   const state = {

@@ -172,18 +172,25 @@ describe('exporting', () => {
   });
 });
 
-test('refreshThumbnail draws the annotations and keeps the date', async () => {
+test('refreshThumbnail replaces the thumbnail with one that has the annotations', async () => {
   const original = await context.addDocument();
   const originalImage = await decodeImage(context.resolvePath(original.thumbnailPath));
   await context.addAnnotation(original.id);
 
   await refreshThumbnail(context.library, original.id);
 
-  const { thumbnailPath, updatedAt } = getDocument(context.library, original.id);
+  const { thumbnailPath } = getDocument(context.library, original.id);
   const image = await decodeImage(context.resolvePath(thumbnailPath));
   expect(findChangedRect(originalImage, image, 30)).not.toBeNull();
-  expect(updatedAt).toBe(original.updatedAt);
   expect(context.listFiles()).toEqual([original.filePath, thumbnailPath]);
+});
+
+test('refreshThumbnail keeps updatedAt', async () => {
+  const { id, updatedAt } = await context.addDocument();
+
+  await refreshThumbnail(context.library, id);
+
+  expect(getDocument(context.library, id).updatedAt).toBe(updatedAt);
 });
 
 describe('locking', () => {

@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -6,6 +6,7 @@ import type { AnnotationContent } from '@paperdesk/contracts';
 import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
+import { listFiles } from '@paperdesk/test-support/temporaryDirectory';
 import { afterAll, afterEach, beforeAll, beforeEach, vi } from 'vitest';
 
 import type { Library } from '../../src/library/library';
@@ -14,6 +15,7 @@ import { DATABASE_PATH } from '../../src/library/paths';
 import { TABLE_NAMES } from '../../src/library/schema';
 import type { Platform } from '../../src/platform/platform';
 import { FakeDevice } from '../support/fakeDevice';
+import { findFilesContaining } from '../support/findFilesContaining';
 import { createTestPlatform } from '../support/testPlatform';
 import { addTestAnnotation } from './addTestAnnotation';
 import { importTestPdf, type TestPdf } from './importTestPdf';
@@ -21,6 +23,8 @@ import { importTestPdf, type TestPdf } from './importTestPdf';
 /** A form with three pages. */
 export const DEFAULT_PDF_PATH = getFixturePath('linked-form-a.pdf');
 export const PASSWORD = 'abcd1234';
+
+const isEngineFile = (filePath: string) => filePath.startsWith('engine/');
 
 class TestLibrary {
   readonly testDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-library-'));
@@ -63,19 +67,15 @@ class TestLibrary {
 
   /** Returns the sorted, relative paths of all files but the database and the engine's own. */
   listFiles() {
-    return readdirSync(this.documentDirectory, { recursive: true, withFileTypes: true })
-      .filter((entry) => entry.isFile())
-      .map((entry) =>
-        path.relative(this.documentDirectory, path.join(entry.parentPath, entry.name)),
-      )
-      .filter((filePath) => filePath !== DATABASE_PATH && !filePath.startsWith('engine/'))
-      .sort();
+    return listFiles(this.documentDirectory).filter(
+      (filePath) => filePath !== DATABASE_PATH && !isEngineFile(filePath),
+    );
   }
 
   /** Returns the files, the database included, whose bytes contain `text`. */
   findFilesContaining(text: string) {
-    return [DATABASE_PATH, ...this.listFiles()].filter((filePath) =>
-      readFileSync(this.resolvePath(filePath)).includes(text),
+    return findFilesContaining(this.documentDirectory, text).filter(
+      (filePath) => !isEngineFile(filePath),
     );
   }
 

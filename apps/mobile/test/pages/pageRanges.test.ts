@@ -20,6 +20,7 @@ test.each([
   ['4-End', '4-9'],
   ['１～３、５', '1-3, 5'],
   ['\u200F١-٣، ٥', '1-3, 5'],
+  ['१-३, ৫', '1-3, 5'],
   [' , ', ''],
 ])('parsePageRanges reads %j as %j', (text, expected) => {
   const { ranges, errors } = parsePageRanges(text, { pageCount: 9 });

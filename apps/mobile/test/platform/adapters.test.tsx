@@ -54,7 +54,7 @@ describe('device adapters', () => {
     expect(phone.flushedContents).toEqual(expectedContents);
   });
 
-  test('importFile does not blame storage for a file that is not downloaded', async () => {
+  test('importFile gives unavailable_file for a file that is not downloaded', async () => {
     await expect(fileSystem.importFile('content://drive/offline', 'tmp/a')).rejects.toMatchObject({
       code: 'unavailable_file',
     });

@@ -175,11 +175,18 @@ test('a build without an API key sends nothing', async () => {
   expect(await collectPayloads()).toEqual([]);
 });
 
-test('a repeated error is sent once, and a cancellation never', async () => {
+test('a repeated error is sent once', async () => {
   const error = new Error();
   const { reportError } = startProcess();
 
-  for (const value of [error, error, new AppError('cancelled', '')]) reportError(value);
+  reportError(error);
+  reportError(error);
 
   expect(await collectPayloads()).toHaveLength(1);
+});
+
+test('a cancellation is not sent', async () => {
+  startProcess().reportError(new AppError('cancelled', 'signal is aborted'));
+
+  expect(await collectPayloads()).toEqual([]);
 });

@@ -5,7 +5,6 @@ import { getQpdfWarnings, readQpdfJson } from '@paperdesk/test-support/qpdf';
 import { describe, expect, test } from 'vitest';
 
 import { describeConsequences } from '../../src/features/protect/describeConsequences';
-import { getPasswordErrors } from '../../src/features/protect/passwordErrors';
 import { saveDraft } from '../../src/library/drafts';
 import { shareDocuments } from '../../src/library/exportDocuments';
 import { unlockDocument } from '../../src/library/locking';
@@ -16,7 +15,6 @@ import {
 } from '../../src/library/protection/documentProtection';
 import { replaceDocumentFile } from '../../src/library/replaceDocumentFile';
 import { PASSWORD, setUpTestLibrary } from '../library/testLibrary';
-import { findFilesContaining } from './findFilesContaining';
 
 const context = setUpTestLibrary();
 
@@ -37,11 +35,11 @@ async function addUsedDocument() {
 describe('protectDocument', () => {
   test('leaves no readable content in any file, the database included', async () => {
     const documentId = await addUsedDocument();
-    expect(findFilesContaining(context.documentDirectory, 'SECRET')).toHaveLength(3);
+    expect(context.findFilesContaining('SECRET')).toHaveLength(3);
 
     await protectDocument(context.library, documentId, PASSWORD);
 
-    expect(findFilesContaining(context.documentDirectory, 'SECRET')).toEqual([]);
+    expect(context.findFilesContaining('SECRET')).toEqual([]);
   });
 
   test('leaves only the encrypted PDF: no thumbnail, earlier version or share copy', async () => {
@@ -152,15 +150,4 @@ test('describeConsequences names each kind of content that protection makes fina
     '1 earlier version will be deleted.',
     "Changes you haven't saved will be discarded.",
   ]);
-});
-
-test.each([
-  ['abc', 'abc', { password: 'Use at least 4 characters' }],
-  ['a'.repeat(65), 'a'.repeat(65), { password: 'Use at most 64 characters' }],
-  ['abcd', '', { confirmation: 'Enter the password again' }],
-  ['abcd', 'abcd ', { confirmation: "The passwords don't match" }],
-  ['abcd', 'abcd', null],
-  ['caf\u00e9', 'cafe\u0301', null],
-])('getPasswordErrors(%j, %j) returns %j', (password, confirmation, expected) => {
-  expect(getPasswordErrors(password, confirmation)).toEqual(expected);
 });

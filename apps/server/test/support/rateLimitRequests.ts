@@ -10,7 +10,7 @@ export function postWithoutFile(server: RunningServer, headers: Record<string, s
 }
 
 /** Sends `requestCount` requests in turn and returns how many passed the rate limit. */
-export async function countAccepted(
+export async function countAcceptedRequests(
   requestCount: number,
   sendRequest: (requestIndex: number) => Promise<Response>,
 ) {

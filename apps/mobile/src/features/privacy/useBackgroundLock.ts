@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
 import { lockAllDocuments } from '../../library/locking';
@@ -21,7 +21,7 @@ export function useBackgroundLock(): BackgroundLock {
   const [isInBackground, setIsInBackground] = useState(false);
   const [expiredIds, setExpiredIds] = useState<readonly string[]>([]);
   const hasUnlockedDocument = useSyncExternalStore(
-    useCallback((listener) => library.passwords.addListener(listener), [library]),
+    library.passwords.addListener,
     () => library.passwords.listDocumentIds().length > 0,
   );
 

@@ -1,34 +1,28 @@
 import { BYTES_PER_MEGABYTE } from '@paperdesk/contracts';
 
+import { normalizeDigits } from '../normalizeDigits';
+
 const UNIT_BYTES = { KB: BYTES_PER_MEGABYTE / 1000, MB: BYTES_PER_MEGABYTE };
 export type SizeUnit = keyof typeof UNIT_BYTES;
 
 export type TargetSizeError = 'invalid' | 'ambiguous';
 
-/** The zeros of the scripts whose number pads do not type ASCII digits. */
-const DIGIT_ZEROS = [0x0660, 0x06f0, 0x0966, 0x09e6];
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+const THOUSANDS_SPACE = / (?=\d{3})/g;
+const NUMBER_AND_UNIT = /^(\d*[.,]?\d*) *(?:([km])[bo]?)?$/;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-
-function convertDigit(character: string): string {
-  const values = DIGIT_ZEROS.map((zero) => character.charCodeAt(0) - zero);
-  return String(values.find((value) => value >= 0 && value <= 9) ?? character);
-}
 
 /** Accepts a decimal comma or point. A unit in `text` overrides `selectedUnit`. */
 export function parseTargetSize(
   text: string,
   selectedUnit: SizeUnit,
 ): { maxBytes: number } | { error: TargetSizeError } {
-  const asciiText = Array.from(text.normalize('NFKC').replace('\u066b', '.'), convertDigit).join(
-    '',
-  );
-  const match = /^(\d*[.,]?\d*) *(?:([km])[bo]?)?$/.exec(
-    asciiText
-      .trim()
-      .toLowerCase()
-      .replace(/ (?=\d{3})/g, ''),
-  );
-  const [, numberText = '', prefix] = match ?? [];
+  const asciiText = normalizeDigits(text.normalize('NFKC'))
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+    .replace(THOUSANDS_SPACE, '')
+    .trim()
+    .toLowerCase();
+  const [, numberText = '', prefix] = NUMBER_AND_UNIT.exec(asciiText) ?? [];
   const typedUnit = prefix === 'k' ? 'KB' : 'MB';
   const unit = prefix === undefined ? selectedUnit : typedUnit;
 

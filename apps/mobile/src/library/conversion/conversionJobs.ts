@@ -76,7 +76,7 @@ export async function runConversionJob(
     await saveState(library, job, 'uploading');
     return await createDocument(library, newDocument, downloadPdf, { signal });
   } catch (cause) {
-    // `corrupt_file` would blame the user's file for a damaged download.
+    // `corrupt_file` would attribute a damaged download to the input file.
     const error =
       getErrorCode(cause) === 'corrupt_file'
         ? new AppError('conversion_failed', 'the returned PDF is damaged', { cause })

@@ -13,20 +13,21 @@ export async function makeSearchable(
   language: OcrLanguage,
   options?: CallOptions,
 ): Promise<RecognitionCounts> {
-  const noChange = new AppError('cancelled', 'recognizedPageCount is 0');
+  // A rejection of `writeFile` is the only way to abandon an edit.
+  const noTextError = new AppError('cancelled', 'recognizedPageCount is 0');
   let counts: RecognitionCounts = { recognizedPageCount: 0, skippedPageCount: 0 };
   const edit: DocumentEdit = {
     operation: 'recognize',
     async writeFile({ inputFile, outputPath }) {
       const params = { inputFile, language, outputPath };
       counts = await library.engine.call('recognizeText', params, options);
-      if (counts.recognizedPageCount === 0) throw noChange;
+      if (counts.recognizedPageCount === 0) throw noTextError;
     },
   };
   try {
     await replaceDocumentFile(library, documentId, edit, options);
   } catch (error) {
-    if (error !== noChange) throw error;
+    if (error !== noTextError) throw error;
   }
   return counts;
 }

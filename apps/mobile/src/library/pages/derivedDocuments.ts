@@ -13,6 +13,7 @@ import { getDocument } from '../documents';
 import type { Library } from '../library';
 import { appendWithinLimit } from '../names';
 import type { DocumentRow } from '../schema';
+import { sumFileSizes } from '../storageUsage';
 import { collectAnnotations, writePages } from './assembly';
 import type { PageKeys, PagePlan, SourcePage } from './pagePlan';
 import { countRangePages, formatPageRanges, groupIntoRanges, type PageRange } from './pageRanges';
@@ -57,7 +58,7 @@ function createFromPages(
 /** Throws `limit_exceeded`, without reading a file, if the merged document would be too large. */
 export function checkMergeLimits(documents: readonly DocumentRow[]): void {
   const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
-  const sizeBytes = documents.reduce((sum, document) => sum + document.sizeBytes, 0);
+  const sizeBytes = sumFileSizes(documents);
   if (pageCount > MAX_PAGE_COUNT || sizeBytes > MAX_PDF_BYTES) {
     const message = `pageCount ${pageCount} or sizeBytes ${sizeBytes} exceeds its limit`;
     throw new AppError('limit_exceeded', message);

@@ -1,5 +1,7 @@
-/** Arabic, Persian and full-width digits. In each range the code point modulo 16 is the value. */
-const LOCALIZED_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+import { normalizeDigits } from '../normalizeDigits';
+
+export { normalizeDigits };
+
 const DIRECTION_MARKS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 /** Hyphens, dashes, the minus sign, East Asian tildes, ".." and "to". */
 const RANGE_OPERATOR = / *(?:[-\u2010-\u2015\u2212~\u301C]+|\.{2,}|to) */gi;
@@ -22,10 +24,6 @@ export interface ParsedRanges {
   ranges: PageRange[];
   /** `rangeIndex` is an index of `rangeTexts`. */
   errors: { rangeIndex: number; code: RangeErrorCode }[];
-}
-
-export function normalizeDigits(text: string): string {
-  return text.replace(LOCALIZED_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
 function parseRange(text: string, pageCount: number): PageRange | RangeErrorCode {

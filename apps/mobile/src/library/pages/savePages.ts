@@ -1,6 +1,7 @@
 import { AppError } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
+import { createAnnotationRow } from '../annotations/annotationContent';
 import type { Library } from '../library';
 import { getLastPageIndex } from '../readingPositions';
 import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';
@@ -73,12 +74,9 @@ export async function savePages(
     },
     mapAnnotations: (annotations) => [
       ...remapAnnotations(annotations, newPageIndexes),
-      ...collectAnnotations(plan, revisedSource).map((annotation) => ({
-        ...annotation,
-        id: library.platform.generateUuid(),
-        documentId,
-        createdAt: new Date().toISOString(),
-      })),
+      ...collectAnnotations(plan, revisedSource).map((annotation) =>
+        createAnnotationRow(library, documentId, annotation),
+      ),
     ],
     getChanges: () => getDependentChanges(library, documentId, newPageIndexes),
   };
