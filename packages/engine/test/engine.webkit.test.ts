@@ -1,36 +1,20 @@
-import { rmSync } from 'node:fs';
-import path from 'node:path';
-
-import { createEngineClient } from '@paperdesk/mobile/engine/engineClient';
-import { foregroundLifecycle } from '@paperdesk/node-host/engineHost';
-import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { findChangedRect, getMeanDifference } from '@paperdesk/test-support/bitmap';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
 import { writeScannedPdf, writeTextPdf } from '@paperdesk/test-support/scanFixture';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import {
   createQuadrantImage,
   getQuadrantColors,
   QUADRANT_COLORS,
 } from '@paperdesk/test-support/testImages';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { startWebKitTransport } from './support/webkitTransport';
+import { setUpWebKitEngine } from './support/setUpEngine';
 
 const inputFile = { path: 'geometry-matrix.pdf' };
-const rootDirectory = createTemporaryDirectory(inputFile.path);
-const resolvePath = (name) => path.join(rootDirectory, name);
+const { engine, resolvePath } = await setUpWebKitEngine(inputFile.path);
 const originalBitmap = renderWithPoppler(resolvePath(inputFile.path));
-const transport = await startWebKitTransport(rootDirectory);
-const fileSystem = createNodeFileSystem(rootDirectory);
-const engine = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
-
-afterAll(async () => {
-  await transport.close();
-  rmSync(rootDirectory, { recursive: true });
-});
 
 test.each(['png', 'jpg'])('WebKit renders a page as %s', async (imageFormat) => {
   const { imageBase64 } = await engine.call('renderPage', {

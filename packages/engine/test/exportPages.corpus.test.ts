@@ -1,20 +1,12 @@
-import { rmSync, symlinkSync } from 'node:fs';
-import path from 'node:path';
+import { symlinkSync } from 'node:fs';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getCorpusPath, listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { setUpEngine } from './support/setUpEngine';
 
-const rootDirectory = createTemporaryDirectory();
-symlinkSync(getCorpusPath('pdf'), path.join(rootDirectory, 'pdf'), 'junction');
-const engine = await startEngine(rootDirectory);
-
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine();
+symlinkSync(getCorpusPath('pdf'), resolvePath('pdf'), 'junction');
 
 test.each(listCorpusFiles('pdf'))(
   'the first pages of $path are exported with the pixels of renderPage',
@@ -30,7 +22,7 @@ test.each(listCorpusFiles('pdf'))(
     for (const { pageIndex, outputPath } of pages) {
       const { imageBase64 } = await engine.call('renderPage', { ...params, pageIndex });
       const expected = await decodeImage(Buffer.from(imageBase64, 'base64'));
-      const { data } = await decodeImage(path.join(rootDirectory, outputPath));
+      const { data } = await decodeImage(resolvePath(outputPath));
       expect(data.equals(expected.data), `pageIndex ${pageIndex}`).toBe(true);
     }
   },

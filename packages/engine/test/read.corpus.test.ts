@@ -1,22 +1,14 @@
-import { rmSync, symlinkSync } from 'node:fs';
-import path from 'node:path';
+import { symlinkSync } from 'node:fs';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getCorpusPath, listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { getCoarseDifference } from '@paperdesk/test-support/testImages';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { setUpEngine } from './support/setUpEngine';
 
-const rootDirectory = createTemporaryDirectory();
-symlinkSync(getCorpusPath('pdf'), path.join(rootDirectory, 'pdf'), 'junction');
-const engine = await startEngine(rootDirectory);
-
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine();
+symlinkSync(getCorpusPath('pdf'), resolvePath('pdf'), 'junction');
 
 /** This file's later pages show Symbol and ZapfDingbats, which Poppler takes from the system. */
 const LAST_COMPARABLE_PAGE_INDEXES = { 'pdf/pdfjs-standard_fonts.pdf': 11 };

@@ -11,7 +11,7 @@ import {
   drawShadow,
   formatColor,
   getRectQuad,
-  type Project,
+  type ProjectPoint,
 } from './sceneShapes';
 
 const SCENE_KINDS = ['clutter', 'shadow', 'lowContrast', 'perspective'] as const;
@@ -29,13 +29,13 @@ interface DocumentScene {
 }
 
 /** Returns the view of a pinhole camera in which the whole page is visible. */
-function placeCamera(
+function createProjection(
   random: Random,
   [width, height]: Point,
   aspectRatio: number,
   maxTilt: number,
-): Project {
-  const rotate = ([x, y]: Point, angle: number): Point => [
+): ProjectPoint {
+  const rotatePoint = ([x, y]: Point, angle: number): Point => [
     x * Math.cos(angle) - y * Math.sin(angle),
     x * Math.sin(angle) + y * Math.cos(angle),
   ];
@@ -47,17 +47,17 @@ function placeCamera(
   const focalLength = random(0.55, 0.8) * Math.hypot(width, height);
   const distance = focalLength * Math.sqrt(aspectRatio / (random(0.18, 0.7) * width * height));
   const [shiftX, shiftY] = [random(-0.15, 0.15), random(-0.15, 0.15)];
-  const project: Project = (u, v) => {
-    const [deskX, deskY] = rotate([(u - 0.5) * aspectRatio, v - 0.5], roll);
-    const [y, pitchedZ] = rotate([deskY, 0], pitch);
-    const [x, z] = rotate([deskX, pitchedZ], yaw);
+  const projectPoint: ProjectPoint = (u, v) => {
+    const [deskX, deskY] = rotatePoint([(u - 0.5) * aspectRatio, v - 0.5], roll);
+    const [y, pitchedZ] = rotatePoint([deskY, 0], pitch);
+    const [x, z] = rotatePoint([deskX, pitchedZ], yaw);
     const scale = focalLength / Math.max(0.1, distance + z);
     return [width / 2 + (x + shiftX) * scale, height / 2 + (y + shiftY) * scale];
   };
-  const isVisible = getRectQuad(project, 0, 0, 1, 1).every(
+  const isVisible = getRectQuad(projectPoint, 0, 0, 1, 1).every(
     ([x, y]) => Math.min(x, y, width - x, height - y) > 8,
   );
-  return isVisible ? project : placeCamera(random, [width, height], aspectRatio, maxTilt);
+  return isVisible ? projectPoint : createProjection(random, [width, height], aspectRatio, maxTilt);
 }
 
 /** Draws paper whose sides bow slightly. Some sheets have a raised fold across the middle. */
@@ -76,7 +76,7 @@ function drawPaper(random: Random, corners: Quad, color: string): string {
 }
 
 /** Adds defocus, uneven light and sensor noise. */
-async function photographDrawing(
+async function simulateCamera(
   random: Random,
   svg: string,
   [width, height]: Point,
@@ -113,27 +113,32 @@ export async function generateScene(seed: number): Promise<DocumentScene> {
   const size: Point = random(0, 1) < 0.7 ? [720, 960] : [960, 720];
   const [width, height] = size;
   const pageAspectRatio = PAGE_ASPECT_RATIOS[Math.floor(random(0, PAGE_ASPECT_RATIOS.length))] ?? 1;
-  const project = placeCamera(random, size, pageAspectRatio, hasTrait('perspective') ? 0.8 : 0.25);
-  const corners = getRectQuad(project, 0, 0, 1, 1);
+  const projectPoint = createProjection(
+    random,
+    size,
+    pageAspectRatio,
+    hasTrait('perspective') ? 0.8 : 0.25,
+  );
+  const corners = getRectQuad(projectPoint, 0, 0, 1, 1);
   const paperLevel = random(195, 248);
   const deskColor = hasTrait('lowContrast')
     ? formatColor(random, paperLevel - random(8, 28), 5)
     : formatColor(random, random(30, 160), 30);
   const layers = [
     drawDesk(random, deskColor),
-    hasTrait('clutter') ? drawClutter(random, project) : '',
+    hasTrait('clutter') ? drawClutter(random, projectPoint) : '',
     drawPaper(random, corners, formatColor(random, paperLevel, 5)),
-    drawPrint(random, project),
+    drawPrint(random, projectPoint),
     // A pen that lies across one side.
     kind === 'clutter'
-      ? drawPolygon(getRectQuad(project, random(0.7, 0.95), random(0, 1), 0.5, 0.025), '#234')
+      ? drawPolygon(getRectQuad(projectPoint, random(0.7, 0.95), random(0, 1), 0.5, 0.025), '#234')
       : '',
-    hasTrait('shadow') ? drawShadow(random, project) : '',
+    hasTrait('shadow') ? drawShadow(random, projectPoint) : '',
   ];
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${layers.join('')}</svg>`;
   return {
     kind,
-    jpeg: await photographDrawing(random, svg, size),
+    jpeg: await simulateCamera(random, svg, size),
     width,
     height,
     corners,

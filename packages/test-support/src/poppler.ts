@@ -3,7 +3,7 @@ import { runCommand } from './command';
 
 const POINTS_PER_INCH = 72;
 
-function getPageArguments(pageIndex: number): string[] {
+export function getPageArguments(pageIndex: number): string[] {
   const pageNumber = String(pageIndex + 1);
   return ['-f', pageNumber, '-l', pageNumber];
 }

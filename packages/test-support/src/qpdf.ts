@@ -17,6 +17,11 @@ export function getQpdfWarnings(pdfPath: string, options: QpdfOptions = {}): str
   return stderr.split('\n').filter((line) => line.startsWith('WARNING'));
 }
 
+/** Returns the warnings without file names, offsets and object numbers, which a rewrite changes. */
+export function listWarningKinds(pdfPath: string, options: QpdfOptions = {}): string[] {
+  return getQpdfWarnings(pdfPath, options).map((warning) => warning.replace(/^.*: |\d+/g, ''));
+}
+
 /** Returns one top-level key of `qpdf --json`, such as `acroform`, `outlines` or `encrypt`. */
 export function readQpdfJson(pdfPath: string, key: string, options: QpdfOptions = {}): unknown {
   const { stdout } = runQpdf(['--json', `--json-key=${key}`, pdfPath], options);

@@ -4,7 +4,7 @@ import type { Point, Quad } from '@paperdesk/contracts';
 import type { Random } from './random';
 
 /** Maps the plane of the desk, in which the page is the unit square, to pixels. */
-export type Project = (u: number, v: number) => Point;
+export type ProjectPoint = (u: number, v: number) => Point;
 
 function repeatShape(count: number, drawShape: (index: number) => string): string {
   return Array.from({ length: Math.floor(count) }, (_, index) => drawShape(index)).join('');
@@ -15,17 +15,17 @@ export function formatColor(random: Random, level: number, spread: number): stri
 }
 
 export function getRectQuad(
-  project: Project,
+  projectPoint: ProjectPoint,
   u: number,
   v: number,
   width: number,
   height: number,
 ): Quad {
   return [
-    project(u, v),
-    project(u + width, v),
-    project(u + width, v + height),
-    project(u, v + height),
+    projectPoint(u, v),
+    projectPoint(u + width, v),
+    projectPoint(u + width, v + height),
+    projectPoint(u, v + height),
   ];
 }
 
@@ -57,15 +57,24 @@ export function drawDesk(random: Random, color: string): string {
 }
 
 /** Draws a table edge, a folder under the page, and books, notes, pens and cups around it. */
-export function drawClutter(random: Random, project: Project): string {
+export function drawClutter(random: Random, projectPoint: ProjectPoint): string {
   const pickColor = (): string => formatColor(random, random(40, 200), 40);
-  const tableEdge = drawPolygon(getRectQuad(project, -1, random(-0.7, -0.55), 3, 0.5), pickColor());
-  const folderQuad = getRectQuad(project, random(-0.15, -0.04), random(-0.12, -0.04), 1.2, 1.16);
+  const tableEdge = drawPolygon(
+    getRectQuad(projectPoint, -1, random(-0.7, -0.55), 3, 0.5),
+    pickColor(),
+  );
+  const folderQuad = getRectQuad(
+    projectPoint,
+    random(-0.15, -0.04),
+    random(-0.12, -0.04),
+    1.2,
+    1.16,
+  );
   const folder =
     random(0, 1) < 0.3 ? drawPolygon(folderQuad, formatColor(random, random(50, 130), 45)) : '';
   const objects = repeatShape(random(5, 12), (index) => {
     const [angle, distance] = [random(0, 2 * Math.PI), random(0.6, 1)];
-    const [x, y] = project(0.5 + distance * Math.cos(angle), 0.5 + distance * Math.sin(angle));
+    const [x, y] = projectPoint(0.5 + distance * Math.cos(angle), 0.5 + distance * Math.sin(angle));
     const shapes = [
       `rect x="-70" y="-90" width="${random(80, 240)}" height="${random(100, 300)}"`,
       `rect x="-120" width="${random(180, 320)}" height="${random(8, 20)}" rx="5"`,
@@ -77,7 +86,7 @@ export function drawClutter(random: Random, project: Project): string {
 }
 
 /** Draws lines of words, and on some pages a picture or a letterhead band. */
-export function drawPrint(random: Random, project: Project): string {
+export function drawPrint(random: Random, projectPoint: ProjectPoint): string {
   const [margin, lineHeight] = [random(0.05, 0.13), random(0.018, 0.04)];
   const inkColor = formatColor(random, random(40, 130), 8);
   const text = repeatShape((random(0.5, 1) * (1 - 2 * margin)) / lineHeight, (lineIndex) =>
@@ -85,14 +94,20 @@ export function drawPrint(random: Random, project: Project): string {
       const wordPitch = (1 - 2 * margin) / 10;
       const [u, v] = [margin + wordIndex * wordPitch, margin + lineIndex * lineHeight];
       return drawPolygon(
-        getRectQuad(project, u, v, wordPitch * random(0.6, 0.92), 0.35 * lineHeight),
+        getRectQuad(projectPoint, u, v, wordPitch * random(0.6, 0.92), 0.35 * lineHeight),
         inkColor,
       );
     }),
   );
   const figures = [
-    getRectQuad(project, margin, random(0.2, 0.55), random(0.3, 1 - 2 * margin), random(0.15, 0.3)),
-    getRectQuad(project, 0.03, 0.03, 0.94, random(0.05, 0.12)),
+    getRectQuad(
+      projectPoint,
+      margin,
+      random(0.2, 0.55),
+      random(0.3, 1 - 2 * margin),
+      random(0.15, 0.3),
+    ),
+    getRectQuad(projectPoint, 0.03, 0.03, 0.94, random(0.05, 0.12)),
   ].filter(() => random(0, 1) < 0.3);
   return (
     text +
@@ -101,8 +116,8 @@ export function drawPrint(random: Random, project: Project): string {
 }
 
 /** Draws the shadow of a phone or an arm, which falls on both the page and the desk. */
-export function drawShadow(random: Random, project: Project): string {
-  const [x, y] = project(random(0.2, 0.8), random(0.2, 0.8));
+export function drawShadow(random: Random, projectPoint: ProjectPoint): string {
+  const [x, y] = projectPoint(random(0.2, 0.8), random(0.2, 0.8));
   const shape = `width="1200" height="${random(200, 700)}" rx="50" fill-opacity="${random(0.25, 0.6)}"`;
   const transform = `translate(${x} ${y}) rotate(${random(0, 360)})`;
   const filter = `<filter id="penumbra"><feGaussianBlur stdDeviation="${random(2, 20)}"/></filter>`;

@@ -43,7 +43,7 @@ export function getQuadrantColors(bitmap: Bitmap): string[] {
   return fractions.flatMap((y) => fractions.map((x) => getColorName(bitmap, x, y)));
 }
 
-async function shrinkBitmap({ data, width, height }: Bitmap): Promise<Bitmap> {
+async function downsampleBitmap({ data, width, height }: Bitmap): Promise<Bitmap> {
   const size = { width: 16, height: 16 };
   const image = sharp(data, { raw: { width, height, channels: 3 } });
   return { ...size, data: await image.resize({ ...size, fit: 'fill' }).toBuffer() };
@@ -51,7 +51,7 @@ async function shrinkBitmap({ data, width, height }: Bitmap): Promise<Bitmap> {
 
 /** Compares colors and composition, from 0 to 255, whatever the resolution and resampling. */
 export async function getCoarseDifference(first: Bitmap, second: Bitmap): Promise<number> {
-  return getMeanDifference(await shrinkBitmap(first), await shrinkBitmap(second));
+  return getMeanDifference(await downsampleBitmap(first), await downsampleBitmap(second));
 }
 
 interface EmbeddedImage {

@@ -1,6 +1,7 @@
 import type { Rect } from '@paperdesk/contracts';
 
 import { runCommand } from './command';
+import { getPageArguments } from './poppler';
 
 const WORD_ELEMENT = /<word xMin="(.*?)" yMin="(.*?)" xMax="(.*?)" yMax="(.*?)">(.*?)<\/word>/g;
 
@@ -9,10 +10,11 @@ export function extractWordBoxes(
   pdfPath: string,
   { pageIndex = 0, password = '' }: { pageIndex?: number; password?: string } = {},
 ): { text: string; rect: Rect }[] {
-  const pageNumber = String(pageIndex + 1);
   const { stdout } = runCommand('pdftotext', [
     ...['-bbox', '-cropbox', '-enc', 'UTF-8', '-upw', password],
-    ...['-f', pageNumber, '-l', pageNumber, pdfPath, '-'],
+    ...getPageArguments(pageIndex),
+    pdfPath,
+    '-',
   ]);
   return [...stdout.toString().matchAll(WORD_ELEMENT)].map(([, left, top, right, bottom, text]) => {
     const [x, y] = [Number(left), Number(top)];

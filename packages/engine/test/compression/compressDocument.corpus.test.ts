@@ -1,26 +1,15 @@
-import { copyFileSync, rmSync, statSync } from 'node:fs';
+import { copyFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { readPdfStructure } from '@paperdesk/test-support/pdfStructure';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
-import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
+import { listWarningKinds } from '@paperdesk/test-support/qpdf';
 import { getCoarseDifference } from '@paperdesk/test-support/testImages';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { setUpEngine } from '../support/setUpEngine';
 
-const rootDirectory = createTemporaryDirectory();
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
-
-/** Omits file names, offsets and object numbers, which a rewrite changes. */
-function listWarningKinds(pdfPath, options) {
-  return getQpdfWarnings(pdfPath, options).map((warning) => warning.replace(/^.*: |\d+/g, ''));
-}
+const { engine, resolvePath } = await setUpEngine();
 
 /** The value of a signature field is a reference, whose number a rewrite changes. */
 function describeStructure(pdfPath, options) {
@@ -33,9 +22,9 @@ test.each(listCorpusFiles('pdf'))(
     const { absolutePath: inputPath, password } = file;
     const inputFile = { path: path.basename(inputPath), password };
     const outputName = `reduced-${inputFile.path}`;
-    const outputPath = path.join(rootDirectory, outputName);
+    const outputPath = resolvePath(outputName);
     const { size } = statSync(inputPath);
-    copyFileSync(inputPath, path.join(rootDirectory, inputFile.path));
+    copyFileSync(inputPath, resolvePath(inputFile.path));
 
     await engine.call('compressDocument', {
       inputFile,

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { readPdfStructure } from '@paperdesk/test-support/pdfStructure';
@@ -11,21 +10,16 @@ import { photographPage } from '@paperdesk/test-support/photoPages';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { getCoarseDifference, listEmbeddedImages } from '@paperdesk/test-support/testImages';
-import { afterAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
+import { setUpEngine } from '../support/setUpEngine';
 import { createImagePdf, EXACT_IMAGE_VARIANTS, IMAGE_VARIANTS } from './imageVariants';
 
-const rootDirectory = createTemporaryDirectory();
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine();
 
 function generatePath() {
-  return path.join(rootDirectory, `${randomUUID()}.pdf`);
+  return resolvePath(`${randomUUID()}.pdf`);
 }
 
 function writePdf(bytes) {
@@ -48,14 +42,14 @@ async function compressPdf(
   return outputPath;
 }
 
+const formPath = getFixturePath('linked-form-a.pdf');
+const photos = await Promise.all([2, 1.6].map((scale) => photographPage(formPath, { scale })));
+
 /** Appends two photos to a file that has text, fields, links and an outline. */
 async function writeFormWithPhotos(pageSize = [595, 842]) {
-  const formPath = getFixturePath('linked-form-a.pdf');
   const document = await PDFDocument.load(readFileSync(formPath));
-  for (const scale of [2, 1.6]) {
-    const image = await document.embedJpg(
-      new Uint8Array(await photographPage(formPath, { scale })),
-    );
+  for (const photo of photos) {
+    const image = await document.embedJpg(new Uint8Array(photo));
     document.addPage(pageSize).drawImage(image, image.scaleToFit(...pageSize));
   }
   return writePdf(await document.save());
@@ -75,23 +69,46 @@ test.each([0.1, 0.3, 0.6, 0.95])(
   },
 );
 
-test('text, fields, the outline and pages without images are unchanged', async () => {
-  const outputPath = await compressPdf(photosPath);
+describe('presets', () => {
+  const outputPaths = {};
 
-  expect(getQpdfWarnings(outputPath)).toEqual([]);
-  expect(extractText(outputPath)).toBe(extractText(photosPath));
-  expect(readPdfStructure(outputPath)).toEqual(readPdfStructure(photosPath));
-  expect(findChangedRect(renderWithPoppler(photosPath), renderWithPoppler(outputPath))).toBeNull();
-});
+  beforeAll(async () => {
+    for (const preset of ['high', 'medium', 'low']) {
+      outputPaths[preset] = await compressPdf(photosPath, { preset });
+    }
+  });
 
-test('each lower preset gives a smaller file', async () => {
-  const paths = await Promise.all(
-    ['high', 'medium', 'low'].map((preset) => compressPdf(photosPath, { preset })),
-  );
+  test('the output is well-formed', () => {
+    expect(getQpdfWarnings(outputPaths.medium)).toEqual([]);
+  });
 
-  const [high, medium, low] = paths.map((outputPath) => statSync(outputPath).size);
-  expect(medium).toBeLessThan(high);
-  expect(low).toBeLessThan(medium);
+  test.each([
+    ['text', extractText],
+    ['fields and outline', readPdfStructure],
+  ])('the output has the same %s', (_description, readContent) => {
+    expect(readContent(outputPaths.medium)).toEqual(readContent(photosPath));
+  });
+
+  test('a page without images has the same pixels', () => {
+    const outputPage = renderWithPoppler(outputPaths.medium);
+
+    expect(findChangedRect(renderWithPoppler(photosPath), outputPage)).toBeNull();
+  });
+
+  test.each([
+    ['medium', 'high'],
+    ['low', 'medium'],
+  ])('%s gives a smaller file than %s', (preset, higherPreset) => {
+    expect(statSync(outputPaths[preset]).size).toBeLessThan(
+      statSync(outputPaths[higherPreset]).size,
+    );
+  });
+
+  test('a higher preset does not enlarge a reduced file', async () => {
+    const outputPath = await compressPdf(outputPaths.low, { preset: 'high' });
+
+    expect(statSync(outputPath).size).toBeLessThanOrEqual(statSync(outputPaths.low).size);
+  });
 });
 
 test.each([
@@ -107,14 +124,6 @@ test('a file within the target is copied as it is', async () => {
   const outputPath = await compressPdf(photosPath, { maxBytes: statSync(photosPath).size });
 
   expect(readFileSync(outputPath).equals(readFileSync(photosPath))).toBe(true);
-});
-
-test('a higher preset does not enlarge a reduced file', async () => {
-  const reducedPath = await compressPdf(photosPath, { preset: 'low' });
-
-  const outputPath = await compressPdf(reducedPath, { preset: 'high' });
-
-  expect(statSync(outputPath).size).toBeLessThanOrEqual(statSync(reducedPath).size);
 });
 
 test('a protected file meets the target with its encryption', async () => {

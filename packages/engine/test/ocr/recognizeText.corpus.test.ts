@@ -1,30 +1,24 @@
-import { copyFileSync, readFileSync, rmSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { runCommand } from '@paperdesk/test-support/command';
 import { getCorpusPath, listCorpusFiles } from '@paperdesk/test-support/corpus';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { extractWordBoxes } from '@paperdesk/test-support/wordBoxes';
 import { measureWordRecall } from '@paperdesk/test-support/wordRecall';
-import { afterAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { setUpEngine } from '../support/setUpEngine';
 
 const MULTIPAGE_TIMEOUT_MS = 900_000;
 
 // Tesseract's threads wait actively, which is very slow on a busy machine.
 vi.stubEnv('OMP_THREAD_LIMIT', '1');
 
-const rootDirectory = createTemporaryDirectory();
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine();
 
 async function recognizeFile(inputPath) {
   const outputPath = `searchable-${inputPath}`;
   await engine.call('recognizeText', { inputFile: { path: inputPath }, outputPath });
-  return path.join(rootDirectory, outputPath);
+  return resolvePath(outputPath);
 }
 
 /** Unlike Poppler's plain text, this keeps hyphenated words apart, as the ground truth does. */
@@ -40,7 +34,7 @@ test.for(scans)(
   'word recall on $path is within 1 point of native Tesseract',
   async (scan, { annotate }) => {
     const inputPath = `${path.basename(scan.path)}.pdf`;
-    runCommand('img2pdf', [scan.absolutePath, '-o', path.join(rootDirectory, inputPath)]);
+    runCommand('img2pdf', [scan.absolutePath, '-o', resolvePath(inputPath)]);
 
     const outputPath = await recognizeFile(inputPath);
 
@@ -62,10 +56,7 @@ test(
   'a dense page yields the same words in all four orientations',
   { timeout: MULTIPAGE_TIMEOUT_MS },
   async () => {
-    copyFileSync(
-      getCorpusPath('pdf/ocrmypdf-cardinal.pdf'),
-      path.join(rootDirectory, 'cardinal.pdf'),
-    );
+    copyFileSync(getCorpusPath('pdf/ocrmypdf-cardinal.pdf'), resolvePath('cardinal.pdf'));
 
     const outputPath = await recognizeFile('cardinal.pdf');
 
@@ -77,7 +68,7 @@ test(
 
 test('a tilted receipt in shadow on a dark table is read', async () => {
   const photoPath = getCorpusPath('images/scanic-test9.jpg');
-  runCommand('img2pdf', [photoPath, '-o', path.join(rootDirectory, 'receipt.pdf')]);
+  runCommand('img2pdf', [photoPath, '-o', resolvePath('receipt.pdf')]);
 
   const outputPath = await recognizeFile('receipt.pdf');
 

@@ -1,27 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getRectCenter } from '@paperdesk/geometry';
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
 import { SAMPLE_TEXT, writeScannedPdf, writeTextPdf } from '@paperdesk/test-support/scanFixture';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { extractWordBoxes } from '@paperdesk/test-support/wordBoxes';
 import { measureWordRecall } from '@paperdesk/test-support/wordRecall';
-import { afterAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { setUpEngine } from '../support/setUpEngine';
 
-const rootDirectory = createTemporaryDirectory();
+const { engine, rootDirectory } = await setUpEngine();
 const resolvePath = (file) => path.join(rootDirectory, file.path);
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
 
 async function createFile(writeFile) {
   const file = { path: `${randomUUID()}.pdf` };
@@ -40,33 +34,47 @@ function callEngine(method, inputFile, params = {}) {
 
 const textFile = await createFile((outputPath) => writeTextPdf(outputPath));
 const scan = await createScan();
+const recognizedScan = await callEngine('recognizeText', scan);
 
-test.each([
+describe.each([
   { paperDegrees: 0, rotationDegrees: 0 },
   { paperDegrees: 270, rotationDegrees: 90 },
   { paperDegrees: 90, rotationDegrees: 0 },
   { paperDegrees: 180, rotationDegrees: 0 },
   { paperDegrees: 0, rotationDegrees: 270 },
-])('the invisible words lie on the pictured ones for %j', async (options) => {
-  const inputFile = await createScan(options);
-  const rotation = `--rotate=${(options.paperDegrees + options.rotationDegrees) % 360}`;
-  const reference = await createFile((outputPath) =>
-    runCommand('qpdf', [rotation, resolvePath(textFile), outputPath]),
-  );
+])('a scan with %j', (options) => {
+  let inputPath, outputPath;
 
-  const outputPath = resolvePath(await callEngine('recognizeText', inputFile));
-
-  const words = extractWordBoxes(outputPath);
-  const expectedWords = extractWordBoxes(resolvePath(reference));
-  expect(words.map(({ text }) => text)).toEqual(expectedWords.map(({ text }) => text));
-  words.forEach(({ rect }, index) => {
-    const [[x, y], [expectedX, expectedY]] = [rect, expectedWords[index].rect].map(getRectCenter);
-    expect(Math.hypot(x - expectedX, y - expectedY)).toBeLessThan(3);
+  beforeAll(async () => {
+    const inputFile = await createScan(options);
+    inputPath = resolvePath(inputFile);
+    outputPath = resolvePath(await callEngine('recognizeText', inputFile));
   });
-  expect(
-    findChangedRect(renderWithPoppler(resolvePath(inputFile)), renderWithPoppler(outputPath)),
-  ).toBeNull();
-  expect(getQpdfWarnings(outputPath)).toEqual([]);
+
+  test('has each recognized word at its position in the image', async () => {
+    const rotation = `--rotate=${(options.paperDegrees + options.rotationDegrees) % 360}`;
+    const reference = await createFile((referencePath) =>
+      runCommand('qpdf', [rotation, resolvePath(textFile), referencePath]),
+    );
+    const expectedWords = extractWordBoxes(resolvePath(reference));
+
+    const words = extractWordBoxes(outputPath);
+
+    expect(words.map(({ text }) => text)).toEqual(expectedWords.map(({ text }) => text));
+    words.forEach(({ rect }, index) => {
+      const [x, y] = getRectCenter(rect);
+      const [expectedX, expectedY] = getRectCenter(expectedWords[index].rect);
+      expect(Math.hypot(x - expectedX, y - expectedY)).toBeLessThan(3);
+    });
+  });
+
+  test('has the same pixels after recognition', () => {
+    expect(findChangedRect(renderWithPoppler(inputPath), renderWithPoppler(outputPath))).toBeNull();
+  });
+
+  test('is well-formed after recognition', () => {
+    expect(getQpdfWarnings(outputPath)).toEqual([]);
+  });
 });
 
 test.each([
@@ -80,7 +88,7 @@ test.each([
   expect(measureWordRecall(text, extractText(resolvePath(output)))).toBe(100);
 });
 
-test('pages with text are skipped, and the rest is an incremental update', async () => {
+test('a page with text is skipped', async () => {
   const blankScan = await createScan({}, '');
   const inputFile = await createFile((outputPath) =>
     runCommand('qpdf', [
@@ -96,11 +104,16 @@ test('pages with text are skipped, and the rest is an incremental update', async
 
   expect(output.result).toMatchObject({ recognizedPageCount: 1, skippedPageCount: 1 });
   expect(extractText(resolvePath(output)).match(/Okafor/g)).toHaveLength(2);
-  expect(readFileSync(resolvePath(output)).indexOf(readFileSync(resolvePath(inputFile)))).toBe(0);
+});
+
+test('the text layer is an incremental update', () => {
+  expect(readFileSync(resolvePath(recognizedScan)).indexOf(readFileSync(resolvePath(scan)))).toBe(
+    0,
+  );
 });
 
 test('a second run adds no second layer', async () => {
-  const output = await callEngine('recognizeText', await callEngine('recognizeText', scan));
+  const output = await callEngine('recognizeText', recognizedScan);
 
   expect(output.result).toMatchObject({ recognizedPageCount: 0, skippedPageCount: 1 });
 });
@@ -144,12 +157,12 @@ test('a cancellation after the first page writes nothing', async () => {
 });
 
 test.each([
-  ['without a text layer', async () => scan],
-  ['with a text layer', () => callEngine('recognizeText', scan)],
-])('redacting a scan %s removes the word from pixels and related texts', async (_, getInput) => {
+  ['without a text layer', scan],
+  ['with a text layer', recognizedScan],
+])('redacting a scan %s removes the word from pixels and related texts', async (_, inputFile) => {
   const regions = [{ pageIndex: 0, rect: { x: 178, y: 94, width: 56, height: 22 } }];
 
-  const output = await callEngine('redactRegions', await getInput(), {
+  const output = await callEngine('redactRegions', inputFile, {
     regions,
     relatedTexts: ['Okafor lease'],
   });

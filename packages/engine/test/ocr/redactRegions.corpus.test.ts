@@ -1,15 +1,14 @@
-import { copyFileSync, rmSync } from 'node:fs';
+import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getMeanDifference } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { dumpSearchableObjects } from '@paperdesk/test-support/objectDump';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getPageCount } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { setUpEngine } from '../support/setUpEngine';
 
 /** A shorter word occurs in binary data by chance. */
 const MIN_DUMP_WORD_LENGTH = 4;
@@ -21,12 +20,7 @@ const TYPE_NAME = /\/(caption|tablecaption|highlight|stamp|foxit_stamp|submitfor
 /** Its second page has the content of the first outside its crop box, so it is rendered too. */
 const SHARED_CONTENT_PATH = 'pdf/pdfplumber-issue-1181.pdf';
 
-const rootDirectory = createTemporaryDirectory();
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine();
 
 /** Prefers a long word on few pages, because each page with the word is rendered. */
 function chooseWord(file) {
@@ -49,8 +43,8 @@ const cases = listCorpusFiles('pdf')
 test.each(cases)('no reader finds $word in $path after its redaction', async (file) => {
   const { word, password = '' } = file;
   const inputFile = { path: path.basename(file.path), password };
-  const outputPath = path.join(rootDirectory, `redacted-${inputFile.path}`);
-  copyFileSync(file.absolutePath, path.join(rootDirectory, inputFile.path));
+  const outputPath = resolvePath(`redacted-${inputFile.path}`);
+  copyFileSync(file.absolutePath, resolvePath(inputFile.path));
   const { matches } = await engine.call('searchText', { inputFile, query: word });
   const regions = matches.flatMap(({ pageIndex, rects }) =>
     rects.map((rect) => ({ pageIndex, rect })),

@@ -12,7 +12,7 @@ import {
   QUADRANT_COLORS,
 } from '@paperdesk/test-support/testImages';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { setUpImageEngine } from '../images/imageEngine';
 
@@ -25,7 +25,7 @@ function drawImage(shapes) {
     .toBuffer();
 }
 
-function storeSideways(jpeg) {
+function addExifRotation(jpeg) {
   return sharp(jpeg).rotate(-90).withMetadata({ orientation: 6 }).toBuffer();
 }
 
@@ -39,7 +39,7 @@ describe('detectCorners', () => {
   test('applies the EXIF orientation', async () => {
     const scene = await generateScene(3);
 
-    const corners = await detectCorners(await storeSideways(scene.jpeg));
+    const corners = await detectCorners(await addExifRotation(scene.jpeg));
 
     expect(measureCornerError(corners, scene)).toBeLessThan(0.01);
   });
@@ -76,7 +76,7 @@ describe('perspective correction', async () => {
 
   test.each([
     ['an upright photo', photo],
-    ['a photo with an EXIF orientation', await storeSideways(photo)],
+    ['a photo with an EXIF orientation', await addExifRotation(photo)],
   ])('fills the page with the quad of %s', async (_, jpeg) => {
     const page = renderWithPoppler(await convertImage(jpeg, { scan }));
 
@@ -109,47 +109,51 @@ describe('filters', async () => {
     <rect x="360" y="550" width="180" height="150" fill="#8ca0b4"/>
     <rect x="380" y="598" width="140" height="4" fill="#222"/>
     <rect x="300" width="300" height="800" fill-opacity="0.5"/>`);
-  const convertWithFilter = (filter) => convertImage(photo, { scan: { corners: null, filter } });
+  const filters = ['color', 'grayscale', 'blackAndWhite'];
+  const pdfPaths = {};
+  const pages = {};
 
-  test.each(['color', 'grayscale', 'blackAndWhite'])(
-    '%s removes a shadow and keeps the ink in it',
-    async (filter) => {
-      const page = renderWithPoppler(await convertWithFilter(filter));
+  beforeAll(async () => {
+    for (const filter of filters) {
+      pdfPaths[filter] = await convertImage(photo, { scan: { corners: null, filter } });
+      pages[filter] = renderWithPoppler(pdfPaths[filter]);
+    }
+  });
 
-      expect(Math.min(...getPixel(page, 150, 150), ...getPixel(page, 450, 150))).toBeGreaterThan(
-        250,
-      );
-      expect(Math.max(...getPixel(page, 450, 100))).toBeLessThan(40);
-    },
-  );
+  test.each(filters)('%s removes a shadow and keeps the ink in it', (filter) => {
+    const page = pages[filter];
 
-  test('color does not whiten pictures', async () => {
-    const page = renderWithPoppler(await convertWithFilter('color'));
+    expect(Math.min(...getPixel(page, 150, 150), ...getPixel(page, 450, 150))).toBeGreaterThan(250);
+    expect(Math.max(...getPixel(page, 450, 100))).toBeLessThan(40);
+  });
+
+  test('color does not whiten pictures', () => {
+    const page = pages.color;
 
     expect(getColorName(page, 0.25, 0.47)).toBe('blue');
     expect(Math.max(...getPixel(page, 150, 625))).toBeLessThan(140);
   });
 
-  test('grayscale removes color', async () => {
-    const page = renderWithPoppler(await convertWithFilter('grayscale'));
+  test('grayscale removes color', () => {
+    const page = pages.grayscale;
 
     expect(new Set(getPixel(page, 150, 375)).size).toBe(1);
   });
 
-  test('blackAndWhite keeps a pencil line', async () => {
-    const page = renderWithPoppler(await convertWithFilter('blackAndWhite'));
+  test('blackAndWhite keeps a pencil line', () => {
+    const page = pages.blackAndWhite;
 
     expect(getColorName(page, 0.75, 0.25)).toBe('black');
   });
 
-  test('blackAndWhite keeps the text of a shaded cell readable', async () => {
-    const page = renderWithPoppler(await convertWithFilter('blackAndWhite'));
+  test('blackAndWhite keeps the text of a shaded cell readable', () => {
+    const page = pages.blackAndWhite;
 
     expect([0.75, 0.8].map((y) => getColorName(page, 0.75, y))).toEqual(['black', 'white']);
   });
 
-  test('blackAndWhite is stored without JPEG loss', async () => {
-    const images = listEmbeddedImages(await convertWithFilter('blackAndWhite'));
+  test('blackAndWhite is stored without JPEG loss', () => {
+    const images = listEmbeddedImages(pdfPaths.blackAndWhite);
 
     expect(images).toMatchObject([{ colorSpace: 'gray', encoding: 'image' }]);
   });
@@ -171,7 +175,7 @@ describe('filters', async () => {
 });
 
 describe('presets', async () => {
-  const photo = await photographPage(getFixturePath('one-page.pdf'), { scale: 2.2 });
+  const photo = await photographPage(getFixturePath('one-page.pdf'), { scale: 2 });
   const images = Array(5).fill({ path: writeImage(photo) });
 
   test('low downsamples to 130 pixels per inch of A4', async () => {

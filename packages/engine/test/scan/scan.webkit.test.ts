@@ -1,30 +1,16 @@
-import { rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { writeFileSync } from 'node:fs';
 
-import { createEngineClient } from '@paperdesk/mobile/engine/engineClient';
-import { foregroundLifecycle } from '@paperdesk/node-host/engineHost';
-import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { generateScene, measureCornerError } from '@paperdesk/test-support/documentScenes';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { getCoarseDifference, getColorName } from '@paperdesk/test-support/testImages';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createImagePdf, IMAGE_VARIANTS } from '../compression/imageVariants';
-import { startWebKitTransport } from '../support/webkitTransport';
+import { setUpWebKitEngine } from '../support/setUpEngine';
 
-const rootDirectory = createTemporaryDirectory();
-const resolvePath = (name) => path.join(rootDirectory, name);
-const transport = await startWebKitTransport(rootDirectory);
-const fileSystem = createNodeFileSystem(rootDirectory);
-const engine = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
+const { engine, resolvePath } = await setUpWebKitEngine();
 const scene = await generateScene(3);
 writeFileSync(resolvePath('scene.jpg'), scene.jpeg);
-
-afterAll(async () => {
-  await transport.close();
-  rmSync(rootDirectory, { recursive: true });
-});
 
 test('WebKit detects corners', async () => {
   const { corners } = await engine.call('detectCorners', { imagePath: 'scene.jpg' });

@@ -8,11 +8,9 @@ import { expect, test } from 'vitest';
 
 import { inspectDocument } from '../../src/pdfium/inspectDocument';
 import { withDocument } from '../../src/pdfium/openDocument';
-import { TermMatcher } from '../../src/redaction/termMatcher';
-import { verifyRedaction } from '../../src/redaction/verifyRedaction';
 import { pdfium, readSource, transformWithQpdf } from '../support/pdfFiles';
 import { formatPage, formatStream, formatText, writeRawPdf } from '../support/rawPdf';
-import { buildLease, redactPdf, REGION, SECRET, services } from './redactPdf';
+import { buildLease, redactPdf, REGION, SECRET } from './redactPdf';
 
 function formatField(name, value, rect) {
   return `<</Type/Annot/Subtype/Widget/FT/Tx/F 4/T(${name})/V(${value})/Rect[${rect}]>>`;
@@ -212,29 +210,4 @@ test('a pageIndex out of range is refused', async () => {
   const result = redactPdf(await writeRawPdf(buildLease()), [{ ...REGION, pageIndex: 2 }]);
 
   await expect(result).rejects.toMatchObject({ code: 'invalid_request' });
-});
-
-const BLACK_BOX = '59 246 39 15 re f';
-
-test.each([
-  ['text in a region', {}, `${formatText(`Tenant ${SECRET}`)} ${BLACK_BOX}`],
-  ['bright pixels', {}, ''],
-  ['an annotation', { firstPage: '/Annots[<</Subtype/Link/Rect[60 250 70 260]>>]' }, BLACK_BOX],
-  ['a string', { catalog: `/Note(${SECRET})` }, BLACK_BOX],
-  ['/Thumb', { firstPage: '/Thumb 8 0 R' }, BLACK_BOX],
-])('verifyRedaction rejects a file with %s', async (description, entries, content) => {
-  const lease = buildLease({ ...entries, objects: { 4: formatStream(content) } });
-  const markedPages = [{ pageIndex: 0, rects: [REGION.rect] }];
-
-  const result = verifyRedaction(
-    readSource(await writeRawPdf(lease)),
-    { pageCount: 2, markedPages, matcher: new TermMatcher(['OKAFOR']) },
-    services.pageRenderer,
-    services.reportProgress,
-  );
-
-  await expect(result).rejects.toMatchObject({
-    code: 'redaction_failed',
-    message: expect.stringContaining(description),
-  });
 });

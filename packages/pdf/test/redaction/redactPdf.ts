@@ -24,7 +24,7 @@ async function encodeBitmap({ width, height, pixels }) {
   for (let index = 0; index < width * height; index++) {
     rows[index + Math.floor(index / width) + 1] = pixels[4 * index + 1];
   }
-  const chunks = [deflateSync(rows)];
+  const chunks = [deflateSync(rows, { level: 1 })];
   return { width, height, compression: 'png', chunks, bitsPerComponent: 8, componentCount: 1 };
 }
 

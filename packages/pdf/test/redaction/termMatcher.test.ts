@@ -20,13 +20,15 @@ test.each([
   expect(new CoveredTerms([coveredText]).createMatcher().replaceMatches(text)).toBe(expected);
 });
 
-test('a covered word that stays visible is kept, but the covered phrase is not', () => {
+test.each([
+  ['kept outside the covered phrase', 'the tenant, or Okafor', 'the tenant, or ***'],
+  ['replaced inside the covered phrase', 'The tenant Okafor', '***'],
+])('an exempt word is %s', (_description, text, expected) => {
   const terms = new CoveredTerms(['the tenant Okafor']);
 
   terms.exemptWords('Duties of the tenant');
 
-  expect(terms.createMatcher().replaceMatches('the tenant, or Okafor')).toBe('the tenant, or ***');
-  expect(terms.createMatcher().replaceMatches('The tenant Okafor')).toBe('***');
+  expect(terms.createMatcher().replaceMatches(text)).toBe(expected);
 });
 
 test('replaceMatches leaves no match', () => {
