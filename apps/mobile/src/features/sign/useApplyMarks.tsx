@@ -1,5 +1,5 @@
+import { saveForm } from '../../library/forms/saveForm';
 import type { PlacedMark } from '../../library/signatures/placedMarks';
-import { signDocument } from '../../library/signatures/signDocument';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
@@ -36,7 +36,7 @@ export function useApplyMarks(
       const isSigning = countSignatures(marks) > 0;
       task.showProgress(isSigning ? 'Signing…' : 'Saving…');
       const additions = { ...convertToFormEdit(marks, info.pages), ...choice };
-      await signDocument(library, document.id, additions, task);
+      await saveForm(library, document.id, { operation: 'sign', ...additions }, task);
       platform.haptics.playFeedback('success');
       showToast(isSigning ? 'Document signed' : 'Document saved');
       onApplied();
