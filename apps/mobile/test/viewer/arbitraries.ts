@@ -13,7 +13,7 @@ export function createSizeArbitrary(min: number, max: number) {
 }
 
 export const fractionArbitrary = createNumberArbitrary(0, 1);
-export const viewSizeArbitrary = createSizeArbitrary(200, 1400);
+const viewSizeArbitrary = createSizeArbitrary(200, 1400);
 /** Ordinary paper sizes, and the whole range that ISO 32000 allows. */
 export const pageSizeArbitrary = fc.oneof(
   createSizeArbitrary(200, 1200),

@@ -15,8 +15,6 @@ export interface DetectedFile extends StagedFile {
   imageFormat: ImageFormat | null;
   /** A camera shot is copied rather than moved, and gets a proposed crop. */
   isCameraShot?: boolean;
-  /** Set if the picked file could not be read. There is then no file at `path`. */
-  stagingError?: unknown;
 }
 
 export async function detectFile({ platform }: Library, file: StagedFile): Promise<DetectedFile> {
