@@ -10,10 +10,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { LibraryStore } from '../src/library/store';
-import { addBox, shareDocument, startAnnotating, waitForViewer } from './annotate/annotateActions';
+import { addBox, startAnnotating, waitForViewer } from './annotate/annotateActions';
 import { writeSamplePhotos } from './images/samplePhotos';
 import { pressButton, pressTab } from './support/actions';
+import { enterPassword, shareDocument } from './support/documentActions';
 import { renderApp } from './support/renderApp';
+import { listDocumentPaths } from './support/storedDocuments';
 import { waitForFrames } from './viewer/pageViewDriver';
 import { openDocument, pressDocument } from './viewer/viewerActions';
 
@@ -48,13 +50,6 @@ function enterForeground(elapsedMs) {
   });
 }
 
-function listPdfPaths() {
-  return app
-    .listStoredFiles()
-    .filter((filePath) => filePath.startsWith('library/documents/'))
-    .map((filePath) => path.join(app.documentDirectory, filePath));
-}
-
 describe('creating a PDF', () => {
   beforeEach(async () => {
     app = await renderApp();
@@ -66,7 +61,7 @@ describe('creating a PDF', () => {
 
   async function expectOnePdf(expectedColors) {
     await screen.findByTestId('page-image-0');
-    const [pdfPath, ...otherPaths] = listPdfPaths();
+    const [pdfPath, ...otherPaths] = listDocumentPaths(app);
     const colors = expectedColors.map((_, pageIndex) =>
       getColorName(renderWithPoppler(pdfPath, { pageIndex })),
     );
@@ -150,16 +145,11 @@ test('rotation keeps an unsaved annotation', async () => {
 describe('an open protected document', () => {
   const LOCKED_TITLE = 'This document is locked';
 
-  async function submitPassword(password) {
-    fireEvent.changeText(await screen.findByLabelText('Password'), password);
-    await pressButton('Open');
-  }
-
   async function unlockAfterTimeout(password = PASSWORD) {
     enterBackground();
     enterForeground(60_000);
     await pressButton('Enter password');
-    await submitPassword(password);
+    await enterPassword(password);
   }
 
   beforeEach(async () => {
@@ -167,7 +157,7 @@ describe('an open protected document', () => {
     encryptWithQpdf(SOURCE_PATH, sourcePath, PASSWORD);
     app = await renderApp({ documents: [{ sourcePath, name: 'Lease', password: PASSWORD }] });
     await pressDocument('Lease');
-    await submitPassword(PASSWORD);
+    await enterPassword(PASSWORD);
     await screen.findByTestId('page-image-0');
   });
 

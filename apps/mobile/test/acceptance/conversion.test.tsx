@@ -10,6 +10,7 @@ import { DATABASE_PATH } from '../../src/library/paths';
 import { createErrorReply, NO_REPLY, startStandInServer } from '../conversion/standInServer';
 import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
+import { getDocumentPath } from '../support/storedDocuments';
 
 const LETTER_PATH = getFixturePath('letter.docx');
 let standIn: Awaited<ReturnType<typeof startStandInServer>>;
@@ -59,8 +60,7 @@ describe('with the real server', () => {
     const app = await convertLetter(server.url);
 
     expect(await findFirstPage()).toBeOnTheScreen();
-    const pdfPath = app.listStoredFiles().find((filePath) => filePath.endsWith('.pdf'));
-    expect(extractText(path.join(app.documentDirectory, pdfPath))).toContain('Dear Sir');
+    expect(extractText(getDocumentPath(app))).toContain('Dear Sir');
     expect(readDatabase(app)).toContain('"source":"word"');
   });
 });

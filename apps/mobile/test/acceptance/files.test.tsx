@@ -14,6 +14,7 @@ import { formatDate } from '../../src/ui/format';
 import { addTestAnnotation } from '../library/addTestAnnotation';
 import { drawSignature } from '../sign/signActions';
 import { pressButton } from '../support/actions';
+import { enterPassword } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 import { openDocument } from '../viewer/viewerActions';
@@ -237,17 +238,12 @@ describe('an encrypted PDF', () => {
   beforeAll(() => encryptWithQpdf(sourcePath, protectedPath, password));
   afterAll(() => rmSync(directory, { recursive: true }));
 
-  async function submitPassword(text: string) {
-    await typeText('Password', text);
-    await pressButton('Open');
-  }
-
   test('is imported and opened with one password prompt', async () => {
     const { device } = await renderApp();
     device.queueFiles(protectedPath);
     await pressButton('Import file');
 
-    await submitPassword(password);
+    await enterPassword(password);
 
     expect(await screen.findByRole('button', { name: 'Sign' })).toBeVisible();
   });
@@ -255,10 +251,10 @@ describe('an encrypted PDF', () => {
   test('opens on a retry after "Incorrect password"', async () => {
     const { device } = await renderApp({ documents: [{ sourcePath: protectedPath, password }] });
     await pressButton(/^Payslip, .*, protected$/);
-    await submitPassword('wrong');
+    await enterPassword('wrong');
     expect(await screen.findByRole('alert')).toHaveTextContent('Incorrect password');
 
-    await submitPassword(password);
+    await enterPassword(password);
 
     expect(await screen.findByRole('button', { name: 'Sign' })).toBeVisible();
     expect(device.hapticEvents).toEqual(['error']);

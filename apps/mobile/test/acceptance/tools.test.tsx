@@ -18,8 +18,10 @@ import { formatFileSize } from '../../src/ui/format';
 import { Icon } from '../../src/ui/Icon';
 import { addTestAnnotation } from '../library/addTestAnnotation';
 import { pressButton, pressTab } from '../support/actions';
+import { enterPassword, shareDocument } from '../support/documentActions';
 import { findFilesContaining } from '../support/findFilesContaining';
 import { renderApp } from '../support/renderApp';
+import { getDocumentPath } from '../support/storedDocuments';
 import { typeText } from '../support/typeText';
 import { openDocument, pressDocument } from '../viewer/viewerActions';
 
@@ -38,11 +40,6 @@ function renderWithProtectedLease() {
   return renderWithLease((library, documentId) => protectDocument(library, documentId, PASSWORD));
 }
 
-function getStoredPdfPath(app) {
-  const filePath = app.listStoredFiles().find((name) => name.endsWith('.pdf'));
-  return path.join(app.documentDirectory, filePath);
-}
-
 async function pressControl(role: string, name: string) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
@@ -55,11 +52,6 @@ async function openTool(label: string) {
 async function openToolWithLease(label: string) {
   await openTool(label);
   await pressDocument('Lease');
-}
-
-async function enterPassword(password: string) {
-  await typeText('Password', password);
-  await pressButton('Open');
 }
 
 async function submitNewPassword(buttonLabel = 'Protect', confirmation = PASSWORD) {
@@ -88,7 +80,7 @@ test('acceptance check 9: a protected file has a lock and opens only with its pa
   await enterPassword(PASSWORD);
 
   await screen.findByTestId('page-image-0');
-  const pdfPath = getStoredPdfPath(app);
+  const pdfPath = getDocumentPath(app);
   const options = { password: PASSWORD };
   expect(readQpdfJson(pdfPath, 'encrypt', options)).toMatchObject({ parameters: { R: 6 } });
   expect(getQpdfWarnings(pdfPath, options)).toEqual([]);
@@ -177,7 +169,7 @@ describe('Protect', () => {
     await pressButton('Continue');
 
     await findProtectedRow();
-    expect(extractText(getStoredPdfPath(app), { password: PASSWORD })).toContain('Approved');
+    expect(extractText(getDocumentPath(app), { password: PASSWORD })).toContain('Approved');
   });
 
   test('a protected copy is shared while the original stays readable', async () => {
@@ -188,7 +180,7 @@ describe('Protect', () => {
 
     await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
     expect(() => extractText(app.device.sharedFiles[0].absolutePath)).toThrow(/Incorrect password/);
-    expect(extractText(getStoredPdfPath(app))).toContain('Document A');
+    expect(extractText(getDocumentPath(app))).toContain('Document A');
   });
 
   test('the password is in no file, navigation state, log or crash report', async () => {
@@ -227,7 +219,7 @@ describe('Protect', () => {
     await submitNewPassword('Change password');
 
     await findProtectedRow();
-    expect(extractText(getStoredPdfPath(app), { password: PASSWORD })).toContain('Document A');
+    expect(extractText(getDocumentPath(app), { password: PASSWORD })).toContain('Document A');
   });
 
   test('Remove password asks for the password and gives an unencrypted file', async () => {
@@ -240,9 +232,9 @@ describe('Protect', () => {
     await screen.findByText('Password removed');
     await pressTab('Files');
     await pressButton('More actions for Lease');
-    await pressButton('Share');
-    await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
-    expect(extractText(app.device.sharedFiles[0].absolutePath)).toBe(extractText(sourcePath));
+    const sharedPath = await shareDocument(app);
+
+    expect(extractText(sharedPath)).toBe(extractText(sourcePath));
   });
 });
 
@@ -261,9 +253,9 @@ test('a selection in Files is merged in the order of selection', async () => {
   await screen.findByText(/^2 files, 6 pages/);
   await pressButton('Merge');
 
-  await pressButton('Share');
-  await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
-  expect(extractText(app.device.sharedFiles[0].absolutePath)).toMatch(/^Document A.*Document B/s);
+  const sharedPath = await shareDocument(app);
+
+  expect(extractText(sharedPath)).toMatch(/^Document A.*Document B/s);
 });
 
 describe('file chooser', () => {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { PagePlan, PlannedPage } from '../../library/pages/pagePlan';
 import { useServices } from '../../services/services';
+import { startCancellableCall } from '../../services/startCancellableCall';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { createPageImageLoader } from '../viewer/pageImageLoader';
 import { usePageViewSession } from '../viewer/PageViewProvider';
@@ -43,20 +44,15 @@ export function usePageThumbnail({ key, source, pageIndex, geometry }: PlannedPa
   const scale = LONG_SIDE_PIXELS / Math.max(geometry.width, geometry.height);
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
     const loadImage = createPageImageLoader(engine, imageCache, inputFile);
-    loadImage({ pageIndex, scale }, { signal, priority: 'low' }).then(
-      ({ uri }) => {
-        if (!signal.aborted) setResult({ key, uri });
-      },
-      (error: unknown) => {
-        if (signal.aborted) return;
+    return startCancellableCall(
+      (signal) => loadImage({ pageIndex, scale }, { signal, priority: 'low' }),
+      ({ uri }) => setResult({ key, uri }),
+      (error) => {
         reportError(error);
         setResult({ key, hasFailed: true });
       },
     );
-    return () => controller.abort();
   }, [engine, imageCache, inputFile, key, pageIndex, scale, reportError]);
 
   if (result?.key === key) return result;

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createMoveActions } from '../../ui/moveActions';
 import { pageColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { translatePoint } from './photoLayout';
 import type { RenderedPhoto } from './ScanCanvas';
@@ -20,12 +21,7 @@ export type CornerIndex = (typeof CORNER_INDEXES)[number];
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
 const RING_SIZE = 28;
 
-const MOVE_ACTIONS: { name: string; label: string; offset: Point }[] = [
-  { name: 'moveLeft', label: 'Move left', offset: [-spacing.sm, 0] },
-  { name: 'moveRight', label: 'Move right', offset: [spacing.sm, 0] },
-  { name: 'moveUp', label: 'Move up', offset: [0, -spacing.sm] },
-  { name: 'moveDown', label: 'Move down', offset: [0, spacing.sm] },
-];
+const MOVE_ACTIONS = createMoveActions(spacing.sm);
 
 interface CropHandleProps {
   photo: RenderedPhoto;
@@ -55,7 +51,7 @@ export function CropHandle({
   function performAction(actionName: string): void {
     const action = MOVE_ACTIONS.find(({ name }) => name === actionName);
     const position = transformPoint(quad.get()[cornerIndex], matrix);
-    if (action) onChange(getMovedQuad(translatePoint(position, action.offset)));
+    if (action) onChange(getMovedQuad(translatePoint(position, action.translation)));
   }
 
   const pan = Gesture.Pan()

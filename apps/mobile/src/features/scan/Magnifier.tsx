@@ -28,7 +28,7 @@ export function Magnifier({ photo, quad, draggedIndex }: MagnifierProps): ReactE
   const { matrix } = photo.layout;
   const viewWidth = photo.viewSize.width;
   const corner = useDerivedValue(() => transformPoint(quad.get()[draggedIndex.get() ?? 0], matrix));
-  const lensStyle = useAnimatedStyle(() => ({
+  const viewportStyle = useAnimatedStyle(() => ({
     opacity: draggedIndex.get() === null ? 0 : 1,
     transform: [
       {
@@ -44,11 +44,11 @@ export function Magnifier({ photo, quad, draggedIndex }: MagnifierProps): ReactE
     ],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.lens, lensStyle]}>
+    <Animated.View aria-hidden style={[styles.viewport, viewportStyle]}>
       <Animated.View style={contentStyle}>
         <Photo uri={photo.uri} layout={photo.layout} zoom={ZOOM} />
       </Animated.View>
-      <View style={[StyleSheet.absoluteFill, styles.rim]}>
+      <View style={[StyleSheet.absoluteFill, styles.border]}>
         <View style={[styles.crosshair, { width: spacing.xxl, height: CROSSHAIR_WIDTH }]} />
         <View style={[styles.crosshair, { width: CROSSHAIR_WIDTH, height: spacing.xxl }]} />
       </View>
@@ -57,7 +57,7 @@ export function Magnifier({ photo, quad, draggedIndex }: MagnifierProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  lens: {
+  viewport: {
     position: 'absolute',
     pointerEvents: 'none',
     top: spacing.sm,
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: pageColors.canvas,
   },
-  rim: {
+  border: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: DIAMETER / 2,
