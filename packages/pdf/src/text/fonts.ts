@@ -16,9 +16,6 @@ const FONT_CANDIDATES: readonly [FontAssetName, RegExp][] = [
   ['NotoSansKR.ttf', /[\p{Script_Extensions=Hangul}\p{Script_Extensions=Han}]/u],
 ];
 
-/** A color emoji. A monochrome symbol for the same code point would be a different picture. */
-const EMOJI = /\p{Emoji_Presentation}|\uFE0F/u;
-
 export function parseFont(bytes: Uint8Array): Font {
   const font = create(bytes);
   if (!('layout' in font)) throw new TypeError('bytes hold a font collection, expected one font');
@@ -34,7 +31,6 @@ function hasGlyphs(font: Font, text: string): boolean {
 
 /** Returns the first bundled font that covers all of `grapheme`, or null. */
 export async function selectFont(loadFont: LoadFont, grapheme: string): Promise<Font | null> {
-  if (EMOJI.test(grapheme)) return null;
   for (const [assetName, pattern] of FONT_CANDIDATES) {
     if (!pattern.test(grapheme)) continue;
     const font = await loadFont(assetName);

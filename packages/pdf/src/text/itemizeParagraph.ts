@@ -23,8 +23,19 @@ interface Paragraph {
 
 export const bidi = createBidi();
 
-/** Kept: U+200C and U+200D, which control joining, and U+FE0F, which marks an emoji. */
-const INVISIBLE_CHARACTER = /(?!\u200C|\u200D|\uFE0F)[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
+/**
+ * U+200C and U+200D are kept, because they control joining. U+FFFC is the placeholder that dictation
+ * and pasted images leave in a text input.
+ */
+const INVISIBLE_CHARACTER = /(?!\u200C|\u200D)[\p{Default_Ignorable_Code_Point}\p{Cc}\uFFFC]/gu;
+/** A color emoji. A monochrome symbol for the same code point would be a different picture. */
+const EMOJI = /\p{Emoji_Presentation}|\p{Emoji}\uFE0F/u;
+const ARABIC_TATWEEL = 0x640;
+
+/** The tatweel's script is Common, but letters join to it only within one run. */
+function getShapingScript(codePoint: number): string {
+  return codePoint === ARABIC_TATWEEL ? 'Arabic' : getScript(codePoint);
+}
 
 export async function itemizeParagraph(loadFont: LoadFont, paragraph: string): Promise<Paragraph> {
   const { levels, paragraphs } = bidi.getEmbeddingLevels(paragraph);
@@ -42,9 +53,10 @@ export async function itemizeParagraph(loadFont: LoadFont, paragraph: string): P
     const codePoint = text.codePointAt(0);
     if (codePoint === undefined) continue;
 
-    const font = await selectFont(loadFont, text);
+    const font = EMOJI.test(segment) ? null : await selectFont(loadFont, text);
+    const script = getShapingScript(codePoint);
     if (font === null) unsupportedCharacters.push(segment);
-    else word.push({ text, font, script: getScript(codePoint), bidiLevel: levels[index] ?? 0 });
+    else word.push({ text, font, script, bidiLevel: levels[index] ?? 0 });
   }
   return { words, isRightToLeft: paragraphs[0]?.level === 1, unsupportedCharacters };
 }

@@ -112,6 +112,16 @@ test('joined Arabic letters are narrower than isolated ones', async () => {
   expect((await layOut('ببب')).width).toBeLessThan(2 * (await layOut('ب')).width);
 });
 
+test.each([
+  ['the Hijri year sign', 'هـ'],
+  ['an elongated word', 'محـــمد'],
+  ['a Persian word with a non-joiner', 'می\u200Cخواهم'],
+])('%s is shaped as one word', async (_description, word) => {
+  const font = await loadFont('NotoSansArabic.ttf');
+
+  expect(listGlyphIds(await layOut(word))).toEqual(font.layout(word).glyphs.map(({ id }) => id));
+});
+
 test('a Devanagari conjunct is one glyph', async () => {
   expect(listGlyphIds(await layOut('क्ष'))).toHaveLength(1);
 });
@@ -119,14 +129,19 @@ test('a Devanagari conjunct is one glyph', async () => {
 test.each([
   ['emoji', 'ok 😀 👍🏽 😀', ['😀', '👍🏽']],
   ['a symbol in emoji style', 'I ❤️ PDF', ['❤️']],
+  ['a keycap', '1\uFE0F\u20E3', ['1\uFE0F\u20E3']],
   ['a script without a font', 'ሰ', ['ሰ']],
   ['a lone surrogate', 'a\ud83d', ['\ud83d']],
 ])('unsupported characters are reported: %s', async (_description, text, expected) => {
   expect((await layOut(text)).unsupportedCharacters).toEqual(expected);
 });
 
-test('invisible characters of pasted text are ignored', async () => {
-  const layout = await layOut('\uFEFF\u202A+1 555\u202C con\u00ADtract\u200B\0');
+test.each([
+  ['format and control characters', '\uFEFF\u202A+1 555\u202C con\u00ADtract\u200B\0'],
+  ['the placeholder of dictation or of a pasted image', '+1 555 contract\uFFFC'],
+  ['the variation selector of a deleted emoji', '+1 555 \uFE0Fcontract\uFE0F'],
+])('layout ignores %s', async (_description, text) => {
+  const layout = await layOut(text);
 
   expect(layout.unsupportedCharacters).toEqual([]);
   expect(listLines(layout)).toEqual(['+1 555 contract']);
