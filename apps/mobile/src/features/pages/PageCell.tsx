@@ -15,6 +15,7 @@ import {
   useColors,
 } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { ThumbnailAnnotations } from './ThumbnailAnnotations';
 import { usePageThumbnail } from './usePageThumbnail';
 
 /** Width over height of the area in which a page is centered. */
@@ -48,6 +49,7 @@ function PageThumbnail({ page }: { page: PlannedPage }): ReactElement {
             style={StyleSheet.absoluteFill}
           />
         )}
+        <ThumbnailAnnotations page={page} />
         {hasFailed && (
           <Text variant="toolbar" maxFontSizeMultiplier={1} style={styles.failure}>
             No preview

@@ -1,16 +1,12 @@
-import {
-  AppError,
-  MAX_PAGE_COUNT,
-  type AnnotationContent,
-  type InputFile,
-  type PageGeometry,
-} from '@paperdesk/contracts';
+import { AppError, MAX_PAGE_COUNT, type InputFile, type PageGeometry } from '@paperdesk/contracts';
 import { normalizeRotation } from '@paperdesk/geometry';
+
+import type { Annotations } from '../annotations/annotationChanges';
 
 export interface PageSource {
   inputFile: InputFile;
   /** The app's annotations, which a copy of a page takes with it. */
-  annotations?: readonly AnnotationContent[];
+  annotations?: Annotations;
 }
 
 export interface SourcePage {

@@ -3,7 +3,7 @@ import { AppError } from '@paperdesk/contracts';
 import type { CallOptions } from '../../engine/engineClient';
 import { getDocument } from '../documents';
 import { discardFiles, withNewFiles } from '../files';
-import { getFlattenedFile, type AnnotatedFile } from '../flattenedCopy';
+import { getFlattenedFile } from '../flattenedCopy';
 import { prepareImages, type RejectedFile } from '../images/prepareImages';
 import type { DetectedFile } from '../images/stagedFiles';
 import type { Library } from '../library';
@@ -19,7 +19,7 @@ export function getUnprotectedDocument(library: Library, documentId: string): Do
   throw new AppError('protected_input', `documentId ${documentId} is protected`);
 }
 
-export function getUnprotectedSource(library: Library, documentId: string): AnnotatedFile {
+export function getUnprotectedSource(library: Library, documentId: string): Required<PageSource> {
   const { filePath } = getUnprotectedDocument(library, documentId);
   const annotations = library.store.getDocumentRows('annotations', documentId);
   return { inputFile: { path: filePath }, annotations };
