@@ -38,6 +38,12 @@ function parseParams<M extends EngineMethod>(method: M, params: unknown): Parsed
   return data as ParsedEngineParams<M>;
 }
 
+/** A trap or a stack overflow can leave PDFium's heap undefined, so the page must be replaced. */
+function isFatalError(error: unknown): boolean {
+  const isStackOverflow = error instanceof RangeError && error.message.includes('call stack');
+  return isStackOverflow || error instanceof WebAssembly.RuntimeError;
+}
+
 function callHandler<M extends EngineMethod>(
   method: M,
   params: ParsedEngineParams<M>,
@@ -94,8 +100,7 @@ export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void 
       const result = await callHandler(method, parseParams(method, params), createContext(request));
       sendMessage({ type: 'result', requestId, result });
     } catch (error) {
-      // A trap leaves PDFium's heap in an undefined state, so the page must be replaced.
-      const type = error instanceof WebAssembly.RuntimeError ? 'fatalError' : 'error';
+      const type = isFatalError(error) ? 'fatalError' : 'error';
       sendMessage({ type, requestId, error: serializeError(error) });
     } finally {
       // Stops the concurrent work that a failed handler left behind.

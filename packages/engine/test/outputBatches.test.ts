@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -7,6 +8,10 @@ import { sendInBatches } from '../src/files/outputBatches';
 
 const source = new Uint8Array(randomBytes(3_000_000));
 const getSourcePath = (chunk) => (chunk.buffer === source.buffer ? 'source' : undefined);
+
+function* generateChunks() {
+  for (;;) yield new Uint8Array(500_000);
+}
 
 async function collectBatches(chunks) {
   const batches = [];
@@ -52,12 +57,29 @@ test('thousands of small chunks share one batch', async () => {
 });
 
 test('a refused batch stops an endless producer', async () => {
-  function* generateChunks() {
-    for (;;) yield new Uint8Array(500_000);
-  }
   const refuseBatch = () => Promise.reject(new Error('refused'));
 
   await expect(sendInBatches(generateChunks(), getSourcePath, refuseBatch)).rejects.toThrow(
     'refused',
   );
+});
+
+test('an endless producer waits once four batches are unacknowledged', async () => {
+  let batchCount = 0;
+
+  void sendInBatches(generateChunks(), getSourcePath, () => new Promise(() => batchCount++));
+  await setImmediate();
+
+  expect(batchCount).toBe(4);
+});
+
+test('a refused batch fails the write although later batches are accepted', async () => {
+  let batchCount = 0;
+  async function refuseFirstBatch() {
+    if (batchCount++ === 0) throw new Error('refused');
+  }
+
+  await expect(
+    sendInBatches([new Uint8Array(1_200_000)], getSourcePath, refuseFirstBatch),
+  ).rejects.toThrow('refused');
 });

@@ -55,7 +55,8 @@ export function createEngineClient(dependencies: EngineDependencies): EngineClie
           request = {
             method,
             params,
-            priority,
+            // A locked document must not stay decrypted until a long request ends.
+            priority: method === 'closeDocument' ? 'high' : priority,
             onProgress,
             failureCount: 0,
             hasReportedProgress: false,

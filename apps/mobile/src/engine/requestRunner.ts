@@ -64,6 +64,8 @@ export class RequestRunner {
     const attempt = [...this.attempts.values()].find((running) => running.request === request);
     if (attempt?.status === 'finishing') return;
     this.queue.removeRequest(request);
+    // A repeated request holds back those behind it.
+    if (request.failureCount > 0) this.startRequests();
     if (attempt) {
       attempt.status = 'cancelled';
       this.supervisor.sendMessage({ type: 'cancel', requestId: attempt.requestId });

@@ -1,4 +1,6 @@
-import { PDFArray, type PDFContext, type PDFDict, PDFHexString, PDFString } from '@cantoo/pdf-lib';
+import { PDFArray, type PDFContext, type PDFDict, PDFHexString } from '@cantoo/pdf-lib';
+
+import { isPdfString } from './lookup';
 
 const FILE_ID_BYTES = 16;
 
@@ -8,6 +10,5 @@ export function createTrailer(context: PDFContext): PDFDict {
   const storedIds = context.lookup(ID);
   const storedId = storedIds instanceof PDFArray ? storedIds.lookup(0) : undefined;
   const newId = PDFHexString.fromBytes(crypto.getRandomValues(new Uint8Array(FILE_ID_BYTES)));
-  const hasStoredId = storedId instanceof PDFHexString || storedId instanceof PDFString;
-  return context.obj({ Root, Info, ID: [hasStoredId ? storedId : newId, newId] });
+  return context.obj({ Root, Info, ID: [isPdfString(storedId) ? storedId : newId, newId] });
 }

@@ -60,9 +60,12 @@ async function encryptStrings(
     return leaf;
   });
   const ciphertexts = new Map<PDFObject, PDFObject>();
-  for (const [leaf, bytes] of plaintexts) {
-    ciphertexts.set(leaf, PDFHexString.fromBytes(mergeUint8Arrays(await encryptData(key, bytes))));
-  }
+  await Promise.all(
+    Array.from(plaintexts, async ([leaf, bytes]) => {
+      const ciphertext = mergeUint8Arrays(await encryptData(key, bytes));
+      ciphertexts.set(leaf, PDFHexString.fromBytes(ciphertext));
+    }),
+  );
   return mapLeaves(object, context, (leaf) => ciphertexts.get(leaf) ?? leaf);
 }
 

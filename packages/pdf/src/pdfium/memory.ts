@@ -3,7 +3,7 @@ import { AppError } from '@paperdesk/contracts';
 import type { Pdfium } from './pdfium';
 
 /** Allocates zeroed memory in PDFium's heap. Any allocation can replace the `HEAP*` views. */
-export function allocateMemory({ pdfium: runtime }: Pdfium, byteCount: number): number {
+function allocateMemory({ pdfium: runtime }: Pdfium, byteCount: number): number {
   const pointer = runtime.wasmExports.malloc(byteCount);
   if (pointer === 0) throw new AppError('limit_exceeded', `malloc(${byteCount}) failed`);
   runtime.HEAPU8.fill(0, pointer, pointer + byteCount);
