@@ -22,6 +22,11 @@ const TEXT_STREAM_KEYS = new Set(['JS', 'RC', 'RV', 'V', 'DV'].map(PDFName.of));
 /** The name under one of these keys is a button state, which the form's author chose. */
 const STATE_KEYS = new Set(['AS', 'V', 'DV'].map(PDFName.of));
 
+/** In a file made from HTML, a destination name or tag ID can be a URL fragment, with escapes. */
+const PERCENT_ENCODED_KEYS = new Set(
+  ['URI', 'Dest', 'D', 'Names', 'ID', 'Headers'].map(PDFName.of),
+);
+
 /** A string, a text stream or a name that the document's author chose. */
 export interface TextEntry {
   owner: PDFDict;
@@ -50,8 +55,10 @@ export function listDictionaries({ context, catalog }: PDFDocument): PDFDict[] {
   return [...objects].filter((object) => object instanceof PDFDict);
 }
 
-function decodePercentEscapes(uri: string): string {
-  return [...new URLSearchParams(uri)].flat().join(' ');
+function decodePercentEscapes(text: string): string {
+  return text.replaceAll(/(?:%[\da-f]{2})+/gi, (escapes) =>
+    decodeText(PDFHexString.of(escapes.replaceAll('%', ''))),
+  );
 }
 
 /** Returns true if a name under `key` is a button state, a destination or the name of a stamp. */
@@ -69,7 +76,7 @@ function readText(owner: PDFDict, key: PDFName, value: PDFObject): string | unde
     !['Subtype', 'BBox'].some((name) => value.dict.has(PDFName.of(name)));
   if (!isTextStream && !isPdfString(value)) return undefined;
   const text = decodeText(value);
-  return key === PDFName.of('URI') ? decodePercentEscapes(text) : text;
+  return PERCENT_ENCODED_KEYS.has(key) ? decodePercentEscapes(text) : text;
 }
 
 function* listValueEntries(owner: PDFDict, key: PDFName): Generator<TextEntry> {

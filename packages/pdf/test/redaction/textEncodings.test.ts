@@ -17,6 +17,15 @@ test.each([
   ['a Latin-1 name', addAnnotation('/Subtype/Stamp/Name/L#F6wenthal')],
   ['a UTF-8 button state', addAnnotation('/Subtype/Widget/AP<</N<</L#C3#B6wenthal 8 0 R>>>>')],
   ['a UTF-8 URI', addAnnotation(`/Subtype/Link/A<</S/URI/URI(mailto:${UTF8_NAME}@example.com)>>`)],
+  ['a percent-encoded UTF-8 URI', addAnnotation('/Subtype/Link/A<</S/URI/URI(L%C3%B6wenthal)>>')],
+  ['a percent-encoded Latin-1 URI', addAnnotation('/Subtype/Link/A<</S/URI/URI(L%F6wenthal)>>')],
+  [
+    'a percent-encoded destination',
+    {
+      ...addAnnotation('/Subtype/Link/Dest/L#25C3#25B6wenthal'),
+      catalog: '/Dests<</L#25C3#25B6wenthal[7 0 R/Fit]>>',
+    },
+  ],
   ['a UTF-8 destination', { catalog: `/Names<</Dests<</Names[(${UTF8_NAME})[7 0 R/Fit]]>>>>` }],
   [
     'a hexadecimal string with spaces in page content',
