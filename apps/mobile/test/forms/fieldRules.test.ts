@@ -25,6 +25,7 @@ test.each([
 test.each([
   { exportValue: '2', expected: { 'status[0]': false, 'status[1]': true } },
   { exportValue: '1', expected: { 'status[1]': true } },
+  { exportValue: 'Asian', expected: { 'status[1]': true } },
 ])(
   'checking a sibling box with export value $exportValue gives $expected',
   ({ exportValue, expected }) => {

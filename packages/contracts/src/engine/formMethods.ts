@@ -20,7 +20,6 @@ const textStampSchema = z.object({
   fontSize: z.number().positive(),
   color: hexColorSchema,
 });
-export type TextStamp = z.infer<typeof textStampSchema>;
 
 const formEditSchema = z.object({
   fieldValues: fieldValuesSchema,

@@ -76,8 +76,10 @@ export function useFieldFocus(
         if (!(await editor.waitForCheck())) return haptics.playFeedback('error');
         // Filling removes XFA, which a certification does not allow even where it allows filling.
         const editKind = form.xfaKind === 'none' ? 'fill' : 'sign';
-        isEditConfirmed.current ||= await confirmEdit(documentId, editKind);
-        if (!isEditConfirmed.current) return;
+        if (entry) {
+          isEditConfirmed.current ||= await confirmEdit(documentId, editKind);
+          if (!isEditConfirmed.current) return;
+        }
 
         setFocusedField(entry);
         if (entry) revealField(entry, keepsZoom);

@@ -50,10 +50,16 @@ export function useFormFilling(
   const editor = useFieldEditor(documentId, form);
   const focus = useFieldFocus(documentId, form, editor, controller);
   const { focusedField, focusField, tabStops } = focus;
-  useDiscardConfirmation(editor.problem !== undefined, {
-    title: 'Leave without this text?',
-    message: editor.problem ?? '',
-  });
+  useDiscardConfirmation(
+    editor.problem !== undefined,
+    { title: 'Leave without this text?', message: editor.problem ?? '' },
+    discardTypedText,
+  );
+
+  /** The last valid value is only a prefix of the typed text, such as a truncated number. */
+  async function discardTypedText(): Promise<void> {
+    if (focusedField) editor.setValue(focusedField.field, focusedField.field.value);
+  }
 
   function signField({ pageIndex, widget }: EditableField): void {
     const params = { documentId, pageIndex, widgetId: widget.id };

@@ -23,7 +23,7 @@ function getFilledDocumentId(state: NavigationState | undefined): unknown {
  */
 export function useSaveFormsOnLeave(): (state: NavigationState | undefined) => void {
   const { library } = useServices();
-  const { showToast, reportError } = useOverlays();
+  const { showToast, reportError, setProgress } = useOverlays();
   const { showMessage } = useDialogs();
   // A failed save is repeated at each navigation, but reported once.
   const [reportedValues] = useState(() => new WeakSet<FieldValues>());
@@ -37,8 +37,11 @@ export function useSaveFormsOnLeave(): (state: NavigationState | undefined) => v
           document.isProtected && library.passwords.getPassword(documentId) === undefined;
         if (isLocked) return;
         const values = library.formValues.getValues(documentId);
+        // The next screen remounts when the file is replaced, so it must take no input until then.
+        const taskId = Symbol('saveForm');
+        setProgress(taskId, { label: 'Saving form…' });
         try {
-          await saveFormValues(library, documentId);
+          await saveFormValues(library, documentId).finally(() => setProgress(taskId, null));
           showToast('Form saved');
         } catch (error) {
           if (reportedValues.has(values)) return;
@@ -54,7 +57,7 @@ export function useSaveFormsOnLeave(): (state: NavigationState | undefined) => v
         if (documentId !== getFilledDocumentId(state)) void saveValues(documentId);
       }
     },
-    [library, reportedValues, showToast, reportError, showMessage],
+    [library, reportedValues, showToast, reportError, setProgress, showMessage],
   );
 
   useEffect(() => saveOtherForms(undefined), [saveOtherForms]);

@@ -25,6 +25,8 @@ export interface EditableField {
 
 /** The index that XFA appends to a partial field name. */
 const NAME_INDEX = /\[\d+\]$/;
+/** Boxes with other export values can be a list of which several apply. */
+const EXCLUSIVE_EXPORT_VALUE = /^(\d+|y|n|yes|no)$/i;
 
 /** Returns one entry for each editable widget, in tab order. */
 export function listEditableFields(form: Form, pages: readonly PageGeometry[]): EditableField[] {
@@ -67,9 +69,10 @@ export function findFieldAt(
  * whose export values differ, and leave the exclusion to a script.
  */
 function areExclusive(first: FormField, second: FormField): boolean {
+  const isAlternative = ({ type, options }: FormField): boolean =>
+    type === 'checkbox' && EXCLUSIVE_EXPORT_VALUE.test(options[0]?.value ?? '');
   return (
-    first.type === 'checkbox' &&
-    second.type === 'checkbox' &&
+    [first, second].every(isAlternative) &&
     first.name.replace(NAME_INDEX, '') === second.name.replace(NAME_INDEX, '') &&
     first.options[0]?.value !== second.options[0]?.value
   );
