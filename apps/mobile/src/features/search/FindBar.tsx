@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { IsInBarContext } from '../../ui/ButtonRow';
 import { errorMessages } from '../../ui/errorMessages';
 import { IconButton } from '../../ui/IconButton';
 import { useBackButton } from '../../ui/overlays/useBackButton';
@@ -68,7 +69,9 @@ export function FindBar({ documentId, find }: FindBarProps): ReactElement {
 
   return (
     <View onAccessibilityEscape={find.closeFind} style={styles.bar}>
-      <FindStatus documentId={documentId} find={find} />
+      <IsInBarContext value>
+        <FindStatus documentId={documentId} find={find} />
+      </IsInBarContext>
       <View style={styles.controls}>
         <View style={styles.field}>
           <TextField
