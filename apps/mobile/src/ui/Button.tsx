@@ -1,9 +1,17 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { IsInBarContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { CORNER_RADIUS, EDGE_WIDTH, spacing, useColors, type ColorName } from './theme';
+import {
+  CORNER_RADIUS,
+  EDGE_WIDTH,
+  MAX_BAR_FONT_SCALE,
+  spacing,
+  useColors,
+  type ColorName,
+} from './theme';
 import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
@@ -30,10 +38,13 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isInBar = use(IsInBarContext);
   const { background, edge, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
       accessibilityLabel={label}
+      accessibilityShowsLargeContentViewer={isInBar}
+      accessibilityLargeContentTitle={label}
       onPress={() => onPress()}
       disabled={disabled}
       style={[
@@ -43,7 +54,12 @@ export function Button({
       ]}
     >
       {icon && <Icon name={icon} size={22} color={content} />}
-      <Text variant="label" color={content} style={styles.label}>
+      <Text
+        variant="label"
+        color={content}
+        maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -56,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
     borderRadius: CORNER_RADIUS,
     borderWidth: 1,

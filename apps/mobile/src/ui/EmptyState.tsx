@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FileTab } from './FileTab';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, EDGE_WIDTH, spacing, useColors } from './theme';
+
+/** At the default font size. In a shorter window the illustration pushes the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 480;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,14 +20,19 @@ interface EmptyStateProps {
 /** Fills a screen that has no content to show, or that failed to load it. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <View style={styles.illustration}>
-        <FileTab color={colors.chrome} height={spacing.lg} />
-        <View style={[styles.file, { backgroundColor: colors.chrome, borderColor: colors.border }]}>
-          <Icon name={icon} size={48} color="textMuted" />
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
+        <View style={styles.illustration}>
+          <FileTab color={colors.chrome} height={spacing.lg} />
+          <View
+            style={[styles.file, { backgroundColor: colors.chrome, borderColor: colors.border }]}
+          >
+            <Icon name={icon} size={48} color="textMuted" />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" style={styles.text}>
         {title}
       </Text>

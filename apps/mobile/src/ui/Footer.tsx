@@ -8,7 +8,7 @@ import { MAX_FORM_WIDTH, spacing } from './theme';
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.footer}>
-      <ButtonRow>{children}</ButtonRow>
+      <ButtonRow isInBar>{children}</ButtonRow>
     </View>
   );
 }

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, MAX_BAR_FONT_SCALE, MAX_FORM_WIDTH, spacing, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Below this window width, six labels fit in one row only up to `NARROW_MAX_FONT_SCALE`. */
+const NARROW_WINDOW_WIDTH = 360;
+const NARROW_MAX_FONT_SCALE = 1.15;
 
 export function Toolbar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.toolbar}>{children}</View>;
@@ -27,6 +31,7 @@ export function ToolbarButton({
   ...props
 }: ToolbarButtonProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -39,7 +44,11 @@ export function ToolbarButton({
       {...props}
     >
       <Icon name={icon} color={color} />
-      <Text variant="toolbar" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text
+        variant="toolbar"
+        color={color}
+        maxFontSizeMultiplier={isNarrow ? NARROW_MAX_FONT_SCALE : MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

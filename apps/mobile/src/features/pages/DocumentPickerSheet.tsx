@@ -66,7 +66,7 @@ export function DocumentPickerSheet({
         </Text>
       )}
       {count > maxCount && <ErrorText message={`Choose up to ${formatCount(maxCount, 'file')}`} />}
-      <ButtonRow>
+      <ButtonRow isInBar>
         <Button
           label="Import PDFs"
           variant="secondary"
