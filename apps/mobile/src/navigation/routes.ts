@@ -28,7 +28,7 @@ export type StackParams = {
   Annotate: { documentId: string; pageIndex: number };
   Sign: { documentId: string; pageIndex: number; widgetId?: string; newSignatureId?: string };
   SignaturePad: { documentId: string; pageIndex: number; widgetId?: string } | undefined;
-  Pages: { documentId: string };
+  Pages: { documentId: string; pageIndex: number };
   Split: { documentId: string };
   Merge: { documentIds: string[] };
   ExportImages: { documentId: string };

@@ -9,10 +9,11 @@ import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirec
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { lightColors } from '../../src/ui/theme';
+import { writeReportPdf } from '../reading/reportPdf';
 import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
-import { findPageIndicator, openDocument, pressDocument } from '../viewer/viewerActions';
+import { findPageIndicator, goToPage, openDocument, pressDocument } from '../viewer/viewerActions';
 
 const directory = createTemporaryDirectory();
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -223,6 +224,23 @@ describe('Pages', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard page changes?')).toBeOnTheScreen();
+  });
+
+  test('extracts the chapter that the Viewer showed', async () => {
+    const sourcePath = path.join(directory, 'report.pdf');
+    writeReportPdf(sourcePath);
+    await startApp({ name: 'Report', sourcePath });
+    await openDocument('Report');
+    await goToPage(3);
+    await pressButton('Pages');
+    await screen.findAllByTestId('page-thumbnail');
+    await pressButton('Select range');
+    await pressButton('Section 3');
+
+    await pressButton('Extract');
+
+    await screen.findByText('Saved as a new PDF');
+    expect(extractText(listNewPaths()[0]).trim()).toBe('Clause 3: DEPOSIT');
   });
 
   test('extracts a typed range', async () => {

@@ -73,14 +73,14 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
     });
   }
   const addInitialFiles = useEffectEvent(() => {
-    if (documents.length === 0) addFiles();
+    if (documents.length < MIN_MERGE_FILE_COUNT) addFiles();
   });
   useEffect(() => addInitialFiles(), []);
 
   async function createFile(task: Task): Promise<void> {
     checkMergeLimits(documents);
     if (!(await confirmCopy(documentIds))) return;
-    task.showProgress('Merging', { isCancellable: true });
+    task.showProgress('Merging…', { isCancellable: true });
     const { id } = await mergeDocuments(library, documentIds, name, task);
     platform.haptics.playFeedback('success');
     allowLeaving();

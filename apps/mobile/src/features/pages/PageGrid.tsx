@@ -17,6 +17,8 @@ export interface PageGridProps {
   selection: PageSelection;
   /** Scrolls with the pages. */
   header?: ReactElement;
+  /** The page that is visible first. */
+  initialIndex?: number;
   ref?: Ref<PageGridHandle>;
 }
 
@@ -27,8 +29,15 @@ export function usePageColumnCount(): number {
 }
 
 /** A virtualized grid of pages in which a tap toggles the selection. */
-export function PageGrid({ pages, selection, header, ref }: PageGridProps): ReactElement {
+export function PageGrid({
+  pages,
+  selection,
+  header,
+  initialIndex = 0,
+  ref,
+}: PageGridProps): ReactElement {
   const listRef = useRef<FlashListRef<PlannedPage>>(null);
+  const columnCount = usePageColumnCount();
   useThumbnailRetention(pages);
   useImperativeHandle(ref, () => ({
     scrollToIndex: (index) => void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 }),
@@ -38,7 +47,9 @@ export function PageGrid({ pages, selection, header, ref }: PageGridProps): Reac
       ref={listRef}
       data={pages}
       keyExtractor={({ key }) => key}
-      numColumns={usePageColumnCount()}
+      numColumns={columnCount}
+      // Scrolling to the first row would hide the header.
+      initialScrollIndex={initialIndex < columnCount ? undefined : initialIndex}
       // The default would follow the first visible page to wherever it is moved.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}

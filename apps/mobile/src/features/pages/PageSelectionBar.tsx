@@ -1,45 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Chapter } from '../../library/pages/chapters';
 import type { PagePlan } from '../../library/pages/pagePlan';
-import { parsePageRanges, type PageRange } from '../../library/pages/pageRanges';
-import { Button } from '../../ui/Button';
+import type { PageRange } from '../../library/pages/pageRanges';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
-import { Sheet } from '../../ui/overlays/Sheet';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing, useColors } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
-import { PageRangeField } from './PageRangeField';
+import { RangeSheet } from './RangeSheet';
 import type { PageSelection } from './usePageSelection';
-
-interface RangeSheetProps {
-  pageCount: number;
-  onClose: (ranges: PageRange[] | null) => void;
-}
-
-function RangeSheet({ pageCount, onClose }: RangeSheetProps): ReactElement {
-  const [text, setText] = useState('');
-  const parsedRanges = parsePageRanges(text, { pageCount, allowsOverlap: true });
-  const isValid = parsedRanges.ranges.length > 0 && parsedRanges.errors.length === 0;
-  function submitRanges(): void {
-    if (isValid) onClose(parsedRanges.ranges);
-  }
-  return (
-    <Sheet title="Select by number" hasTextInput onDismiss={() => onClose(null)}>
-      <PageRangeField
-        label="Pages to select"
-        autoFocus
-        value={text}
-        parsedRanges={parsedRanges}
-        pageCount={pageCount}
-        onChangeText={setText}
-        onSubmitEditing={submitRanges}
-      />
-      <Button label="Select" disabled={!isValid} onPress={submitRanges} />
-    </Sheet>
-  );
-}
 
 function BarButton({ label, ...props }: TouchableProps & { label: string }): ReactElement {
   return (
@@ -54,10 +25,18 @@ function BarButton({ label, ...props }: TouchableProps & { label: string }): Rea
 interface PageSelectionBarProps {
   pages: PagePlan;
   selection: PageSelection;
+  /** Ranges that are offered by name. */
+  chapters?: readonly Chapter[];
+  onRangeSelected?: (range: PageRange) => void;
 }
 
 /** Shows the size of the selection, and selects typed ranges, all pages or none. */
-export function PageSelectionBar({ pages, selection }: PageSelectionBarProps): ReactElement {
+export function PageSelectionBar({
+  pages,
+  selection,
+  chapters = [],
+  onRangeSelected,
+}: PageSelectionBarProps): ReactElement {
   const colors = useColors();
   const { showSheet } = useOverlays();
   const { selectedPages, selectPages } = selection;
@@ -65,10 +44,11 @@ export function PageSelectionBar({ pages, selection }: PageSelectionBarProps): R
 
   async function selectRanges(): Promise<void> {
     const ranges = await showSheet<PageRange[]>((close) => (
-      <RangeSheet pageCount={pages.length} onClose={close} />
+      <RangeSheet pageCount={pages.length} chapters={chapters} onClose={close} />
     ));
-    if (ranges)
-      selectPages(ranges.flatMap((range) => pages.slice(range.startIndex, range.endIndex)));
+    if (ranges?.[0] === undefined) return;
+    selectPages(ranges.flatMap((range) => pages.slice(range.startIndex, range.endIndex)));
+    onRangeSelected?.(ranges[0]);
   }
 
   return (

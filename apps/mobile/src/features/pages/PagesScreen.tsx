@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { findChapters } from '../../library/pages/chapters';
 import { movePages } from '../../library/pages/pagePlan';
 import { savePages } from '../../library/pages/savePages';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
@@ -13,6 +14,7 @@ import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
+import { useEngineQuery } from '../create/useEngineQuery';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import { usePageViewSession } from '../viewer/PageViewProvider';
@@ -34,7 +36,13 @@ const SAVE_BEFORE_SPLIT_QUESTION = {
   confirmLabel: 'Save and continue',
 };
 
-function EditorGrid({ editor }: { editor: PageEditor }): ReactElement {
+function EditorGrid({
+  editor,
+  initialIndex,
+}: {
+  editor: PageEditor;
+  initialIndex: number;
+}): ReactElement {
   const { plan, selection, scrollTarget, setPlan } = editor;
   const gridRef = useRef<PageGridHandle>(null);
   useEffect(() => {
@@ -47,20 +55,24 @@ function EditorGrid({ editor }: { editor: PageEditor }): ReactElement {
       Tap to select. {isSortable ? 'Hold and drag to reorder.' : 'Use Move to reorder.'}
     </Text>
   );
-  if (!isSortable)
-    return <PageGrid ref={gridRef} pages={plan} selection={selection} header={header} />;
+  const gridProps = { pages: plan, selection, header, initialIndex };
+  if (!isSortable) return <PageGrid ref={gridRef} {...gridProps} />;
   return (
     <SortablePageGrid
       ref={gridRef}
-      pages={plan}
-      selection={selection}
-      header={header}
+      {...gridProps}
       onMove={(key, targetIndex) => setPlan(movePages(plan, new Set([key]), targetIndex))}
     />
   );
 }
 
-function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
+function PagesEditor({
+  source,
+  pageIndex,
+}: {
+  source: DocumentSource;
+  pageIndex: number;
+}): ReactElement {
   const { library, platform } = useServices();
   const { positions } = usePageViewSession();
   const navigation = useStackNavigation();
@@ -72,11 +84,16 @@ function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
   const editor = usePageEditor(source);
   const { documentId, plan, hasChanges, undoEdit, redoEdit } = editor;
   const allowLeaving = useDiscardConfirmation(hasChanges, DISCARD_QUESTION);
+  const outline = useEngineQuery('readOutline', { inputFile: source.inputFile }, 'high').result;
+  const chapters = useMemo(
+    () => findChapters(outline?.items ?? [], source.info.pages, pageIndex),
+    [outline, source.info.pages, pageIndex],
+  );
 
   /** Resolves false if the user declines. */
   async function saveChanges(task: Task): Promise<boolean> {
     if (!(await confirmEdit(documentId, 'pages'))) return false;
-    task.showProgress('Saving pages', { isCancellable: true });
+    task.showProgress('Saving pages…', { isCancellable: true });
     await savePages(library, documentId, editor, task);
     // The Viewer then starts from the stored reading position, which has followed its page.
     positions.delete(documentId);
@@ -136,8 +153,14 @@ function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
         </View>
       }
     >
-      <PageSelectionBar pages={plan} selection={editor.selection} />
-      <EditorGrid editor={editor} />
+      <PageSelectionBar
+        pages={plan}
+        selection={editor.selection}
+        // The outline's page indexes refer to the saved file.
+        chapters={hasChanges ? [] : chapters}
+        onRangeSelected={({ startIndex }) => editor.scrollToPage(startIndex)}
+      />
+      <EditorGrid editor={editor} initialIndex={Math.min(pageIndex, plan.length - 1)} />
     </StackScreen>
   );
 }
@@ -145,7 +168,7 @@ function PagesEditor({ source }: { source: DocumentSource }): ReactElement {
 export function PagesScreen({ route }: ScreenProps<'Pages'>): ReactElement {
   return (
     <DocumentLoader documentId={route.params.documentId} title={TITLE}>
-      {(source) => <PagesEditor source={source} />}
+      {(source) => <PagesEditor source={source} pageIndex={route.params.pageIndex} />}
     </DocumentLoader>
   );
 }

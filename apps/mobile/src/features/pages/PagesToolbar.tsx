@@ -66,7 +66,7 @@ export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
   function extractSelection(): void {
     runTask(async (task) => {
       if (!(await confirmCopy([documentId]))) return;
-      task.showProgress('Extracting pages', { isCancellable: true });
+      task.showProgress('Extracting pages…', { isCancellable: true });
       const { id, name } = await extractPages(library, documentId, { plan, keys }, task);
       task.hideProgress();
       platform.haptics.playFeedback('success');

@@ -40,6 +40,7 @@ export function SortablePageGrid({
   pages,
   selection: { selectedKeys, togglePage },
   header,
+  initialIndex,
   onMove,
   ref,
 }: SortablePageGridProps): ReactElement {
@@ -50,7 +51,7 @@ export function SortablePageGrid({
   const columnCount = usePageColumnCount();
   const contentHeight = useRef(0);
   /** Applied again when the content grows, which the grid animates, until the user scrolls. */
-  const targetIndex = useRef<number>(undefined);
+  const targetIndex = useRef(initialIndex);
   useThumbnailRetention(pages);
 
   function scrollToTarget(): void {

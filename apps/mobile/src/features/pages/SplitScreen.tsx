@@ -55,7 +55,7 @@ function SplitForm({ document }: { document: DocumentRow }): ReactElement {
         confirmLabel: 'Create files',
       }));
     if (!isConfirmed || !(await confirmCopy([id]))) return;
-    task.showProgress('Splitting', { isCancellable: true });
+    task.showProgress('Splitting…', { isCancellable: true });
     await splitDocument(library, id, ranges, task);
     platform.haptics.playFeedback('success');
     showToast(`${fileCountText} created`);

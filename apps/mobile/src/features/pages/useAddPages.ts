@@ -31,7 +31,7 @@ export function useAddPages(editor: PageEditor): () => void {
   async function importPhotos(source: PhotoSource, task: Task): Promise<PagePlan> {
     const pickedFiles = await pickPhotos(source, MAX_IMAGE_COUNT);
     if (pickedFiles.length === 0) return [];
-    task.showProgress('Adding photos', { isCancellable: true });
+    task.showProgress('Adding photos…', { isCancellable: true });
     const { pages, rejectedFiles } = await withStagedFiles(library, pickedFiles, (files) =>
       importer.importImages(files, task),
     );
@@ -43,7 +43,7 @@ export function useAddPages(editor: PageEditor): () => void {
   async function importDocuments(task: Task): Promise<PagePlan> {
     const documentIds = await chooseDocuments(task, { maxCount: MAX_MERGE_FILE_COUNT });
     if (documentIds.length === 0 || !(await confirmCopy(documentIds))) return [];
-    task.showProgress('Adding pages', { isCancellable: true });
+    task.showProgress('Adding pages…', { isCancellable: true });
     return (await Promise.all(documentIds.map((id) => importer.importDocument(id, task)))).flat();
   }
 

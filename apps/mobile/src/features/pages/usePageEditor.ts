@@ -12,8 +12,9 @@ export interface PageEditor {
   plan: PagePlan;
   selection: PageSelection;
   hasChanges: boolean;
-  /** A new object for each edit after which the grid must show the page at `index`. */
+  /** A new object each time that the grid must show the page at `index`. */
   scrollTarget: { index: number } | undefined;
+  scrollToPage: (index: number) => void;
   /** Adds an undo step, unless `plan` equals the current one. */
   setPlan: (plan: PagePlan, scrollIndex?: number) => void;
   /** Undefined if there is no step. */
@@ -39,6 +40,7 @@ export function usePageEditor({ document, inputFile, info }: DocumentSource): Pa
     selection: usePageSelection(plan),
     hasChanges: !arePlansEqual(plan, originalPlan),
     scrollTarget,
+    scrollToPage: (index) => setScrollTarget({ index }),
     setPlan(newPlan, scrollIndex) {
       setHistory((current) =>
         arePlansEqual(current.present, newPlan) ? current : pushState(current, newPlan),

@@ -69,6 +69,11 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
     { label: 'Print', icon: 'printer-outline', onPress: showPrintDialog },
     { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
     { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
+    {
+      label: 'Merge',
+      icon: 'call-merge',
+      onPress: () => navigation.navigate('Merge', { documentIds: [document.id] }),
+    },
     ...getToolMenuItems(document, MENU_TOOL_IDS),
     ...getVersionMenuItems(document.id),
   ];

@@ -38,7 +38,7 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
       <ToolbarButton
         label="Pages"
         icon="view-grid-outline"
-        onPress={() => navigation.navigate('Pages', { documentId })}
+        onPress={() => navigation.navigate('Pages', pageParams)}
       />
       <ToolbarButton
         label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Export' : 'Export images'}
