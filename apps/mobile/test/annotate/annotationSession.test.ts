@@ -9,9 +9,14 @@ import {
   createTextBox,
   getDisplayRect,
 } from '../../src/library/annotations/annotationContent';
+import {
+  getAnnotationDraftKey,
+  readAnnotationDraft,
+} from '../../src/library/annotations/annotationDraft';
 import { createAnnotationSession } from '../../src/library/annotations/annotationSession';
 import { fitText } from '../../src/library/annotations/fitText';
 import { getDocument } from '../../src/library/documents';
+import { saveDraft } from '../../src/library/drafts';
 import { unlockDocument } from '../../src/library/locking';
 import { PASSWORD, setUpTestLibrary } from '../library/testLibrary';
 
@@ -50,6 +55,15 @@ function readText(document, password?) {
 function waitForDraft(text) {
   return vi.waitFor(() => expect(JSON.stringify(getRows('drafts'))).toContain(text), 30_000);
 }
+
+test('a text box that is left blank adds no undo step', async () => {
+  const document = await context.addDocument();
+  const session = startSession(document);
+
+  session.putAnnotation(createRow(document, ' '));
+
+  expect(session.getState()).toMatchObject({ annotations: [], canUndo: false });
+});
 
 describe('save', () => {
   test('stores additions, edits and deletions in drawing order', async () => {
@@ -124,6 +138,30 @@ describe('the draft', () => {
     expect(startSession(document).getState().annotations).toEqual(session.getState().annotations);
   });
 
+  test('omits annotations past the last page', async () => {
+    const document = await context.addDocument();
+    const changedRows = [
+      createRow(document, 'Kept'),
+      createRow(document, 'Omitted', document.pageCount),
+    ];
+
+    await saveDraft(context.library, getAnnotationDraftKey(document.id), {
+      changedRows,
+      deletedIds: [],
+    });
+
+    expect(startSession(document).getState().annotations).toMatchObject([{ text: 'Kept' }]);
+  });
+
+  test('is not offered if none of its changes still applies', async () => {
+    const document = await context.addDocument();
+    const changes = { changedRows: [], deletedIds: [createRow(document, 'Deleted').id] };
+
+    await saveDraft(context.library, getAnnotationDraftKey(document.id), changes);
+
+    expect(readAnnotationDraft(context.library, document.id)).toBeUndefined();
+  });
+
   test('is deleted by discard, also while a write is pending', async () => {
     const document = await context.addDocument();
     const session = startSession(document);
@@ -158,7 +196,9 @@ describe('flatten', () => {
     session.putAnnotation(createRow(document, 'Added'));
     await waitForDraft('Added');
     const stateBefore = context.getState();
-    vi.spyOn(context.library.database, 'executeSql').mockRejectedValue(new Error('SQLITE_FULL'));
+    vi.spyOn(context.library.database, 'executeSql').mockRejectedValueOnce(
+      new Error('SQLITE_FULL'),
+    );
 
     await expect(session.flatten()).rejects.toMatchObject({ code: 'storage_full' });
 

@@ -1,6 +1,6 @@
 import type { PageGeometry } from '@paperdesk/contracts';
 import { getPageGeometry } from '@paperdesk/geometry';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { AnnotationSession } from '../../library/annotations/annotationSession';
@@ -24,10 +24,10 @@ export interface TextEntry {
   deleteEntry: () => void;
 }
 
-/** `target` receives only valid annotations: the preview stays at the last valid text. */
+/** `session` receives only valid annotations: the preview stays at the last valid text. */
 export function useTextEntry(
   pages: readonly PageGeometry[],
-  target: Pick<AnnotationSession, 'setPreview' | 'putAnnotation' | 'deleteAnnotation'>,
+  session: AnnotationSession,
 ): TextEntry {
   const { engine, platform } = useServices();
   const { reportError } = useOverlays();
@@ -38,6 +38,8 @@ export function useTextEntry(
   const latestAnnotation = useRef<AnnotationRow | null>(null);
   const openedAnnotation = useRef<AnnotationRow | null>(null);
   const previewController = useRef<AbortController | null>(null);
+  // A preview that arrived after Discard would write the draft again.
+  useEffect(() => () => previewController.current?.abort(), []);
 
   function setEntry(entry: AnnotationRow | null): void {
     previewController.current?.abort();
@@ -58,7 +60,7 @@ export function useTextEntry(
       (result) => {
         if (signal.aborted) return;
         setProblem('problem' in result ? result.problem : null);
-        if ('annotation' in result) target.setPreview(result.annotation);
+        if ('annotation' in result) session.setPreview(result.annotation);
       },
       (error: unknown) => {
         if (!signal.aborted) reportError(error);
@@ -75,7 +77,7 @@ export function useTextEntry(
       : await fitText(engine, entry, getPageGeometry(pages, entry.pageIndex));
     if (latestAnnotation.current !== entry) return storeEntry();
     if ('problem' in result) return platform.haptics.playFeedback('error');
-    target.putAnnotation(result.annotation);
+    session.putAnnotation(result.annotation);
     closeEntry();
   }
 
@@ -85,7 +87,7 @@ export function useTextEntry(
     openEntry(entry) {
       openedAnnotation.current = entry;
       setEntry(entry);
-      target.setPreview(entry);
+      session.setPreview(entry);
     },
     updateEntry(changes) {
       if (latestAnnotation.current === null) return;
@@ -95,7 +97,7 @@ export function useTextEntry(
     },
     commitEntry: () => runTask(storeEntry),
     deleteEntry() {
-      if (annotation) target.deleteAnnotation(annotation.id);
+      if (annotation) session.deleteAnnotation(annotation.id);
       closeEntry();
     },
   };

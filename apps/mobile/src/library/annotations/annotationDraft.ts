@@ -13,11 +13,19 @@ export function getAnnotationDraftKey(documentId: string): DraftKey {
   return { kind: 'annotations', documentId };
 }
 
+/** Omits the changes to pages and rows that no longer exist. Returns undefined if none remain. */
 export function readAnnotationDraft(
   library: Library,
   documentId: string,
 ): AnnotationChanges | undefined {
-  return readDraft(library, getAnnotationDraftKey(documentId), annotationChangesSchema);
+  const draft = readDraft(library, getAnnotationDraftKey(documentId), annotationChangesSchema);
+  if (draft === undefined) return undefined;
+  const pageCount = library.store.getRow('documents', documentId)?.pageCount ?? 0;
+  const changes = {
+    changedRows: draft.changedRows.filter(({ pageIndex }) => pageIndex < pageCount),
+    deletedIds: draft.deletedIds.filter((id) => library.store.getRow('annotations', id)),
+  };
+  return hasChanges(changes) ? changes : undefined;
 }
 
 /** Writes without a delay, because the system can terminate the process without notice. */
