@@ -1,10 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useRoute } from '@react-navigation/native';
 import { Fragment, useCallback, type ReactElement } from 'react';
 
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
+import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { useUnlockDocument } from '../documents/useUnlockDocument';
@@ -31,6 +32,21 @@ function LockedState({ documentId }: { documentId: string }): ReactElement {
   );
 }
 
+/** Blocks input to an editor whose file has been replaced, since its remount discards all edits. */
+function useBlockStaleEditor(source: DocumentSource | undefined): void {
+  const { setProgress } = useOverlays();
+  const isEditor = useRoute().name !== 'Viewer';
+  const isBlocked = isEditor && source?.inputFile.path !== source?.document.filePath;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isBlocked) return;
+      const taskId = Symbol('staleEditor');
+      setProgress(taskId, { label: 'Opening…' });
+      return () => setProgress(taskId, null);
+    }, [isBlocked, setProgress]),
+  );
+}
+
 interface DocumentLoaderProps {
   documentId: string;
   title: string;
@@ -41,6 +57,7 @@ interface DocumentLoaderProps {
 /** Shows the password prompt, progress or an error until the document is open. */
 export function DocumentLoader({ documentId, title, children }: DocumentLoaderProps): ReactElement {
   const state = useDocumentSource(documentId);
+  useBlockStaleEditor(state.status === 'open' ? state.source : undefined);
   if (state.status === 'open') {
     return <Fragment key={state.source.inputFile.path}>{children(state.source)}</Fragment>;
   }
