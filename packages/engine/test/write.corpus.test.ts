@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -7,6 +7,8 @@ import { startEngine } from '@paperdesk/node-host/engineHost';
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
+import { hashPages } from '@paperdesk/test-support/pageHashes';
+import { readPdfStructure } from '@paperdesk/test-support/pdfStructure';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -36,21 +38,40 @@ function listWarningKinds(file) {
   );
 }
 
-/** qpdf's `acroform` key fails on a file that has widgets but no form. */
-function readStructure(file, hasForm) {
-  const keys = ['pages', 'outlines', 'encrypt', ...(hasForm ? ['acroform'] : [])];
-  const keyArgs = keys.map((key) => `--json-key=${key}`);
-  const args = [`--password=${file.password ?? ''}`, '--warning-exit-0', '--json', ...keyArgs];
-  const json = JSON.parse(runCommand('qpdf', [...args, resolvePath(file)]).stdout.toString());
-  const listTitles = (items) => items.flatMap(({ title, kids }) => [title, ...listTitles(kids)]);
-  return {
-    encrypt: json.encrypt,
-    contents: {
-      pageCount: json.pages.length,
-      fieldNames: json.acroform?.fields.map((field) => field.fullname),
-      outlineTitles: listTitles(json.outlines),
-    },
-  };
+function runQpdf(file, ...args) {
+  const inputArgs = [`--password=${file.password ?? ''}`, '--warning-exit-0', resolvePath(file)];
+  return runCommand('qpdf', [...inputArgs, ...args]).stdout.toString();
+}
+
+function readEncryption(file) {
+  return JSON.parse(runQpdf(file, '--json', '--json-key=encrypt')).encrypt;
+}
+
+function hashFilePages(file) {
+  return hashPages(resolvePath(file), file.password);
+}
+
+/**
+ * Returns a copy whose real numbers outside streams are 32-bit floats. Decryption rounds them so,
+ * and that can move an edge that Poppler snaps to the pixel grid.
+ */
+function roundRealNumbers(file) {
+  const roundedFile = { path: `rounded-${file.path}` };
+  const jsonPath = `${resolvePath(roundedFile)}.json`;
+  const objects = JSON.parse(
+    runQpdf(file, '--json-output', '--json-stream-data=none'),
+    (_key, value) =>
+      typeof value === 'number' && !Number.isInteger(value) ? Math.fround(value) : value,
+  );
+  writeFileSync(jsonPath, JSON.stringify(objects));
+  runQpdf(
+    file,
+    '--decrypt',
+    '--stream-data=preserve',
+    `--update-from-json=${jsonPath}`,
+    resolvePath(roundedFile),
+  );
+  return roundedFile;
 }
 
 function listSignatureStatuses(file) {
@@ -71,9 +92,14 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
     return renderWithPoppler(resolvePath(file), { scale, password: file.password });
   }
 
+  function readStructure(file) {
+    const { fields, ...structure } = readPdfStructure(resolvePath(file), { ...file, hasForm });
+    return { ...structure, fieldNames: fields.map(({ name }) => name) };
+  }
+
   function compareWithSource(file) {
     return {
-      ...readStructure(file, hasForm),
+      structure: readStructure(file),
       newWarnings: listWarningKinds(file).filter((kind) => !source.warningKinds.includes(kind)),
       changedRect: findChangedRect(source.page, renderPage(file)),
     };
@@ -85,10 +111,12 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
     const [page] = info.pages;
     scale = SHORT_SIDE_PIXELS / Math.min(page.width, page.height);
     source = {
-      ...readStructure(inputFile, hasForm),
+      structure: readStructure(inputFile),
+      pageHashes: hashFilePages(inputFile),
       page: renderPage(inputFile),
       warningKinds: listWarningKinds(inputFile),
     };
+    expect(source.pageHashes).toHaveLength(corpusFile.pageCount);
 
     const displayRect = transformRect(SIGNATURE_PIXEL_RECT, [1 / scale, 0, 0, 1 / scale, 0, 0]);
     const signature = {
@@ -117,7 +145,8 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
   test('signing changes only the pixels of the signature', () => {
     const { changedRect, ...result } = compareWithSource(signedFile);
 
-    expect(result).toMatchObject({ contents: source.contents, newWarnings: [] });
+    expect(result).toEqual({ structure: source.structure, newWarnings: [] });
+    expect(hashFilePages(signedFile).slice(1)).toEqual(source.pageHashes.slice(1));
     for (const [key, expected] of Object.entries(SIGNATURE_PIXEL_RECT)) {
       expect(Math.abs(changedRect[key] - expected), key).toBeLessThanOrEqual(TOLERANCE_PIXELS);
     }
@@ -127,12 +156,22 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
     ['protected', protectedFile, { encrypted: true, parameters: { R: 6 } }],
     ['unprotected', unprotectedFile, { encrypted: false }],
   ])('the %s copy matches the source', (_name, file, encrypt) => {
-    expect(compareWithSource(file)).toMatchObject({
-      encrypt,
-      contents: source.contents,
+    expect(readEncryption(file)).toMatchObject(encrypt);
+    expect(compareWithSource(file)).toEqual({
+      structure: source.structure,
       newWarnings: [],
       changedRect: null,
     });
+  });
+
+  test('protecting changes no pixel of any page', () => {
+    expect(hashFilePages(protectedFile)).toEqual(source.pageHashes);
+  });
+
+  test('unprotecting changes no pixel of any page', () => {
+    expect(hashFilePages(roundRealNumbers(unprotectedFile))).toEqual(
+      hashFilePages(roundRealNumbers(inputFile)),
+    );
   });
 
   if (isEncrypted) {

@@ -9,6 +9,7 @@ import {
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
+import { hashPages } from '@paperdesk/test-support/pageHashes';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getPageCount } from '@paperdesk/test-support/qpdf';
 import { describe, expect, test } from 'vitest';
@@ -57,34 +58,25 @@ test.each(listCorpusFiles('pdf'))(
   'flattening changes only the annotated pixels of $path',
   async (file) => {
     const { absolutePath, password, pageCount } = file;
-    const [page, lastPage] = withDocument(
-      pdfium,
-      readFileSync(absolutePath),
-      password,
-      (document) => [0, pageCount - 1].map((pageIndex) => getPageGeometry(document, pageIndex)),
+    const page = withDocument(pdfium, readFileSync(absolutePath), password, (document) =>
+      getPageGeometry(document, 0),
     );
-    const getScale = ({ width, height }) => PAGE_SIZE_PIXELS / Math.min(width, height);
+    const scale = PAGE_SIZE_PIXELS / Math.min(page.width, page.height);
 
-    const outputPath = await flattenPdf(
-      absolutePath,
-      createAnnotations(page, getScale(page)),
-      password,
-    );
+    const outputPath = await flattenPdf(absolutePath, createAnnotations(page, scale), password);
 
-    function findChange(options) {
-      const [before, after] = [absolutePath, outputPath].map((pdfPath) =>
-        renderWithPoppler(pdfPath, { ...options, password }),
-      );
-      return findChangedRect(before, after);
-    }
-    const change = findChange({ scale: getScale(page) });
+    const [before, after] = [absolutePath, outputPath].map((pdfPath) => ({
+      firstPage: renderWithPoppler(pdfPath, { scale, password }),
+      pageHashes: hashPages(pdfPath, password),
+    }));
+    const change = findChangedRect(before.firstPage, after.firstPage);
     const bounds = inflateRect(REGION, 1);
     expect(change.x).toBeGreaterThanOrEqual(bounds.x);
     expect(change.y).toBeGreaterThanOrEqual(bounds.y);
     expect(change.x + change.width).toBeLessThanOrEqual(bounds.x + bounds.width);
     expect(change.y + change.height).toBeLessThanOrEqual(bounds.y + bounds.height);
-    if (pageCount > 1)
-      expect(findChange({ pageIndex: pageCount - 1, scale: getScale(lastPage) })).toBeNull();
+    expect(after.pageHashes).toHaveLength(pageCount);
+    expect(after.pageHashes.slice(1)).toEqual(before.pageHashes.slice(1));
     expect(extractText(outputPath, { pageIndex: 0, password })).toContain(TEXT);
     expect(getPageCount(outputPath, { password })).toBe(pageCount);
   },
