@@ -60,7 +60,6 @@ async function markMatches(query) {
 
 async function saveRedactedCopy() {
   await pressButton('Save redacted copy');
-  await pressButton('Redact');
   await screen.findByText(/The original, “Okafor lease”, still has everything you marked/);
   await pressButton('OK');
   await screen.findByRole('heading', { name: 'lease (redacted)' });

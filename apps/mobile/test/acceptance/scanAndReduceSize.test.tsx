@@ -116,6 +116,19 @@ describe('Scan', () => {
     expect(listEmbeddedImages(await createPdf())).toMatchObject([{ width: 58, height: 80 }]);
   });
 
+  test('Apply to all asks nothing when every page has a crop', async () => {
+    await takePhoto(scenePath);
+    app.device.queueCameraPhoto(scenePath);
+    await pressButton('Take photo');
+    await pressButton('Scan page 2');
+    await pressButton('Black & white');
+
+    await pressButton('Apply to all');
+
+    const images = listEmbeddedImages(await createPdf(2));
+    expect(images).toMatchObject([{ colorSpace: 'gray' }, { colorSpace: 'gray' }]);
+  });
+
   test('Apply to all crops and filters every photo', async () => {
     app.device.queuePhotos(scenePath);
     await takePhoto(scenePath);
@@ -216,6 +229,15 @@ describe('Reduce size', () => {
     await reduceTo(text);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('a document within the limit is shared from the message', async () => {
+    await openTool();
+    await reduceTo('5');
+
+    await pressButton('Share');
+
+    await waitFor(() => expect(app.device.sharedFiles).toMatchObject([{ fileName: 'Lease.pdf' }]));
   });
 
   test('leaving the preview stores nothing', async () => {

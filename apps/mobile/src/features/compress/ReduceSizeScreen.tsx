@@ -12,6 +12,7 @@ import { useServices } from '../../services/services';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
+import { useExportActions } from '../documents/useExportActions';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import { describeReduction } from './describeReduction';
 import { GoalForm, type GoalFormValues } from './GoalForm';
@@ -21,7 +22,8 @@ const TITLE = 'Reduce size';
 
 function ReduceSizeSteps({ document }: { document: DocumentRow }): ReactElement {
   const { library } = useServices();
-  const { showMessage } = useDialogs();
+  const { confirmAction, showMessage } = useDialogs();
+  const { shareDocuments } = useExportActions();
   const confirmEdit = useConfirmEdit();
   const runTask = useTask();
   const [values, setValues] = useState<GoalFormValues>({
@@ -39,12 +41,14 @@ function ReduceSizeSteps({ document }: { document: DocumentRow }): ReactElement 
   function reduceSize(goal: ReductionGoal): void {
     runTask(async (task) => {
       if (!(await confirmEdit(document.id, 'rewrite'))) return;
-      task.showProgress('Reducing size', { isCancellable: true });
+      task.showProgress('Reducing size…', { isCancellable: true });
       const newCopy = await prepareReducedCopy(library, document.id, goal, task);
       task.hideProgress();
       if (newCopy.sizeBytes < newCopy.originalSizeBytes) return setCopy(newCopy);
       await discardFiles(library, [newCopy.inputFile.path]);
-      await showMessage(describeReduction(newCopy));
+      const summary = describeReduction(newCopy);
+      if (summary.missesTarget) return showMessage(summary);
+      if (await confirmAction({ ...summary, confirmLabel: 'Share' })) shareDocuments([document.id]);
     });
   }
 

@@ -36,7 +36,7 @@ export function ReductionPreview({
 
   function saveCopy(): void {
     runTask(async (task) => {
-      task.showProgress('Saving');
+      task.showProgress('Saving…');
       const { id } = await saveReducedCopy(library, document.id, copy);
       platform.haptics.playFeedback('success');
       navigation.replace('Viewer', { documentId: id });

@@ -52,7 +52,7 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
       return;
     }
     runTask(async (task) => {
-      task.showProgress('Creating PDF', { isCancellable: true });
+      task.showProgress('Creating PDF…', { isCancellable: true });
       const document = await createDocumentFromDraft(library, task);
       platform.haptics.playFeedback('success');
       allowLeaving();

@@ -20,7 +20,7 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
   return useCallback(
     async (files, task) => {
       const previousCount = countDraftImages(library);
-      task.showProgress('Adding photos', { isCancellable: true });
+      task.showProgress('Adding photos…', { isCancellable: true });
       const result = await addDraftImages(library, files, task);
       const { addedCount, hasProposedCrop, rejectedFiles, excessCount } = result;
       if (addedCount > 0 || excessCount > 0) navigation.navigate('ImageArrange');

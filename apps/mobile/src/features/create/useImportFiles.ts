@@ -49,7 +49,7 @@ export function useImportPickedFiles(): (
   }
 
   return (pickedFiles, task) => {
-    task.showProgress('Importing', { isCancellable: true });
+    task.showProgress('Importing…', { isCancellable: true });
     return withStagedFiles(library, pickedFiles, (files) => importFiles(files, task));
   };
 }

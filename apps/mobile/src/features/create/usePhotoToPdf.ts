@@ -26,7 +26,7 @@ export function usePhotoToPdf(): (source: PhotoSource) => void {
       }
       const photos = await pickPhotos(source, remainingCount);
       if (photos.length === 0) return;
-      task.showProgress('Adding photos');
+      task.showProgress('Adding photos…');
       if (source === 'photos') {
         return withStagedFiles(library, photos, (files) => arrangeImages(files, task));
       }

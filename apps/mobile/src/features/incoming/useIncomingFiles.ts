@@ -17,7 +17,7 @@ export function useIncomingFiles(): void {
   const hasWaitingFiles = useRef(false);
 
   async function importWaitingFiles(task: Task): Promise<void> {
-    task.showProgress('Importing');
+    task.showProgress('Importing…');
     const files = await inbox.takeFiles();
     const officeFiles = files.filter((file) => getOfficeKind(file) !== null);
     const otherFiles = files.filter((file) => !officeFiles.includes(file));

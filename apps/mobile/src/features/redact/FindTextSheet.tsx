@@ -72,11 +72,11 @@ export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactEle
         }}
         onSubmitEditing={markMatches}
       />
+      <Button label="Mark all matches" onPress={markMatches} />
       <Text variant="caption" color="textMuted">
         Search can miss words in scans, pictures and handwriting. Look through the pages and mark
         those yourself.
       </Text>
-      <Button label="Mark all matches" onPress={markMatches} />
     </Sheet>
   );
 }

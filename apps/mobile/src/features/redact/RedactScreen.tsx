@@ -33,7 +33,7 @@ const DISCARD_QUESTION = {
 };
 
 function getHint(markCount: number, isDrawing: boolean): string {
-  if (markCount > 0) return `${formatCount(markCount, 'area')} marked. Tap one to select it.`;
+  if (markCount > 0) return `${formatCount(markCount, 'area')} marked. Tap a mark to select it.`;
   return isDrawing ? 'Drag to mark. Two fingers scroll and zoom.' : 'Tap Mark to draw a box.';
 }
 

@@ -10,37 +10,34 @@ import { useConfirmEdit } from '../documents/useConfirmEdit';
 import { describePages } from './describePages';
 import type { Mark } from './useMarks';
 
-function describeResult(original: DocumentRow, removedDuplicateCount: number): string {
+function describeResult(
+  original: DocumentRow,
+  marks: readonly Mark[],
+  removedDuplicateCount: number,
+): string {
   const warning = `The original, “${original.name}”, still has everything you marked. Look through the copy, and share only that.`;
-  if (removedDuplicateCount === 0) return warning;
+  const summary = `Erased from the copy: ${formatCount(marks.length, 'area')} on ${describePages(marks)}, any attachments and the document properties.`;
+  if (removedDuplicateCount === 0) return `${warning}\n\n${summary}`;
   const duplicates =
     removedDuplicateCount === 1
       ? '1 other field or comment showed the same text and was'
       : `${removedDuplicateCount} other fields or comments showed the same text and were`;
-  return `${warning}\n\n${duplicates} removed too.`;
+  return `${warning}\n\n${summary} ${duplicates} removed too.`;
 }
 
-/** Returns a function that asks for confirmation, saves the redacted copy and calls `onSaved`. */
+/** Returns a function that saves the redacted copy and calls `onSaved`. */
 export function useApplyRedaction(
   original: DocumentRow,
   onSaved: (copyId: string) => void,
 ): (marks: readonly Mark[]) => void {
   const { library, platform } = useServices();
-  const { confirmAction, showMessage } = useDialogs();
+  const { showMessage } = useDialogs();
   const confirmEdit = useConfirmEdit();
   const runTask = useTask();
 
   return (marks) =>
     runTask(async (task) => {
       if (!(await confirmEdit(original.id, 'rewrite'))) return;
-      const isConfirmed = await confirmAction({
-        title: `Redact ${formatCount(marks.length, 'area')} on ${describePages(marks)}?`,
-        message:
-          'In a new copy, the marked content is erased and replaced by black boxes. Attachments and document properties are left out too.',
-        confirmLabel: 'Redact',
-      });
-      if (!isConfirmed) return;
-
       task.showProgress('Redacting…', { isCancellable: true });
       const copy = await createRedactedCopy(library, original.id, marks, task);
       const { password } = getInputFile(library, original.id);
@@ -50,7 +47,7 @@ export function useApplyRedaction(
       onSaved(copy.document.id);
       await showMessage({
         title: 'Redacted copy saved',
-        message: describeResult(original, copy.removedDuplicateCount),
+        message: describeResult(original, marks, copy.removedDuplicateCount),
       });
     });
 }

@@ -29,7 +29,9 @@ function ScanEditor({ draft, image }: { draft: ImageDraft; image: DraftImage }):
   const { scan, changeScan, detectPage, applyScan } = useScanSession(draft, image);
   const [isCropping, setIsCropping] = useState(true);
 
-  function showApplyMenu(): void {
+  function applyToAll(): void {
+    const areOthersCropped = draft.images.every((other) => other === image || other.scan?.corners);
+    if (areOthersCropped) return applyScan('filter');
     showMenu(`Apply to all ${draft.images.length} pages`, [
       {
         label: 'This look and auto crop',
@@ -97,7 +99,7 @@ function ScanEditor({ draft, image }: { draft: ImageDraft; image: DraftImage }):
           {filterTools}
           <Footer>
             {draft.images.length > 1 && (
-              <Button label="Apply to all" variant="secondary" onPress={showApplyMenu} />
+              <Button label="Apply to all" variant="secondary" onPress={applyToAll} />
             )}
             <Button label="Done" onPress={() => applyScan('none')} />
           </Footer>

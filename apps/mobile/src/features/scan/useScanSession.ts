@@ -47,7 +47,7 @@ export function useScanSession({ unfinishedScan }: ImageDraft, image: DraftImage
 
   function runDetection(onResult: (detectedScan: ScanSettings) => void): void {
     runTask(async (task) => {
-      task.showProgress('Finding the page', { isCancellable: true });
+      task.showProgress('Finding the page…', { isCancellable: true });
       const { corners } = await engine.call(
         'detectCorners',
         { imagePath },
@@ -65,7 +65,7 @@ export function useScanSession({ unfinishedScan }: ImageDraft, image: DraftImage
 
   function applyScan(otherImages: OtherImagesEdit): void {
     runTask(async (task) => {
-      task.showProgress('Scanning', { isCancellable: true });
+      task.showProgress('Scanning…', { isCancellable: true });
       await scanDraftImages(library, { imagePath, scan, otherImages }, task);
       allowLeaving();
       navigation.goBack();

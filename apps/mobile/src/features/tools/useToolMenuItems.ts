@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import type { DocumentRow } from '../../library/schema';
 import { useStackNavigation, type DocumentToolId } from '../../navigation/routes';
+import { formatFileSize } from '../../ui/format';
 import type { MenuItem } from '../../ui/overlays/useDialogs';
 import { documentTools, isToolApplicable } from './documentTools';
 
@@ -17,7 +18,14 @@ export function useToolMenuItems(): GetToolMenuItems {
         .map((toolId) => {
           const { label, icon, routeName } = documentTools[toolId];
           const params = { documentId: document.id };
-          return { label, icon, onPress: () => navigation.navigate(routeName, params) };
+          const description =
+            toolId === 'reduceSize' ? `Now ${formatFileSize(document.sizeBytes)}` : undefined;
+          return {
+            label,
+            icon,
+            description,
+            onPress: () => navigation.navigate(routeName, params),
+          };
         }),
     [navigation],
   );
