@@ -1,12 +1,14 @@
 import { AppError, MAX_PAGE_COUNT } from '@paperdesk/contracts';
 import { loadDocument } from '@paperdesk/pdf/document/loadDocument';
+import { reconcileAppearances } from '@paperdesk/pdf/forms/reconcileAppearances';
 import { assembleDocument } from '@paperdesk/pdf/pages/assembleDocument';
 
 import type { Handlers } from '../requestContext';
+import { loadFont } from './loadFont';
 import { readPdfSource } from './readPdfSource';
 
 /** The engine assembles the next outputs while the app writes up to this many earlier ones. */
-const MAX_PENDING_WRITE_COUNT = 8;
+const MAX_PENDING_WRITE_COUNT = 24;
 
 export const pageHandlers: Handlers<'assemblePages'> = {
   async assemblePages({ inputFiles, outputs }, context) {
@@ -16,6 +18,10 @@ export const pageHandlers: Handlers<'assemblePages'> = {
     }
     const inputs = await Promise.all(
       inputFiles.map(async (inputFile) => loadDocument(await readPdfSource(inputFile, context))),
+    );
+    await reconcileAppearances(
+      inputs.map(({ document }) => document),
+      (assetName) => loadFont(assetName, context),
     );
 
     const writes: Promise<number>[] = [];

@@ -39,6 +39,10 @@ async function refreshAppearance(writer: AppearanceWriter, stored: StoredWidget)
   }
 }
 
+export function needsAppearances(document: PDFDocument): boolean {
+  return lookupValue(getFormDict(document), 'NeedAppearances') === PDFBool.True;
+}
+
 /** Stores `fieldValues` with their appearances. */
 export async function fillFields(
   document: PDFDocument,
@@ -55,9 +59,8 @@ export async function fillFields(
 
   // With this flag, readers redraw every field in the form's own font, which lacks most scripts.
   // Without it, they trust the appearances of the other fields, which may be missing or stale.
-  const formDict = getFormDict(document);
-  if (lookupValue(formDict, 'NeedAppearances') === PDFBool.True) {
-    formDict?.delete(PDFName.of('NeedAppearances'));
+  if (needsAppearances(document)) {
+    getFormDict(document)?.delete(PDFName.of('NeedAppearances'));
     const otherWidgets = fields.flatMap((stored) => (values.has(stored) ? [] : stored.widgets));
     for (const stored of otherWidgets) await refreshAppearance(writer, stored);
   }

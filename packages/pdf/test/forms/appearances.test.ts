@@ -5,6 +5,7 @@ import { extractWordBoxes } from '@paperdesk/test-support/wordBoxes';
 import { expect, test } from 'vitest';
 
 import { removeWhitespace, SAMPLE_TEXTS } from '../annotations/sampleTexts';
+import { mergePdfs } from '../pages/assemblePdf';
 import { SIGNATURE, signPdf } from '../support/pdfFiles';
 import { formatStream } from '../support/rawPdf';
 import { createForm, fillPdf } from './fillPdf';
@@ -26,6 +27,16 @@ test.each(SAMPLE_TEXTS)('%s shows in a form with /NeedAppearances', async (_scri
   const outputPath = await fillText('', text, { form: '/NeedAppearances true' });
 
   expect(removeWhitespace(extractText(outputPath))).toBe(removeWhitespace(text));
+});
+
+test('a Cyrillic value shows after a merge with a form that has /NeedAppearances', async () => {
+  const flaggedPath = await createForm([`${WIDGET}/FT/Tx/V(Stored)`], {
+    form: '/NeedAppearances true',
+  });
+
+  const outputPath = await mergePdfs([await fillText('', 'Москва'), flaggedPath], 1);
+
+  expect(extractText(outputPath)).toMatch(/Москва\s+Stored/);
 });
 
 test('a value that relied on /NeedAppearances still shows', async () => {

@@ -2,7 +2,9 @@ import { extractText } from '@paperdesk/test-support/poppler';
 import { readQpdfJson } from '@paperdesk/test-support/qpdf';
 
 import { loadDocument } from '../../src/document/loadDocument';
+import { reconcileAppearances } from '../../src/forms/reconcileAppearances';
 import { assembleDocument } from '../../src/pages/assembleDocument';
+import { loadFont } from '../annotations/flattenPdf';
 import { readSource, writePdf } from '../support/pdfFiles';
 import {
   buildPdf,
@@ -19,6 +21,10 @@ export const FONTS = '/Font<</F1<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>
 export async function assemblePdf(inputPaths, pages, { password, ...options } = {}) {
   const inputs = await Promise.all(
     inputPaths.map((inputPath) => loadDocument(readSource(inputPath, password))),
+  );
+  await reconcileAppearances(
+    inputs.map(({ document }) => document),
+    loadFont,
   );
   const references = pages.map(([inputIndex, pageIndex, rotationDegrees = 0]) => ({
     inputIndex,
