@@ -7,6 +7,7 @@ import {
   fileLocationSchema,
   type ParsedEngineParams,
   serializeError,
+  type SingleFileOperation,
 } from '@paperdesk/contracts';
 import { createPageRenderer } from '@paperdesk/pdf/pdfium/pageRenderer';
 import type { Pdfium } from '@paperdesk/pdf/pdfium/pdfium';
@@ -15,6 +16,7 @@ import { z } from 'zod';
 import { sendMessage } from './bridge';
 import { DocumentCache } from './documentCache';
 import { completeFileOperation, runFileOperation } from './files/fileOperations';
+import { createOperationQueue } from './files/operationQueue';
 import { sendInBatches } from './files/outputBatches';
 import { readUri } from './files/readUri';
 import { getSourcePath, readSourceFile, releaseSourceFile } from './files/sourceFiles';
@@ -25,6 +27,7 @@ import type { RequestContext } from './requestContext';
 interface RunningRequest {
   requestId: number;
   abortController: AbortController;
+  runOperation(operation: SingleFileOperation): Promise<unknown>;
   locateFile(path: string): Promise<FileLocation>;
 }
 
@@ -59,7 +62,7 @@ export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void 
   const runningRequests = new Map<number, RunningRequest>();
 
   function createContext(request: RunningRequest): RequestContext {
-    const { requestId, abortController, locateFile } = request;
+    const { requestId, abortController, runOperation, locateFile } = request;
     const outputPaths = new Set<string>();
     return {
       pdfium,
@@ -75,7 +78,7 @@ export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void 
           throw new AppError('invalid_request', `duplicate output ${path}`);
         outputPaths.add(path);
         return sendInBatches(chunks, getSourcePath, (batch) =>
-          runFileOperation(requestId, { name: 'appendOutput', path, batch }),
+          runOperation({ name: 'appendOutput', path, batch }),
         );
       },
       reportProgress: createProgressReporter(requestId, abortController.signal),
@@ -87,8 +90,9 @@ export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void 
     const request: RunningRequest = {
       requestId,
       abortController,
+      runOperation: createOperationQueue((operation) => runFileOperation(requestId, operation)),
       async locateFile(path) {
-        const location = await runFileOperation(requestId, { name: 'locateFile', path });
+        const location = await request.runOperation({ name: 'locateFile', path });
         abortController.signal.throwIfAborted();
         return fileLocationSchema.parse(location);
       },

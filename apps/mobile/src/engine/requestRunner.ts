@@ -1,4 +1,10 @@
-import { AppError, type AppMessage, type Progress, serializeError } from '@paperdesk/contracts';
+import {
+  AppError,
+  type AppMessage,
+  type FileOperation,
+  type Progress,
+  serializeError,
+} from '@paperdesk/contracts';
 
 import type { EngineTransport } from '../platform/engineTransport';
 import type { FileSystem } from '../platform/fileSystem';
@@ -111,15 +117,24 @@ export class RequestRunner {
     if (attempt.status === 'running') attempt.request.onProgress?.(message.progress);
   }
 
+  private runFileOperation(operation: FileOperation, output: OutputTransaction): Promise<unknown> {
+    switch (operation.name) {
+      case 'locateFile':
+        return locateFile(this.fileSystem, operation.path);
+      case 'appendOutput':
+        return output.appendBatch(operation.path, operation.batch);
+      case 'runGroup':
+        return Promise.all(operation.operations.map((item) => this.runFileOperation(item, output)));
+    }
+  }
+
   private async serveFileOperation(
     { requestId, output }: Attempt,
     { operationId, operation }: Extract<RequestMessage, { type: 'fileOperation' }>,
   ): Promise<void> {
     let response: AppMessage;
     try {
-      const result = await (operation.name === 'locateFile'
-        ? locateFile(this.fileSystem, operation.path)
-        : output.appendBatch(operation.path, operation.batch));
+      const result = await this.runFileOperation(operation, output);
       response = { type: 'fileResult', operationId, result };
     } catch (error) {
       response = { type: 'fileError', operationId, error: serializeError(error) };

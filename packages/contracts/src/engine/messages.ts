@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { errorCodeSchema } from '../errors';
 import { relativePathSchema } from '../files';
 
-export const progressSchema = z.object({ completedCount: z.int(), totalCount: z.int() });
+const progressSchema = z.object({ completedCount: z.int(), totalCount: z.int() });
 export type Progress = z.infer<typeof progressSchema>;
 
 const serializedErrorSchema = z.object({ code: errorCodeSchema, message: z.string() });
@@ -29,10 +29,16 @@ const outputBatchSchema = z.object({
 });
 export type OutputBatch = z.infer<typeof outputBatchSchema>;
 
-/** What the engine asks of the app's file system while it serves a request. */
-const fileOperationSchema = z.discriminatedUnion('name', [
+const singleFileOperationSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('locateFile'), path: relativePathSchema }),
   z.object({ name: z.literal('appendOutput'), path: relativePathSchema, batch: outputBatchSchema }),
+]);
+export type SingleFileOperation = z.infer<typeof singleFileOperationSchema>;
+
+/** What the engine asks of the app's file system. The result of a group is an array. */
+const fileOperationSchema = z.discriminatedUnion('name', [
+  ...singleFileOperationSchema.options,
+  z.object({ name: z.literal('runGroup'), operations: z.array(singleFileOperationSchema) }),
 ]);
 export type FileOperation = z.infer<typeof fileOperationSchema>;
 
