@@ -99,5 +99,5 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg },
-  form: { gap: spacing.lg, width: '100%', maxWidth: MAX_FORM_WIDTH },
+  form: { gap: spacing.lg, width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
 });

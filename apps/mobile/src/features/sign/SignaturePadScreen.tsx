@@ -79,7 +79,7 @@ export function SignaturePadScreen({
         <View style={[styles.column, styles.footer]}>
           <ColorPicker label="Ink color" options={INK_COLORS} value={color} onChange={setColor} />
           <View style={styles.fill}>
-            <ButtonRow>
+            <ButtonRow isInBar>
               <Button
                 label="Clear"
                 variant="secondary"

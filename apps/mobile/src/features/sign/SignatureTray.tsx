@@ -91,7 +91,7 @@ export function SignatureTray({
         </View>
       </View>
       <View style={[styles.inset, isSingleRow && styles.trailingButtons]}>
-        <ButtonRow>
+        <ButtonRow isInBar>
           <Button label="New signature" variant="secondary" onPress={onNewSignature} />
           <Button label="Apply" disabled={editor.placements.length === 0} onPress={onApply} />
         </ButtonRow>
