@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { findChangedRect, getPixel } from '@paperdesk/test-support/bitmap';
@@ -7,6 +6,7 @@ import { runCommand } from '@paperdesk/test-support/command';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { Canvas } from '@shopify/react-native-skia';
 import { fireEvent, renderHook, screen, within } from '@testing-library/react-native';
 
@@ -18,16 +18,17 @@ import {
   findDrawnRect,
   finishTyping,
   selectTool,
-  shareDocument,
   startAnnotating,
   tapFirstPage,
-  typeText,
+  typeInBox,
   waitForViewer,
 } from '../annotate/annotateActions';
 import { renderNodes } from '../annotate/renderNodes';
 import { pressButton } from '../support/actions';
+import { enterPassword, shareDocument } from '../support/documentActions';
 import { drag, tap } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
+import { getDocumentPath } from '../support/storedDocuments';
 import {
   dragBy,
   getPageView,
@@ -39,7 +40,7 @@ import { openDocument, pressDocument } from '../viewer/viewerActions';
 
 const PASSWORD = 'abcd1234';
 const HIGHLIGHT_RECT = { x: 60, y: 40, width: 150, height: 30 };
-const inputDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-annotate-'));
+const inputDirectory = createTemporaryDirectory();
 const sourcePath = path.join(inputDirectory, 'two-pages.pdf');
 const protectedPath = path.join(inputDirectory, 'protected.pdf');
 
@@ -78,11 +79,6 @@ function findFlattenedRect(pdfPath, pageIndex = 0) {
   );
 }
 
-function getStoredPath(app) {
-  const filePath = app.listStoredFiles().find((storedPath) => storedPath.includes('/documents/'));
-  return path.join(app.documentDirectory, filePath);
-}
-
 function expectWithinOnePoint(actual, expected) {
   const getEdges = ({ x, y, width, height }) => [x, y, x + width, y + height];
   const errors = getEdges(actual).map((edge, index) => Math.abs(edge - getEdges(expected)[index]));
@@ -104,7 +100,7 @@ test.each([1, 2.5])(
 
     expectWithinOnePoint(await findDrawnRect(1), HIGHLIGHT_RECT);
     expectWithinOnePoint(findFlattenedRect(await shareDocument(app), 1), HIGHLIGHT_RECT);
-    expect(readFileSync(getStoredPath(app)).equals(readFileSync(sourcePath))).toBe(true);
+    expect(readFileSync(getDocumentPath(app)).equals(readFileSync(sourcePath))).toBe(true);
   },
 );
 
@@ -184,7 +180,7 @@ describe('text boxes and notes', () => {
     await selectTool('Text');
 
     tap(screen.getByLabelText('Text box: Paid in part'), { x: 0, y: 0 });
-    await typeText('Payé en totalité');
+    await typeInBox('Payé en totalité');
     await finishTyping();
     await pressButton('Done');
 
@@ -211,7 +207,7 @@ describe('text boxes and notes', () => {
     await selectTool('Text');
     await tapFirstPage([100, 500]);
 
-    await typeText('Thanks 😀');
+    await typeInBox('Thanks 😀');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/😀 can't be used/);
     expect(screen.getByRole('button', { name: 'Finish text' })).toBeDisabled();
@@ -252,7 +248,7 @@ describe('saving', () => {
 
     await waitForViewer();
     await screen.findByTestId('page-image-0');
-    expectWithinOnePoint(findFlattenedRect(getStoredPath(app)), HIGHLIGHT_RECT);
+    expectWithinOnePoint(findFlattenedRect(getDocumentPath(app)), HIGHLIGHT_RECT);
     expect(await findDrawnRect(0)).toBeNull();
   });
 
@@ -279,8 +275,7 @@ describe('saving', () => {
       documents: [{ sourcePath: protectedPath, name: 'Lease', password: PASSWORD }],
     });
     await pressDocument('Lease');
-    fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
-    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    await enterPassword(PASSWORD);
     await startAnnotating();
     await addBox('Text', [100, 500], 'Confidential');
 

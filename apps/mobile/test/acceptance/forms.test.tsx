@@ -13,10 +13,13 @@ import { extractWordBoxes } from '@paperdesk/test-support/wordBoxes';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { shareDocument, tapRect, typeInField } from '../forms/formActions';
+import { tapRect } from '../forms/formActions';
 import { applySignatures, drawSignature, saveTestSignature } from '../sign/signActions';
 import { pressButton } from '../support/actions';
+import { enterPassword, shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
+import { getDocumentPath } from '../support/storedDocuments';
+import { typeText } from '../support/typeText';
 import { dragBy, getPageView, getViewportPoint, waitForFrames } from '../viewer/pageViewDriver';
 import { goToPage, openDocument, pressDocument } from '../viewer/viewerActions';
 
@@ -40,8 +43,7 @@ async function openForm({ signatureCount = 1 } = {}) {
 
 async function unlockForm() {
   await pressDocument('Form');
-  await typeInField('Password', PASSWORD);
-  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await enterPassword(PASSWORD);
 }
 
 function tapField(key) {
@@ -50,7 +52,7 @@ function tapField(key) {
 
 async function typeName(text = 'Lovelace') {
   await pressButton('Fill in');
-  await typeInField('Full name', text);
+  await typeText('Full name', text);
 }
 
 async function moveToField(buttonName, fieldNumber) {
@@ -68,14 +70,6 @@ async function applyStamps() {
   await pressButton('Apply');
 }
 
-function getStoredPath(app) {
-  const filePaths = app
-    .listStoredFiles()
-    .filter((storedPath) => storedPath.includes('/documents/'));
-  expect(filePaths).toHaveLength(1);
-  return path.join(app.documentDirectory, filePaths[0]);
-}
-
 function findInkRect(pdfPath, pageIndex = 0) {
   return findChangedRect(
     ...[formPath, pdfPath].map((file) => renderWithPoppler(file, { pageIndex })),
@@ -87,11 +81,11 @@ describe('filling', () => {
     const app = await openForm();
 
     await tapField('name');
-    await typeInField('Full name', 'Иван Петров');
+    await typeText('Full name', 'Иван Петров');
     await moveToField('Next field', 2);
-    await typeInField('Code', 'AB12');
+    await typeText('Code', 'AB12');
     await moveToField('Next field', 3);
-    await typeInField('Notes', 'one\ntwo');
+    await typeText('Notes', 'one\ntwo');
     await moveToField('Next field', 4);
     await pressOption('checkbox', 'Check this box');
     await moveToField('Next field', 5);
@@ -127,7 +121,7 @@ describe('filling', () => {
     await pressButton('Save');
 
     await screen.findByText('Form saved');
-    expect(readValuesWithQpdf(getStoredPath(app))).toMatchObject({ Consent: '/Yes', Plan: '/1' });
+    expect(readValuesWithQpdf(getDocumentPath(app))).toMatchObject({ Consent: '/Yes', Plan: '/1' });
   });
 
   test('Previous returns to the typed text', async () => {
@@ -147,7 +141,7 @@ describe('filling', () => {
     await openForm();
     await tapField('code');
 
-    await typeInField('Code', text);
+    await typeText('Code', text);
 
     await screen.findByText(expected);
     await pressButton('Next field');
@@ -189,7 +183,7 @@ describe('unsaved values', () => {
     await pressButton(name);
 
     await screen.findByText('Form saved');
-    expect(extractText(getStoredPath(app))).toContain('Lovelace');
+    expect(extractText(getDocumentPath(app))).toContain('Lovelace');
   });
 
   test('survive process termination', async () => {
@@ -200,22 +194,22 @@ describe('unsaved values', () => {
     await app.restart();
 
     await screen.findByText('Form saved');
-    expect(extractText(getStoredPath(app))).toContain('Lovelace');
+    expect(extractText(getDocumentPath(app))).toContain('Lovelace');
   });
 
   test('omit the prefix of an overlong text that is discarded on Back', async () => {
     const app = await openForm();
     await typeName();
     await moveToField('Next field', 2);
-    await typeInField('Code', '1234');
-    await typeInField('Code', '12345');
+    await typeText('Code', '1234');
+    await typeText('Code', '12345');
     await screen.findByText(/takes up to 4 characters/);
 
     await pressButton('Back');
     await pressButton('Discard');
 
     await screen.findByText('Form saved');
-    expect(extractText(getStoredPath(app))).toMatch(/^Lovelace\D*$/);
+    expect(extractText(getDocumentPath(app))).toMatch(/^Lovelace\D*$/);
   });
 
   test('can be discarded', async () => {
@@ -275,7 +269,7 @@ describe('signing', () => {
     await screen.findByLabelText('Placed signature');
     await goToPage(2);
     await pressButton('Add text');
-    await typeInField('Your text', 'Read and approved');
+    await typeText('Your text', 'Read and approved');
     await pressButton('Place text');
     await screen.findByLabelText('Placed text');
 

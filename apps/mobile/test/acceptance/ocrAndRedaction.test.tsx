@@ -7,11 +7,12 @@ import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { SAMPLE_TEXT, writeScannedPdf, writeTextPdf } from '@paperdesk/test-support/scanFixture';
 import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { measureWordRecall } from '@paperdesk/test-support/wordRecall';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { shareDocument } from '../annotate/annotateActions';
 import { pressButton, pressTab } from '../support/actions';
+import { enterPassword, shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 import { dragTool, getViewportPoint, tapViewport, waitForFrames } from '../viewer/pageViewDriver';
 import { pressDocument } from '../viewer/viewerActions';
 
@@ -54,7 +55,7 @@ async function markSurname() {
 
 async function markMatches(query) {
   await pressButton('Find');
-  fireEvent.changeText(await screen.findByLabelText('Name, number or phrase'), query);
+  await typeText('Name, number or phrase', query);
   await pressButton('Mark all matches');
 }
 
@@ -110,8 +111,7 @@ test('a drawn box is black and has no text in the shared copy', async () => {
 
 test('all matches of a search are redacted, and the copy keeps the password', async () => {
   const app = await openToolOffline('Redact', protectedPath, PASSWORD);
-  fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
-  await pressButton('Open');
+  await enterPassword(PASSWORD);
   await markMatches('okafor');
   await screen.findByText('Marked 2 areas on 2 pages');
 

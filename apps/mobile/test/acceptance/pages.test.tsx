@@ -12,6 +12,7 @@ import { lightColors } from '../../src/ui/theme';
 import { writeReportPdf } from '../reading/reportPdf';
 import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
+import { listDocumentPaths } from '../support/storedDocuments';
 import { typeText } from '../support/typeText';
 import { findPageIndicator, goToPage, openDocument, pressDocument } from '../viewer/viewerActions';
 
@@ -40,15 +41,8 @@ encryptWithQpdf(twoPages.sourcePath, lockedSample.sourcePath, lockedSample.passw
 let app;
 let initialPaths;
 
-function listDocumentPaths() {
-  return app
-    .listStoredFiles()
-    .filter((filePath) => /^library\/documents\/.*\.pdf$/.test(filePath))
-    .map((filePath) => path.join(app.documentDirectory, filePath));
-}
-
 function listNewPaths() {
-  return listDocumentPaths().filter((pdfPath) => !initialPaths.includes(pdfPath));
+  return listDocumentPaths(app).filter((pdfPath) => !initialPaths.includes(pdfPath));
 }
 
 /** Returns, for example, "A1 B2 ?" for each new document, where "?" is a page without text. */
@@ -61,7 +55,7 @@ function describeNewDocuments() {
 
 async function startApp(...documents) {
   app = await renderApp({ documents });
-  initialPaths = listDocumentPaths();
+  initialPaths = listDocumentPaths(app);
 }
 
 async function openTool(name, ...documents) {
@@ -80,7 +74,7 @@ async function toggleCheckBoxes(...names) {
   for (const name of names) fireEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
-async function saveAndWait(pageCount) {
+async function savePages(pageCount) {
   await pressButton('Save');
   await screen.findByRole('button', { name: new RegExp(`^Page \\d+ of ${pageCount}`) });
 }
@@ -191,7 +185,7 @@ describe('Pages', () => {
     await toggleCheckBoxes('Page 2');
     for (const name of ['Rotate', 'Move', 'Move earlier']) await pressButton(name);
 
-    await saveAndWait(2);
+    await savePages(2);
 
     expect(describeNewDocuments()).toEqual(['B3 B1']);
     expect(renderWithPoppler(listNewPaths()[0])).toMatchObject({ width: 792, height: 612 });
@@ -278,7 +272,7 @@ describe('Pages', () => {
     await pressButton('Add 1 file');
     await screen.findByText('3 of 6 selected');
 
-    await saveAndWait(6);
+    await savePages(6);
 
     expect(describeNewDocuments()).toEqual(['A1 ? B1 B2 B3 A2']);
     await waitFor(() =>

@@ -11,8 +11,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addTestAnnotation } from '../library/addTestAnnotation';
 import { pressButton, pressTab } from '../support/actions';
+import { enterPassword } from '../support/documentActions';
 import { drag } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 
 const directory = createTemporaryDirectory();
 const [scenePath, blankPath, pdfPath, protectedPath] = [
@@ -180,8 +182,8 @@ describe('Reduce size', () => {
     await pressButton(/^Lease, /);
   }
 
-  async function reduceTo(text) {
-    fireEvent.changeText(await screen.findByLabelText('Size limit'), text);
+  async function submitSizeLimit(text) {
+    await typeText('Size limit', text);
     await pressButton('Reduce');
   }
 
@@ -190,7 +192,7 @@ describe('Reduce size', () => {
       seed: ({ library }) => addTestAnnotation(library, library.store.getRows('documents')[0].id),
     });
 
-    await reduceTo('0,04');
+    await submitSizeLimit('0,04');
     await screen.findByTestId('page-image-0');
     await pressButton('Save copy');
     await pressButton('Share');
@@ -206,9 +208,7 @@ describe('Reduce size', () => {
   test('the copy of a protected document needs the same password', async () => {
     await openTool({ sourcePath: protectedPath, password: 'secret' });
     const [originalPath] = listPdfPaths();
-    const passwordField = await screen.findByLabelText('Password');
-    fireEvent.changeText(passwordField, 'secret');
-    fireEvent(passwordField, 'submitEditing');
+    await enterPassword('secret');
 
     await pressButton('Reduce');
     await pressButton('Save copy');
@@ -226,14 +226,14 @@ describe('Reduce size', () => {
   ])('%s is explained', async (_, text, expectedMessage) => {
     await openTool();
 
-    await reduceTo(text);
+    await submitSizeLimit(text);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('a document within the limit is shared from the message', async () => {
     await openTool();
-    await reduceTo('5');
+    await submitSizeLimit('5');
 
     await pressButton('Share');
 

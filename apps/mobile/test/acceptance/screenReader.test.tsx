@@ -12,9 +12,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { startStandInServer } from '../conversion/standInServer';
-import { shareDocument } from '../forms/formActions';
 import { writeReportPdf } from '../reading/reportPdf';
 import { pressButton, pressTab } from '../support/actions';
+import { shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 

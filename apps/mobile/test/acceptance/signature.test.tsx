@@ -9,7 +9,6 @@ import { inflateRect, transformRect } from '@paperdesk/geometry';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getStrokeWidth } from '../../src/features/sign/placementGeometry';
-import { shareDocument } from '../forms/formActions';
 import {
   applySignatures,
   drawLine,
@@ -19,6 +18,7 @@ import {
   saveTestSignature,
 } from '../sign/signActions';
 import { pressButton } from '../support/actions';
+import { shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { dragBy, getPageView, getViewportPoint, pinchBy } from '../viewer/pageViewDriver';
 import { goToPage, openDocument } from '../viewer/viewerActions';

@@ -6,10 +6,12 @@ import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler'
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
 import { screen } from '@testing-library/react-native';
 
-import { shareDocument, tapRect, typeInField } from '../forms/formActions';
+import { tapRect } from '../forms/formActions';
 import { applySignatures, drawSignature, fitPlacement } from '../sign/signActions';
 import { pressButton } from '../support/actions';
+import { shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 import { goToPage } from '../viewer/viewerActions';
 
 /** IRS Form 1040 for 2019, a hybrid XFA form. Rectangles are in display points. */
@@ -29,11 +31,11 @@ test('a tax form from another app goes back filled, dated and signed', async () 
   await tapRect(0, SINGLE_BOX, PAGE_WIDTH);
   await screen.findByRole('checkbox', { checked: true });
   await tapRect(0, FIRST_NAME_FIELD, PAGE_WIDTH);
-  await typeInField(/^Your first name/, 'Zoë');
+  await typeText(/^Your first name/, 'Zoë');
   await pressButton('Next field');
-  await typeInField(/^Last name/, 'Lovelace');
+  await typeText(/^Last name/, 'Lovelace');
   await pressButton('Next field');
-  await typeInField(/^Your social security number/, '123456789');
+  await typeText(/^Your social security number/, '123456789');
   await pressButton('Done');
   await goToPage(2);
   await pressButton('Sign');

@@ -2,11 +2,12 @@ import type { Point } from '@paperdesk/contracts';
 import { transformRect } from '@paperdesk/geometry';
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { Canvas } from '@shopify/react-native-skia';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createElement, Fragment } from 'react';
 
 import { PageCanvas } from '../../src/features/viewer/PageCanvas';
 import { pressButton } from '../support/actions';
+import { typeText } from '../support/typeText';
 import {
   dragTool,
   getPageView,
@@ -47,8 +48,8 @@ export function tapFirstPage(displayPoint: Point) {
   return tapViewport(getViewportPoint(0, displayPoint, PAGE_WIDTH_POINTS));
 }
 
-export async function typeText(text: string) {
-  fireEvent.changeText(await screen.findByLabelText(/^Your (text|note)$/), text);
+export function typeInBox(text: string) {
+  return typeText(/^Your (text|note)$/, text);
 }
 
 export async function finishTyping() {
@@ -60,15 +61,8 @@ export async function finishTyping() {
 export async function addBox(tool: 'Text' | 'Note', displayPoint: Point, text: string) {
   await selectTool(tool);
   await tapFirstPage(displayPoint);
-  await typeText(text);
+  await typeInBox(text);
   await finishTyping();
-}
-
-export async function shareDocument({ device }) {
-  const fileCount = device.sharedFiles.length;
-  await pressButton('Share');
-  await waitFor(() => expect(device.sharedFiles).toHaveLength(fileCount + 1));
-  return device.sharedFiles[fileCount].absolutePath;
 }
 
 /**

@@ -1,11 +1,11 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getPixel } from '@paperdesk/test-support/bitmap';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { Group, Image, Skia } from '@shopify/react-native-skia';
 import sharp from 'sharp';
 
@@ -26,7 +26,7 @@ const PIXELS_PER_POINT = 2;
 const ANTIALIASING_TOLERANCE = 96;
 const TEXT = 'Wrapped at the edge: Zoë Привет 签名 서명 किताब น้ำ and more\nשלום مرحبا 12';
 
-const rootDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-overlay-'));
+const rootDirectory = createTemporaryDirectory();
 const inputFile = { path: 'geometry-matrix.pdf' };
 let engine;
 let pages;

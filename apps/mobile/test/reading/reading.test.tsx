@@ -17,6 +17,7 @@ import {
 import { pressButton } from '../support/actions';
 import { longPress } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 import { dragBy, getPageView, getViewportPoint, waitForFrames } from '../viewer/pageViewDriver';
 import { findPageIndicator, goToPage, openDocument } from '../viewer/viewerActions';
 import { getCellCenter, LINK_ROWS, OUTLINE_ITEM_COUNT, writeReportPdf } from './reportPdf';
@@ -58,7 +59,7 @@ async function expectDrawnCells(pageIndex, first, last) {
 describe('Find', () => {
   async function findText(query) {
     await pressButton('Find');
-    fireEvent.changeText(await screen.findByLabelText('Find in document'), query);
+    await typeText('Find in document', query);
   }
 
   test('marks the word that matches', async () => {

@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { convertToPdfRect, getDisplayRect } from '../../library/annotations/annotationContent';
 import type { AnnotationRow } from '../../library/schema';
 import { useServices } from '../../services/services';
+import { createMoveActions } from '../../ui/moveActions';
 import { pageColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { PageAnchor } from '../viewer/PageAnchor';
 import { getPageMatrix } from '../viewer/sharedViewport';
@@ -19,13 +20,7 @@ import { getCurrentRect, type DraggedBox } from './draggedBox';
 /** In dp: more than the jitter of a tap. */
 const DRAG_ACTIVATION_DISTANCE = 4;
 
-/** Each screen reader action is the equivalent of a short drag. */
-const MOVE_ACTIONS: { name: string; label: string; translation: Point }[] = [
-  { name: 'moveUp', label: 'Move up', translation: [0, -spacing.lg] },
-  { name: 'moveDown', label: 'Move down', translation: [0, spacing.lg] },
-  { name: 'moveLeft', label: 'Move left', translation: [-spacing.lg, 0] },
-  { name: 'moveRight', label: 'Move right', translation: [spacing.lg, 0] },
-];
+const MOVE_ACTIONS = createMoveActions(spacing.lg);
 const ACCESSIBILITY_ACTIONS = [
   { name: 'activate', label: 'Edit' },
   ...MOVE_ACTIONS.map(({ name, label }) => ({ name, label })),

@@ -19,7 +19,7 @@ import { getCurrentRect, type DraggedBox } from './draggedBox';
 import type { TextOutlines } from './useTextOutlines';
 
 /** Returns the 3 by 3 matrix in row-major order. */
-function convertToSkiaMatrix([a, b, c, d, e, f]: Matrix): number[] {
+export function convertToSkiaMatrix([a, b, c, d, e, f]: Matrix): number[] {
   return [a, c, e, b, d, f, 0, 0, 1];
 }
 

@@ -6,6 +6,7 @@ import type { EngineClient } from '../../engine/engineClient';
 import type { Annotations } from '../../library/annotations/annotationChanges';
 import type { AnnotationRow } from '../../library/schema';
 import { useServices } from '../../services/services';
+import { startCancellableCall } from '../../services/startCancellableCall';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 
 /** By annotation `id`: the glyph outlines, and the row for which they were laid out. */
@@ -45,17 +46,11 @@ export function useTextOutlines(
         annotation.type === 'text' && outlines.get(annotation.id)?.annotation !== annotation,
     );
     if (staleBoxes.length === 0) return;
-    const controller = new AbortController();
-    const { signal } = controller;
-    loadTextOutlines(engine, staleBoxes, pages, signal).then(
-      (loadedOutlines) => {
-        if (!signal.aborted) setOutlines(new Map([...outlines, ...loadedOutlines]));
-      },
-      (error: unknown) => {
-        if (!signal.aborted) reportError(error);
-      },
+    return startCancellableCall(
+      (signal) => loadTextOutlines(engine, staleBoxes, pages, signal),
+      (loadedOutlines) => setOutlines(new Map([...outlines, ...loadedOutlines])),
+      reportError,
     );
-    return () => controller.abort();
   }, [annotations, pages, outlines, engine, reportError]);
 
   return outlines;

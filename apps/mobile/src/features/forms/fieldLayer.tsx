@@ -16,6 +16,7 @@ import type { ReactElement } from 'react';
 
 import { getUnsavedValue, type EditableField } from '../../library/forms/editableFields';
 import { pageColors } from '../../ui/theme';
+import { convertToSkiaMatrix } from '../annotate/PageAnnotations';
 import type { PageLayer } from '../viewer/pageLayers';
 import type { FieldOutlines } from './useFieldOutlines';
 import type { FormState } from './useForm';
@@ -42,10 +43,10 @@ interface UnsavedValueProps {
 function UnsavedValue({ entry, outline, page }: UnsavedValueProps): ReactElement {
   const { field, widget } = entry;
   const { width, height, matrix } = getUprightFrame(widget, page.rotationDegrees);
-  const [a, b, c, d, e, f] = multiplyMatrices(matrix, getPdfToDisplayMatrix(page));
+  const widgetToDisplay = multiplyMatrices(matrix, getPdfToDisplayMatrix(page));
   const coverInset = Math.max(widget.borderWidth, MIN_COVER_INSET);
   return (
-    <Group matrix={[a, c, e, b, d, f, 0, 0, 1]} clip={{ x: 0, y: 0, width, height }}>
+    <Group matrix={convertToSkiaMatrix(widgetToDisplay)} clip={{ x: 0, y: 0, width, height }}>
       {showsStoredValue(entry) && (
         <RoundedRect
           {...inflateRect({ x: 0, y: 0, width, height }, -coverInset)}

@@ -1,13 +1,27 @@
-import type { FieldOutline, FieldValue } from '@paperdesk/contracts';
+import type { EngineParams, FieldOutline, FieldValue } from '@paperdesk/contracts';
 import { useEffect, useState } from 'react';
 
+import type { EngineClient } from '../../engine/engineClient';
 import { getUnsavedValue } from '../../library/forms/editableFields';
 import { useServices } from '../../services/services';
+import { startCancellableCall } from '../../services/startCancellableCall';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import type { FormState } from './useForm';
 
 /** By widget `id`, with the value for which each was laid out. */
 export type FieldOutlines = ReadonlyMap<string, FieldOutline & { value: FieldValue }>;
+
+async function loadFieldOutlines(
+  engine: EngineClient,
+  fields: readonly EngineParams<'layoutField'>[],
+  signal: AbortSignal,
+): Promise<FieldOutlines> {
+  const entries = fields.map(async (params) => {
+    const outline = await engine.call('layoutField', params, { signal, priority: 'high' });
+    return [params.widget.id, { ...outline, value: params.value }] as const;
+  });
+  return new Map(await Promise.all(entries));
+}
 
 /** Lays out the unsaved values. A changed field keeps its outline until the new one arrives. */
 export function useFieldOutlines({ fields, unsavedValues }: FormState): FieldOutlines {
@@ -16,25 +30,18 @@ export function useFieldOutlines({ fields, unsavedValues }: FormState): FieldOut
   const [outlines, setOutlines] = useState<FieldOutlines>(new Map());
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const requests = fields.flatMap(({ field, widget }) => {
+    const staleFields = fields.flatMap(({ field, widget }) => {
       const value = getUnsavedValue(unsavedValues, field);
       if (value === undefined || outlines.get(widget.id)?.value === value) return [];
-      return engine
-        .call('layoutField', { field, widget, value }, { signal, priority: 'high' })
-        .then((outline) => [widget.id, { ...outline, value }] as const);
+      return { field, widget, value };
     });
-    if (requests.length === 0) return;
-    Promise.all(requests).then(
-      (entries) => {
-        if (!signal.aborted) setOutlines(new Map([...outlines, ...entries]));
-      },
-      (error: unknown) => {
-        if (!signal.aborted) reportError(error);
-      },
+    if (staleFields.length === 0) return;
+
+    return startCancellableCall(
+      (signal) => loadFieldOutlines(engine, staleFields, signal),
+      (loadedOutlines) => setOutlines(new Map([...outlines, ...loadedOutlines])),
+      reportError,
     );
-    return () => controller.abort();
   }, [fields, unsavedValues, outlines, engine, reportError]);
 
   return outlines;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { createHistory, pushState, redoStep, undoStep } from '../../library/annotations/history';
 import { arePlansEqual, listPages, type PagePlan } from '../../library/pages/pagePlan';
+import { createHistory, pushState, redoStep, undoStep } from '../../library/undoHistory';
 import { useServices } from '../../services/services';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { usePageSelection, type PageSelection } from './usePageSelection';

@@ -51,8 +51,8 @@ export function listParagraphs({ text, lines }: PageText): { text: string; rect:
   for (const [index, { startOffset, rect }] of lines.entries()) {
     const paragraph = paragraphs.at(-1);
     const previousRect = lines[index - 1]?.rect;
-    const reach = inflateRect(rect, MAX_LINE_GAP * Math.min(rect.width, rect.height));
-    if (paragraph && previousRect && getCoveredFraction(previousRect, reach) > 0) {
+    const paddedRect = inflateRect(rect, MAX_LINE_GAP * Math.min(rect.width, rect.height));
+    if (paragraph && previousRect && getCoveredFraction(previousRect, paddedRect) > 0) {
       paragraph.rect = uniteRects([paragraph.rect, rect]);
     } else {
       paragraphs.push({ startOffset, rect });

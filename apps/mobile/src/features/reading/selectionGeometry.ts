@@ -90,7 +90,9 @@ export function getSelectedText({
   startOffset,
   endOffset,
 }: TextSelection): string {
-  const getOverhang = (offset: number): number =>
-    (text.codePointAt(offset - 1) ?? 0) > 0xffff ? 1 : 0;
-  return text.slice(startOffset - getOverhang(startOffset), endOffset + getOverhang(endOffset));
+  const isInsidePair = (offset: number): boolean => (text.codePointAt(offset - 1) ?? 0) > 0xffff;
+  return text.slice(
+    isInsidePair(startOffset) ? startOffset - 1 : startOffset,
+    isInsidePair(endOffset) ? endOffset + 1 : endOffset,
+  );
 }

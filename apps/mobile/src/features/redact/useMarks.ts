@@ -1,7 +1,7 @@
 import type { RedactionRegion } from '@paperdesk/contracts';
 import { useMemo, useState } from 'react';
 
-import { createHistory, pushState, redoStep, undoStep } from '../../library/annotations/history';
+import { createHistory, pushState, redoStep, undoStep } from '../../library/undoHistory';
 
 export interface Mark extends RedactionRegion {
   /** The search that found it. Undefined for a drawn box. */

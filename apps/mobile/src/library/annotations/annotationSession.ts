@@ -2,6 +2,7 @@ import type { CallOptions } from '../../engine/engineClient';
 import type { Library } from '../library';
 import type { AnnotationRow } from '../schema';
 import { refreshThumbnail } from '../thumbnails';
+import { createHistory, pushState, redoStep, undoStep, type History } from '../undoHistory';
 import {
   applyChanges,
   diffAnnotations,
@@ -10,7 +11,6 @@ import {
   type Annotations,
 } from './annotationChanges';
 import { createDraftWriter, readAnnotationDraft } from './annotationDraft';
-import { createHistory, pushState, redoStep, undoStep, type History } from './history';
 import { flattenDocument, saveAnnotations } from './saveAnnotations';
 
 interface SessionState {

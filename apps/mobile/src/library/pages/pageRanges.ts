@@ -1,7 +1,5 @@
 import { normalizeDigits } from '../normalizeDigits';
 
-export { normalizeDigits };
-
 const DIRECTION_MARKS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 /** Hyphens, dashes, the minus sign, East Asian tildes, ".." and "to". */
 const RANGE_OPERATOR = / *(?:[-\u2010-\u2015\u2212~\u301C]+|\.{2,}|to) */gi;
