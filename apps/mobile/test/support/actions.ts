@@ -1,13 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-/** Waits until the button is accessible and enabled, then presses it. */
+import { assertControlsAccessible } from './accessibility';
+
+function pressControl(control) {
+  assertControlsAccessible();
+  fireEvent.press(control);
+}
+
+/** Waits until the button is accessible and enabled, checks the screen's controls, and presses it. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  pressControl(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function pressTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  pressControl(await screen.findByRole('tab', { name }));
 }
 
 /** Presses Android's back button. Under the iOS preset nothing listens to it. */

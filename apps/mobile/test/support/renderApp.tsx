@@ -33,8 +33,8 @@ const enginePage = new ReusableEnginePage(chromiumTransport);
 let appProcess: ReturnType<typeof startAppProcess> | undefined;
 
 async function terminateApp() {
-  await cleanupAsync();
-  await appProcess?.terminate();
+  // A killed process runs no unmount effects, so they must not reach storage.
+  await Promise.all([appProcess?.terminate(), cleanupAsync()]);
   appProcess = undefined;
   enginePage.releasePage();
 }

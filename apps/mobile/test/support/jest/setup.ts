@@ -1,6 +1,9 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { cleanupAsync, configure, screen } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { assertControlsAccessible } from '../accessibility';
 import { installLayoutSimulation } from './layoutSimulation';
 
 // These are the real packages. Outside Jest's sandbox they load once per worker, and see Node's
@@ -17,7 +20,7 @@ jest.mock(
 // React's development build captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 // It also reads the clock for every component, and the preset's mock would record each call.
-performance.now = () => Date.now();
+performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 60_000 });
 setUpTests();
@@ -28,3 +31,8 @@ beforeEach(() => {
   // Testing Library still wraps its own events in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+afterEach(() => {
+  if (!screen.isDetached) assertControlsAccessible();
+});
+afterEach(() => cleanupAsync());
