@@ -4,7 +4,7 @@ import { commitChanges } from './commitChanges';
 import type { Library } from './library';
 import { createNameAllocator } from './names';
 import { deleteRow, putRow, type RowChange } from './rowChanges';
-import { CONTENT_TABLE_NAMES, type DocumentRow } from './schema';
+import { CONTENT_TABLE_NAMES, type AnnotationRow, type DocumentRow } from './schema';
 
 /** Throws `file_not_found` if the document does not exist. */
 export function getDocument(library: Library, documentId: string): DocumentRow {
@@ -33,15 +33,27 @@ export function getContentDeletions({ store }: Library, documentId: string): Row
   );
 }
 
+export function createAnnotationRow(
+  { platform }: Library,
+  documentId: string,
+  content: AnnotationContent,
+): AnnotationRow {
+  return {
+    ...content,
+    id: platform.generateUuid(),
+    documentId,
+    createdAt: new Date().toISOString(),
+  };
+}
+
 /** Returns the changes that add `annotations` to the document under new ids. */
 export function getAnnotationInsertions(
-  { platform }: Library,
+  library: Library,
   documentId: string,
   annotations: readonly AnnotationContent[],
 ): RowChange[] {
-  const createdAt = new Date().toISOString();
   return annotations.map((annotation) =>
-    putRow('annotations', { ...annotation, id: platform.generateUuid(), documentId, createdAt }),
+    putRow('annotations', createAnnotationRow(library, documentId, annotation)),
   );
 }
 

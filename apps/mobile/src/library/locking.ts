@@ -3,6 +3,11 @@ import { getDocument } from './documents';
 import { closePdf } from './files';
 import type { Library } from './library';
 import { putRow } from './rowChanges';
+import type { DocumentRow } from './schema';
+
+export function isDocumentLocked({ passwords }: Library, document: DocumentRow): boolean {
+  return document.isProtected && passwords.getPassword(document.id) === undefined;
+}
 
 /** Never rejects, so that a full disk does not prevent reading. The next unlock repeats it. */
 async function savePageCount(

@@ -1,5 +1,4 @@
 import { rmSync } from 'node:fs';
-import path from 'node:path';
 
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
@@ -11,6 +10,7 @@ import { DATABASE_PATH } from '../../src/library/paths';
 import { writeSamplePhotos } from '../images/samplePhotos';
 import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
+import { getDocumentPath } from '../support/storedDocuments';
 
 const formPath = getFixturePath('linked-form-a.pdf');
 let photos;
@@ -40,8 +40,7 @@ async function selectOption(name) {
 async function createPdf(pageCount) {
   await pressButton('Create PDF');
   await screen.findByLabelText(`Page 1 of ${pageCount}`);
-  const relativePath = app.listStoredFiles().find((filePath) => filePath.endsWith('.pdf'));
-  const pdfPath = path.join(app.documentDirectory, relativePath);
+  const pdfPath = getDocumentPath(app);
   expect(getQpdfWarnings(pdfPath)).toEqual([]);
   return Array.from({ length: pageCount }, (_, pageIndex) =>
     renderWithPoppler(pdfPath, { pageIndex }),

@@ -4,18 +4,14 @@ import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { extractText } from '@paperdesk/test-support/poppler';
 import { describe, expect, test, vi } from 'vitest';
 
-import {
-  createAnnotationRow,
-  createTextBox,
-  getDisplayRect,
-} from '../../src/library/annotations/annotationContent';
+import { createTextBox, getDisplayRect } from '../../src/library/annotations/annotationContent';
 import {
   getAnnotationDraftKey,
   readAnnotationDraft,
 } from '../../src/library/annotations/annotationDraft';
 import { createAnnotationSession } from '../../src/library/annotations/annotationSession';
 import { fitText } from '../../src/library/annotations/fitText';
-import { getDocument } from '../../src/library/documents';
+import { createAnnotationRow, getDocument } from '../../src/library/documents';
 import { saveDraft } from '../../src/library/drafts';
 import { unlockDocument } from '../../src/library/locking';
 import { PASSWORD, setUpTestLibrary } from '../library/testLibrary';

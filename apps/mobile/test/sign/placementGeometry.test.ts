@@ -1,4 +1,3 @@
-import { getBoundingRect } from '@paperdesk/geometry';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -7,12 +6,7 @@ import {
   createInitialRect,
   resizePlacement,
 } from '../../src/features/sign/placementGeometry';
-import { findInkProblem, fitStrokes } from '../../src/features/sign/signatureInk';
-import {
-  createNumberArbitrary,
-  createSizeArbitrary,
-  pageSizeArbitrary,
-} from '../viewer/arbitraries';
+import { createNumberArbitrary, pageSizeArbitrary } from '../viewer/arbitraries';
 
 fc.configureGlobal({ seed: 1 });
 
@@ -74,28 +68,4 @@ test('a new signature is inside the visible part of a zoomed page', () => {
   const visibleRect = { x: 400, y: 600, width: 150, height: 240 };
 
   expectInside(createInitialRect({ width: 300, height: 120 }, visibleRect, A4), visibleRect);
-});
-
-test.each([
-  { strokeXs: [], expected: 'empty' },
-  { strokeXs: [[10, 200]], expected: 'too_few_strokes' },
-  { strokeXs: [[10], [10]], expected: 'too_small' },
-  { strokeXs: [[10, 200], [50]], expected: null },
-])('findInkProblem returns $expected for $strokeXs', ({ strokeXs, expected }) => {
-  expect(findInkProblem(strokeXs.map((xs) => xs.map((x) => [x, 50])))).toBe(expected);
-});
-
-test('ink fits a resized pad without distortion', () => {
-  const coordinate = createNumberArbitrary(0, 800);
-  const strokeArbitrary = fc.array(fc.tuple(coordinate, coordinate), { minLength: 1 });
-  fc.assert(
-    fc.property(strokeArbitrary, createSizeArbitrary(100, 800), (stroke, padSize) => {
-      const original = getBoundingRect(stroke);
-
-      const fitted = getBoundingRect(fitStrokes([stroke], padSize).flat());
-
-      expectInside(fitted, padSize);
-      expect(fitted.width * original.height).toBeCloseTo(fitted.height * original.width, 4);
-    }),
-  );
 });

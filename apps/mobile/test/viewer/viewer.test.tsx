@@ -1,15 +1,17 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { runCommand } from '@paperdesk/test-support/command';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
+import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { ViewerToolbar } from '../../src/features/viewer/ViewerToolbar';
 import { pressButton } from '../support/actions';
+import { enterPassword } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 import {
   dragBy,
   getDisplayedRect,
@@ -33,7 +35,7 @@ const FORM_PATH = getFixturePath('linked-form-a.pdf');
 const FORM_WIDTH = 612;
 const FITTED_WIDTH = 374;
 const PASSWORD = 'abcd1234';
-const inputDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-viewer-'));
+const inputDirectory = createTemporaryDirectory();
 
 afterAll(() => rmSync(inputDirectory, { recursive: true }));
 
@@ -194,9 +196,8 @@ describe('a protected document', () => {
     return app;
   }
 
-  async function enterPassword() {
-    fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
-    await pressButton('Open');
+  async function unlockFirstPage() {
+    await enterPassword(PASSWORD);
     return screen.findByTestId('page-image-0');
   }
 
@@ -207,14 +208,14 @@ describe('a protected document', () => {
     await screen.findByText('This document is locked');
     await pressButton('Enter password');
 
-    expect(await enterPassword()).toBeOnTheScreen();
+    expect(await unlockFirstPage()).toBeOnTheScreen();
   });
 
   test('is shown without writing a page image to disk', async () => {
     const app = await showPasswordPrompt();
     const filesBefore = app.listStoredFiles();
 
-    const pageImage = await enterPassword();
+    const pageImage = await unlockFirstPage();
 
     expect(pageImage).toHaveProp('cachePolicy', 'none');
     expect(app.listStoredFiles()).toEqual(filesBefore);
@@ -222,7 +223,7 @@ describe('a protected document', () => {
 
   test('locks again when the Viewer is closed', async () => {
     await showPasswordPrompt();
-    await enterPassword();
+    await unlockFirstPage();
 
     await pressButton('Back');
     await pressDocument('Lease');
@@ -252,7 +253,7 @@ describe('the header menu', () => {
 
     await pressButton('More actions');
     await pressButton('Rename');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Flat 4');
+    await typeText('Name', 'Flat 4');
     fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
     expect(await screen.findByRole('heading', { name: 'Flat 4' })).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
+import { typeText } from '../support/typeText';
 import { waitForFrames } from './pageViewDriver';
 
 export async function pressDocument(name: string) {
@@ -20,7 +21,7 @@ export function findPageIndicator(pageNumber: number) {
 
 export async function enterPageNumber(pageNumber: number) {
   await pressButton(/^Page \d+ of/);
-  fireEvent.changeText(await screen.findByLabelText('Page number'), String(pageNumber));
+  await typeText('Page number', String(pageNumber));
   await pressButton('Go');
 }
 

@@ -7,11 +7,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { StackScreen } from '../../ui/StackScreen';
 import { spacing } from '../../ui/theme';
+import { UndoRedoButtons } from '../../ui/UndoRedoButtons';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { AnnotateToolbar } from './AnnotateToolbar';
@@ -66,17 +66,9 @@ function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): Rea
       title="Annotate"
       headerActions={
         <View style={styles.headerActions}>
-          <IconButton
-            icon="undo"
-            accessibilityLabel="Undo"
-            disabled={isTyping || !state.canUndo}
-            onPress={session.undo}
-          />
-          <IconButton
-            icon="redo"
-            accessibilityLabel="Redo"
-            disabled={isTyping || !state.canRedo}
-            onPress={session.redo}
+          <UndoRedoButtons
+            onUndo={state.canUndo && !isTyping ? session.undo : undefined}
+            onRedo={state.canRedo && !isTyping ? session.redo : undefined}
           />
           {isLandscape && !isTyping && (
             <>

@@ -3,7 +3,6 @@ import { getDisplayToPdfMatrix, transformPoint } from '@paperdesk/geometry';
 import { useCallback, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import {
-  createAnnotationRow,
   createNote,
   createTextBox,
   getDisplayRect,
@@ -11,6 +10,7 @@ import {
 } from '../../library/annotations/annotationContent';
 import type { AnnotationSession } from '../../library/annotations/annotationSession';
 import { findAnnotationAt } from '../../library/annotations/hitTest';
+import { createAnnotationRow } from '../../library/documents';
 import type { AnnotationRow } from '../../library/schema';
 import { useServices } from '../../services/services';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme';

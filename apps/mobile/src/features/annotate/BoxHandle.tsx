@@ -10,8 +10,9 @@ import { convertToPdfRect, getDisplayRect } from '../../library/annotations/anno
 import type { AnnotationRow } from '../../library/schema';
 import { useServices } from '../../services/services';
 import { createMoveActions } from '../../ui/moveActions';
-import { pageColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { PageAnchor } from '../viewer/PageAnchor';
+import { SelectionFrame } from '../viewer/SelectionFrame';
 import { getPageMatrix } from '../viewer/sharedViewport';
 import type { PageViewController } from '../viewer/usePageView';
 import { describeBox, NOTE_TOUCH_OUTSET, TEXT_TOUCH_OUTSET } from './boxTargets';
@@ -107,7 +108,7 @@ export function BoxHandle({
           collapsable={false}
           style={[styles.body, { padding: outset - spacing.xs }]}
         >
-          <View style={[styles.frame, isOpen && styles.openFrame]} />
+          <SelectionFrame isSelected={isOpen} />
         </View>
       </GestureDetector>
     </PageAnchor>
@@ -116,12 +117,4 @@ export function BoxHandle({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  frame: {
-    flex: 1,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: spacing.xs,
-    borderColor: pageColors.outline,
-  },
-  openFrame: { borderWidth: 1.5, borderStyle: 'solid', borderColor: pageColors.accent },
 });

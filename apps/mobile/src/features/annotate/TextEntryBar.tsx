@@ -17,16 +17,15 @@ import {
   TOUCH_TARGET_SIZE,
   useColors,
 } from '../../ui/theme';
+import { formatCharacterList } from '../forms/fieldText';
 import { BarSections } from './BarSections';
 import { FONT_SIZES, PEN_COLORS } from './toolSettings';
 import type { EntryChanges, TextEntry } from './useTextEntry';
 
-const MAX_LISTED_CHARACTER_COUNT = 8;
-
 function describeProblem(problem: TextProblem): string {
   switch (problem.code) {
     case 'unsupported_characters':
-      return `${problem.characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ')} can't be used in a text box. Remove it, or use a note.`;
+      return `${formatCharacterList(problem.characters)} can't be used in a text box. Remove it, or use a note.`;
     case 'too_long':
       return `Shorten the text to ${formatCount(MAX_ANNOTATION_TEXT_LENGTH, 'character')}.`;
     case 'exceeds_page':

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ImageDraft } from '../../library/images/imageDraft';
 import { useSettings } from '../../services/libraryHooks';
+import { useEngineQuery } from '../../services/useEngineQuery';
 import { formatFileSize } from '../../ui/format';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { PRESET_OPTIONS } from '../compress/presetOptions';
-import { useEngineQuery } from './useEngineQuery';
 import { useEditDraft } from './useImageDraft';
 
 const OPTIONS = [{ value: null, label: 'Full size' }, ...PRESET_OPTIONS];

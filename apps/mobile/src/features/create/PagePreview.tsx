@@ -10,7 +10,7 @@ import { pageColors } from '../../ui/theme';
 /** Width divided by height. It lies between the ratios of A4 and Letter. */
 const FRAME_ASPECT_RATIO = 0.75;
 
-function toPercentage(fraction: number): DimensionValue {
+function formatPercentage(fraction: number): DimensionValue {
   return `${100 * fraction}%`;
 }
 
@@ -31,8 +31,8 @@ export function PagePreview({ image, ...layoutOptions }: PagePreviewProps): Reac
         style={[
           styles.page,
           {
-            width: toPercentage(Math.min(1, relativeWidth)),
-            height: toPercentage(Math.min(1, 1 / relativeWidth)),
+            width: formatPercentage(Math.min(1, relativeWidth)),
+            height: formatPercentage(Math.min(1, 1 / relativeWidth)),
           },
         ]}
       >
@@ -40,8 +40,8 @@ export function PagePreview({ image, ...layoutOptions }: PagePreviewProps): Reac
           source={{ uri: fileSystem.getUri(previewPath) }}
           cachePolicy="none"
           style={{
-            width: toPercentage(unrotatedSize.width / page.width),
-            height: toPercentage(unrotatedSize.height / page.height),
+            width: formatPercentage(unrotatedSize.width / page.width),
+            height: formatPercentage(unrotatedSize.height / page.height),
             transform: [{ rotate: `${rotationDegrees}deg` }],
           }}
         />

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { lockDocument, unlockDocument } from '../../library/locking';
+import { isDocumentLocked, lockDocument, unlockDocument } from '../../library/locking';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { PasswordSheet } from './PasswordSheet';
@@ -13,8 +13,7 @@ export function useUnlockDocument(): (documentId: string) => Promise<boolean> {
     async (documentId) => {
       const document = library.store.getRow('documents', documentId);
       if (document === undefined) return false;
-      const isUnlocked = library.passwords.getPassword(documentId) !== undefined;
-      if (!document.isProtected || isUnlocked) return true;
+      if (!isDocumentLocked(library, document)) return true;
 
       const password = await showSheet<string>((close) => (
         <PasswordSheet

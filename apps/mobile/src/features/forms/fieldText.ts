@@ -48,8 +48,11 @@ export function suggestDate(field: FormField, date: Date, languageTag: string): 
   return text.length <= (field.maxLength ?? Infinity) ? text : undefined;
 }
 
+export function formatCharacterList(characters: readonly string[]): string {
+  return characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
+}
+
 export function describeUnsupportedCharacters(characters: readonly string[]): string | undefined {
   if (characters.length === 0) return undefined;
-  const listedCharacters = characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
-  return `${listedCharacters} can't be written into a PDF. Remove it to continue.`;
+  return `${formatCharacterList(characters)} can't be written into a PDF. Remove it to continue.`;
 }

@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { listEditableFields, type EditableField } from '../../library/forms/editableFields';
 import { useServices } from '../../services/services';
-import { useEngineQuery } from '../create/useEngineQuery';
+import { useEngineQuery } from '../../services/useEngineQuery';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 
 export interface FormState {

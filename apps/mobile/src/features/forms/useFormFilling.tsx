@@ -7,7 +7,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { spacing } from '../../ui/theme';
-import { useIsScreenReaderEnabled } from '../reading/useReadingLayer';
+import { useIsScreenReaderEnabled } from '../../ui/useIsScreenReaderEnabled';
 import type { PageLayer } from '../viewer/pageLayers';
 import type { PagePoint } from '../viewer/pageLayout';
 import type { DocumentSource } from '../viewer/useDocumentSource';

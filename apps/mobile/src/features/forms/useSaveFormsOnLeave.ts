@@ -3,6 +3,7 @@ import type { NavigationState } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import { saveFormValues } from '../../library/forms/saveForm';
+import { isDocumentLocked } from '../../library/locking';
 import { useServices } from '../../services/services';
 import { errorMessages } from '../../ui/errorMessages';
 import { useOverlays } from '../../ui/overlays/overlayContext';
@@ -33,9 +34,7 @@ export function useSaveFormsOnLeave(): (state: NavigationState | undefined) => v
       async function saveValues(documentId: string): Promise<void> {
         const document = library.store.getRow('documents', documentId);
         if (document === undefined) return library.formValues.setValues(documentId, {});
-        const isLocked =
-          document.isProtected && library.passwords.getPassword(documentId) === undefined;
-        if (isLocked) return;
+        if (isDocumentLocked(library, document)) return;
         const values = library.formValues.getValues(documentId);
         // The next screen remounts when the file is replaced, so it must take no input until then.
         const taskId = Symbol('saveForm');

@@ -6,15 +6,15 @@ import { movePages } from '../../library/pages/pagePlan';
 import { savePages } from '../../library/pages/savePages';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { useEngineQuery } from '../../services/useEngineQuery';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { IconButton } from '../../ui/IconButton';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
-import { useEngineQuery } from '../create/useEngineQuery';
+import { UndoRedoButtons } from '../../ui/UndoRedoButtons';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import { usePageViewSession } from '../viewer/PageViewProvider';
@@ -117,22 +117,7 @@ function PagesEditor({
   return (
     <StackScreen
       title={TITLE}
-      headerActions={
-        <>
-          <IconButton
-            icon="undo"
-            accessibilityLabel="Undo"
-            disabled={!undoEdit}
-            onPress={undoEdit}
-          />
-          <IconButton
-            icon="redo"
-            accessibilityLabel="Redo"
-            disabled={!redoEdit}
-            onPress={redoEdit}
-          />
-        </>
-      }
+      headerActions={<UndoRedoButtons onUndo={undoEdit} onRedo={redoEdit} />}
       footer={
         <View style={isLandscape && styles.row}>
           <View style={isLandscape && styles.half}>

@@ -1,9 +1,8 @@
 import { getDisplayToPdfMatrix, getPageGeometry, transformPoint } from '@paperdesk/geometry';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useTask } from '../../ui/overlays/useTask';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { useIsScreenReaderEnabled } from '../../ui/useIsScreenReaderEnabled';
 import type { PageLayer } from '../viewer/pageLayers';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import type { PageViewController } from '../viewer/usePageView';
@@ -12,16 +11,6 @@ import { findLinkAt } from './pageElements';
 import { useFollowLink } from './useFollowLink';
 import type { LoadPage } from './usePageLoader';
 import { useVisibleContents } from './useVisibleContents';
-
-export function useIsScreenReaderEnabled(): boolean {
-  const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
-    return () => subscription.remove();
-  }, []);
-  return isEnabled;
-}
 
 /** Follows tapped links and exposes the visible pages to screen readers. It is the lowest layer. */
 export function useReadingLayer(

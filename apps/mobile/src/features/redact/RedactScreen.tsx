@@ -7,7 +7,6 @@ import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { formatCount } from '../../ui/format';
-import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask } from '../../ui/overlays/useTask';
@@ -15,6 +14,7 @@ import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
+import { UndoRedoButtons } from '../../ui/UndoRedoButtons';
 import { BarSections } from '../annotate/BarSections';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import type { DocumentSource } from '../viewer/useDocumentSource';
@@ -81,20 +81,10 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
     <StackScreen
       title={TITLE}
       headerActions={
-        <>
-          <IconButton
-            icon="undo"
-            accessibilityLabel="Undo"
-            disabled={!canUndo}
-            onPress={actions.undo}
-          />
-          <IconButton
-            icon="redo"
-            accessibilityLabel="Redo"
-            disabled={!canRedo}
-            onPress={actions.redo}
-          />
-        </>
+        <UndoRedoButtons
+          onUndo={canUndo ? actions.undo : undefined}
+          onRedo={canRedo ? actions.redo : undefined}
+        />
       }
       footer={
         <>

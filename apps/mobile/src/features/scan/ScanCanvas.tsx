@@ -4,10 +4,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DraftImage } from '../../library/images/imageDraft';
+import { useEngineQuery } from '../../services/useEngineQuery';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
 import { spacing, useColors } from '../../ui/theme';
-import { useEngineQuery } from '../create/useEngineQuery';
 import { layOutPhoto, type PhotoLayout } from './photoLayout';
 
 /** Keeps the corner handles whole, and clear of Android's back gesture. */

@@ -1,12 +1,13 @@
-import type { Point } from '@paperdesk/contracts';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { createMoveActions, type MoveAction } from '../../ui/moveActions';
 import { pageColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { PageAnchor } from '../viewer/PageAnchor';
 import { getPageFrame, type PageLayout, type PageRect } from '../viewer/pageLayout';
+import { SelectionFrame } from '../viewer/SelectionFrame';
 import type { PageViewController } from '../viewer/usePageView';
 import { CornerHandle, HandleBadge } from './CornerHandle';
 import { getMinWidth, MARK_NOUNS } from './marks';
@@ -18,12 +19,8 @@ import { usePlacementBox, type EditedBoxes, type Placement } from './usePlacemen
 const TOUCH_OUTSET = TOUCH_TARGET_SIZE / 2;
 const ACTION_STEP = spacing.lg;
 
-/** Each screen reader action is the equivalent of a short drag. */
-const EDIT_ACTIONS: { name: string; label: string; edit: PlacementEdit; translation: Point }[] = [
-  { name: 'moveUp', label: 'Move up', edit: moveBox, translation: [0, -ACTION_STEP] },
-  { name: 'moveDown', label: 'Move down', edit: moveBox, translation: [0, ACTION_STEP] },
-  { name: 'moveLeft', label: 'Move left', edit: moveBox, translation: [-ACTION_STEP, 0] },
-  { name: 'moveRight', label: 'Move right', edit: moveBox, translation: [ACTION_STEP, 0] },
+const EDIT_ACTIONS: (MoveAction & { edit: PlacementEdit })[] = [
+  ...createMoveActions(ACTION_STEP).map((action) => ({ ...action, edit: moveBox })),
   { name: 'enlarge', label: 'Make larger', edit: resizeBox, translation: [ACTION_STEP, 0] },
   { name: 'shrink', label: 'Make smaller', edit: resizeBox, translation: [-ACTION_STEP, 0] },
 ];
@@ -91,7 +88,7 @@ export function PlacementControls({
             collapsable={false}
             style={styles.body}
           >
-            <View style={[styles.frame, isSelected && styles.selectedFrame]} />
+            <SelectionFrame isSelected={isSelected} />
           </View>
         </GestureDetector>
       </PageAnchor>
@@ -117,12 +114,4 @@ export function PlacementControls({
 
 const styles = StyleSheet.create({
   body: { flex: 1, padding: TOUCH_OUTSET - spacing.sm },
-  frame: {
-    flex: 1,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: spacing.xs,
-    borderColor: pageColors.outline,
-  },
-  selectedFrame: { borderWidth: 1.5, borderStyle: 'solid', borderColor: pageColors.accent },
 });

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { useEngineQuery } from '../../services/useEngineQuery';
 import { Button } from '../../ui/Button';
 import { errorMessages } from '../../ui/errorMessages';
 import { formatCount } from '../../ui/format';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { TextField } from '../../ui/TextField';
-import { useEngineQuery } from '../create/useEngineQuery';
 import { describeUnsupportedCharacters } from '../forms/fieldText';
 import { getStampTextBlock } from './marks';
 

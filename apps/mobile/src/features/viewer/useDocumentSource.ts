@@ -9,6 +9,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { DocumentRow } from '../../library/schema';
 import { useInputFile, useRow } from '../../services/libraryHooks';
 import { useServices } from '../../services/services';
+import { startCancellableCall } from '../../services/startCancellableCall';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 
 /** A document that is open for display. */
@@ -39,19 +40,14 @@ export function useDocumentSource(documentId: string): DocumentState {
       setInspection(null);
       return;
     }
-    const controller = new AbortController();
-    const { signal } = controller;
-    engine.call('inspectDocument', { inputFile }, { signal, priority: 'high' }).then(
-      (info) => {
-        if (!signal.aborted) setInspection({ inputFile, info });
-      },
-      (error: unknown) => {
-        if (signal.aborted) return;
+    return startCancellableCall(
+      (signal) => engine.call('inspectDocument', { inputFile }, { signal, priority: 'high' }),
+      (info) => setInspection({ inputFile, info }),
+      (error) => {
         reportError(error);
         setInspection({ errorCode: getErrorCode(error) });
       },
     );
-    return () => controller.abort();
   }, [engine, inputFile, attemptCount, reportError]);
 
   return useMemo((): DocumentState => {

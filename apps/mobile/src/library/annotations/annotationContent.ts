@@ -14,9 +14,6 @@ import {
   transformRect,
 } from '@paperdesk/geometry';
 
-import type { Library } from '../library';
-import type { AnnotationRow } from '../schema';
-
 const LETTER_WIDTH_POINTS = 612;
 const DEFAULT_TEXT_COLOR = '#000000';
 const NOTE_COLOR = '#FFD23F';
@@ -91,17 +88,4 @@ export function createNote(page: Page, displayPoint: Point): AnnotationContent {
   const size = NOTE_PIN.size * getPageScale(page);
   const box = createBlankBox(page, { x: x - size / 2, y: y - size, width: size, height: size });
   return { ...box, type: 'note', color: NOTE_COLOR };
-}
-
-export function createAnnotationRow(
-  { platform }: Library,
-  documentId: string,
-  content: AnnotationContent,
-): AnnotationRow {
-  return {
-    ...content,
-    id: platform.generateUuid(),
-    documentId,
-    createdAt: new Date().toISOString(),
-  };
 }

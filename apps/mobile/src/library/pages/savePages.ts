@@ -1,7 +1,7 @@
 import { AppError } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
-import { createAnnotationRow } from '../annotations/annotationContent';
+import { createAnnotationRow } from '../documents';
 import type { Library } from '../library';
 import { getLastPageIndex } from '../readingPositions';
 import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';

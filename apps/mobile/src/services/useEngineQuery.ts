@@ -7,9 +7,10 @@ import {
 } from '@paperdesk/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { CallOptions } from '../../engine/engineClient';
-import { useServices } from '../../services/services';
-import { useOverlays } from '../../ui/overlays/overlayContext';
+import type { CallOptions } from '../engine/engineClient';
+import { useOverlays } from '../ui/overlays/overlayContext';
+import { useServices } from './services';
+import { startCancellableCall } from './startCancellableCall';
 
 interface QueryOutcome<Method extends EngineMethod> {
   result?: EngineResult<Method>;
@@ -35,19 +36,14 @@ export function useEngineQuery<Method extends EngineMethod>(
   );
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    callEngine(signal).then(
-      (result) => {
-        if (!signal.aborted) setOutcome({ queryKey, result });
-      },
-      (error: unknown) => {
-        if (signal.aborted) return;
+    return startCancellableCall(
+      (signal) => callEngine(signal),
+      (result) => setOutcome({ queryKey, result }),
+      (error) => {
         reportError(error);
         setOutcome({ queryKey, errorCode: getErrorCode(error) });
       },
     );
-    return () => controller.abort();
   }, [queryKey, reportError]);
 
   const isPending = outcome.queryKey !== queryKey;
