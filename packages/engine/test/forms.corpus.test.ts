@@ -1,29 +1,19 @@
-import { copyFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getPdfToDisplayMatrix, transformRect } from '@paperdesk/geometry';
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getPixel } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { getCorpusPath, listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
-import { readPdfStructure } from '@paperdesk/test-support/pdfStructure';
+import { readValuesWithQpdf } from '@paperdesk/test-support/fieldValues';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { readQpdfJson } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { setUpEngine } from './support/setUpEngine';
 
 const READ_ONLY_FLAG = 1;
-const directory = createTemporaryDirectory();
-const engine = await startEngine(directory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(directory, { recursive: true });
-});
-
-function resolvePath(fileName) {
-  return path.join(directory, fileName);
-}
+const { engine, resolvePath } = await setUpEngine();
 
 function stageFile(corpusPath) {
   const fileName = path.basename(corpusPath);
@@ -84,12 +74,10 @@ describe.each(forms)('$path', (file) => {
       .fields.filter(({ istext, fieldflags }) => istext && !(fieldflags & READ_ONLY_FLAG))
       .map(({ fullname }) => fullname);
 
-    const { fields } = readPdfStructure(resolvePath(filledName));
+    const storedValues = readValuesWithQpdf(resolvePath(filledName));
 
     expect(new Set(Object.keys(textValues))).toEqual(new Set(expectedNames));
-    expect(Object.fromEntries(fields.map(({ name, value }) => [name, value]))).toMatchObject(
-      textValues,
-    );
+    expect(storedValues).toMatchObject(textValues);
   });
 
   test.each(Object.entries(RENDERERS))(

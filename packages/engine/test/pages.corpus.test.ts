@@ -1,41 +1,20 @@
-import { createHash } from 'node:crypto';
 import { copyFileSync, mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
-import { runCommand } from '@paperdesk/test-support/command';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
+import { hashPages } from '@paperdesk/test-support/pageHashes';
 import { readPdfStructure } from '@paperdesk/test-support/pdfStructure';
-import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
+import { listWarningKinds } from '@paperdesk/test-support/qpdf';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { setUpEngine } from './support/setUpEngine';
 
 const FORM_FILE = { path: 'linked-form-a.pdf' };
 const FORM_COUNTS = { pageCount: 3, fieldCount: 2, outlineCount: 3 };
-const IMAGE_SIDE_PIXELS = 128;
-const IMAGE_BYTES =
-  `P6\n${IMAGE_SIDE_PIXELS} ${IMAGE_SIDE_PIXELS}\n255\n`.length + 3 * IMAGE_SIDE_PIXELS ** 2;
 
-const rootDirectory = createTemporaryDirectory(FORM_FILE.path);
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine(FORM_FILE.path);
 
 function listPages(inputIndex, pageCount) {
   return Array.from({ length: pageCount }, (_, pageIndex) => ({ inputIndex, pageIndex }));
-}
-
-/** Renders all pages in one process and returns a hash of the pixels of each. */
-function hashPages(pdfPath, password = '') {
-  const size = String(IMAGE_SIDE_PIXELS);
-  const args = ['-cropbox', '-scale-to-x', size, '-scale-to-y', size, '-upw', password, pdfPath];
-  const { stdout } = runCommand('pdftoppm', args);
-  return Array.from({ length: stdout.length / IMAGE_BYTES }, (_, pageIndex) => {
-    const image = stdout.subarray(pageIndex * IMAGE_BYTES, (pageIndex + 1) * IMAGE_BYTES);
-    return createHash('sha256').update(image).digest('base64');
-  });
 }
 
 function listFieldNames(...files) {
@@ -56,14 +35,11 @@ describe.each(listCorpusFiles('pdf'))(
     let source;
 
     function inspectFile(relativePath) {
-      const pdfPath = path.join(rootDirectory, relativePath);
+      const pdfPath = resolvePath(relativePath);
       return {
         ...readPdfStructure(pdfPath, { password, hasForm: formFieldCount > 0 }),
         pageHashes: hashPages(pdfPath, password),
-        // Without file names, offsets and object numbers, which a rewrite changes.
-        warnings: getQpdfWarnings(pdfPath, { password }).map((text) =>
-          text.replace(/^.*: |\d+/g, ''),
-        ),
+        warnings: listWarningKinds(pdfPath, { password }),
       };
     }
 
@@ -81,12 +57,12 @@ describe.each(listCorpusFiles('pdf'))(
     }
 
     beforeAll(() => {
-      mkdirSync(path.join(rootDirectory, directory));
-      copyFileSync(absolutePath, path.join(rootDirectory, inputFile.path));
+      mkdirSync(resolvePath(directory));
+      copyFileSync(absolutePath, resolvePath(inputFile.path));
       source = inspectFile(inputFile.path);
       expect(source.pageHashes).toHaveLength(pageCount);
     });
-    afterAll(() => rmSync(path.join(rootDirectory, directory), { recursive: true }));
+    afterAll(() => rmSync(resolvePath(directory), { recursive: true }));
 
     test('a merge keeps its pages, fields and outline', async () => {
       const [merged] = await assembleFiles([...listPages(0, FORM_COUNTS.pageCount), ...pages]);

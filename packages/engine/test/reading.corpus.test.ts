@@ -1,26 +1,18 @@
-import { rmSync, symlinkSync } from 'node:fs';
-import path from 'node:path';
+import { symlinkSync } from 'node:fs';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getCorpusPath, listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { extractText } from '@paperdesk/test-support/poppler';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import fc from 'fast-check';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { setUpEngine } from './support/setUpEngine';
 
 const SAMPLED_PAGES_PER_FILE = 3;
 const SAMPLED_WORDS_PER_PAGE = 15;
 const SEARCH_TIMEOUT_MS = 900_000;
 
 const files = listCorpusFiles('pdf');
-const rootDirectory = createTemporaryDirectory();
-symlinkSync(getCorpusPath('pdf'), path.join(rootDirectory, 'pdf'), 'junction');
-const engine = await startEngine(rootDirectory);
-
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, resolvePath } = await setUpEngine();
+symlinkSync(getCorpusPath('pdf'), resolvePath('pdf'), 'junction');
 
 function sampleItems(items, maxCount, seed) {
   const count = Math.min(maxCount, items.length);

@@ -1,17 +1,16 @@
-import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getDisplayToPdfMatrix, transformRect } from '@paperdesk/geometry';
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { hashPages } from '@paperdesk/test-support/pageHashes';
 import { readPdfStructure } from '@paperdesk/test-support/pdfStructure';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
-import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { listWarningKinds, readQpdfJson } from '@paperdesk/test-support/qpdf';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { setUpEngine } from './support/setUpEngine';
 
 const NEW_PASSWORD = 'clé secrète';
 /** Not an integer: decryption rounds page boxes to 32-bit floats, and Poppler rounds sizes up. */
@@ -20,31 +19,15 @@ const SIGNATURE_PIXEL_RECT = { x: 10, y: 10, width: 150, height: 60 };
 /** The stroke's overhang and antialiasing, on both sides. */
 const TOLERANCE_PIXELS = 4;
 
-const rootDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-write-'));
-const engine = await startEngine(rootDirectory);
-afterAll(async () => {
-  await engine.close();
-  rmSync(rootDirectory, { recursive: true });
-});
+const { engine, rootDirectory } = await setUpEngine();
 
 function resolvePath(file) {
   return path.join(rootDirectory, file.path);
 }
 
-/** Omits file names, offsets and object numbers, which a rewrite changes. */
-function listWarningKinds(file) {
-  return getQpdfWarnings(resolvePath(file), file).map((warning) =>
-    warning.replace(/^.*: /, '').replace(/\d+/g, 'N'),
-  );
-}
-
 function runQpdf(file, ...args) {
   const inputArgs = [`--password=${file.password ?? ''}`, '--warning-exit-0', resolvePath(file)];
   return runCommand('qpdf', [...inputArgs, ...args]).stdout.toString();
-}
-
-function readEncryption(file) {
-  return JSON.parse(runQpdf(file, '--json', '--json-key=encrypt')).encrypt;
 }
 
 function hashFilePages(file) {
@@ -100,7 +83,9 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
   function compareWithSource(file) {
     return {
       structure: readStructure(file),
-      newWarnings: listWarningKinds(file).filter((kind) => !source.warningKinds.includes(kind)),
+      newWarnings: listWarningKinds(resolvePath(file), file).filter(
+        (kind) => !source.warningKinds.includes(kind),
+      ),
       changedRect: findChangedRect(source.page, renderPage(file)),
     };
   }
@@ -114,7 +99,7 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
       structure: readStructure(inputFile),
       pageHashes: hashFilePages(inputFile),
       page: renderPage(inputFile),
-      warningKinds: listWarningKinds(inputFile),
+      warningKinds: listWarningKinds(resolvePath(inputFile), inputFile),
     };
     expect(source.pageHashes).toHaveLength(corpusFile.pageCount);
 
@@ -156,7 +141,7 @@ describe.each(listCorpusFiles('pdf'))('$path', (corpusFile) => {
     ['protected', protectedFile, { encrypted: true, parameters: { R: 6 } }],
     ['unprotected', unprotectedFile, { encrypted: false }],
   ])('the %s copy matches the source', (_name, file, encrypt) => {
-    expect(readEncryption(file)).toMatchObject(encrypt);
+    expect(readQpdfJson(resolvePath(file), 'encrypt', file)).toMatchObject(encrypt);
     expect(compareWithSource(file)).toEqual({
       structure: source.structure,
       newWarnings: [],

@@ -12,7 +12,8 @@ export interface ImagePageLayout extends Size {
   imageRect: Rect;
 }
 
-const PAPER_SIZES = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
+/** In points. */
+export const PAPER_SIZES = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
 
 /** Lays out an upright image of `imageSize` pixels on its page. */
 export function layOutImagePage(

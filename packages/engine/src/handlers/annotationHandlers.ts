@@ -4,15 +4,14 @@ import { convertLayoutToSvgPath, layoutText } from '@paperdesk/pdf/text/layoutTe
 
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
-import { readPdfSource } from './readPdfSource';
 
 export const annotationHandlers: Handlers<'flattenAnnotations' | 'layoutText'> = {
   async flattenAnnotations({ inputFile, annotations, outputPath }, context) {
-    const source = await readPdfSource(inputFile, context);
+    const source = await context.openDocument(inputFile);
     const chunks = await editDocument(source, 'additive', (document) =>
       drawAnnotations(document, annotations, {
         loadFont: (assetName) => loadFont(assetName, context),
-        reportProgress: (...counts) => context.reportProgress(...counts),
+        reportProgress: context.reportProgress,
       }),
     );
     return { sizeBytes: await context.writeFile(outputPath, chunks) };

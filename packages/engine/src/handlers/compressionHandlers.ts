@@ -2,12 +2,12 @@ import { compressDocument } from '@paperdesk/pdf/compression/compressDocument';
 
 import { openJpegEncoder } from '../images/openJpegEncoder';
 import type { Handlers } from '../requestContext';
-import { readPdfSource } from './readPdfSource';
 
 export const compressionHandlers: Handlers<'compressDocument'> = {
   async compressDocument({ inputFile, maxBytes, preset, outputPath }, context) {
-    const { pageCount } = await context.openDocument(inputFile);
-    const chunks = await compressDocument(await readPdfSource(inputFile, context), {
+    const source = await context.openDocument(inputFile);
+    const { pageCount } = source;
+    const chunks = await compressDocument(source, {
       maxBytes,
       preset,
       openJpegEncoder,

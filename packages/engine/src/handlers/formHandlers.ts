@@ -10,7 +10,6 @@ import { convertLayoutToSvgPath } from '@paperdesk/pdf/text/layoutText';
 import { parseXfaLabels } from '../forms/xfaLabels';
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
-import { readPdfSource } from './readPdfSource';
 
 export const formHandlers: Handlers<'readForm' | 'fillForm' | 'layoutField'> = {
   async readForm({ inputFile }, context) {
@@ -18,18 +17,18 @@ export const formHandlers: Handlers<'readForm' | 'fillForm' | 'layoutField'> = {
     if (!hasForm(await context.openDocument(inputFile))) {
       return { xfaKind: 'none', fields: [], widgets: [] };
     }
-    const { document } = await loadDocument(await readPdfSource(inputFile, context));
+    const { document } = await loadDocument(await context.openDocument(inputFile));
     copyXfaLabels(document, parseXfaLabels);
     return readForm(document);
   },
 
   async fillForm({ inputFile, outputPath, ...edit }, context) {
-    const source = await readPdfSource(inputFile, context);
+    const source = await context.openDocument(inputFile);
     const chunks = await editDocument(source, 'additive', (document) => {
       copyXfaLabels(document, parseXfaLabels);
       return fillForm(document, edit, {
         loadFont: (assetName) => loadFont(assetName, context),
-        reportProgress: (...counts) => context.reportProgress(...counts),
+        reportProgress: context.reportProgress,
       });
     });
     return { sizeBytes: await context.writeFile(outputPath, chunks) };

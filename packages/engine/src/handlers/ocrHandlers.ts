@@ -5,14 +5,13 @@ import { createTextLayerWriter } from '@paperdesk/pdf/ocr/textLayer';
 import { recognizeDocument } from '../ocr/recognizeDocument';
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
-import { readPdfSource } from './readPdfSource';
 
 export const ocrHandlers: Handlers<'recognizeText'> = {
   async recognizeText({ inputFile, language, outputPath }, context) {
-    const input = { document: await context.openDocument(inputFile), language };
+    const source = await context.openDocument(inputFile);
+    const input = { document: source, language };
     const font = await loadFont('NotoSans.ttf', context);
     let counts = { recognizedPageCount: 0, skippedPageCount: 0 };
-    const source = await readPdfSource(inputFile, context);
     const chunks = await editDocument(source, 'additive', async (document) => {
       const writer = createTextLayerWriter(document.context, font);
       counts = await recognizeDocument(context, input, (pageIndex, words) =>

@@ -5,7 +5,6 @@ import { assembleDocument } from '@paperdesk/pdf/pages/assembleDocument';
 
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
-import { readPdfSource } from './readPdfSource';
 
 /** The engine assembles the next outputs while the app writes up to this many earlier ones. */
 const MAX_PENDING_WRITE_COUNT = 24;
@@ -17,7 +16,7 @@ export const pageHandlers: Handlers<'assemblePages'> = {
       throw new AppError('limit_exceeded', `pageCount ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
     }
     const inputs = await Promise.all(
-      inputFiles.map(async (inputFile) => loadDocument(await readPdfSource(inputFile, context))),
+      inputFiles.map(async (inputFile) => loadDocument(await context.openDocument(inputFile))),
     );
     await reconcileAppearances(
       inputs.map(({ document }) => document),

@@ -2,11 +2,10 @@ import { editDocument } from '@paperdesk/pdf/document/editDocument';
 import { drawSignatures } from '@paperdesk/pdf/signatures/drawSignatures';
 
 import type { Handlers } from '../requestContext';
-import { readPdfSource } from './readPdfSource';
 
 export const signatureHandlers: Handlers<'applySignatures'> = {
   async applySignatures({ inputFile, signatures, outputPath }, context) {
-    const source = await readPdfSource(inputFile, context);
+    const source = await context.openDocument(inputFile);
     const chunks = await editDocument(source, 'additive', (document) =>
       drawSignatures(document, signatures),
     );

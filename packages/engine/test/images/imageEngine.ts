@@ -1,24 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { rmSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { startEngine } from '@paperdesk/node-host/engineHost';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
-import { afterAll, expect } from 'vitest';
+import { expect } from 'vitest';
+import { setUpEngine } from '../support/setUpEngine';
 
 /** Starts an engine for the calling test file. Input files have no extension. */
 export async function setUpImageEngine() {
-  const rootDirectory = createTemporaryDirectory();
-  const engine = await startEngine(rootDirectory);
-  afterAll(async () => {
-    await engine.close();
-    rmSync(rootDirectory, { recursive: true });
-  });
+  const { engine, rootDirectory, resolvePath } = await setUpEngine();
 
   function writeImage(bytes) {
     const imagePath = randomUUID();
-    writeFileSync(path.join(rootDirectory, imagePath), bytes);
+    writeFileSync(resolvePath(imagePath), bytes);
     return imagePath;
   }
 
@@ -27,7 +21,7 @@ export async function setUpImageEngine() {
     const outputPath = `${randomUUID()}.pdf`;
     const defaults = { pageSize: 'Fit', marginPoints: 0, outputPath };
     await engine.call('createFromImages', { ...defaults, ...params }, options);
-    return path.join(rootDirectory, outputPath);
+    return resolvePath(outputPath);
   }
 
   /** Returns the absolute path of a one-page PDF that has passed `qpdf --check`. */
@@ -41,7 +35,7 @@ export async function setUpImageEngine() {
   async function createPreview(bytes) {
     const params = { imagePath: writeImage(bytes), outputPath: randomUUID() };
     const size = await engine.call('createImagePreview', params);
-    return { size, previewPath: path.join(rootDirectory, params.outputPath) };
+    return { size, previewPath: resolvePath(params.outputPath) };
   }
 
   /** Returns the first page as the app shows it: a PNG rendered by PDFium. */

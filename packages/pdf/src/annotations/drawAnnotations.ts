@@ -12,6 +12,7 @@ import { getTextBlock, getUprightFrame, type UprightFrame } from '@paperdesk/geo
 import { appendPageContent } from '../document/appendPageContent';
 import { lowerFieldBackgrounds } from '../document/lowerFieldBackgrounds';
 import { getPage, readPageGeometry } from '../document/pages';
+import { appendToGroup } from '../pages/assemblyInput';
 import type { LoadFont } from '../text/fonts';
 import { layoutText } from '../text/layoutText';
 import { createTextWriter, type TextWriter } from '../text/textWriter';
@@ -30,9 +31,7 @@ function groupByPage(annotations: readonly AnnotationContent[]): Map<number, Ann
   const others = annotations.filter(({ type }) => type !== 'highlight');
   const groups = new Map<number, AnnotationContent[]>();
   for (const annotation of [...highlights, ...others]) {
-    const group = groups.get(annotation.pageIndex) ?? [];
-    group.push(annotation);
-    groups.set(annotation.pageIndex, group);
+    appendToGroup(groups, annotation.pageIndex, annotation);
   }
   return groups;
 }

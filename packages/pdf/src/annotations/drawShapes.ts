@@ -31,7 +31,7 @@ import { convertSvgPathToOperators } from '../document/drawing';
 /** The /ExtGState resources that `drawHighlight` refers to. */
 export const HIGHLIGHT_GRAPHICS_STATES = { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } };
 
-function setRoundStroke(color: string, strokeWidth: number): PDFOperator[] {
+export function setRoundStroke(color: string, strokeWidth: number): PDFOperator[] {
   return [
     setStrokingColor(colorString(color).rgb),
     setLineWidth(strokeWidth),

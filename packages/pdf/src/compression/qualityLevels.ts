@@ -1,5 +1,5 @@
 import type { QualityPreset } from '@paperdesk/contracts';
-import type { Size } from '@paperdesk/geometry';
+import { PAPER_SIZES, type Size } from '@paperdesk/geometry';
 
 export interface QualityLevel {
   pixelsPerInch: number;
@@ -34,7 +34,6 @@ const LEVEL_SCALE: QualityLevel[] = [
 ];
 
 export const POINTS_PER_INCH = 72;
-const A4_POINTS = { width: 595, height: 842 };
 /** A barcode or a logo is small on the page and still needs its detail. */
 const MIN_LENGTH_PIXELS = 400;
 
@@ -50,7 +49,7 @@ export function getLevelAt(position: number): QualityLevel {
 /** Returns the longer side, in points, of an image that covers an A4 page. */
 export function getFullPageLength({ width, height }: Size): number {
   const elongation = Math.max(width / height, height / width);
-  return Math.max(A4_POINTS.height, A4_POINTS.width * elongation);
+  return Math.max(PAPER_SIZES.A4.height, PAPER_SIZES.A4.width * elongation);
 }
 
 /** `lengthPoints` is the longer side of the image at the size at which it is read. */

@@ -2,7 +2,8 @@
 import { AcroButtonFlags, PDFName } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupDicts, lookupElements } from '../document/lookup';
-import { decodeText, hasFlag } from './fieldEntries';
+import { decodeText } from '../document/objectText';
+import { hasFlag } from './fieldEntries';
 import type { StoredWidget } from './pageWidgets';
 
 export const OFF_STATE = PDFName.of('Off');

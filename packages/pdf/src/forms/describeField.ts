@@ -9,15 +9,9 @@ import {
 import type { FieldValue, FormField } from '@paperdesk/contracts';
 
 import { lookupDict, lookupValue } from '../document/lookup';
+import { decodeText } from '../document/objectText';
 import { getOnState } from './buttonStates';
-import {
-  decodeText,
-  findEntry,
-  findNumber,
-  getQualifiedName,
-  hasFlag,
-  type Ancestry,
-} from './fieldEntries';
+import { findEntry, findNumber, getQualifiedName, hasFlag, type Ancestry } from './fieldEntries';
 import type { StoredWidget } from './pageWidgets';
 
 type TypedProperties = Pick<FormField, 'type' | 'value'> & Partial<FormField>;

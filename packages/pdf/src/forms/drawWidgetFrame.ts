@@ -21,7 +21,7 @@ import { getRotatedSize, type Size } from '@paperdesk/geometry';
 import { lookupDict, lookupValue } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
 import { readFieldBackground } from '../document/lowerFieldBackgrounds';
-import { decodeText } from './fieldEntries';
+import { decodeText } from '../document/objectText';
 import type { StoredWidget } from './pageWidgets';
 import { readBorderColor } from './widgetStyle';
 

@@ -4,14 +4,9 @@ import { getCoveredFraction, getPdfToDisplayMatrix, transformRect } from '@paper
 
 import { lookupDicts, lookupValue } from '../document/lookup';
 import { lookupRect } from '../document/lookupGeometry';
+import { decodeText } from '../document/objectText';
 import { readPageGeometry } from '../document/pages';
-import {
-  decodeText,
-  findNumber,
-  getQualifiedName,
-  listAncestry,
-  type Ancestry,
-} from './fieldEntries';
+import { findNumber, getQualifiedName, listAncestry, type Ancestry } from './fieldEntries';
 import { readWidgetStyle } from './widgetStyle';
 
 /** Widgets whose leading edges are this close, in points, are in one row or column. */

@@ -6,9 +6,9 @@ import {
   type FormField,
 } from '@paperdesk/contracts';
 
+import { decodeText } from '../document/objectText';
 import { joinLines } from '../text/segmentText';
 import { getOnState, OFF_STATE } from './buttonStates';
-import { decodeText } from './fieldEntries';
 import type { StoredField } from './readForm';
 
 /** The message omits the value, because it can reach a crash report. */

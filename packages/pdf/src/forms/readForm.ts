@@ -2,9 +2,10 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { Form, FormField } from '@paperdesk/contracts';
 
+import { decodeText } from '../document/objectText';
 import { addOptionValues } from './buttonStates';
 import { describeField } from './describeField';
-import { decodeText, findEntry, getFormDict } from './fieldEntries';
+import { findEntry, getFormDict } from './fieldEntries';
 import { listPageWidgets, type StoredWidget } from './pageWidgets';
 import { getXfaKind } from './xfa';
 

@@ -5,7 +5,8 @@ import { clampValue, normalizeRotation } from '@paperdesk/geometry';
 import { lookupDict } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
 import { readFieldBackground } from '../document/lowerFieldBackgrounds';
-import { decodeText, findEntry, findNumber, type Ancestry } from './fieldEntries';
+import { decodeText } from '../document/objectText';
+import { findEntry, findNumber, type Ancestry } from './fieldEntries';
 
 type WidgetStyle = Omit<FormWidget, 'id' | 'fieldName' | 'pageIndex' | 'rect' | 'optionValue'>;
 

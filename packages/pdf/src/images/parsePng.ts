@@ -56,7 +56,7 @@ function readColorProfile(chunks: PngChunk[], componentCount: ComponentCount): B
 }
 
 /** Returns null for transparency and interlacing, which FlateDecode cannot express. */
-function toEmbeddableImage(chunks: PngChunk[], header: DataView): EmbeddableImage | null {
+function createEmbeddableImage(chunks: PngChunk[], header: DataView): EmbeddableImage | null {
   const colorType = header.getUint8(9);
   const isInterlaced = header.getUint8(12) !== 0;
   const palette = colorType === INDEXED ? findPayload(chunks, 'PLTE') : undefined;
@@ -92,6 +92,6 @@ export function parsePng(bytes: Bytes): SourceImage {
     orientation: readExifOrientation(findPayload(chunks, 'eXIf')),
     isLossy: false,
     fileChunks: [bytes.subarray(0, SIGNATURE_LENGTH), ...imageChunks.map((chunk) => chunk.bytes)],
-    embeddable: toEmbeddableImage(chunks, header),
+    embeddable: createEmbeddableImage(chunks, header),
   };
 }

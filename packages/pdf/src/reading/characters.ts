@@ -8,6 +8,7 @@ import {
 
 import { withMemory } from '../pdfium/memory';
 import type { TextPage } from '../pdfium/textPage';
+import { OPTIONAL_HYPHEN } from './foldText';
 import type { CharacterRange } from './matchText';
 import { isComplexScript, repairCharacters } from './repairCharacters';
 
@@ -20,7 +21,7 @@ const MAX_BOX_MARGIN = 0.6;
 /** The gap between two letters of a word, relative to the longer side of their box. */
 const MAX_LETTER_GAP = 0.08;
 
-export interface PlacedCharacter {
+export interface MeasuredCharacter {
   text: string;
   /** In PDF user space. Whitespace has no box. */
   box: Rect | null;
@@ -28,15 +29,15 @@ export interface PlacedCharacter {
 }
 
 function decodeCharacter(code: number): string {
-  if (code === HYPHENATION_CODE) return '\u00AD';
+  if (code === HYPHENATION_CODE) return OPTIONAL_HYPHEN;
   return code > 0 && code <= MAX_CODE_POINT ? String.fromCodePoint(code) : '\uFFFD';
 }
 
 /** The advance by the font's height. The outline limits it, as math fonts declare several em. */
 function readBox({ pdfium, textHandle }: TextPage, index: number, pointer: number): Rect {
-  const getAddress = (position: number): number => pointer + position * DOUBLE_BYTES;
-  const readDouble = (position: number): number =>
-    pdfium.pdfium.getValue(getAddress(position), 'double');
+  const getAddress = (valueIndex: number): number => pointer + valueIndex * DOUBLE_BYTES;
+  const readDouble = (valueIndex: number): number =>
+    pdfium.pdfium.getValue(getAddress(valueIndex), 'double');
   const readFloat = (offset: number): number => pdfium.pdfium.getValue(pointer + offset, 'float');
 
   pdfium.FPDFText_GetCharBox(
@@ -61,11 +62,11 @@ function readBox({ pdfium, textHandle }: TextPage, index: number, pointer: numbe
 }
 
 /** Reads the geometry of the `characters` in `range`. */
-export function placeCharacters(
+export function measureCharacters(
   page: TextPage,
   characters: readonly string[],
   { startIndex, endIndex }: CharacterRange,
-): PlacedCharacter[] {
+): MeasuredCharacter[] {
   return withMemory(page.pdfium, 4 * DOUBLE_BYTES, (pointer) =>
     characters.slice(startIndex, endIndex).map((text, offset) => {
       if (text.trim() === '') return { text, box: null, isVertical: false };
@@ -76,16 +77,19 @@ export function placeCharacters(
   );
 }
 
-/** InDesign follows an "fi" or "fl" ligature with a space that takes no room. */
+/** InDesign follows an "fi" or "fl" ligature with a zero-width space character. */
 function removeLigatureSpaces(page: TextPage, characters: string[]): void {
   for (let index = 2; index < characters.length; index++) {
     if (characters[index - 2] !== 'f' || characters[index] !== ' ') continue;
     if (characters[index - 1] !== 'i' && characters[index - 1] !== 'l') continue;
     const range = { startIndex: index - 1, endIndex: index + 2 };
-    const [before, , after] = placeCharacters(page, characters, range).map(({ box }) => box);
+    const [before, , after] = measureCharacters(page, characters, range).map(({ box }) => box);
     if (!before || !after) continue;
-    const reach = inflateRect(before, MAX_LETTER_GAP * Math.max(before.width, before.height));
-    if (getCoveredFraction(after, reach) > 0) characters[index] = '';
+    const adjacentArea = inflateRect(
+      before,
+      MAX_LETTER_GAP * Math.max(before.width, before.height),
+    );
+    if (getCoveredFraction(after, adjacentArea) > 0) characters[index] = '';
   }
 }
 

@@ -1,7 +1,8 @@
 import type { PageLine, PageText, Rect } from '@paperdesk/contracts';
 import { getDistanceToRect, getExtent, getRectCenter, uniteRects } from '@paperdesk/geometry';
 
-import type { PlacedCharacter } from './characters';
+import type { MeasuredCharacter } from './characters';
+import { OPTIONAL_HYPHEN } from './foldText';
 
 /** A wider gap, relative to the line's thickness, separates columns or table cells. */
 const MAX_WORD_GAP = 2;
@@ -31,7 +32,7 @@ function appendSpace(line: PageLine, box: Rect): void {
 
 /** Joins the `characters` that are inside `cropBox` into lines, with single separators. */
 export function groupLines(
-  characters: readonly PlacedCharacter[],
+  characters: readonly MeasuredCharacter[],
   cropBox: Rect,
 ): Pick<PageText, 'text' | 'lines'> {
   const lines: PageLine[] = [];
@@ -54,7 +55,7 @@ export function groupLines(
       appendSpace(line, box);
       text += ' ';
     }
-    isAfterHyphen = character === '\u00AD';
+    isAfterHyphen = character === OPTIONAL_HYPHEN;
     text += isAfterHyphen ? '-' : character;
     line.rect = uniteRects([line.rect, box]);
     while (line.startOffset + line.extents.length < text.length) {

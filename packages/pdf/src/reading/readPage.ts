@@ -3,7 +3,7 @@ import type { EngineResult } from '@paperdesk/contracts';
 import type { PdfiumDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { withTextPage } from '../pdfium/textPage';
-import { placeCharacters, readCharacters } from './characters';
+import { measureCharacters, readCharacters } from './characters';
 import { groupLines } from './groupLines';
 import { readLinks } from './readLinks';
 import { getTextDocument } from './textDocument';
@@ -21,7 +21,7 @@ export function readPage(document: PdfiumDocument, pageIndex: number): EngineRes
   return withUprightTextPage(textDocument, pageIndex, (page) => {
     const characters = readCharacters(page);
     const range = { startIndex: 0, endIndex: characters.length };
-    const { text, lines } = groupLines(placeCharacters(page, characters, range), cropBox);
+    const { text, lines } = groupLines(measureCharacters(page, characters, range), cropBox);
     const words = new Intl.Segmenter(undefined, { granularity: 'word' }).segment(text);
     return {
       text,

@@ -4,7 +4,7 @@ import { getCoveredFraction } from '@paperdesk/geometry';
 import { inspectPageText } from '../ocr/inspectPageText';
 import type { PdfiumDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
-import { placeCharacters, readCharacters } from './characters';
+import { measureCharacters, readCharacters } from './characters';
 import { foldText } from './foldText';
 import { groupLines } from './groupLines';
 import { findMatchRanges } from './matchText';
@@ -36,7 +36,7 @@ function searchContent(document: PdfiumDocument, pageIndex: number, pattern: Reg
     const characters = readCharacters(page);
     const folded = foldText(characters);
     const matches = findMatchRanges(folded, pattern)
-      .map((range) => groupLines(placeCharacters(page, characters, range), cropBox).lines)
+      .map((range) => groupLines(measureCharacters(page, characters, range), cropBox).lines)
       .filter((lines) => lines.length > 0)
       .map((lines) => ({ pageIndex, rects: lines.map(({ rect }) => rect) }));
     return { foldedText: folded.text, matches };

@@ -1,18 +1,8 @@
-import {
-  colorString,
-  LineCapStyle,
-  LineJoinStyle,
-  type PDFDocument,
-  type PDFOperator,
-  setLineCap,
-  setLineJoin,
-  setLineWidth,
-  setStrokingColor,
-  stroke,
-} from '@cantoo/pdf-lib';
+import { type PDFDocument, type PDFOperator, stroke } from '@cantoo/pdf-lib';
 import type { SignaturePlacement } from '@paperdesk/contracts';
 import { inflateRect } from '@paperdesk/geometry';
 
+import { setRoundStroke } from '../annotations/drawShapes';
 import { appendPageContent } from '../document/appendPageContent';
 import { lowerFieldBackgrounds } from '../document/lowerFieldBackgrounds';
 import { getPage, readPageGeometry } from '../document/pages';
@@ -20,10 +10,7 @@ import { traceSignaturePath } from './signaturePath';
 
 function strokeSignature(signature: SignaturePlacement, rotationDegrees: number): PDFOperator[] {
   return [
-    setStrokingColor(colorString(signature.color).rgb),
-    setLineWidth(signature.strokeWidth),
-    setLineCap(LineCapStyle.Round),
-    setLineJoin(LineJoinStyle.Round),
+    ...setRoundStroke(signature.color, signature.strokeWidth),
     ...traceSignaturePath(signature.svgPath, signature.rect, rotationDegrees),
     stroke(),
   ];

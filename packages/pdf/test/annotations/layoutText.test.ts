@@ -19,7 +19,7 @@ const arbitraryCharacters = fc.string({
 });
 const arbitraryWidth = fc.integer({ min: 40, max: 400 });
 
-function layOut(text, maxWidth = 500) {
+function createLayout(text, maxWidth = 500) {
   return layoutText(loadFont, { text, fontSize: 10, maxWidth });
 }
 
@@ -40,13 +40,13 @@ test.each([
   ['between Thai words', 'สวัสดีชาวโลก', 35, ['สวัสดี', 'ชาวโลก']],
   ['at each line terminator', 'a\r\nb\rc\u2028d', 500, ['a', 'b', 'c', 'd']],
 ])('lines break %s', async (_description, text, maxWidth, expectedLines) => {
-  expect(listLines(await layOut(text, maxWidth))).toEqual(expectedLines);
+  expect(listLines(await createLayout(text, maxWidth))).toEqual(expectedLines);
 });
 
 test('no line exceeds maxWidth', async () => {
   await fc.assert(
     fc.asyncProperty(arbitrarySentence, arbitraryWidth, async (text, maxWidth) => {
-      expect((await layOut(text, maxWidth)).width).toBeLessThan(maxWidth + 0.001);
+      expect((await createLayout(text, maxWidth)).width).toBeLessThan(maxWidth + 0.001);
     }),
     PROPERTY_OPTIONS,
   );
@@ -55,9 +55,9 @@ test('no line exceeds maxWidth', async () => {
 test('the returned width reproduces the same outlines', async () => {
   await fc.assert(
     fc.asyncProperty(arbitrarySentence, arbitraryWidth, async (text, maxWidth) => {
-      const layout = await layOut(text, maxWidth);
+      const layout = await createLayout(text, maxWidth);
 
-      expect(convertLayoutToSvgPath(await layOut(text, layout.width))).toBe(
+      expect(convertLayoutToSvgPath(await createLayout(text, layout.width))).toBe(
         convertLayoutToSvgPath(layout),
       );
     }),
@@ -71,7 +71,7 @@ test.each([
 ])('no sequence of %s characters yields the missing glyph', async (_description, arbitraryText) => {
   await fc.assert(
     fc.asyncProperty(arbitraryText, async (text) => {
-      expect(listGlyphIds(await layOut(text))).not.toContain(0);
+      expect(listGlyphIds(await createLayout(text))).not.toContain(0);
     }),
     PROPERTY_OPTIONS,
   );
@@ -80,7 +80,7 @@ test.each([
 test('every character of a run is assigned once, in logical order', async () => {
   await fc.assert(
     fc.asyncProperty(arbitraryCharacters, async (text) => {
-      for (const run of (await layOut(text)).runs) {
+      for (const run of (await createLayout(text)).runs) {
         const { characters } = assignCharacters(run);
 
         expect(characters.map(({ character }) => character).join('')).toBe(run.text);
@@ -94,7 +94,7 @@ test.each([
   ['one שתיים שלוש four', ['one', 'שלוש', 'שתיים', 'four']],
   ['אחת two three ארבע', ['ארבע', 'two', 'three', 'אחת']],
 ])('the words of "%s" are in bidirectional order', async (text, expectedWords) => {
-  const { runs } = await layOut(text);
+  const { runs } = await createLayout(text);
 
   const visualRuns = runs
     .filter((run) => run.text !== ' ')
@@ -103,13 +103,13 @@ test.each([
 });
 
 test('a right-to-left line ends at the right edge', async () => {
-  const { runs, width, fontSize } = await layOut('a much longer line\nשלום');
+  const { runs, width, fontSize } = await createLayout('a much longer line\nשלום');
 
   expect(runs.at(-1).x + runs.at(-1).width * fontSize).toBeCloseTo(width);
 });
 
 test('joined Arabic letters are narrower than isolated ones', async () => {
-  expect((await layOut('ببب')).width).toBeLessThan(2 * (await layOut('ب')).width);
+  expect((await createLayout('ببب')).width).toBeLessThan(2 * (await createLayout('ب')).width);
 });
 
 test.each([
@@ -119,11 +119,13 @@ test.each([
 ])('%s is shaped as one word', async (_description, word) => {
   const font = await loadFont('NotoSansArabic.ttf');
 
-  expect(listGlyphIds(await layOut(word))).toEqual(font.layout(word).glyphs.map(({ id }) => id));
+  expect(listGlyphIds(await createLayout(word))).toEqual(
+    font.layout(word).glyphs.map(({ id }) => id),
+  );
 });
 
 test('a Devanagari conjunct is one glyph', async () => {
-  expect(listGlyphIds(await layOut('क्ष'))).toHaveLength(1);
+  expect(listGlyphIds(await createLayout('क्ष'))).toHaveLength(1);
 });
 
 test.each([
@@ -133,7 +135,7 @@ test.each([
   ['a script without a font', 'ሰ', ['ሰ']],
   ['a lone surrogate', 'a\ud83d', ['\ud83d']],
 ])('unsupported characters are reported: %s', async (_description, text, expected) => {
-  expect((await layOut(text)).unsupportedCharacters).toEqual(expected);
+  expect((await createLayout(text)).unsupportedCharacters).toEqual(expected);
 });
 
 test.each([
@@ -141,14 +143,14 @@ test.each([
   ['the placeholder of dictation or of a pasted image', '+1 555 contract\uFFFC'],
   ['the variation selector of a deleted emoji', '+1 555 \uFE0Fcontract\uFE0F'],
 ])('layout ignores %s', async (_description, text) => {
-  const layout = await layOut(text);
+  const layout = await createLayout(text);
 
   expect(layout.unsupportedCharacters).toEqual([]);
   expect(listLines(layout)).toEqual(['+1 555 contract']);
 });
 
 test('text over the length limit is refused', async () => {
-  await expect(layOut('a'.repeat(MAX_ANNOTATION_TEXT_LENGTH + 1))).rejects.toMatchObject({
+  await expect(createLayout('a'.repeat(MAX_ANNOTATION_TEXT_LENGTH + 1))).rejects.toMatchObject({
     code: 'limit_exceeded',
   });
 });
