@@ -7,11 +7,12 @@ import {
   resizePlacement,
 } from '../../src/features/sign/placementGeometry';
 import { createNumberArbitrary, pageSizeArbitrary } from '../viewer/arbitraries';
+import { expectInside } from './expectInside';
 
 fc.configureGlobal({ seed: 1 });
 
 const A4 = { width: 595, height: 842 };
-const TOLERANCE = 1e-6;
+
 const coordinateArbitrary = createNumberArbitrary(-2000, 16_000);
 const inkSizeArbitrary = fc.record({
   width: createNumberArbitrary(16, 800),
@@ -34,13 +35,6 @@ const placementArbitrary = fc
       createInitialRect(inkSize, { x: 0, y: 0, ...page }, page),
     ),
   }));
-
-function expectInside(rect, { x = 0, y = 0, width, height }) {
-  expect(rect.x).toBeGreaterThan(x - TOLERANCE);
-  expect(rect.y).toBeGreaterThan(y - TOLERANCE);
-  expect(rect.x + rect.width).toBeLessThan(x + width + TOLERANCE);
-  expect(rect.y + rect.height).toBeLessThan(y + height + TOLERANCE);
-}
 
 test('a signature stays inside the page', () => {
   fc.assert(fc.property(placementArbitrary, ({ rect, page }) => expectInside(rect, page)));

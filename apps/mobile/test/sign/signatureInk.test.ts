@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import { findInkProblem, fitStrokes } from '../../src/features/sign/signatureInk';
 import { createNumberArbitrary, createSizeArbitrary } from '../viewer/arbitraries';
+import { expectInside } from './expectInside';
 
 fc.configureGlobal({ seed: 1 });
 
