@@ -11,15 +11,27 @@ const SOURCE_PACKAGES = [
   'uuid',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+// The workers inherit this. A larger young generation means fewer collections during a render.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const otherPlatforms = PLATFORMS.filter((name) => name !== platform);
+  const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/!(*.corpus).test.tsx'],
     testPathIgnorePatterns: otherPlatforms.map((name) => `\\.${name}\\.test\\.tsx$`),
     testEnvironment: '<rootDir>/test/support/jest/environment.cjs',
     resolver: '<rootDir>/test/support/jest/resolver.cjs',
+    // Each lookup of a global in Jest's sandbox calls into C++, and React reads these constantly.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'Symbol'],
+    transform: {
+      ...preset.transform,
+      [SCRIPT_PATTERN]: ['<rootDir>/test/support/jest/transformer.cjs', babelOptions],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${SOURCE_PACKAGES.join('|')})`,
       '/node_modules/(@react-native/babel-preset|react-native-(worklets|reanimated)/plugin)/',
