@@ -5,7 +5,10 @@ import type { Orientation } from '@paperdesk/pdf/images/orientation';
 /** iOS limits the total canvas memory and frees a discarded canvas late, so there is only one. */
 const canvas = document.createElement('canvas');
 
-/** Runs `useCanvas` on a white canvas of `size`, and then releases its pixels. */
+/** A canvas up to this size stays allocated, which saves a sixth of the next page's encoding. */
+const MAX_RETAINED_PIXELS = 2 ** 22;
+
+/** Runs `useCanvas` on a white canvas of `size`, and then clears it. */
 export function withCanvas<Result>(
   { width, height }: Size,
   useCanvas: (context: CanvasRenderingContext2D) => Result,
@@ -21,8 +24,8 @@ export function withCanvas<Result>(
     context.imageSmoothingQuality = 'high';
     return useCanvas(context);
   } finally {
-    canvas.width = 0;
-    canvas.height = 0;
+    // Any assignment clears the canvas.
+    canvas.width = width * height > MAX_RETAINED_PIXELS ? 0 : width;
   }
 }
 

@@ -18,15 +18,16 @@ import {
 } from '@cantoo/pdf-lib';
 import type { AnnotationContent } from '@paperdesk/contracts';
 import {
-  convertStrokesToSvgPath,
   DEFAULT_STROKE_WIDTH,
   getNotePinMatrix,
   HIGHLIGHT_OPACITY,
   NOTE_PIN,
+  traceStroke,
   type UprightFrame,
 } from '@paperdesk/geometry';
 
 import { convertSvgPathToOperators } from '../document/drawing';
+import { PathWriter } from '../document/pathWriter';
 
 /** The /ExtGState resources that `drawHighlight` refers to. */
 export const HIGHLIGHT_GRAPHICS_STATES = { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } };
@@ -50,9 +51,11 @@ export function drawHighlight({ rect, color }: AnnotationContent): PDFOperator[]
 }
 
 export function drawInk({ points, color, strokeWidth }: AnnotationContent): PDFOperator[] {
+  const writer = new PathWriter();
+  traceStroke(writer, points ?? []);
   return [
     ...setRoundStroke(color, strokeWidth ?? DEFAULT_STROKE_WIDTH),
-    ...convertSvgPathToOperators(convertStrokesToSvgPath([points ?? []])),
+    ...writer.getOperators(),
     stroke(),
   ];
 }

@@ -1,44 +1,33 @@
-import { appendBezierCurve, closePath, lineTo, moveTo, type PDFOperator } from '@cantoo/pdf-lib';
+import type { PDFOperator } from '@cantoo/pdf-lib';
 import parseSvgPath from 'svgpath';
 
-/** Degree elevation: a cubic's control point lies 2/3 of the way to the quadratic's. */
-function elevateControl(endpoint: number, control: number): number {
-  return Number(((endpoint + 2 * control) / 3).toFixed(4));
-}
+import { PathWriter } from './pathWriter';
 
 /** Converts SVG path data without flipping y. pdf-lib's own conversion distorts quadratics. */
 export function convertSvgPathToOperators(svgPath: string): PDFOperator[] {
-  const operators: PDFOperator[] = [];
+  const writer = new PathWriter();
   const path = parseSvgPath(svgPath).abs().unshort().unarc();
   path.iterate((segment, _index, startX, startY) => {
     switch (segment[0]) {
       case 'M':
-        operators.push(moveTo(segment[1], segment[2]));
-        break;
+        return writer.moveTo(segment[1], segment[2]);
       case 'L':
-        operators.push(lineTo(segment[1], segment[2]));
-        break;
+        return writer.lineTo(segment[1], segment[2]);
       case 'H':
-        operators.push(lineTo(segment[1], startY));
-        break;
+        return writer.lineTo(segment[1], startY);
       case 'V':
-        operators.push(lineTo(startX, segment[1]));
-        break;
+        return writer.lineTo(startX, segment[1]);
       case 'C': {
         const [, ...coordinates] = segment;
-        operators.push(appendBezierCurve(...coordinates));
-        break;
+        return writer.addCubic(coordinates);
       }
       case 'Q': {
-        const [, controlX, controlY, x, y] = segment;
-        const [x1, y1] = [elevateControl(startX, controlX), elevateControl(startY, controlY)];
-        const [x2, y2] = [elevateControl(x, controlX), elevateControl(y, controlY)];
-        operators.push(appendBezierCurve(x1, y1, x2, y2, x, y));
-        break;
+        const [, ...coordinates] = segment;
+        return writer.addQuadratic(startX, startY, coordinates);
       }
       default:
-        operators.push(closePath());
+        return writer.closePath();
     }
   });
-  return operators;
+  return writer.getOperators();
 }
