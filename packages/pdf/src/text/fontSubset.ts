@@ -1,5 +1,6 @@
 import type { Font, Glyph } from '@cantoo/fontkit';
 import { PDFString, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
+import { AppError } from '@paperdesk/contracts';
 
 /** What one character code draws, extracts as and advances by (in em). */
 export interface CodedCharacter {
@@ -17,6 +18,7 @@ export interface FontSubset {
 
 const GLYPH_UNITS_PER_EM = 1_000;
 const SYMBOLIC_FLAG = 4;
+const MAX_CHARACTER_CODE = 0xffff;
 const MAX_CMAP_BLOCK_SIZE = 100;
 
 function formatCodeUnit(value: number): string {
@@ -61,6 +63,9 @@ export function createFontSubset(font: Font): FontSubset {
     const code =
       codes.get(key) ??
       entries.push({ subsetGlyphId: subset.includeGlyph(glyph), character, width });
+    if (code > MAX_CHARACTER_CODE) {
+      throw new AppError('limit_exceeded', `character code ${code} exceeds ${MAX_CHARACTER_CODE}`);
+    }
     codes.set(key, code);
     return formatCodeUnit(code);
   }
