@@ -16,7 +16,7 @@ export const MAX_UPLOAD_BYTES = 25 * BYTES_PER_MEGABYTE;
 /** The client aborts a request after this time. The server's job timeout is lower. */
 export const CLIENT_TIMEOUT_SECONDS = 90;
 
-export const officeKindSchema = z.enum(['word', 'excel']);
+const officeKindSchema = z.enum(['word', 'excel']);
 export type OfficeKind = z.infer<typeof officeKindSchema>;
 
 export const convertFieldsSchema = z.object({ kind: officeKindSchema });

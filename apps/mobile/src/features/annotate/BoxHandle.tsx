@@ -15,7 +15,7 @@ import { PageAnchor } from '../viewer/PageAnchor';
 import { SelectionFrame } from '../viewer/SelectionFrame';
 import { getPageMatrix } from '../viewer/sharedViewport';
 import type { PageViewController } from '../viewer/usePageView';
-import { describeBox, NOTE_TOUCH_OUTSET, TEXT_TOUCH_OUTSET } from './boxTargets';
+import { describeBox, BOX_TOUCH_OUTSET } from './boxTargets';
 import { getCurrentRect, type DraggedBox } from './draggedBox';
 
 /** In dp: more than the jitter of a tap. */
@@ -94,8 +94,7 @@ export function BoxHandle({
     });
   const tap = Gesture.Tap().onStart(() => scheduleOnRN(onPress));
 
-  const closedOutset = annotation.type === 'note' ? NOTE_TOUCH_OUTSET : TEXT_TOUCH_OUTSET;
-  const outset = isOpen ? TOUCH_TARGET_SIZE / 2 : closedOutset;
+  const outset = isOpen ? TOUCH_TARGET_SIZE / 2 : BOX_TOUCH_OUTSET;
   return (
     <PageAnchor controller={controller} target={target} outset={outset}>
       <GestureDetector gesture={Gesture.Race(pan, tap)}>

@@ -14,7 +14,7 @@ import { PageAnchor } from '../viewer/PageAnchor';
 import type { PageViewProps } from '../viewer/PageView';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import type { PageViewController } from '../viewer/usePageView';
-import { describeBox, NOTE_TOUCH_OUTSET } from './boxTargets';
+import { describeBox, BOX_TOUCH_OUTSET } from './boxTargets';
 import { useAnnotationLayer } from './useAnnotationLayer';
 
 function NoteButton({ note }: { note: AnnotationRow }): ReactElement {
@@ -64,7 +64,7 @@ export function useSavedAnnotationLayer(
               key={note.id}
               controller={controller}
               target={{ pageIndex, rect: getDisplayRect(note, getPageGeometry(pages, pageIndex)) }}
-              outset={NOTE_TOUCH_OUTSET}
+              outset={BOX_TOUCH_OUTSET}
             >
               <NoteButton note={note} />
             </PageAnchor>
