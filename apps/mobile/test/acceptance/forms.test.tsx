@@ -162,6 +162,18 @@ describe('filling', () => {
     });
   });
 
+  test('Done restores the zoom', async () => {
+    await openForm();
+    await typeName();
+
+    await pressButton('Done');
+
+    await waitFor(() => {
+      const [x] = getViewportPoint(0, [FORM_PAGE_SIZE, 0], FORM_PAGE_SIZE);
+      expect(x).toBeLessThanOrEqual(390);
+    });
+  });
+
   test('a screen reader activates a field and hears its new value', async () => {
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
     await openForm().finally(() =>

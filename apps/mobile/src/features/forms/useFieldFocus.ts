@@ -60,9 +60,11 @@ export function useFieldFocus(
   const tabStops = useMemo(() => listTabStops(form.fields), [form.fields]);
   // Values are saved without another question, so it is asked before the first edit.
   const isEditConfirmed = useRef(Object.keys(form.unsavedValues).length > 0);
+  const zoomBeforeFocus = useRef(1);
   useRevealOnShrink(controller.isReady ? focusedField : undefined, controller);
 
   function revealField(entry: EditableField, keepsZoom: boolean): void {
+    if (focusedField === undefined) zoomBeforeFocus.current = controller.getZoom();
     controller.centerOnRect(entry, keepsZoom ? 0 : MIN_FOCUS_SCALE);
     AccessibilityInfo.announceForAccessibility(getFieldLabel(entry.field));
   }
@@ -83,6 +85,7 @@ export function useFieldFocus(
 
         setFocusedField(entry);
         if (entry) revealField(entry, keepsZoom);
+        else if (focusedField) controller.limitZoom(zoomBeforeFocus.current);
         if (!entry?.field.acceptsText) Keyboard.dismiss();
         onFocus?.();
       }),

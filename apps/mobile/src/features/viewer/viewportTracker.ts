@@ -34,6 +34,9 @@ export interface ViewportCommands {
   keepRectVisible: (target: PageRect) => void;
   /** Scrolls down by a multiple of the viewport's height. */
   scrollByScreens: (screenCount: number) => void;
+  getZoom: () => number;
+  /** Zooms out to `maxZoom` around the center of the view, if the zoom is larger. */
+  limitZoom: (maxZoom: number) => void;
   /** Returns the visible part of the current page. */
   getVisiblePageRect: () => PageRect;
 }
@@ -89,6 +92,10 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
     commands.keepRectVisible(target);
   }
 
+  function zoomAroundCenter(zoom: number): Viewport {
+    return zoomViewport(layout, viewport, zoom, [viewport.width / 2, viewport.height / 2]);
+  }
+
   const commands: ViewportCommands = {
     scrollToPage(pageIndex, offsetY = 0) {
       const { height } = getPageFrame(layout, pageIndex).pageSize;
@@ -99,17 +106,18 @@ export function createViewportTracker(options: ViewportTrackerOptions): Viewport
     scrollToRect: (target) => showTarget(target, revealRect(layout, viewport, target)),
     centerOnRect(target, minScale = 0) {
       const zoom = Math.max(viewport.zoom, minScale / getPageFrame(layout, target.pageIndex).scale);
-      const zoomed = zoomViewport(layout, viewport, zoom, [
-        viewport.width / 2,
-        viewport.height / 2,
-      ]);
-      showTarget(target, centerRect(layout, zoomed, target));
+      showTarget(target, centerRect(layout, zoomAroundCenter(zoom), target));
     },
     keepRectVisible(target) {
       anchor = { target, position: getPosition() };
     },
     scrollByScreens(screenCount) {
       recordViewport(scrollViewport(layout, viewport, [0, screenCount * viewport.height]));
+      showViewport(viewport);
+    },
+    getZoom: () => viewport.zoom,
+    limitZoom(maxZoom) {
+      recordViewport(zoomAroundCenter(Math.min(viewport.zoom, maxZoom)));
       showViewport(viewport);
     },
     getVisiblePageRect() {
