@@ -227,7 +227,6 @@ describe('Pages', () => {
     await openDocument('Report');
     await goToPage(3);
     await pressButton('Pages');
-    await screen.findAllByTestId('page-thumbnail');
     await pressButton('Select range');
     await pressButton('Section 3');
 

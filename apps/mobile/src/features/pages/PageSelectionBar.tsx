@@ -6,6 +6,7 @@ import type { PagePlan } from '../../library/pages/pagePlan';
 import type { PageRange } from '../../library/pages/pageRanges';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useTask, type Task } from '../../ui/overlays/useTask';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing, useColors } from '../../ui/theme';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
@@ -25,8 +26,8 @@ function BarButton({ label, ...props }: TouchableProps & { label: string }): Rea
 interface PageSelectionBarProps {
   pages: PagePlan;
   selection: PageSelection;
-  /** Ranges that are offered by name. */
-  chapters?: readonly Chapter[];
+  /** Resolves with the ranges that are offered by name. */
+  loadChapters?: () => Promise<Chapter[]>;
   onRangeSelected?: (range: PageRange) => void;
 }
 
@@ -34,15 +35,20 @@ interface PageSelectionBarProps {
 export function PageSelectionBar({
   pages,
   selection,
-  chapters = [],
+  loadChapters,
   onRangeSelected,
 }: PageSelectionBarProps): ReactElement {
   const colors = useColors();
-  const { showSheet } = useOverlays();
+  const { showSheet, reportError } = useOverlays();
+  const runTask = useTask();
   const { selectedPages, selectPages } = selection;
   const selectedCount = selectedPages.length;
 
-  async function selectRanges(): Promise<void> {
+  async function selectRanges(task: Task): Promise<void> {
+    task.showProgress('Loading contents…');
+    // An unreadable outline must not prevent typing a range.
+    const chapters = (await loadChapters?.().catch(reportError)) ?? [];
+    task.hideProgress();
     const ranges = await showSheet<PageRange[]>((close) => (
       <RangeSheet pageCount={pages.length} chapters={chapters} onClose={close} />
     ));
@@ -67,7 +73,7 @@ export function PageSelectionBar({
       <BarButton
         label="Range"
         accessibilityLabel="Select range"
-        onPress={() => void selectRanges()}
+        onPress={() => runTask(selectRanges)}
       />
       <BarButton
         label="All"

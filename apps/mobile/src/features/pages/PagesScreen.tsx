@@ -1,12 +1,11 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { findChapters } from '../../library/pages/chapters';
+import { findChapters, type Chapter } from '../../library/pages/chapters';
 import { movePages } from '../../library/pages/pagePlan';
 import { savePages } from '../../library/pages/savePages';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
-import { useEngineQuery } from '../../services/useEngineQuery';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { useDialogs } from '../../ui/overlays/useDialogs';
@@ -84,11 +83,15 @@ function PagesEditor({
   const editor = usePageEditor(source);
   const { documentId, plan, hasChanges, undoEdit, redoEdit } = editor;
   const allowLeaving = useDiscardConfirmation(hasChanges, DISCARD_QUESTION);
-  const outline = useEngineQuery('readOutline', { inputFile: source.inputFile }, 'high').result;
-  const chapters = useMemo(
-    () => findChapters(outline?.items ?? [], source.info.pages, pageIndex),
-    [outline, source.info.pages, pageIndex],
-  );
+
+  async function loadChapters(): Promise<Chapter[]> {
+    const { items } = await library.engine.call(
+      'readOutline',
+      { inputFile: source.inputFile },
+      { priority: 'high' },
+    );
+    return findChapters(items, source.info.pages, pageIndex);
+  }
 
   /** Resolves false if the user declines. */
   async function saveChanges(task: Task): Promise<boolean> {
@@ -142,7 +145,7 @@ function PagesEditor({
         pages={plan}
         selection={editor.selection}
         // The outline's page indexes refer to the saved file.
-        chapters={hasChanges ? [] : chapters}
+        loadChapters={hasChanges ? undefined : loadChapters}
         onRangeSelected={({ startIndex }) => editor.scrollToPage(startIndex)}
       />
       <EditorGrid editor={editor} initialIndex={Math.min(pageIndex, plan.length - 1)} />

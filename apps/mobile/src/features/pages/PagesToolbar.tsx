@@ -76,7 +76,10 @@ export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
         confirmLabel: 'Open',
         cancelLabel: 'Stay here',
       });
-      if (shouldOpen) navigation.push('Viewer', { documentId: id });
+      if (!shouldOpen) return;
+      // Back returns to this screen only if it has unsaved changes.
+      if (editor.hasChanges) navigation.push('Viewer', { documentId: id });
+      else navigation.replace('Viewer', { documentId: id });
     });
   }
 
