@@ -38,6 +38,8 @@ export function StackScreen({
             role="heading"
             variant="title"
             numberOfLines={1}
+            // Keeps the suffix that tells a copy from its original, such as "(redacted)".
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.fill}
           >

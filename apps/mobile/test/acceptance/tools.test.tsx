@@ -264,7 +264,7 @@ describe('file chooser', () => {
     app.device.queueFiles(sourcePath);
     await openTool('PDF to images');
 
-    await pressButton('Import a PDF');
+    await pressButton('Import PDF');
 
     expect(await screen.findByText('3 images of 1224 × 1584 pixels.')).toBeOnTheScreen();
   });

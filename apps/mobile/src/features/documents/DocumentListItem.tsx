@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DocumentRow } from '../../library/schema';
 import { formatCount, formatDate } from '../../ui/format';
@@ -30,6 +30,8 @@ export const DocumentListItem = memo(function DocumentListItem({
   onShowMenu,
 }: DocumentListItemProps): ReactElement {
   const colors = useColors();
+  // The end of a name, such as "(redacted)", is what tells a copy from its original.
+  const nameLineCount = Math.ceil(2 * useWindowDimensions().fontScale);
   const { name, pageCount, updatedAt, isProtected, isPageCountUnknown } = document;
   const dateText = formatDate(updatedAt);
   const details = isPageCountUnknown ? [dateText] : [formatCount(pageCount, 'page'), dateText];
@@ -51,7 +53,7 @@ export const DocumentListItem = memo(function DocumentListItem({
       >
         <DocumentThumbnail document={document} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={nameLineCount}>
             {name}
           </Text>
           <Text variant="caption" color="textMuted">

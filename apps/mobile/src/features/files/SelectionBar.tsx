@@ -46,7 +46,7 @@ export function SelectionBar({ documents, onClose }: SelectionBarProps): ReactEl
   }
 
   return (
-    <View style={[styles.bar, { borderColor: colors.border, backgroundColor: colors.accentTint }]}>
+    <View style={[styles.bar, { borderColor: colors.border, backgroundColor: colors.card }]}>
       <Toolbar>
         <ToolbarButton
           label="Merge"

@@ -46,7 +46,7 @@ function RecognitionForm({ document }: { document: DocumentRow }): ReactElement 
         </Text>
         <Text color="textMuted">
           The pages will look the same, and those that already have text are skipped. Nothing leaves
-          your phone.
+          this device.
         </Text>
         <View role="radiogroup">
           <Text role="heading" variant="label">

@@ -33,7 +33,7 @@ export function PageRangeField({
   );
   return (
     <TextField
-      placeholder="For example 1-3, 4-6"
+      placeholder="e.g. 1-3, 4-6"
       keyboardType="numbers-and-punctuation"
       autoCapitalize="none"
       autoCorrect={false}

@@ -14,7 +14,7 @@ import { formatDate } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
 import { SignatureImage } from './SignatureImage';
 
 interface SignatureListItemProps {
@@ -42,7 +42,10 @@ function SignatureListItem({ signature, signatureNumber }: SignatureListItemProp
       <View style={styles.row}>
         <SignatureImage signature={signature} />
         <View style={styles.text}>
-          <Text variant="bodyStrong">{`Signature ${signatureNumber}`}</Text>
+          <Text
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >{`Signature ${signatureNumber}`}</Text>
           <Text variant="caption" color="textMuted">
             {formatDate(signature.createdAt)}
           </Text>

@@ -59,7 +59,7 @@ export function ChooseDocumentScreen({
   const footer = (
     <Footer>
       <Button
-        label="Import a PDF"
+        label="Import PDF"
         icon="file-import-outline"
         variant={documents.length === 0 ? 'primary' : 'secondary'}
         onPress={() => runTask(importDocument)}

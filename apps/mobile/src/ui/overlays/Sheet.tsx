@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1, paddingVertical: spacing.md },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
 });
