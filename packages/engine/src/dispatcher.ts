@@ -19,7 +19,8 @@ import { completeFileOperation, runFileOperation } from './files/fileOperations'
 import { createOperationQueue } from './files/operationQueue';
 import { sendInBatches } from './files/outputBatches';
 import { readUri } from './files/readUri';
-import { getSourcePath, readSourceFile, releaseSourceFile } from './files/sourceFiles';
+import { getSourcePath, readSourceFile } from './files/sourceFiles';
+import { freeBytes } from './freeBytes';
 import { handlerTable } from './handlers/handlerTable';
 import { createProgressReporter } from './progressReporter';
 import type { RequestContext } from './requestContext';
@@ -58,7 +59,7 @@ function callHandler<M extends EngineMethod>(
 /** Returns the function that serves the app's messages. The app schedules the requests. */
 export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void {
   const pageRenderer = createPageRenderer(pdfium, readUri);
-  const documentCache = new DocumentCache(pdfium, readSourceFile, releaseSourceFile);
+  const documentCache = new DocumentCache(pdfium, readSourceFile, freeBytes);
   const runningRequests = new Map<number, RunningRequest>();
 
   function createContext(request: RunningRequest): RequestContext {

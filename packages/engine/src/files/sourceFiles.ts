@@ -20,10 +20,3 @@ export async function readSourceFile(
 export function getSourcePath(chunk: Uint8Array): string | undefined {
   return sourcePaths.get(chunk.buffer);
 }
-
-/** Frees `bytes` now. The garbage collector may run only after the next large file is read. */
-export function releaseSourceFile(bytes: Uint8Array<ArrayBuffer>): void {
-  const buffer: ArrayBuffer & { transfer?: (byteLength: number) => ArrayBuffer } = bytes.buffer;
-  // Available from Safari 17.4 and Chrome 114.
-  buffer.transfer?.(0);
-}
