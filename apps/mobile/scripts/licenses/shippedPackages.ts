@@ -12,7 +12,12 @@ const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 const ENGINE_SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/engine/src');
 
 /** Metro and Babel add these to every bundle. */
-const INJECTED_PACKAGE_NAMES = ['@babel/runtime', '@react-native/js-polyfills', 'metro-runtime'];
+const INJECTED_PACKAGE_NAMES = [
+  'flow-enums-runtime',
+  '@babel/runtime',
+  '@react-native/js-polyfills',
+  'metro-runtime',
+];
 
 /**
  * Reduces each module to its imports, because esbuild cannot parse React Native's Flow syntax.
