@@ -12,7 +12,8 @@ import { withStorage } from './scenario';
 import { withProcess } from './simulatedProcess';
 
 const libraryTest = test.extend({
-  app: ({ task: _task }, provideApp) =>
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
+  app: ({}, provideApp) =>
     withStorage(null, (directory) =>
       withProcess(directory, (app) => app.openLibrary().then(() => provideApp(app))),
     ),
