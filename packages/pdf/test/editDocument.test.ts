@@ -9,7 +9,8 @@ import { dumpObjects, getQpdfWarnings, readQpdfJson } from '@paperdesk/test-supp
 import { describe, expect, test } from 'vitest';
 
 import { supportsIncrementalUpdate } from '../src/document/crossReference';
-import { editDocument } from '../src/document/editDocument';
+import { loadDocument } from '../src/document/loadDocument';
+import { serializeDocument } from '../src/document/serializeDocument';
 import { readSource, signPdf, transformWithQpdf, writePdf } from './support/pdfFiles';
 import {
   appendRevision,
@@ -101,10 +102,11 @@ test.each([
   expect(findChangedRect(expectedPage, renderWithPoppler(outputPath))).toBeNull();
 });
 
-test('a destructive edit leaves no trace of a removed object', async () => {
-  const removeContents = (document) => void document.getPage(0).node.delete(PDFName.Contents);
+test('a rewrite leaves no trace of a removed object', async () => {
+  const { document } = await loadDocument(readSource(plainPath));
+  document.getPage(0).node.delete(PDFName.Contents);
 
-  const chunks = await editDocument(readSource(plainPath), 'destructive', removeContents);
+  const chunks = serializeDocument(document);
 
   expect(dumpObjects(plainPath)).toContain('(original)');
   expect(dumpObjects(await writePdf(chunks))).not.toContain('(original)');
@@ -115,7 +117,7 @@ test('a rewrite yields a large stream as a view of the input', async () => {
   const source = readSource(await writeRawPdf(buildPdf({ 4: formatStream(contents) })));
 
   const viewLengths = [];
-  for await (const chunk of await editDocument(source, 'destructive', () => {})) {
+  for await (const chunk of serializeDocument((await loadDocument(source)).document)) {
     if (chunk.buffer === source.bytes.buffer) viewLengths.push(chunk.length);
   }
 

@@ -8,7 +8,7 @@ import { loadFont } from './loadFont';
 export const annotationHandlers: Handlers<'flattenAnnotations' | 'layoutText'> = {
   async flattenAnnotations({ inputFile, annotations, outputPath }, context) {
     const source = await context.openDocument(inputFile);
-    const chunks = await editDocument(source, 'additive', (document) =>
+    const chunks = await editDocument(source, (document) =>
       drawAnnotations(document, annotations, {
         loadFont: (assetName) => loadFont(assetName, context),
         reportProgress: context.reportProgress,

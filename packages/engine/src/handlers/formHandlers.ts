@@ -24,7 +24,7 @@ export const formHandlers: Handlers<'readForm' | 'fillForm' | 'layoutField'> = {
 
   async fillForm({ inputFile, outputPath, ...edit }, context) {
     const source = await context.openDocument(inputFile);
-    const chunks = await editDocument(source, 'additive', (document) => {
+    const chunks = await editDocument(source, (document) => {
       copyXfaLabels(document, parseXfaLabels);
       return fillForm(document, edit, {
         loadFont: (assetName) => loadFont(assetName, context),

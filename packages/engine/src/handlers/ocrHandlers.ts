@@ -12,7 +12,7 @@ export const ocrHandlers: Handlers<'recognizeText'> = {
     const input = { document: source, language };
     const font = await loadFont('NotoSans.ttf', context);
     let counts = { recognizedPageCount: 0, skippedPageCount: 0 };
-    const chunks = await editDocument(source, 'additive', async (document) => {
+    const chunks = await editDocument(source, async (document) => {
       const writer = createTextLayerWriter(document.context, font);
       counts = await recognizeDocument(context, input, (pageIndex, words) =>
         writer.addLayer(getPage(document, pageIndex), words),

@@ -6,9 +6,7 @@ import type { Handlers } from '../requestContext';
 export const signatureHandlers: Handlers<'applySignatures'> = {
   async applySignatures({ inputFile, signatures, outputPath }, context) {
     const source = await context.openDocument(inputFile);
-    const chunks = await editDocument(source, 'additive', (document) =>
-      drawSignatures(document, signatures),
-    );
+    const chunks = await editDocument(source, (document) => drawSignatures(document, signatures));
     return { sizeBytes: await context.writeFile(outputPath, chunks) };
   },
 };

@@ -26,7 +26,7 @@ export async function flattenPdf(inputPath, annotations, password?) {
     annotationContentSchema.parse({ pageIndex: 0, color: '#000000', ...annotation }),
   );
   const options = { loadFont, reportProgress: async () => {} };
-  const chunks = await editDocument(readSource(inputPath, password), 'additive', (document) =>
+  const chunks = await editDocument(readSource(inputPath, password), (document) =>
     drawAnnotations(document, parsedAnnotations, options),
   );
   return writePdf(chunks);

@@ -8,7 +8,7 @@ import { buildPdf, formatPage, writeRawPdf } from '../support/rawPdf';
 
 export async function fillPdf(inputPath, fieldValues, edit = {}, password?) {
   const formEdit = { fieldValues, textStamps: [], signatures: [], makesReadOnly: false, ...edit };
-  const chunks = await editDocument(readSource(inputPath, password), 'additive', (document) =>
+  const chunks = await editDocument(readSource(inputPath, password), (document) =>
     fillForm(document, formEdit, { loadFont, reportProgress: async () => {} }),
   );
   return writePdf(chunks);

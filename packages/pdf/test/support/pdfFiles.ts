@@ -51,5 +51,5 @@ export function transformWithQpdf(inputPath, args) {
 
 export async function signPdf(inputPath, signatureOverrides = {}, password?) {
   const sign = (document) => drawSignatures(document, [{ ...SIGNATURE, ...signatureOverrides }]);
-  return writePdf(await editDocument(readSource(inputPath, password), 'additive', sign));
+  return writePdf(await editDocument(readSource(inputPath, password), sign));
 }
