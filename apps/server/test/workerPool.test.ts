@@ -10,7 +10,7 @@ function createFakeWorker(locale: string) {
     locale,
     isRunning: () => !controller.signal.aborted,
     exit: new Promise((resolve) => controller.signal.addEventListener('abort', resolve)),
-    terminate: () => controller.abort(),
+    terminateProcess: () => controller.abort(),
   };
 }
 

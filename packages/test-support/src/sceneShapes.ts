@@ -56,22 +56,22 @@ export function drawDesk(random: Random, color: string): string {
   return `<rect width="100%" height="100%" fill="${color}"/><g transform="rotate(${random(0, 180)} 420 420)">${texture}</g>`;
 }
 
-/** Draws a table edge, a folder under the page, and books, notes, pens and cups around it. */
+/** Draws a table edge, an underlay, and books, notes, pens and cups around it. */
 export function drawClutter(random: Random, projectPoint: ProjectPoint): string {
   const pickColor = (): string => formatColor(random, random(40, 200), 40);
   const tableEdge = drawPolygon(
     getRectQuad(projectPoint, -1, random(-0.7, -0.55), 3, 0.5),
     pickColor(),
   );
-  const folderQuad = getRectQuad(
+  const underlayQuad = getRectQuad(
     projectPoint,
     random(-0.15, -0.04),
     random(-0.12, -0.04),
     1.2,
     1.16,
   );
-  const folder =
-    random(0, 1) < 0.3 ? drawPolygon(folderQuad, formatColor(random, random(50, 130), 45)) : '';
+  const underlay =
+    random(0, 1) < 0.3 ? drawPolygon(underlayQuad, formatColor(random, random(50, 130), 45)) : '';
   const objects = repeatShape(random(5, 12), (index) => {
     const [angle, distance] = [random(0, 2 * Math.PI), random(0.6, 1)];
     const [x, y] = projectPoint(0.5 + distance * Math.cos(angle), 0.5 + distance * Math.sin(angle));
@@ -82,7 +82,7 @@ export function drawClutter(random: Random, projectPoint: ProjectPoint): string 
     ];
     return `<${shapes[index % shapes.length]} fill="${pickColor()}" transform="translate(${x} ${y}) rotate(${random(0, 180)})"/>`;
   });
-  return tableEdge + folder + objects;
+  return tableEdge + underlay + objects;
 }
 
 /** Draws lines of words, and on some pages a picture or a letterhead band. */

@@ -26,7 +26,7 @@ import {
 import { renderNodes } from '../annotate/renderNodes';
 import { pressButton } from '../support/actions';
 import { enterPassword, shareDocument } from '../support/documentActions';
-import { drag, tap } from '../support/gestures';
+import { dragElement, tapElement } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 import { getDocumentPath } from '../support/storedDocuments';
 import {
@@ -144,7 +144,7 @@ describe('drawing', () => {
     await openAnnotateMode();
     await selectTool(tool);
 
-    drag(getPageView(), [
+    dragElement(getPageView(), [
       { x: 50, y: 50 },
       { x: 50, y: 50 },
       { x: 90, y: 90 },
@@ -179,7 +179,7 @@ describe('text boxes and notes', () => {
     await startAnnotating();
     await selectTool('Text');
 
-    tap(screen.getByLabelText('Text box: Paid in part'), { x: 0, y: 0 });
+    tapElement(screen.getByLabelText('Text box: Paid in part'), { x: 0, y: 0 });
     await typeInBox('Payé en totalité');
     await finishTyping();
     await pressButton('Done');

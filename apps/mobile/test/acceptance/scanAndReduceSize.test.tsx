@@ -12,7 +12,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addTestAnnotation } from '../library/addTestAnnotation';
 import { pressButton, pressTab } from '../support/actions';
 import { enterPassword } from '../support/documentActions';
-import { drag } from '../support/gestures';
+import { dragElement } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 
@@ -93,7 +93,7 @@ describe('Scan', () => {
     const halfPhotoWidth = 163;
 
     for (const label of ['Top left corner', 'Bottom left corner']) {
-      drag(
+      dragElement(
         await screen.findByLabelText(label),
         [0, 1, halfPhotoWidth].map((x) => ({ x, y: 0 })),
       );

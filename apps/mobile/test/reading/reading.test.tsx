@@ -15,7 +15,7 @@ import {
   waitForViewer,
 } from '../annotate/annotateActions';
 import { pressButton } from '../support/actions';
-import { longPress } from '../support/gestures';
+import { longPressElement } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 import { dragBy, getPageView, getViewportPoint, waitForFrames } from '../viewer/pageViewDriver';
@@ -130,7 +130,7 @@ describe('Find', () => {
 describe('selecting text', () => {
   async function selectWord(columnIndex, rowIndex) {
     const [x, y] = getViewportPoint(0, getCellCenter(columnIndex, rowIndex), PAGE_WIDTH);
-    longPress(getPageView(), { x, y });
+    longPressElement(getPageView(), { x, y });
     await screen.findByTestId('selection-end');
     await waitForFrames();
   }

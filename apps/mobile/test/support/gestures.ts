@@ -32,7 +32,7 @@ function getTouchFields({ x, y, numberOfPointers = 1 }: TouchPoint) {
 }
 
 /** Touches down at the first point, moves through the others, and lifts with no velocity. */
-export function drag(element: ReactTestInstance, points: TouchPoint[]) {
+export function dragElement(element: ReactTestInstance, points: TouchPoint[]) {
   const [start] = points;
   const events = points.map((point) => ({
     ...getTouchFields(point),
@@ -44,7 +44,7 @@ export function drag(element: ReactTestInstance, points: TouchPoint[]) {
   act(() => fireGestureHandler(findGesture(element, 'PanGestureHandler'), events));
 }
 
-export function pinch(
+export function pinchElement(
   element: ReactTestInstance,
   { scale, focalPoint }: { scale: number; focalPoint: TouchPoint },
 ) {
@@ -61,12 +61,12 @@ function createPressEvents(point: TouchPoint) {
   return [State.BEGAN, State.ACTIVE].map((state) => ({ ...getTouchFields(point), state }));
 }
 
-export function tap(element: ReactTestInstance, point: TouchPoint, { tapCount = 1 } = {}) {
+export function tapElement(element: ReactTestInstance, point: TouchPoint, { tapCount = 1 } = {}) {
   const gesture = findGesture(element, 'TapGestureHandler', tapCount);
   act(() => fireGestureHandler(gesture, createPressEvents(point)));
 }
 
-export function longPress(element: ReactTestInstance, point: TouchPoint) {
+export function longPressElement(element: ReactTestInstance, point: TouchPoint) {
   const gesture = findGesture(element, 'LongPressGestureHandler');
   act(() => fireGestureHandler(gesture, createPressEvents(point)));
 }

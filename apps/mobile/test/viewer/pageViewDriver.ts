@@ -7,7 +7,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import { drag, pinch, tap } from '../support/gestures';
+import { dragElement, pinchElement, tapElement } from '../support/gestures';
 
 const PROPAGATION_FRAME_COUNT = 5;
 
@@ -37,7 +37,7 @@ export function getViewportPoint(pageIndex: number, [x, y]: Point, pageWidthPoin
 }
 
 export async function dragThrough(element: ReactTestInstance, points: Point[]) {
-  drag(
+  dragElement(
     element,
     points.map(([x, y]) => ({ x, y })),
   );
@@ -68,11 +68,11 @@ export function interruptFling(velocityY: number) {
 }
 
 export async function pinchBy(scale: number, [x, y]: Point) {
-  pinch(getPageView(), { scale, focalPoint: { x, y } });
+  pinchElement(getPageView(), { scale, focalPoint: { x, y } });
   await waitForFrames();
 }
 
 export async function tapViewport([x, y]: Point, tapCount = 1) {
-  tap(getPageView(), { x, y }, { tapCount });
+  tapElement(getPageView(), { x, y }, { tapCount });
   await waitForFrames();
 }

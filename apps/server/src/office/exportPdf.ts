@@ -86,7 +86,7 @@ async function resetWorker(worker: OfficeWorker): Promise<void> {
     await clearDirectory(worker.documentDirectory);
   } catch {
     // A worker that may still hold the document must not serve another client.
-    worker.terminate();
+    worker.terminateProcess();
     await worker.exit;
   }
 }

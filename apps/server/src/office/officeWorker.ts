@@ -17,11 +17,11 @@ export interface OfficeWorker {
   /** Returns the URL at which the process sees `fileName` in `documentDirectory`. */
   getDocumentUrl(fileName: string): string;
   runCommand: RunCommand;
-  /** False once the process has exited or `terminate` has been called. */
+  /** False once the process has exited or `terminateProcess` has been called. */
   isRunning(): boolean;
   /** Resolves when the process has exited and its directory is deleted. */
   exit: Promise<void>;
-  terminate(): void;
+  terminateProcess(): void;
 }
 
 function killProcessGroup({ pid }: ChildProcess): void {
@@ -70,22 +70,22 @@ export async function startOfficeWorker(launcher: Launcher, locale: string): Pro
   );
 
   let isRunning = true;
-  function terminate(): void {
+  function terminateProcess(): void {
     if (isRunning) killProcessGroup(child);
     isRunning = false;
   }
 
-  const stopRenewal = scheduleRenewal(directory, terminate);
+  const stopRenewal = scheduleRenewal(directory, terminateProcess);
   const exit = new Promise((resolve) => child.once('exit', resolve).once('error', resolve)).then(
     async () => {
-      terminate();
+      terminateProcess();
       stopRenewal();
       // If this fails, the scheduled cleanup tries again and logs the error.
       await deletePath(directory).catch(() => undefined);
     },
   );
 
-  const startTimer = setTimeout(terminate, START_TIMEOUT_MS);
+  const startTimer = setTimeout(terminateProcess, START_TIMEOUT_MS);
   const runCommand = await Promise.race([listener.connection, exit]);
   clearTimeout(startTimer);
   listener.close();
@@ -97,6 +97,6 @@ export async function startOfficeWorker(launcher: Launcher, locale: string): Pro
     runCommand,
     isRunning: () => isRunning,
     exit,
-    terminate,
+    terminateProcess,
   };
 }

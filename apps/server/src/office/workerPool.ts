@@ -56,13 +56,13 @@ export class WorkerPool {
     const worker = await this.acquireWorker(locale);
     const jobCount = (this.jobCounts.get(worker) ?? 0) + 1;
     this.jobCounts.set(worker, jobCount);
-    signal.addEventListener('abort', worker.terminate);
+    signal.addEventListener('abort', worker.terminateProcess);
     try {
       signal.throwIfAborted();
       return await task(worker);
     } finally {
-      signal.removeEventListener('abort', worker.terminate);
-      if (jobCount >= MAX_JOBS_PER_WORKER) worker.terminate();
+      signal.removeEventListener('abort', worker.terminateProcess);
+      if (jobCount >= MAX_JOBS_PER_WORKER) worker.terminateProcess();
       this.releaseWorker(worker, locale);
     }
   }
@@ -71,7 +71,7 @@ export class WorkerPool {
     clearInterval(this.replenishTimer);
     await Promise.allSettled(this.pendingStarts);
     const workers = [...this.locales.keys()];
-    for (const worker of workers) worker.terminate();
+    for (const worker of workers) worker.terminateProcess();
     await Promise.all(workers.map((worker) => worker.exit));
   }
 
@@ -96,7 +96,7 @@ export class WorkerPool {
       }
       if (this.getSize() < this.options.maxSize) return this.addWorker(locale);
       if (timeout.aborted || !this.findWorker(this.locales.keys(), locale)) {
-        [...this.idleWorkers].find((worker) => worker.isRunning())?.terminate();
+        [...this.idleWorkers].find((worker) => worker.isRunning())?.terminateProcess();
         return this.addWorker(locale);
       }
       await once(this.idleEvents, locale, { signal: timeout }).catch(() => undefined);

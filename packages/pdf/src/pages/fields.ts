@@ -57,11 +57,14 @@ function getButtonOverrides({ copier }: OutputPart, node: FieldNode): Entries {
     ({ value }) => lookupDict(lookupDict(value, 'AP'), 'N')?.keys() ?? [],
   );
   const options = lookupElements(dict, 'Opt');
-  const keptOptions = children.flatMap(({ siblingIndex }) => options[siblingIndex] ?? []);
+  const retainedOptions = children.flatMap(({ siblingIndex }) => options[siblingIndex] ?? []);
   return {
     V: states.find((state) => state === lookupValue(dict, 'V')),
     DV: states.find((state) => state === lookupValue(dict, 'DV')),
-    Opt: options.length > 0 ? copier.outputContext.obj(copier.copyObjects(keptOptions)) : undefined,
+    Opt:
+      options.length > 0
+        ? copier.outputContext.obj(copier.copyObjects(retainedOptions))
+        : undefined,
   };
 }
 

@@ -16,11 +16,11 @@ function listGraphics(resources: PDFObject | undefined): PDFObject[] {
 }
 
 function collectRemovedGraphics({ input, pages }: OutputPart): Set<PDFObject> {
-  const keptPageIndexes = new Set(pages.map(({ pageIndex }) => pageIndex));
+  const retainedPageIndexes = new Set(pages.map(({ pageIndex }) => pageIndex));
   const graphics = new Set(
     input.document
       .getPages()
-      .filter((_page, pageIndex) => !keptPageIndexes.has(pageIndex))
+      .filter((_page, pageIndex) => !retainedPageIndexes.has(pageIndex))
       .map((page) => getUsedPageResources(page) ?? lookupInherited(page, PDFName.Resources))
       .flatMap(listGraphics),
   );

@@ -28,8 +28,10 @@ interface Marks {
 export function useMarks(): Marks {
   const [history, setHistory] = useState(() => createHistory<readonly Mark[]>([]));
   const actions = useMemo((): MarkActions => {
-    function updateMarks(isKept: (mark: Mark) => boolean, added: readonly Mark[] = []): void {
-      setHistory((current) => pushState(current, [...current.present.filter(isKept), ...added]));
+    function updateMarks(isRetained: (mark: Mark) => boolean, added: readonly Mark[] = []): void {
+      setHistory((current) =>
+        pushState(current, [...current.present.filter(isRetained), ...added]),
+      );
     }
     return {
       addMarks: (marks) =>

@@ -66,7 +66,7 @@ export function DocumentLoader({ documentId, title, children }: DocumentLoaderPr
       {state.status === 'loading' && <LoadingState label="Opening…" />}
       {state.status === 'locked' && <LockedState documentId={documentId} />}
       {state.status === 'failed' && (
-        <ErrorState errorCode={state.errorCode} onRetry={state.retry} />
+        <ErrorState errorCode={state.errorCode} onRetry={state.retryLoading} />
       )}
     </StackScreen>
   );

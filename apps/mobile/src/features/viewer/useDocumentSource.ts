@@ -21,7 +21,7 @@ export interface DocumentSource {
 
 type DocumentState =
   | { status: 'loading' | 'locked' }
-  | { status: 'failed'; errorCode: ErrorCode; retry?: () => void }
+  | { status: 'failed'; errorCode: ErrorCode; retryLoading?: () => void }
   | { status: 'open'; source: DocumentSource };
 
 type Inspection = Omit<DocumentSource, 'document'> | { errorCode: ErrorCode };
@@ -51,14 +51,14 @@ export function useDocumentSource(documentId: string): DocumentState {
   }, [engine, inputFile, attemptCount, reportError]);
 
   return useMemo((): DocumentState => {
-    function retry(): void {
+    function retryLoading(): void {
       setInspection(null);
       setAttemptCount((count) => count + 1);
     }
     if (document === undefined) return { status: 'failed', errorCode: 'file_not_found' };
     if (inputFile === null) return { status: 'locked' };
     if (inspection === null) return { status: 'loading' };
-    if ('errorCode' in inspection) return { status: 'failed', ...inspection, retry };
+    if ('errorCode' in inspection) return { status: 'failed', ...inspection, retryLoading };
     return { status: 'open', source: { document, ...inspection } };
   }, [document, inputFile, inspection]);
 }

@@ -45,12 +45,12 @@ export function createRedactedCopy(
       const original = getDocument(library, documentId);
       const inputFile = getInputFile(library, documentId);
       const rows = library.store.getDocumentRows('annotations', documentId);
-      const keptRows = rows.filter((row) => !isCovered(row, regions));
+      const retainedRows = rows.filter((row) => !isCovered(row, regions));
       const coveredFile = { inputFile, annotations: rows.filter((row) => isCovered(row, regions)) };
       const params = {
         inputFile: await getFlattenedFile(library, coveredFile, allocatePath, options),
         regions: [...regions],
-        relatedTexts: [original.name, ...keptRows.map(({ text }) => text ?? '')],
+        relatedTexts: [original.name, ...retainedRows.map(({ text }) => text ?? '')],
         language: getDefaultOcrLanguage(library.platform),
         outputPath: allocatePath('temporary', 'pdf'),
       };
@@ -62,7 +62,7 @@ export function createRedactedCopy(
         {
           name: getCopyName(name),
           source: original.source,
-          annotations: keptRows.map((row, index) => ({ ...row, text: texts[index] || null })),
+          annotations: retainedRows.map((row, index) => ({ ...row, text: texts[index] || null })),
           password: inputFile.password,
         },
         (outputPath) =>
