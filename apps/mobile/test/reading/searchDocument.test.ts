@@ -7,7 +7,7 @@ fc.configureGlobal({ seed: 1 });
 
 /** Searches pages with `matchCounts` matches, `batchSize` pages at a time. Returns each update. */
 async function collectResults({ matchCounts, startPageIndex = 0, batchSize = 1 }) {
-  async function call(_method, params) {
+  async function callEngine(_method, params) {
     const nextPageIndex = Math.min(params.startPageIndex + batchSize, params.endPageIndex);
     const matches = matchCounts
       .flatMap((length, pageIndex) => Array.from({ length }, () => ({ pageIndex })))
@@ -16,7 +16,10 @@ async function collectResults({ matchCounts, startPageIndex = 0, batchSize = 1 }
   }
   const updates = [];
   const onResults = (results) => updates.push(results);
-  await searchDocument({ call }, { pageCount: matchCounts.length, startPageIndex, onResults });
+  await searchDocument(
+    { call: callEngine },
+    { pageCount: matchCounts.length, startPageIndex, onResults },
+  );
   return updates;
 }
 

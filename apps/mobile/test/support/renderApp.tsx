@@ -74,7 +74,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     return appProcess.platform;
   }
 
-  async function restart() {
+  async function launchApp() {
     render(<App platform={await startProcess()} serverUrl={serverUrl} />);
     await screen.findAllByRole('heading');
   }
@@ -87,14 +87,14 @@ export async function renderApp(options: RenderAppOptions = {}) {
     await seed?.(services);
   }
   await device.deliverFiles(...incomingFiles);
-  await restart();
+  await launchApp();
 
   return {
     device,
     platform,
     documentDirectory,
     listStoredFiles,
-    restart,
+    restart: launchApp,
     terminateEnginePage: () => chromiumTransport.terminatePage(),
   };
 }
