@@ -33,7 +33,7 @@ const configSchema = z.object({
 export type Config = z.infer<typeof configSchema>;
 
 /** Throws an error that names each invalid variable. An empty variable counts as unset. */
-export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.entries(environment).filter(([, value]) => value !== '');
   const result = configSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);

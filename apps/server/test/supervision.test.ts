@@ -125,8 +125,9 @@ test("the cleanup deletes only the server's directories that are older than 5 mi
 
   await startTestServer({ environment: { TMPDIR: temporaryDirectory } });
 
-  const remainingNames = readdirSync(temporaryDirectory).filter((name) => name in agesInMinutes);
-  expect(remainingNames).toEqual(['paperdesk-upload-recent', 'unrelated']);
+  await expect
+    .poll(() => readdirSync(temporaryDirectory).filter((name) => name in agesInMinutes))
+    .toEqual(['paperdesk-upload-recent', 'unrelated']);
 });
 
 test.each([

@@ -31,7 +31,7 @@ async function startPool(maxSize: number) {
   onTestFinished(() => pool.close());
   const runJob = (locale: string, signal = new AbortController().signal) =>
     pool.useWorker(locale, signal, () => setImmediate());
-  return { workers, runJob };
+  return { pool, workers, runJob };
 }
 
 test('a full pool replaces the least recently used worker', async () => {
@@ -59,6 +59,14 @@ test('a job that is cancelled before it starts keeps its worker', async () => {
   await expect(runJob('en', AbortSignal.abort())).rejects.toThrow();
 
   expect(workers.map((worker) => worker.isRunning())).toEqual([true]);
+});
+
+test('a terminated worker is not counted while its exit is pending', async () => {
+  const { pool, workers } = await startPool(1);
+
+  workers[0].terminateProcess();
+
+  expect(pool.getWorkerCount()).toBe(0);
 });
 
 test('a worker is replaced after 1,000 jobs', async () => {

@@ -2,15 +2,18 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { AppError } from '@paperdesk/contracts';
+import { zipSync } from 'fflate';
 import { decrypt } from 'officecrypto-tool';
 
-import { inspectArchive } from './archive';
+import { inspectArchive, ZIP_SIGNATURE } from './archive';
 import { decodeText } from './decodeText';
 import { findHiddenSheets } from './hiddenSheets';
+import { CROP_NAME_PREFIX } from './pictures/crop';
+import { rewritePictureParts } from './pictures/rewritePictureParts';
+import { rewriteRtfPictures } from './pictures/rewriteRtfPictures';
 import { normalizeTextExport, type TextFormat } from './textExport';
 import { readWebArchive } from './webArchive';
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
 const OLE_SIGNATURE = '\xD0\xCF\x11\xE0';
 const RTF_PATTERN = /^(\xEF\xBB\xBF)?\s*(?=\{\\rtf)/;
 const WEB_ARCHIVE_PATTERN = /^(\xEF\xBB\xBF)?\s*(?=(([\w-]+:|[ \t]).*\r?\n)*MIME-Version:)/i;
@@ -30,6 +33,21 @@ export interface InputRequest {
 export interface PreparedInput {
   format: InputFormat;
   hiddenSheetIndexes?: number[];
+  /** True if the document's JPEG files are known to have no metadata, such as a location. */
+  canCopyJpegs?: boolean;
+  /** The first field of each shape name that encodes a crop. */
+  cropNamePrefix?: string;
+  /** True if SVG pictures may clip the document's cropped images. */
+  hasSvgCrops?: boolean;
+}
+
+async function prepareArchive(filePath: string, bytes: Buffer): Promise<PreparedInput> {
+  const { input, parts } = await inspectArchive(bytes);
+  const changedParts = rewritePictureParts(parts);
+  if (changedParts.size === 0) return input;
+  const entries = Object.fromEntries([...parts, ...changedParts]);
+  await writeFile(filePath, zipSync(entries, { level: 0 }));
+  return { ...input, cropNamePrefix: CROP_NAME_PREFIX };
 }
 
 async function prepareOleFile(filePath: string, bytes: Buffer): Promise<PreparedInput> {
@@ -39,24 +57,28 @@ async function prepareOleFile(filePath: string, bytes: Buffer): Promise<Prepared
     : null;
   if (archive?.indexOf(ZIP_SIGNATURE) !== 0) return { format: 'container' };
   await writeFile(filePath, archive);
-  return inspectArchive(archive);
+  return prepareArchive(filePath, archive);
+}
+
+async function prepareRtf(filePath: string, bytes: Buffer): Promise<PreparedInput> {
+  const rtf = bytes.toString('latin1');
+  const rewrittenRtf = rewriteRtfPictures(rtf);
+  await writeFile(filePath, rewrittenRtf, 'latin1');
+  return { format: 'rtf', hasSvgCrops: rewrittenRtf !== rtf };
 }
 
 /**
- * Detects the format of an upload by its content, and rewrites a text export in place in a form
- * that LibreOffice imports without loss. Throws `unsupported` or `too_large`.
+ * Detects the format of an upload by its content, and rewrites it in place where LibreOffice
+ * would import it with loss. Throws `unsupported` or `too_large`.
  */
 export async function prepareInput(request: InputRequest): Promise<PreparedInput> {
   const { filePath, fileName, locale } = request;
   const bytes = await readFile(filePath);
   const header = bytes.toString('latin1', 0, HEADER_BYTES);
   if (header.startsWith(OLE_SIGNATURE)) return prepareOleFile(filePath, bytes);
-  if (header.startsWith(ZIP_SIGNATURE)) return inspectArchive(bytes);
+  if (header.startsWith(ZIP_SIGNATURE)) return prepareArchive(filePath, bytes);
   const rtfPrefix = RTF_PATTERN.exec(header)?.[0];
-  if (rtfPrefix !== undefined) {
-    await writeFile(filePath, bytes.subarray(rtfPrefix.length));
-    return { format: 'rtf' };
-  }
+  if (rtfPrefix !== undefined) return prepareRtf(filePath, bytes.subarray(rtfPrefix.length));
 
   // Word and Excel open text under these two extensions only.
   const extension = path.extname(fileName).toLowerCase();

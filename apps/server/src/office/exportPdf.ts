@@ -26,6 +26,9 @@ const IMPORT_FILTERS: Record<InputFormat, [filterName: string, filterOptions: st
 const CONTAINER_FILTER_PATTERN = /Word|Excel|Office Open XML (Text|Spreadsheet)|^Calc Office/;
 const SPREADSHEET_FILTER_PATTERN = /Excel|Calc|Spreadsheet/;
 
+/** The resolution to which LibreOffice reduces images by default. */
+const MAX_PIXELS_PER_INCH = 300;
+
 const loadResultSchema = z.object({ filterName: z.string(), isPasswordRequested: z.boolean() });
 
 export interface OfficeInput extends PreparedInput {
@@ -49,6 +52,12 @@ async function loadDocument(worker: OfficeWorker, input: OfficeInput): Promise<s
   throw new AppError('unsupported', `format ${input.format} loaded with filter "${filterName}"`);
 }
 
+/** A reduction encodes every JPEG again, even one that it does not resize, and removes its metadata. */
+async function shouldReduceImages(worker: OfficeWorker, input: OfficeInput): Promise<boolean> {
+  if (!input.canCopyJpegs) return true;
+  return !z.boolean().parse(await worker.runCommand('hasOnlyImagesWithin', MAX_PIXELS_PER_INCH));
+}
+
 async function readOutput(outputPath: string): Promise<Buffer> {
   // A compromised worker could leave a FIFO, or a link to a file outside its sandbox.
   const file = await open(outputPath, constants.O_NOFOLLOW | constants.O_NONBLOCK);
@@ -67,12 +76,15 @@ export async function exportPdf(worker: OfficeWorker, input: OfficeInput): Promi
   const outputUrl = worker.getDocumentUrl(outputName);
   try {
     const filterName = await loadDocument(worker, input);
+    const { cropNamePrefix = '', hasSvgCrops = false } = input;
+    await worker.runCommand('deleteCroppedAreas', MAX_PIXELS_PER_INCH, cropNamePrefix, hasSvgCrops);
     if (SPREADSHEET_FILTER_PATTERN.test(filterName)) {
       const sheetIndexes = await layOutSheets(worker.runCommand, input);
       await worker.runCommand('exportSheets', outputUrl, sheetIndexes);
     } else {
       await worker.runCommand('acceptChanges');
-      await worker.runCommand('exportText', outputUrl);
+      await worker.runCommand('keepShapeAnchorsOnPage');
+      await worker.runCommand('exportText', outputUrl, await shouldReduceImages(worker, input));
     }
     return await readOutput(path.join(worker.documentDirectory, outputName));
   } finally {

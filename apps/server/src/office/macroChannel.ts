@@ -12,12 +12,15 @@ const replySchema = z.union([z.object({ errorLine: z.int() }), z.object({ result
 
 /** The commands of Worker.bas. */
 type Command =
-  | [name: 'listLocales' | 'acceptChanges' | 'describeSheets' | 'closeDocument']
+  | [name: 'listLocales' | 'describeSheets' | 'closeDocument']
+  | [name: 'acceptChanges' | 'keepShapeAnchorsOnPage']
+  | [name: 'deleteCroppedAreas', pixelsPerInch: number, namePrefix: string, hasSvgCrops: boolean]
+  | [name: 'hasOnlyImagesWithin', pixelsPerInch: number]
   | [name: 'widenColumns', cellType: 'numbers' | 'all']
   | [name: 'loadDocument', url: string, filterName: string, filterOptions: string]
   | [name: 'hasManualColumnBreak', sheetIndex: number]
   | [name: 'fitSheet', sheetIndex: number, width: number, height: number, pageCount: number]
-  | [name: 'exportText', url: string]
+  | [name: 'exportText', url: string, shouldReduceImages: boolean]
   | [name: 'exportSheets', url: string, sheetIndexes: number[]];
 
 /** Runs one command and returns its result. Calls must not overlap. */

@@ -43,7 +43,7 @@ export class WorkerPool {
   }
 
   getWorkerCount(): number {
-    return this.locales.size;
+    return [...this.locales.keys()].filter((worker) => worker.isRunning()).length;
   }
 
   /** Gives `task` exclusive use of a worker for `locale`. Aborting `signal` kills that worker. */
@@ -76,8 +76,7 @@ export class WorkerPool {
   }
 
   private getSize(): number {
-    const runningWorkers = [...this.locales.keys()].filter((worker) => worker.isRunning());
-    return runningWorkers.length + this.pendingStarts.size;
+    return this.getWorkerCount() + this.pendingStarts.size;
   }
 
   private findWorker(workers: Iterable<OfficeWorker>, locale: string): OfficeWorker | undefined {

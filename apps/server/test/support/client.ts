@@ -89,10 +89,23 @@ export async function readMetric(server: RunningServer, name: string) {
   return Number(lines.find((line) => line.startsWith(`${name} `))?.slice(name.length));
 }
 
+/** A directory that the server or LibreOffice deletes during the listing counts as empty. */
+function listCurrentFiles(directory: string): string[] {
+  try {
+    return readdirSync(directory, { withFileTypes: true }).flatMap((entry) => {
+      const entryPath = path.join(directory, entry.name);
+      if (entry.isDirectory()) return listCurrentFiles(entryPath);
+      return entry.isFile() ? [entryPath] : [];
+    });
+  } catch (error) {
+    if (error.code === 'ENOENT') return [];
+    throw error;
+  }
+}
+
 /** Returns the files in the server's TMPDIR, other than the workers' configuration. */
 export function listJobFiles(server: RunningServer) {
-  return readdirSync(server.temporaryDirectory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .filter((filePath) => !/\/(profile\/|passwd$)/.test(filePath));
+  return listCurrentFiles(server.temporaryDirectory).filter(
+    (filePath) => !/\/(profile\/|passwd$)/.test(filePath),
+  );
 }

@@ -5,7 +5,7 @@ const OOXML = 'http://schemas.openxmlformats.org';
 const RELATIONSHIPS = `${OOXML}/officeDocument/2006/relationships`;
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 const SHEET_NAMESPACES = `xmlns="${OOXML}/spreadsheetml/2006/main" xmlns:r="${RELATIONSHIPS}"`;
-const WORD_NAMESPACES = `xmlns:w="${OOXML}/wordprocessingml/2006/main" xmlns:r="${RELATIONSHIPS}" xmlns:v="urn:schemas-microsoft-com:vml"`;
+export const WORD_NAMESPACES = `xmlns:w="${OOXML}/wordprocessingml/2006/main" xmlns:r="${RELATIONSHIPS}" xmlns:v="urn:schemas-microsoft-com:vml"`;
 
 /** Built-in number formats, in the order of their style indexes. */
 const NUMBER_FORMAT_IDS = { general: 0, date: 14, amount: 4 };
@@ -21,7 +21,7 @@ interface Sheet {
   xmlAfterRows?: string;
 }
 
-function formatRelationships(relationships: Relationship[]) {
+export function formatRelationships(relationships: Relationship[]) {
   const elements = relationships.map(
     ([type, target], index) =>
       `<Relationship Id="rId${index + 1}" Type="${RELATIONSHIPS}/${type}" Target="${target}" TargetMode="${target.includes(':') ? 'External' : 'Internal'}"/>`,

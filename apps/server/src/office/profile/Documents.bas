@@ -57,6 +57,37 @@ Sub AcceptChanges
   document.RedlineDisplayType = com.sun.star.document.RedlineDisplayType.INSERTED
 End Sub
 
+' Writer omits an inline shape, such as a rotated picture, if its anchor point is outside the page.
+' That point is on the baseline, at the shape's left margin.
+Sub KeepShapeAnchorsOnPage
+  Dim shape, pageStyles As Object, style As Object, styleName As String
+  pageStyles = document.getStyleFamilies().getByName("PageStyles")
+  For Each shape In document.getDrawPage()
+    styleName = ""
+    If shape.AnchorType = com.sun.star.text.TextContentAnchorType.AS_CHARACTER And shape.ShapeType <> "FrameShape" Then
+      styleName = shape.getAnchor().PageStyleName
+    End If
+    If pageStyles.hasByName(styleName) Then
+      style = pageStyles.getByName(styleName)
+      If shape.LeftMargin < -style.LeftMargin Then shape.LeftMargin = -style.LeftMargin
+      If shape.BoundRect.Height > style.Height - style.TopMargin - style.BottomMargin Then
+        shape.VertOrient = com.sun.star.text.VertOrientation.LINE_TOP
+      End If
+    End If
+  Next
+End Sub
+
+' The option is set in the configuration, because filter data would replace all the other defaults.
+Sub ExportText(url As String, shouldReduceImages As Boolean)
+  Dim settings As Object
+  settings = CreateUnoService("com.sun.star.configuration.ConfigurationProvider").createInstanceWithArguments( _
+    "com.sun.star.configuration.ConfigurationUpdateAccess", _
+    Array(CreateProperty("nodepath", "/org.openoffice.Office.Common/Filter/PDF/Export")))
+  settings.setPropertyValue("ReduceImageResolution", shouldReduceImages)
+  settings.commitChanges()
+  document.storeToURL(url, Array(CreateProperty("FilterName", "writer_pdf_Export")))
+End Sub
+
 Sub CloseDocument
   If Not IsNull(document) Then document.close(True)
   document = Nothing

@@ -5,6 +5,8 @@ import { escapeUTF8 } from 'entities';
 
 import columnsSource from './Columns.bas';
 import documentsSource from './Documents.bas';
+import namedCropsSource from './NamedCrops.bas';
+import picturesSource from './Pictures.bas';
 import settingsTemplate from './registrymodifications.xcu';
 import moduleIndex from './script.xlb';
 import libraryIndex from './script.xlc';
@@ -26,6 +28,8 @@ export async function writeProfile(profileDirectory: string, locale: string): Pr
     'user/basic/Standard/script.xlb': moduleIndex,
     'user/basic/Standard/Columns.xba': formatModule('Columns', columnsSource),
     'user/basic/Standard/Documents.xba': formatModule('Documents', documentsSource),
+    'user/basic/Standard/NamedCrops.xba': formatModule('NamedCrops', namedCropsSource),
+    'user/basic/Standard/Pictures.xba': formatModule('Pictures', picturesSource),
     'user/basic/Standard/Sheets.xba': formatModule('Sheets', sheetsSource),
     'user/basic/Standard/Worker.xba': formatModule('Worker', workerSource),
   };
