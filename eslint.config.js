@@ -74,6 +74,11 @@ export default defineConfig(
           selector: 'Literal[value="web"], Property[key.name="web"]',
           message: 'The app does not branch on the web platform.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/^(Text|Heading)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=type(string)])',
+          message: 'React Native renders a string only inside Text.',
+        },
       ],
     },
   },

@@ -19,7 +19,9 @@ process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const otherPlatforms = PLATFORMS.filter((name) => name !== platform);
-  const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const [, { caller }] = preset.transform[SCRIPT_PATTERN];
+  // Metro passes `engine` too. Without it, Babel compiles to ES5.
+  const babelOptions = { caller: { ...caller, engine: 'hermes' } };
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/!(*.corpus).test.tsx'],

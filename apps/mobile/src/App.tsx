@@ -33,12 +33,12 @@ interface AppProps {
 interface StartupFailureProps {
   platform: Platform;
   errorCode: ErrorCode;
-  onRetry: () => void;
+  onRetry: () => Promise<boolean>;
 }
 
 function StartupFailure({ platform, errorCode, onRetry }: StartupFailureProps): ReactElement {
   if (errorCode !== 'database_unreadable' && errorCode !== 'database_too_new') {
-    return <FailureScreen errorCode={errorCode} onRetry={onRetry} />;
+    return <FailureScreen errorCode={errorCode} onRetry={() => void onRetry()} />;
   }
   const engine = getEngineClient(platform);
   return (
@@ -47,7 +47,9 @@ function StartupFailure({ platform, errorCode, onRetry }: StartupFailureProps): 
 }
 
 function Screens({ services }: { services: AppServices }): ReactElement {
-  const { platform, library, reportError } = services;
+  const { platform, engine, library, reportError } = services;
+  // An effect runs after the first screen has rendered.
+  useEffect(() => engine.preloadPage(), [engine]);
 
   function handleRenderError(error: unknown): void {
     // The navigator, which locks a document when its screens close, has been unmounted.

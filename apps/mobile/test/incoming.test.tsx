@@ -102,10 +102,13 @@ describe('an Office file', () => {
     expect(server.requests).toEqual([]);
   });
 
-  test('that arrives with another one names the one that is left out', async () => {
-    await renderApp({ incomingFiles: [LETTER_PATH, getFixturePath('wide-sheet.xlsx')] });
+  test('is converted together with another one', async () => {
+    const attachment = { path: LETTER_PATH, name: 'attachment', mimeType: 'application/msword' };
+    await renderApp({ serverUrl: server.url, incomingFiles: [LETTER_PATH, attachment] });
 
-    expect(await screen.findByText(/Send “wide-sheet.xlsx” again/)).toBeOnTheScreen();
+    await pressButton('Convert');
+
+    expect(await screen.findAllByLabelText(/^(letter|attachment), 1 page/)).toHaveLength(2);
   });
 
   test('that fails to convert is reported with its error code and job kind', async () => {

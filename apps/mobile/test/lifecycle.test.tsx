@@ -16,7 +16,7 @@ import { pressButton, pressTab } from './support/actions';
 import { enterPassword, shareDocument } from './support/documentActions';
 import { renderApp } from './support/renderApp';
 import { listDocumentPaths } from './support/storedDocuments';
-import { waitForFrames } from './viewer/pageViewDriver';
+import { waitForFrames } from './support/waitForFrames';
 import { openDocument, pressDocument } from './viewer/viewerActions';
 
 const PASSWORD = 'correct horse';

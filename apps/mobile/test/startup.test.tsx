@@ -21,6 +21,15 @@ test('a restart lists the documents while the engine is not responding', async (
   expect(await screen.findByText('Lease')).toBeVisible();
 });
 
+test('the engine is loaded before the first document is opened', async () => {
+  const app = await renderApp();
+  const loadPage = jest.spyOn(app.platform.engineTransport, 'loadPage');
+
+  await app.restart();
+
+  expect(loadPage).toHaveBeenCalledTimes(1);
+});
+
 test('an unreadable database is explained and left unchanged', async () => {
   const app = await renderApp();
   const databasePath = path.join(app.documentDirectory, DATABASE_PATH);
@@ -41,6 +50,16 @@ test('Try again opens the library after a transient failure', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Files' })).toBeVisible();
+});
+
+test('Try again says so if the library still does not open', async () => {
+  const app = await renderApp();
+  jest.spyOn(app.platform, 'openDatabase').mockRejectedValue(new Error('EIO'));
+  await app.restart();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(/still can't be read/)).toBeVisible();
 });
 
 test('a start-up error is not reported, because the setting is unknown', async () => {

@@ -12,6 +12,11 @@ export const rectSchema = z.object({
 });
 export type Rect = z.infer<typeof rectSchema>;
 
+export const nonemptyRectSchema = rectSchema.extend({
+  width: z.number().positive(),
+  height: z.number().positive(),
+});
+
 /** A clockwise rotation by a multiple of 90 degrees. */
 export const rotationDegreesSchema = z.int().multipleOf(90);
 

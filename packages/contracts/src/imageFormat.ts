@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'heic';
 
 /** The number of leading bytes that `detectImageFormat` needs. */
@@ -15,3 +17,5 @@ export function detectImageFormat(bytes: Uint8Array): ImageFormat | null {
   if (header.startsWith('ftyp', 4) && HEIF_BRANDS.includes(header.slice(8))) return 'heic';
   return null;
 }
+
+export const jpgQualitySchema = z.int().min(1).max(100).default(90);

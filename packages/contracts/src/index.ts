@@ -23,3 +23,4 @@ export * from './httpApi';
 export * from './imageFormat';
 export * from './limits';
 export * from './password';
+export * from './renderSize';

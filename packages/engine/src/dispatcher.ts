@@ -74,6 +74,11 @@ export function createDispatcher(pdfium: Pdfium): (message: AppMessage) => void 
       readFile: async (path) =>
         documentCache.getCachedBytes(path, request) ?? readSourceFile(path, await locateFile(path)),
       readAsset: readUri,
+      prepareCopy(path) {
+        // It bypasses the operation queue, where the read would wait for it. After a failure, the
+        // write copies the file.
+        runFileOperation(requestId, { name: 'prepareCopy', path }).catch(() => undefined);
+      },
       async writeFile(path, chunks) {
         if (outputPaths.has(path))
           throw new AppError('invalid_request', `duplicate output ${path}`);

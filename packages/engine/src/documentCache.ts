@@ -2,7 +2,7 @@ import { BYTES_PER_MEGABYTE, type FileLocation, type InputFile } from '@paperdes
 import { openDocument, type PdfiumDocument } from '@paperdesk/pdf/pdfium/openDocument';
 import type { Pdfium } from '@paperdesk/pdf/pdfium/pdfium';
 
-/** The most recently used file stays cached whatever its size. */
+/** The most recently used file above this size is cached in addition. */
 const MAX_CACHED_BYTES = 32 * BYTES_PER_MEGABYTE;
 const MAX_CACHED_FILE_COUNT = 4;
 
@@ -89,11 +89,14 @@ export class DocumentCache {
   }
 
   private evictExcessFiles(): void {
+    const entries = [...this.cachedFiles].reverse();
+    const largeFileIndex = entries.findIndex(([, file]) => file.sizeBytes > MAX_CACHED_BYTES);
     let totalBytes = 0;
-    const excessEntries = [...this.cachedFiles].reverse().filter(([, file], recencyIndex) => {
+    const excessEntries = entries.filter(([, file], recencyIndex) => {
+      if (recencyIndex >= MAX_CACHED_FILE_COUNT) return true;
+      if (recencyIndex === largeFileIndex) return false;
       totalBytes += file.sizeBytes;
-      const isOverLimit = totalBytes > MAX_CACHED_BYTES || recencyIndex >= MAX_CACHED_FILE_COUNT;
-      return isOverLimit && recencyIndex > 0;
+      return totalBytes > MAX_CACHED_BYTES;
     });
     this.evictFiles(excessEntries.map(([path]) => path));
   }

@@ -1,5 +1,5 @@
 /** A smaller buffer is left to the garbage collector. */
-const MIN_FREED_BYTES = 2 ** 20;
+const MIN_FREED_BYTES = 2 ** 17;
 
 /**
  * Frees the view's whole buffer now, by transferring it in a message that is never delivered.

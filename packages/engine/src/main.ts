@@ -7,9 +7,12 @@ import { loadPdfium } from '@paperdesk/pdf/pdfium/pdfium';
 import { addMessageListener, sendMessage } from './bridge';
 import { createDispatcher } from './dispatcher';
 import { readUri } from './files/readUri';
+import { freeBytes } from './freeBytes';
 
 async function startEngine(): Promise<void> {
-  const dispatchMessage = createDispatcher(await loadPdfium(await readUri('pdfium.wasm')));
+  const wasmBinary = await readUri('pdfium.wasm');
+  const dispatchMessage = createDispatcher(await loadPdfium(wasmBinary));
+  freeBytes(wasmBinary);
   addMessageListener((message) => dispatchMessage(appMessageSchema.parse(JSON.parse(message))));
 }
 

@@ -24,6 +24,8 @@ export interface RequestContext {
   readFile(path: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Reads a bundled engine asset, such as a font. */
   readAsset(assetName: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Lets the app copy the file now, for an output that will probably start with all of it. */
+  prepareCopy(path: string): void;
   /**
    * Writes the concatenation of `chunks` to `path` and returns its size in bytes. A chunk that is
    * a `subarray` of a `readFile` result is copied natively and does not cross the bridge. The file

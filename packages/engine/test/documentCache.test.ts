@@ -16,16 +16,14 @@ function createClient(sizeBytes = fileBytes.length) {
   return { locateFile: async (uri) => ({ uri, sizeBytes }) };
 }
 
+// An uppercase letter names a file of 100 MB.
 test.each([
-  { description: 'an open file is not read again', sizeBytes: 1, opens: 'abab', reads: 'ab' },
-  {
-    description: 'the least recently used file is evicted',
-    sizeBytes: 1,
-    opens: 'abcdaeab',
-    reads: 'abcdeb',
-  },
-  { description: 'only one large file stays open', sizeBytes: 1e8, opens: 'aaba', reads: 'aba' },
-])('$description', async ({ sizeBytes, opens, reads }) => {
+  { description: 'an open file is not read again', opens: 'abab', reads: 'ab' },
+  { description: 'the least recently used file is evicted', opens: 'abcdaeab', reads: 'abcdeb' },
+  { description: 'only one large file stays open', opens: 'AABA', reads: 'ABA' },
+  { description: 'a large file stays open beside small ones', opens: 'AbcA', reads: 'Abc' },
+  { description: 'an unused large file is evicted', opens: 'AbcdeA', reads: 'AbcdeA' },
+])('$description', async ({ opens, reads }) => {
   const readPaths = [];
   const cache = new DocumentCache(
     pdfium,
@@ -37,7 +35,7 @@ test.each([
   );
 
   for (const path of opens) {
-    const client = createClient(sizeBytes);
+    const client = createClient(path === path.toUpperCase() ? 1e8 : 1);
     await cache.openDocument({ path }, client);
     cache.releaseClient(client);
   }

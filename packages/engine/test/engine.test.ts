@@ -11,6 +11,7 @@ import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { createTemporaryDirectory, listFiles } from '@paperdesk/test-support/temporaryDirectory';
+import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
 
 const rootDirectory = createTemporaryDirectory('geometry-matrix.pdf', 'linked-form-a.pdf');
@@ -44,6 +45,30 @@ test.each([...[0, 1, 2, 3, 4, 5, 6, 7].map((pageIndex) => [pageIndex, 'png']), [
     expect(getMeanDifference(bitmap, expectedBitmap)).toBeLessThan(0.5);
   },
 );
+
+test('an image without its margins has the pixels inside contentBounds', async () => {
+  const whole = await engine.call('renderPage', renderParams);
+
+  const trimmed = await engine.call('renderPage', { ...renderParams, trimsMargins: true });
+
+  const { x: left, y: top, width, height } = trimmed.contentBounds;
+  const margins = {
+    left,
+    top,
+    right: whole.width - left - width,
+    bottom: whole.height - top - height,
+  };
+  const extendedImage = await sharp(Buffer.from(trimmed.imageBase64, 'base64'))
+    .extend({ ...margins, background: 'white' })
+    .toBuffer();
+  expect(Math.min(...Object.values(margins))).toBeGreaterThan(0);
+  expect(
+    getMeanDifference(
+      await decodeImage(extendedImage),
+      await decodeImage(Buffer.from(whole.imageBase64, 'base64')),
+    ),
+  ).toBe(0);
+});
 
 test('a scale above the canvas limit is reduced to the largest that fits', async () => {
   const { width, height } = await engine.call('renderPage', {

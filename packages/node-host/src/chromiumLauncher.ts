@@ -5,6 +5,8 @@ import { AppError } from '@paperdesk/contracts';
 import type * as Playwright from 'playwright-core';
 import type * as Puppeteer from 'puppeteer-core';
 
+import { nodeRequire } from './nodeRequire';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const MACOS_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
@@ -38,14 +40,6 @@ const ENGINE_ARGUMENTS = [
   // The sandbox cannot start in an unprivileged container. Playwright omits it too.
   '--no-sandbox',
 ];
-
-/**
- * Node's own `require`. Jest has no `import.meta`, and its module loader would run the drivers with
- * React Native's globals and export conditions.
- */
-export const nodeRequire = process
-  .getBuiltinModule('module')
-  .createRequire(path.resolve('package.json'));
 
 function joinAll(directories: string[], relativePaths: string[]): string[] {
   return relativePaths.flatMap((relativePath) =>

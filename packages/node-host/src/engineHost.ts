@@ -22,13 +22,13 @@ export const foregroundLifecycle: Lifecycle = {
   addMemoryWarningListener: () => () => undefined,
 };
 
-/** Connects the app's engine client to Chromium. As in the app, the first call loads the page. */
+/** Connects the app's engine client to Chromium. The first call loads the page. */
 export async function startEngine(
   rootDirectory: string,
   { fileSystem = createNodeFileSystem(rootDirectory), ...options }: HostOptions = {},
 ): Promise<EngineHost> {
   const transport = createChromiumTransport(rootDirectory, options);
-  const { call } = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
+  const client = createEngineClient({ transport, fileSystem, lifecycle: foregroundLifecycle });
   const { getRendererPid, terminatePage, close } = transport;
-  return { call, getRendererPid, terminatePage, close };
+  return { ...client, getRendererPid, terminatePage, close };
 }

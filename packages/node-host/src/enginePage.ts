@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { nodeRequire } from './chromiumLauncher';
+import { nodeRequire } from './nodeRequire';
 
 /** Returns the directory with the built engine's `index.html`. Throws if there is no build. */
 export function getEnginePageDirectory(): string {

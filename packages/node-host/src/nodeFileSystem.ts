@@ -43,7 +43,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
 
     async getFileSize(path) {
-      const stats = defaultIfMissing(() => fs.statSync(resolvePath(path)), null);
+      const stats = fs.existsSync(resolvePath(path)) ? fs.statSync(resolvePath(path)) : null;
       return stats?.isFile() ? stats.size : null;
     },
 

@@ -1,11 +1,15 @@
+import { readFileSync } from 'node:fs';
+
+import { fill, rectangle } from '@cantoo/pdf-lib';
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { expect, test } from 'vitest';
 
-import { appendPageAnnotation } from '../src/document/appendPageContent';
+import { appendPageAnnotation, appendPageContent } from '../src/document/appendPageContent';
 import { analyzeNesting } from '../src/document/contentNesting';
+import { editDocument } from '../src/document/editDocument';
 import { loadDocument } from '../src/document/loadDocument';
-import { readSource, SIGNATURE, signPdf } from './support/pdfFiles';
+import { readSource, SIGNATURE, signPdf, writePdf } from './support/pdfFiles';
 import {
   buildPdf,
   formatPage,
@@ -102,4 +106,38 @@ test.each([
     missingOperators,
     unmatchedRestoreOffsets: [],
   });
+});
+
+function writePagesWithSharedXObjects(pageCount) {
+  const entries = Array.from({ length: 100 }, (_, index) => `/Scan${index} 4 0 R`);
+  return writeRawPdf(
+    buildPdf({
+      2: formatPageTree(formatPage('').repeat(pageCount), pageCount),
+      5: `<</XObject<<${entries.join('')}>>>>`,
+    }),
+  );
+}
+
+test('drawing on every page does not repeat a long list of shared XObjects', async () => {
+  const source = readSource(await writePagesWithSharedXObjects(100));
+
+  const chunks = await editDocument(source, (document) =>
+    document.getPages().forEach((page) => appendPageContent(page, [])),
+  );
+
+  expect(readFileSync(await writePdf(chunks), 'latin1').match(/\/Scan0/g)).toHaveLength(2);
+});
+
+test('drawing twice on each page that shares a long list of XObjects keeps both drawings', async () => {
+  const inputPath = await writePagesWithSharedXObjects(2);
+
+  const chunks = await editDocument(readSource(inputPath), (document) => {
+    for (const page of document.getPages()) {
+      for (const x of [10, 50]) appendPageContent(page, [rectangle(x, 0, 10, 300), fill()]);
+    }
+  });
+
+  const outputPath = await writePdf(chunks);
+  const [first, second] = [0, 1].map((pageIndex) => renderWithPoppler(outputPath, { pageIndex }));
+  expect(findChangedRect(first, second)).toBeNull();
 });

@@ -9,6 +9,7 @@ import { dumpObjects, getQpdfWarnings, readQpdfJson } from '@paperdesk/test-supp
 import { describe, expect, test } from 'vitest';
 
 import { supportsIncrementalUpdate } from '../src/document/crossReference';
+import { editDocument } from '../src/document/editDocument';
 import { loadDocument } from '../src/document/loadDocument';
 import { serializeDocument } from '../src/document/serializeDocument';
 import { readSource, signPdf, transformWithQpdf, writePdf } from './support/pdfFiles';
@@ -39,7 +40,7 @@ function readMetadata(pdfPath, password = '') {
 
 describe.each([
   ['a cross-reference table', plainPath, '\nxref\n'],
-  ['object streams', transformWithQpdf(plainPath, ['--object-streams=generate']), '/Type /XRef'],
+  ['object streams', transformWithQpdf(plainPath, ['--object-streams=generate']), '/Type/XRef'],
   ['linearization', transformWithQpdf(plainPath, ['--linearize']), '\nxref\n'],
   ['bytes before the header', await writeRawPdf(`\xef\xbb\xbf\r\n${buildPdf()}`), '\nxref\n'],
   ['bytes after %%EOF', await writeRawPdf(`${buildPdf()}<html>(\0\0`), '\nxref\n'],
@@ -63,6 +64,13 @@ describe.each([
       SIGNATURE_PIXEL_RECT,
     );
   });
+
+  test('leaves no object number free or without an entry', async () => {
+    const { stdout } = runCommand('qpdf', ['--show-xref', await signPdf(inputPath)]);
+
+    const objectNumbers = stdout.toString().match(/^\d+/gm).map(Number);
+    expect(objectNumbers).toHaveLength(Math.max(...objectNumbers));
+  });
 });
 
 test('an update redefines only the edited page and reuses no free object number', async () => {
@@ -71,6 +79,12 @@ test('an update redefines only the edited page and reuses no free object number'
   const update = readAppendedText(inputPath, await signPdf(inputPath));
 
   expect(update.match(/^[1-7] 0 obj/gm)).toEqual(['3 0 obj']);
+});
+
+test('an update that adds no object is well-formed', async () => {
+  const chunks = await editDocument(readSource(plainPath), () => {});
+
+  expect(getQpdfWarnings(await writePdf(chunks))).toEqual([]);
 });
 
 test('a reference beyond /Size does not resolve to a new object', async () => {

@@ -83,9 +83,7 @@ describe.each([
   ['a malformed number', buildPdf({ 3: formatPage('/Contents 4 0 R/Dur --1') }), 'original'],
 ])('a file with %s', (_name, text, expectedText) => {
   test('is rewritten well-formed, with the content that PDFium reads', async () => {
-    const pdfiumCopy = readWithPdfium(text, (document) =>
-      saveAsCopy(document, { removeSecurity: false }),
-    );
+    const pdfiumCopy = readWithPdfium(text, (document) => saveAsCopy(document));
 
     const outputPath = await writePdf(serializeDocument(await loadText(text)));
 

@@ -62,6 +62,18 @@ test('a page is drawn in RGB order on white', async () => {
   expect(getPixel(bitmap, 0, 0)).toEqual([255, 255, 255]);
 });
 
+test('a gray bitmap has the luma of each pixel in padded rows', async () => {
+  const region = { x: 98, y: 140, width: 3, height: 2 };
+  const options = { pageIndex: 0, scale: 1, region, isGray: true };
+
+  const samples = await renderer.renderPage(openObjects(RED_SQUARE), options, ({ pixels }) => [
+    ...pixels,
+  ]);
+
+  const expectedRow = [255, 255, 76, expect.any(Number)];
+  expect(samples).toEqual([...expectedRow, ...expectedRow]);
+});
+
 test.each([
   [0, { x: 40, y: 160 }],
   [90, { x: 240, y: 40 }],
@@ -142,7 +154,7 @@ test('a saved copy has none of the appearances that rendering generates', async 
   const document = openObjects({ 3: formatAnnotatedPage('/Subtype/Line/L[100 100 200 140]') });
   await renderBitmap(document);
 
-  const copy = saveAsCopy(document, { removeSecurity: false });
+  const copy = saveAsCopy(document);
 
   expect(Buffer.from(copy).toString('latin1')).not.toContain('/AP');
 });

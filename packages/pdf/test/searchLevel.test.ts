@@ -7,20 +7,20 @@ const MIN_BYTES = 10_000;
 const fraction = fc.nat(100).map((percentage) => percentage / 100);
 
 function createEncoder(logSizeRange) {
-  return (position) => ({ length: MIN_BYTES * Math.exp(logSizeRange * position) });
+  return async (position) => ({ length: MIN_BYTES * Math.exp(logSizeRange * position) });
 }
 
-test('searchLevel uses 80% to 100% of any limit within the scale', () => {
-  fc.assert(
-    fc.property(
+test('searchLevel uses 80% to 100% of any limit within the scale', async () => {
+  await fc.assert(
+    fc.asyncProperty(
       fc.integer({ min: 1, max: 7 }),
       fraction,
       fraction,
-      (range, limitPosition, initialPosition) => {
+      async (range, limitPosition, initialPosition) => {
         const encodeAt = createEncoder(range);
-        const maxBytes = encodeAt(limitPosition).length;
+        const { length: maxBytes } = await encodeAt(limitPosition);
 
-        const { result } = searchLevel(encodeAt, maxBytes, initialPosition);
+        const { result } = await searchLevel(encodeAt, maxBytes, initialPosition);
 
         expect(result.length).toBeLessThanOrEqual(maxBytes);
         expect(result.length).toBeGreaterThan(0.8 * maxBytes);
@@ -30,6 +30,6 @@ test('searchLevel uses 80% to 100% of any limit within the scale', () => {
   );
 });
 
-test('searchLevel returns null if the lowest level exceeds the limit', () => {
-  expect(searchLevel(createEncoder(4), MIN_BYTES - 1, 0.5)).toBeNull();
+test('searchLevel returns null if the lowest level exceeds the limit', async () => {
+  expect(await searchLevel(createEncoder(4), MIN_BYTES - 1, 0.5)).toBeNull();
 });

@@ -29,16 +29,18 @@ function assertEqualSize(first: Bitmap, second: Bitmap): void {
 export function findChangedRect(before: Bitmap, after: Bitmap, tolerance = 0): Rect | null {
   assertEqualSize(before, after);
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
-  for (let offset = 0; offset < before.data.length; offset++) {
-    if (Math.abs(before.data.readUInt8(offset) - after.data.readUInt8(offset)) <= tolerance)
-      continue;
-    const pixelIndex = Math.floor(offset / 3);
-    const x = pixelIndex % before.width;
-    const y = Math.floor(pixelIndex / before.width);
-    left = Math.min(left, x);
+  const rowLength = before.width * 3;
+  for (let y = 0; y < before.height; y++) {
+    const beforeRow = before.data.subarray(y * rowLength, (y + 1) * rowLength);
+    const afterRow = after.data.subarray(y * rowLength, (y + 1) * rowLength);
+    const isChanged = (value: number, offset: number): boolean =>
+      Math.abs(value - (afterRow[offset] ?? 0)) > tolerance;
+    const firstOffset = beforeRow.equals(afterRow) ? -1 : beforeRow.findIndex(isChanged);
+    if (firstOffset === -1) continue;
+    left = Math.min(left, Math.floor(firstOffset / 3));
+    right = Math.max(right, Math.floor(beforeRow.findLastIndex(isChanged) / 3) + 1);
     top = Math.min(top, y);
-    right = Math.max(right, x + 1);
-    bottom = Math.max(bottom, y + 1);
+    bottom = y + 1;
   }
   return right === 0 ? null : { x: left, y: top, width: right - left, height: bottom - top };
 }

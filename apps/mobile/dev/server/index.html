@@ -17,6 +17,14 @@
       #root {
         display: flex;
       }
+      /*
+       * On a phone a covered screen keeps its layout. React Navigation's web stack collapses it, and
+       * a FlashList whose cells measure 0 mounts all of them.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input:focus,
       textarea:focus {
         outline: none;

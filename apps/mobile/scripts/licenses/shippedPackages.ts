@@ -1,14 +1,15 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { transformFileSync, type Options } from '@swc/core';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
-import typescript from 'typescript';
 
 import { assetList, bundleList } from '../../../../packages/engine/build/assetList';
+import { listExpoModules, listNativeLibraries } from '../release/autolinking';
+import { APP_DIRECTORY } from '../release/expoCli';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../../..');
-const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
 const ENGINE_SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'packages/engine/src');
 
 /** Metro and Babel add these to every bundle. */
@@ -19,20 +20,36 @@ const INJECTED_PACKAGE_NAMES = [
   'metro-runtime',
 ];
 
-/**
- * Reduces each module to its imports, because esbuild cannot parse React Native's Flow syntax.
- * Inside `try`, esbuild skips what it cannot resolve: optional dependencies and type-only files.
- */
-const importScanner: Plugin = {
-  name: 'import-scanner',
+const FLOW_PARSER = {
+  syntax: 'flow',
+  jsx: true,
+  enums: true,
+  components: true,
+  patternMatching: true,
+} as const;
+
+/** The iOS and Android apps share most of their modules. */
+const codeByPath = new Map<string, string>();
+
+/** Compiles to CommonJS, as Metro does, which tolerates the import of a missing name. */
+function compileModule(modulePath: string): string {
+  const parser = /\.tsx?$/.test(modulePath) ? { syntax: 'typescript' as const } : FLOW_PARSER;
+  const options: Options = {
+    inputSourceMap: false,
+    jsc: { parser, target: 'esnext' },
+    module: { type: 'commonjs' },
+  };
+  const code = codeByPath.get(modulePath) ?? transformFileSync(modulePath, options).code;
+  codeByPath.set(modulePath, code);
+  return code;
+}
+
+/** esbuild cannot parse React Native's Flow syntax, and has no loader for assets. */
+const reactNativeLoader: Plugin = {
+  name: 'react-native-loader',
   setup({ onLoad }) {
-    onLoad({ filter: /\.[cm]?[jt]sx?$/ }, (module) => {
-      const source = readFileSync(module.path, 'utf8');
-      const { importedFiles } = typescript.preProcessFile(source, true, true);
-      const specifiers = importedFiles.map(({ fileName }) => JSON.stringify(fileName));
-      return { contents: specifiers.map((text) => `try { require(${text}) } catch {}`).join('\n') };
-    });
-    onLoad({ filter: /./ }, () => ({ contents: '' }));
+    onLoad({ filter: /\.[jt]sx?$/ }, (module) => ({ contents: compileModule(module.path) }));
+    onLoad({ filter: /\.(bin|png|ttf)$/ }, () => ({ contents: '', loader: 'text' }));
   },
 };
 
@@ -45,7 +62,6 @@ async function listModulePaths(options: BuildOptions): Promise<string[]> {
     write: false,
     metafile: true,
     logLevel: 'error',
-    plugins: [importScanner],
   });
   return Object.keys(metafile.inputs)
     .map((modulePath) => path.join(ROOT_DIRECTORY, modulePath))
@@ -57,6 +73,8 @@ function listAppModulePaths(platformName: 'ios' | 'android'): Promise<string[]> 
     entryPoints: [path.join(APP_DIRECTORY, 'index.tsx')],
     mainFields: ['react-native', 'browser', 'main'],
     conditions: ['react-native'],
+    define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
+    plugins: [reactNativeLoader],
     resolveExtensions: [`.${platformName}`, '.native', ''].flatMap((prefix) =>
       ['.ts', '.tsx', '.js', '.jsx'].map((extension) => prefix + extension),
     ),
@@ -67,16 +85,19 @@ function listEngineModulePaths(): Promise<string[]> {
   const entryNames = ['main.ts', ...Object.values(bundleList)];
   return listModulePaths({
     entryPoints: entryNames.map((entryName) => path.join(ENGINE_SOURCE_DIRECTORY, entryName)),
+    external: ['fs', 'crypto'],
   });
 }
 
 /** Autolinking compiles these into the app even if no script imports them. */
 function listNativeModuleDirectories(): string[] {
-  const lockFile = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'package-lock.json'), 'utf8'));
-  const markerPaths = ['expo-module.config.json', 'android/build.gradle'];
-  return Object.keys(lockFile.packages)
-    .map((location) => path.join(ROOT_DIRECTORY, location))
-    .filter((directory) => markerPaths.some((marker) => existsSync(path.join(directory, marker))));
+  const expoModules = [...listExpoModules('apple'), ...listExpoModules('android')];
+  return [
+    ...expoModules
+      .filter(({ debugOnly }) => !debugOnly)
+      .flatMap(({ pods, projects }) => pods?.[0]?.podspecDir ?? projects?.[0]?.sourceDir ?? []),
+    ...listNativeLibraries().map(({ root }) => root),
+  ];
 }
 
 /** Returns the directory of every installed package whose code or data is part of the app. */

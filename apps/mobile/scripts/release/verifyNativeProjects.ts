@@ -7,6 +7,7 @@ import path from 'node:path';
 import configPlugins, { type AndroidManifest } from 'expo/config-plugins.js';
 import plist from 'plist';
 
+import { listExpoModules, listNativeLibraries } from './autolinking';
 import { APP_DIRECTORY, runExpoTool } from './expoCli';
 
 const { Manifest, Paths } = configPlugins.AndroidConfig;
@@ -49,13 +50,9 @@ function verifyIosProject(iosDirectory: string): void {
   console.log(`Info.plist: ${purposes.join(', ')}`);
 }
 
-function runAutolinking(command: string, platformName = 'android') {
-  return JSON.parse(runExpoTool('autolinking', [command, '--platform', platformName, '--json']));
-}
-
 function verifyLocalModule(): void {
-  for (const platformName of ['apple', 'android']) {
-    const { modules } = runAutolinking('resolve', platformName);
+  for (const platformName of ['apple', 'android'] as const) {
+    const modules = listExpoModules(platformName);
     const message = `modules/file-flush is not linked for ${platformName}`;
     assert.match(JSON.stringify(modules), /FileFlushModule/, message);
   }
@@ -63,11 +60,9 @@ function verifyLocalModule(): void {
 
 /** Returns the manifests that Gradle merges into the app's own in a release build. */
 function listLibraryManifests(): string[] {
-  const libraries: { sourceDir: string }[] = [
-    ...runAutolinking('resolve').modules.flatMap((module) => module.projects ?? []),
-    ...Object.values(runAutolinking('react-native-config').dependencies).flatMap(
-      (dependency) => dependency.platforms.android ?? [],
-    ),
+  const libraries = [
+    ...listExpoModules('android').flatMap(({ projects }) => projects ?? []),
+    ...listNativeLibraries().flatMap(({ platforms }) => platforms.android ?? []),
   ];
   return libraries
     .flatMap(({ sourceDir }) =>
@@ -105,23 +100,26 @@ function verifyRaygunPatch(): void {
 
 async function verifyAndroidProject(androidDirectory: string): Promise<void> {
   const sourceDirectory = path.join(androidDirectory, 'app/src/main');
-  const manifestPaths = [
+  const appManifest = await Manifest.readAndroidManifestAsync(
     path.join(sourceDirectory, 'AndroidManifest.xml'),
-    ...listLibraryManifests(),
-  ];
-  const manifests = await Promise.all(manifestPaths.map(Manifest.readAndroidManifestAsync));
+  );
+  const libraryManifests = await Promise.all(
+    listLibraryManifests().map(Manifest.readAndroidManifestAsync),
+  );
 
-  const declarations = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+  const declarations = [appManifest, ...libraryManifests].flatMap(
+    ({ manifest }) => manifest['uses-permission'] ?? [],
+  );
   const permissions = new Set(declarations.map(({ $ }) => $['android:name']));
   for (const { $ } of declarations) {
     if ($['tools:node'] === 'remove') permissions.delete($['android:name']);
   }
   assert.deepEqual([...permissions].sort(), EXPECTED_ANDROID_PERMISSIONS);
 
-  await verifyIncomingIntents(androidDirectory, manifests[0]);
+  await verifyIncomingIntents(androidDirectory, appManifest);
   verifyRaygunPatch();
 
-  const attributes = Manifest.getMainApplicationOrThrow(manifests[0]).$;
+  const attributes = Manifest.getMainApplicationOrThrow(appManifest).$;
   assert.notEqual(attributes['android:usesCleartextTraffic'], 'true');
   assert.equal(attributes['android:allowBackup'], 'true');
   for (const name of ['android:fullBackupContent', 'android:dataExtractionRules']) {
@@ -129,7 +127,7 @@ async function verifyAndroidProject(androidDirectory: string): Promise<void> {
     assert.match(readFileSync(rulesPath, 'utf8'), /<include domain="file" path="library" \/>/);
   }
   console.log(
-    `AndroidManifest.xml, with ${manifests.length - 1} libraries: ${[...permissions].join(', ')}`,
+    `AndroidManifest.xml, with ${libraryManifests.length} libraries: ${[...permissions].join(', ')}`,
   );
 }
 

@@ -26,6 +26,8 @@ export interface EngineClient {
     params: EngineParams<M>,
     options?: CallOptions,
   ): Promise<EngineResult<M>>;
+  /** Starts loading the engine's page, which the first call would otherwise wait for. */
+  preloadPage(): void;
 }
 
 function parseResult<M extends EngineMethod>(method: M, result: unknown): EngineResult<M> {
@@ -34,7 +36,6 @@ function parseResult<M extends EngineMethod>(method: M, result: unknown): Engine
   return data as EngineResult<M>;
 }
 
-/** The engine's page is loaded by the first call that needs it. */
 export function createEngineClient(dependencies: EngineDependencies): EngineClient {
   const runner = new RequestRunner(dependencies);
   dependencies.lifecycle.addMemoryWarningListener(() =>
@@ -42,6 +43,8 @@ export function createEngineClient(dependencies: EngineDependencies): EngineClie
   );
 
   return {
+    preloadPage: () => runner.supervisor.startPage(),
+
     async call(method, params, { signal, onProgress, priority = 'normal' } = {}) {
       if (signal?.aborted) throw new AppError('cancelled', `${method} was cancelled`);
       // A page that is not running has no open document.

@@ -1,12 +1,14 @@
-import { AppError, type OutputBatch } from '@paperdesk/contracts';
+import { AppError, MAX_PDF_BYTES, type OutputBatch } from '@paperdesk/contracts';
 
-import type { FileRange, FileSystem } from '../platform/fileSystem';
+import type { FileSystem } from '../platform/fileSystem';
 import { locateFile } from './locateFile';
 
 /** The files that one attempt of a request writes. They reach their paths together or not at all. */
 export class OutputTransaction {
   /** Temporary paths by output path. */
   private readonly partialPaths = new Map<string, string>();
+  private preparedCopy?: { sourcePath: string; path: string };
+  private hasWritten = false;
   private isDiscarded = false;
 
   /** `lastStep` precedes every write to `directory`. */
@@ -18,6 +20,18 @@ export class OutputTransaction {
 
   get outputPaths(): string[] {
     return [...this.partialPaths.keys()];
+  }
+
+  /** Copies the file ahead of the batch that needs it. The next output uses or deletes the copy. */
+  prepareCopy(sourcePath: string): Promise<void> {
+    return this.enqueueWrite(async () => {
+      const { sizeBytes } = await locateFile(this.fileSystem, sourcePath);
+      if (sizeBytes > MAX_PDF_BYTES) return;
+      const path = `${this.directory}/copy`;
+      this.hasWritten = true;
+      await this.fileSystem.copyFile(sourcePath, path);
+      this.preparedCopy = { sourcePath, path };
+    });
   }
 
   appendBatch(outputPath: string, batch: OutputBatch): Promise<void> {
@@ -57,9 +71,7 @@ export class OutputTransaction {
   async discardTemporaryFiles(): Promise<void> {
     this.isDiscarded = true;
     await this.lastStep;
-    if (this.partialPaths.size > 0) {
-      await Promise.allSettled([this.fileSystem.deletePath(this.directory)]);
-    }
+    if (this.hasWritten) await Promise.allSettled([this.fileSystem.deletePath(this.directory)]);
   }
 
   private enqueueWrite(write: () => Promise<void>): Promise<void> {
@@ -81,6 +93,10 @@ export class OutputTransaction {
     const isFirstBatch = !partialPaths.has(outputPath);
     const partialPath = partialPaths.get(outputPath) ?? `${directory}/${partialPaths.size}`;
     partialPaths.set(outputPath, partialPath);
+    this.hasWritten = true;
+
+    const copiedPath = isFirstBatch ? await findLeadingFile(fileSystem, batch) : undefined;
+    await this.startOutput(partialPath, copiedPath);
     if (isFirstBatch && batch.ranges.every(({ path }) => path === undefined)) {
       return fileSystem.writeFile(partialPath, batch.inlineBase64, 'base64');
     }
@@ -88,12 +104,19 @@ export class OutputTransaction {
     const inlinePath = `${directory}/inline`;
     await fileSystem.writeFile(inlinePath, batch.inlineBase64, 'base64');
     const ranges = batch.ranges.map(({ path = inlinePath, ...range }) => ({ path, ...range }));
-    if (isFirstBatch && ranges[0] && (await isWholeFile(fileSystem, ranges[0]))) {
-      // APFS clones a whole file without copying its blocks.
-      await fileSystem.copyFile(ranges[0].path, partialPath);
-      ranges.shift();
+    await fileSystem.appendRanges(partialPath, copiedPath ? ranges.slice(1) : ranges);
+  }
+
+  /** Puts a copy of `sourcePath`, if given, at `partialPath`. It leaves no prepared copy. */
+  private async startOutput(partialPath: string, sourcePath: string | undefined): Promise<void> {
+    const { fileSystem, preparedCopy } = this;
+    this.preparedCopy = undefined;
+    if (preparedCopy && preparedCopy.sourcePath === sourcePath) {
+      return fileSystem.moveFile(preparedCopy.path, partialPath);
     }
-    await fileSystem.appendRanges(partialPath, ranges);
+    if (preparedCopy) await fileSystem.deletePath(preparedCopy.path);
+    // APFS clones a whole file without copying its blocks.
+    if (sourcePath) await fileSystem.copyFile(sourcePath, partialPath);
   }
 }
 
@@ -112,6 +135,11 @@ async function moveAllOrNone(fileSystem: FileSystem, moves: readonly FileMove[])
   }
 }
 
-async function isWholeFile(fileSystem: FileSystem, range: FileRange): Promise<boolean> {
-  return range.offset === 0 && range.length === (await fileSystem.getFileSize(range.path));
+/** Returns the path of the file with all of which `batch` starts, if there is one. */
+async function findLeadingFile(
+  fileSystem: FileSystem,
+  { ranges: [range] }: OutputBatch,
+): Promise<string | undefined> {
+  if (range?.path === undefined || range.offset > 0) return undefined;
+  return range.length === (await fileSystem.getFileSize(range.path)) ? range.path : undefined;
 }

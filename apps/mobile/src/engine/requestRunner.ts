@@ -121,6 +121,8 @@ export class RequestRunner {
     switch (operation.name) {
       case 'locateFile':
         return locateFile(this.fileSystem, operation.path);
+      case 'prepareCopy':
+        return output.prepareCopy(operation.path);
       case 'appendOutput':
         return output.appendBatch(operation.path, operation.batch);
       case 'runGroup':

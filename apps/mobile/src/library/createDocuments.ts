@@ -1,13 +1,20 @@
 import type { AnnotationContent } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../engine/engineClient';
+import { throwIfAborted } from './cancellation';
 import { getDocument, insertDocuments, type DocumentInsertion } from './documents';
 import { withNewFiles } from './files';
+import { getElement } from './getElement';
 import type { Library } from './library';
 import { parseName } from './names';
-import { prepareFile } from './prepareFile';
+import { getFileFields } from './prepareFile';
 import type { RowChange } from './rowChanges';
 import type { DocumentRow } from './schema';
+import { writeThumbnail } from './thumbnails';
+import { groupIntoBatches, verifyBatch } from './verifyFiles';
+
+/** About one screen of rows. The other documents get their thumbnails when they are displayed. */
+const MAX_INITIAL_THUMBNAIL_COUNT = 10;
 
 export interface NewDocument {
   /** The name rules are applied to it. */
@@ -40,13 +47,25 @@ export async function createDocuments<Item extends NewDocument>(
     }));
     await writeFiles(outputs);
 
+    const files = outputs.map(({ outputPath, password, annotations = [], ...output }) => ({
+      ...output,
+      inputFile: { path: outputPath, password },
+      annotations,
+    }));
     const insertions: DocumentInsertion[] = [];
-    for (const { id, name, source, annotations = [], password, outputPath } of outputs) {
-      const file = { inputFile: { path: outputPath, password }, annotations };
-      const fileFields = await prepareFile(library, file, allocatePath, signal);
-      insertions.push({ id, name, source, annotations, ...fileFields });
-      onProgress?.({ completedCount: insertions.length, totalCount: outputs.length });
+    for (const batch of await groupIntoBatches(library, files)) {
+      // The thumbnails precede the next batch, which evicts these files from the engine's cache.
+      for (const file of await verifyBatch(library, batch, { signal })) {
+        const thumbnailPath =
+          insertions.length < MAX_INITIAL_THUMBNAIL_COUNT
+            ? await writeThumbnail(library, file, allocatePath, { signal })
+            : null;
+        const { id, name, source, annotations } = file;
+        insertions.push({ id, name, source, annotations, ...getFileFields(file, thumbnailPath) });
+      }
+      onProgress?.({ completedCount: insertions.length, totalCount: files.length });
     }
+    throwIfAborted(signal);
     await insertDocuments(library, insertions, () =>
       outputs.flatMap(({ id, getChanges }) => getChanges?.(id) ?? []),
     );
@@ -62,12 +81,11 @@ export async function createDocument(
   writeFile: (outputPath: string) => Promise<unknown>,
   { signal }: CallOptions = {},
 ): Promise<DocumentRow> {
-  const [document] = await createDocuments(
+  const documents = await createDocuments(
     library,
     [newDocument],
     (outputs) => Promise.all(outputs.map(({ outputPath }) => writeFile(outputPath))),
     { signal },
   );
-  if (document === undefined) throw new Error('createDocuments returned no row for one document');
-  return document;
+  return getElement(documents, 0);
 }

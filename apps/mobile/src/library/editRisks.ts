@@ -3,7 +3,8 @@ import type { DocumentInfo } from '@paperdesk/contracts';
 /** `rewrite` is any other edit that replaces the whole file, such as setting a password. */
 export type EditKind = 'sign' | 'annotate' | 'fill' | 'pages' | 'rewrite';
 
-export type EditRisk = 'forbidden' | 'invalidatesSignature' | 'invalidatesCertification';
+export type EditRisk =
+  'forbidden' | 'changesSignedContent' | 'invalidatesSignature' | 'invalidatesCertification';
 
 const FORM_FILLING_CERTIFICATION_LEVEL = 2;
 
@@ -31,13 +32,19 @@ function violatesCertification(editKind: EditKind, { certificationLevel }: Docum
   return editKind !== 'fill' || certificationLevel < FORM_FILLING_CERTIFICATION_LEVEL;
 }
 
+function getSignatureRisks(editKind: EditKind, info: DocumentInfo): EditRisk[] {
+  if (info.signatureCount === 0) return [];
+  if (violatesCertification(editKind, info)) return ['invalidatesCertification'];
+  const isAdditive = editKind !== 'pages' && editKind !== 'rewrite';
+  if (!isAdditive || !info.supportsIncrementalUpdate) return ['invalidatesSignature'];
+  // The signed bytes still verify, but validators that compare revisions allow no new page content.
+  return editKind === 'fill' ? [] : ['changesSignedContent'];
+}
+
 /** Returns what the user must accept before an edit of the document that `info` describes. */
 export function getEditRisks(editKind: EditKind, info: DocumentInfo): EditRisk[] {
-  const isAdditive = editKind !== 'pages' && editKind !== 'rewrite';
-  const isIncremental = isAdditive && info.supportsIncrementalUpdate;
-  const risks: EditRisk[] = [];
-  if (!isPermitted(editKind, info.permissions)) risks.push('forbidden');
-  if (violatesCertification(editKind, info)) risks.push('invalidatesCertification');
-  else if (info.signatureCount > 0 && !isIncremental) risks.push('invalidatesSignature');
-  return risks;
+  const signatureRisks = getSignatureRisks(editKind, info);
+  return isPermitted(editKind, info.permissions)
+    ? signatureRisks
+    : ['forbidden', ...signatureRisks];
 }

@@ -3,7 +3,7 @@ import type { ExportedFile } from '../platform/fileExporter';
 import { throwIfAborted } from './cancellation';
 import { getDocument } from './documents';
 import { requireFileSize, withNewFiles, type AllocatePath } from './files';
-import { getFlattenedFile } from './flattenedCopy';
+import { getFlattenedFile } from './flattenedFile';
 import { runWithSavedValues } from './forms/saveForm';
 import type { Library } from './library';
 import { createPdfNameAllocator } from './names';

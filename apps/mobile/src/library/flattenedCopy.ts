@@ -1,32 +1,15 @@
-import type { AnnotationContent, InputFile } from '@paperdesk/contracts';
+import type { InputFile } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../engine/engineClient';
 import { getInputFile } from './documents';
-import { withNewFiles, type AllocatePath } from './files';
+import { withNewFiles } from './files';
+import { getFlattenedFile } from './flattenedFile';
+import { runWithSavedValues } from './forms/saveForm';
 import type { Library } from './library';
 
-export interface AnnotatedFile {
-  inputFile: InputFile;
-  annotations: readonly AnnotationContent[];
-}
-
-/** Returns a temporary copy with `annotations` drawn in, or `inputFile` if there are none. */
-export async function getFlattenedFile(
-  library: Library,
-  { inputFile, annotations }: AnnotatedFile,
-  allocatePath: AllocatePath,
-  options?: CallOptions,
-): Promise<InputFile> {
-  if (annotations.length === 0) return inputFile;
-  const outputPath = allocatePath('temporary', 'pdf');
-  const params = { inputFile, annotations: [...annotations], outputPath };
-  await library.engine.call('flattenAnnotations', params, options);
-  return { ...inputFile, path: outputPath };
-}
-
 /**
- * Calls `readFile` with the document as the user sees it, annotations included. The file is valid
- * until `readFile` settles, and other operations on the document wait until then.
+ * Calls `readFile` with the document as the user sees it, with its annotations and field values.
+ * The file is valid until `readFile` settles, and other operations on the document wait until then.
  */
 export function withFlattenedCopy<Result>(
   library: Library,
@@ -34,7 +17,7 @@ export function withFlattenedCopy<Result>(
   readFile: (inputFile: InputFile) => Promise<Result>,
   options?: CallOptions,
 ): Promise<Result> {
-  return library.queue.runExclusive([documentId], () =>
+  return runWithSavedValues(library, [documentId], () =>
     withNewFiles(library, async (allocatePath) => {
       const file = {
         inputFile: getInputFile(library, documentId),

@@ -4,8 +4,9 @@ import { getDocument, insertDocuments } from './documents';
 import { awaitWrite, closePdf, discardFiles, withNewFiles } from './files';
 import type { Library } from './library';
 import { getNameFromFileName } from './names';
-import { checkPdfSize, prepareFile } from './prepareFile';
+import { prepareFile } from './prepareFile';
 import type { DocumentRow } from './schema';
+import { checkPdfSize } from './verifyFiles';
 
 /** A picked file that has been moved to a temporary `path` in private storage. */
 export interface StagedFile {

@@ -1,7 +1,10 @@
+import { createListenerSet } from '../platform/listenerSet';
+
 /** The passwords of unlocked documents, by document id. They exist only in memory. */
 export class PasswordStore {
   private readonly passwords = new Map<string, string>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListenerSet();
+  readonly addListener = this.listeners.addListener;
 
   listDocumentIds(): string[] {
     return [...this.passwords.keys()];
@@ -13,20 +16,10 @@ export class PasswordStore {
 
   setPassword(documentId: string, password: string): void {
     this.passwords.set(documentId, password);
-    this.notifyListeners();
+    this.listeners.notifyListeners();
   }
 
   deletePassword(documentId: string): void {
-    if (this.passwords.delete(documentId)) this.notifyListeners();
-  }
-
-  /** Returns the function that removes `listener`. */
-  addListener = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
-
-  private notifyListeners(): void {
-    for (const listener of this.listeners) listener();
+    if (this.passwords.delete(documentId)) this.listeners.notifyListeners();
   }
 }

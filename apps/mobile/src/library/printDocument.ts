@@ -2,7 +2,6 @@ import { throwIfAborted } from './cancellation';
 import { getDocument } from './documents';
 import { withNewFiles } from './files';
 import { withFlattenedCopy } from './flattenedCopy';
-import { saveFormValues } from './forms/saveForm';
 import type { Library } from './library';
 import { getExportFileName } from './names';
 
@@ -21,7 +20,6 @@ export async function printDocument(
   documentId: string,
   { signal, onPrepared }: PrintOptions = {},
 ): Promise<void> {
-  await saveFormValues(library, documentId);
   const { engine, platform } = library;
   const fileName = getExportFileName(getDocument(library, documentId).name, '.pdf');
   return withFlattenedCopy(

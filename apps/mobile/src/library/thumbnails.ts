@@ -1,16 +1,19 @@
-import { getErrorCode, type DocumentInfo } from '@paperdesk/contracts';
+import { getErrorCode } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../engine/engineClient';
+import { throwIfAborted } from './cancellation';
 import { commitChanges } from './commitChanges';
 import { getDocument } from './documents';
 import { awaitWrite, withNewFiles, type AllocatePath } from './files';
-import { getFlattenedFile, type AnnotatedFile } from './flattenedCopy';
+import { getFlattenedFile } from './flattenedFile';
 import type { Library } from './library';
 import { putRow } from './rowChanges';
+import { verifyFile, type VerifiedFile } from './verifyFiles';
 
 /** The longer side: 80 points on a 3x screen. */
 const THUMBNAIL_SIZE_PIXELS = 240;
 const THUMBNAIL_JPG_QUALITY = 80;
+const THUMBNAIL_QUEUE_KEY = 'thumbnails';
 
 /**
  * Writes an image of the first page with its annotations, and returns its path. Returns null if
@@ -18,12 +21,11 @@ const THUMBNAIL_JPG_QUALITY = 80;
  */
 export async function writeThumbnail(
   library: Library,
-  { inputFile, annotations, info }: AnnotatedFile & { info: DocumentInfo },
+  { inputFile, annotations, needsPassword, firstPage }: VerifiedFile,
   allocatePath: AllocatePath,
   options: CallOptions,
 ): Promise<string | null> {
-  const [page] = info.pages;
-  if (info.needsPassword || page === undefined) return null;
+  if (needsPassword) return null;
   const file = { inputFile, annotations: annotations.filter(({ pageIndex }) => pageIndex === 0) };
   try {
     const { imageBase64 } = await library.engine.call(
@@ -31,7 +33,7 @@ export async function writeThumbnail(
       {
         inputFile: await getFlattenedFile(library, file, allocatePath, options),
         pageIndex: 0,
-        scale: THUMBNAIL_SIZE_PIXELS / Math.max(page.width, page.height),
+        scale: THUMBNAIL_SIZE_PIXELS / Math.max(firstPage.width, firstPage.height),
         imageFormat: 'jpg',
         jpgQuality: THUMBNAIL_JPG_QUALITY,
       },
@@ -46,23 +48,49 @@ export async function writeThumbnail(
   }
 }
 
+async function replaceThumbnail(
+  library: Library,
+  documentId: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const document = library.store.getRow('documents', documentId);
+  if (document === undefined || document.isProtected) return;
+  const options: CallOptions = { priority: 'low', signal };
+  const inputFile = { path: document.filePath };
+  const annotations = library.store.getDocumentRows('annotations', documentId);
+  const file = await verifyFile(library, { inputFile, annotations }, options);
+  await withNewFiles(library, async (allocatePath) => {
+    const thumbnailPath = await writeThumbnail(library, file, allocatePath, options);
+    await commitChanges(library, () => [
+      putRow('documents', { ...getDocument(library, documentId), thumbnailPath }),
+    ]);
+  });
+}
+
 /** Renders the thumbnail again after the annotations on the first page have changed. */
-export function refreshThumbnail(library: Library, documentId: string): Promise<void> {
-  const options: CallOptions = { priority: 'low' };
+export function refreshThumbnail(
+  library: Library,
+  documentId: string,
+  signal?: AbortSignal,
+): Promise<void> {
   return library.queue.runExclusive([documentId], () =>
-    withNewFiles(library, async (allocatePath) => {
-      const document = library.store.getRow('documents', documentId);
-      if (document === undefined || document.isProtected) return;
-      const inputFile = { path: document.filePath };
-      const file = {
-        inputFile,
-        info: await library.engine.call('inspectDocument', { inputFile }, options),
-        annotations: library.store.getDocumentRows('annotations', documentId),
-      };
-      const thumbnailPath = await writeThumbnail(library, file, allocatePath, options);
-      await commitChanges(library, () => [
-        putRow('documents', { ...getDocument(library, documentId), thumbnailPath }),
-      ]);
-    }),
+    replaceThumbnail(library, documentId, signal),
   );
+}
+
+/**
+ * Renders the thumbnail of a document that has none. Calls run one at a time, so that a waiting
+ * call does not hold the key of its document.
+ */
+export function addMissingThumbnail(
+  library: Library,
+  documentId: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  return library.queue.runExclusive([THUMBNAIL_QUEUE_KEY], async () => {
+    throwIfAborted(signal);
+    const document = library.store.getRow('documents', documentId);
+    if (document?.thumbnailPath !== null || document.isProtected) return;
+    await refreshThumbnail(library, documentId, signal);
+  });
 }

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Animated } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { IconName } from '../ui/Icon';
@@ -13,27 +14,30 @@ const TABS: { name: keyof TabParams; icon: IconName }[] = [
   { name: 'Tools', icon: 'toolbox-outline' },
 ];
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const selectedName = state.routeNames[state.index];
+  const selectedRoute = state.routes[state.index];
+  const tabBarStyle = selectedRoute && descriptors[selectedRoute.key]?.options.tabBarStyle;
   return (
-    <SafeAreaView
-      role="tablist"
-      edges={['bottom', 'left', 'right']}
-      style={{ backgroundColor: colors.chrome }}
-    >
-      <Toolbar>
-        {TABS.map(({ name, icon }) => (
-          <ToolbarButton
-            key={name}
-            role="tab"
-            label={name}
-            icon={icon}
-            isSelected={name === selectedName}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-      </Toolbar>
-    </SafeAreaView>
+    <Animated.View style={tabBarStyle}>
+      <SafeAreaView
+        role="tablist"
+        edges={['bottom', 'left', 'right']}
+        style={{ backgroundColor: colors.chrome }}
+      >
+        <Toolbar>
+          {TABS.map(({ name, icon }) => (
+            <ToolbarButton
+              key={name}
+              role="tab"
+              label={name}
+              icon={icon}
+              isSelected={name === selectedRoute?.name}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </Toolbar>
+      </SafeAreaView>
+    </Animated.View>
   );
 }

@@ -1,3 +1,4 @@
+import type { RedactionRegion } from '@paperdesk/contracts';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -19,7 +20,7 @@ export type DocumentToolId =
   | 'makeSearchable'
   | 'redact';
 
-/** Parameters are identifiers only. A password never enters the navigation state. */
+/** Parameters are identifiers and positions. A password never enters the navigation state. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ImageArrange: undefined;
@@ -40,7 +41,7 @@ export type StackParams = {
   Scan: { imageId: string };
   MakeSearchable: { documentId: string };
   ReduceSize: { documentId: string };
-  Redact: { documentId: string };
+  Redact: { documentId: string; regions?: RedactionRegion[] };
 };
 
 export type DocumentRouteName =

@@ -19,7 +19,7 @@ export function getEngineClient(platform: Platform): EngineClient {
   return engine;
 }
 
-/** Resolves once the library has loaded. The engine starts with its first request. */
+/** Resolves once the library has loaded, without waiting for the engine. */
 export async function openServices(platform: Platform, serverUrl: string): Promise<AppServices> {
   const engine = getEngineClient(platform);
   const library = await openLibrary(platform, engine);

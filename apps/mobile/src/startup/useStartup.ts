@@ -7,7 +7,7 @@ import { openServices, type AppServices } from './openServices';
 type Startup =
   | { status: 'loading' }
   | { status: 'ready'; services: AppServices }
-  | { status: 'failed'; errorCode: ErrorCode; retry: () => void };
+  | { status: 'failed'; errorCode: ErrorCode; retry: () => Promise<boolean> };
 
 /**
  * Android mounts the app again in the same process when it recreates the activity. A second library
@@ -19,19 +19,20 @@ export function useStartup(platform: Platform, serverUrl: string): Startup {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
 
   useEffect(() => {
-    function loadServices(): void {
+    async function loadServices(): Promise<boolean> {
       const attempt = servicesByPlatform.get(platform) ?? openServices(platform, serverUrl);
       servicesByPlatform.set(platform, attempt);
-      attempt.then(
-        (services) => setStartup({ status: 'ready', services }),
-        (error) => {
-          console.warn(error);
-          servicesByPlatform.delete(platform);
-          setStartup({ status: 'failed', errorCode: getErrorCode(error), retry: loadServices });
-        },
-      );
+      try {
+        setStartup({ status: 'ready', services: await attempt });
+        return true;
+      } catch (error) {
+        console.warn(error);
+        servicesByPlatform.delete(platform);
+        setStartup({ status: 'failed', errorCode: getErrorCode(error), retry: loadServices });
+        return false;
+      }
     }
-    loadServices();
+    void loadServices();
   }, [platform, serverUrl]);
 
   return startup;

@@ -13,6 +13,7 @@ import {
   type ColorName,
 } from './theme';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANT_COLORS = {
   primary: { background: 'accent', edge: 'accentEdge', content: 'onAccent' },
@@ -39,6 +40,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const isInBar = use(IsInBarContext);
+  const isLargeText = useIsLargeText();
   const { background, edge, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -49,11 +51,12 @@ export function Button({
       disabled={disabled}
       style={[
         styles.button,
+        isLargeText && styles.compact,
         { backgroundColor: colors[background], borderColor: colors[edge] },
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={22} color={content} />}
+      {icon && !isLargeText && <Icon name={icon} size={22} color={content} />}
       <Text
         variant="label"
         color={content}
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: EDGE_WIDTH,
   },
+  compact: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   label: { flexShrink: 1, textAlign: 'center' },
 });

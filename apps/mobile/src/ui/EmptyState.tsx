@@ -1,13 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ButtonRow } from './ButtonRow';
 import { FileTab } from './FileTab';
+import { Heading } from './Heading';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { CORNER_RADIUS, EDGE_WIDTH, spacing, useColors } from './theme';
+import { CORNER_RADIUS, EDGE_WIDTH, MAX_FORM_WIDTH, spacing, useColors } from './theme';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** At the default font size. In a shorter window the illustration pushes the text out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 480;
+
+/** At the default font size. */
+const MAX_WIDTH = 400;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,8 +27,13 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const colors = useColors();
   const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const maxWidth = fontScale * (isShortWindow ? MAX_FORM_WIDTH : MAX_WIDTH);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { maxWidth }]}
+    >
       {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
         <View style={styles.illustration}>
           <FileTab color={colors.chrome} height={spacing.lg} />
@@ -33,13 +44,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           </View>
         </View>
       )}
-      <Text role="heading" variant="title" style={styles.text}>
-        {title}
-      </Text>
+      <Heading style={styles.text}>{title}</Heading>
       <Text color="textMuted" style={styles.text}>
         {message}
       </Text>
-      <View style={styles.actions}>{children}</View>
+      <View style={styles.actions}>
+        {isShortWindow ? <ButtonRow>{children}</ButtonRow> : children}
+      </View>
     </ScrollView>
   );
 }
@@ -50,7 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 400,
     gap: spacing.sm,
     padding: spacing.xl,
   },

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, spacing, useColors } from './theme';
+import { MAX_TITLE_FONT_SCALE, spacing, useColors } from './theme';
 
 interface StackScreenProps {
   title: string;
@@ -28,7 +29,7 @@ export function StackScreen({
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.chrome }]}>
       {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.header}>
+        <Header style={styles.header}>
           <IconButton
             icon="arrow-left"
             accessibilityLabel="Back"
@@ -40,13 +41,13 @@ export function StackScreen({
             numberOfLines={1}
             // Keeps the suffix that tells a copy from its original, such as "(redacted)".
             ellipsizeMode="middle"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={styles.fill}
           >
             {title}
           </Text>
           {headerActions}
-        </View>
+        </Header>
         <View style={[styles.fill, { backgroundColor: colors.surface }]}>{children}</View>
         {footer}
       </KeyboardAvoidingView>
@@ -56,5 +57,5 @@ export function StackScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  header: { alignItems: 'center', padding: spacing.xs },
 });

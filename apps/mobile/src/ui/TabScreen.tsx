@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { FileTab } from './FileTab';
+import { Header } from './Header';
 import { Text } from './Text';
-import { MAX_BAR_FONT_SCALE, spacing, useColors } from './theme';
+import { MAX_TITLE_FONT_SCALE, spacing, useColors } from './theme';
 
 const TITLE_TAB_HEIGHT = 52;
 
@@ -22,19 +23,19 @@ export function TabScreen({ title, headerActions, children }: TabScreenProps): R
       edges={['top', 'left', 'right']}
       style={[styles.fill, { backgroundColor: colors.chrome }]}
     >
-      <View style={styles.header}>
+      <Header style={styles.header}>
         <FileTab color={colors.surface} height={TITLE_TAB_HEIGHT}>
           <Text
             role="heading"
             variant="display"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </Text>
         </FileTab>
         <View style={styles.actions}>{headerActions}</View>
-      </View>
+      </Header>
       <View style={[styles.fill, { backgroundColor: colors.surface }]}>{children}</View>
     </SafeAreaView>
   );
@@ -43,7 +44,6 @@ export function TabScreen({ title, headerActions, children }: TabScreenProps): R
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
-    flexDirection: 'row',
     justifyContent: 'space-between',
     paddingTop: spacing.md,
     paddingRight: spacing.xs,

@@ -2,13 +2,11 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getColumnCount, spacing } from './theme';
-
-/** From this font scale a tile's label needs the full width of a phone. */
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
+import { useIsLargeText } from './useIsLargeText';
 
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = getColumnCount(width, fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2);
+  const { width } = useWindowDimensions();
+  const columnCount = getColumnCount(width, useIsLargeText() ? 1 : 2);
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (

@@ -9,8 +9,13 @@ import {
 
 import { formatCount, formatFileSize } from './format';
 
+export interface Message {
+  title: string;
+  message: string;
+}
+
 /** For each error code: what happened (`title`) and what to do next (`message`). */
-export const errorMessages: Record<ErrorCode, { title: string; message: string }> = {
+export const errorMessages: Record<ErrorCode, Message> = {
   corrupt_file: {
     title: "This file couldn't be opened",
     message: 'It may be damaged or incomplete. Ask for a new copy and try again.',
@@ -120,7 +125,8 @@ export const errorMessages: Record<ErrorCode, { title: string; message: string }
   },
   unsupported: {
     title: "This file couldn't be converted",
-    message: 'It is empty, damaged, or not a Word or Excel file. Save it again and retry.',
+    message:
+      'It is empty, damaged, or in an unsupported format. Save it as DOCX or XLSX and retry.',
   },
   conversion_failed: {
     title: 'The conversion failed',

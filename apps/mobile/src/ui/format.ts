@@ -16,13 +16,12 @@ export function formatCount(count: number, noun: string): string {
   return `${numberFormat.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Rounds up, so that a file over a limit such as 2 MB never appears to be within it. */
 export function formatFileSize(sizeBytes: number): string {
-  if (sizeBytes >= BYTES_PER_GIGABYTE) {
-    return `${numberFormat.format(sizeBytes / BYTES_PER_GIGABYTE)} GB`;
-  }
-  if (sizeBytes >= BYTES_PER_MEGABYTE) {
-    return `${numberFormat.format(sizeBytes / BYTES_PER_MEGABYTE)} MB`;
-  }
+  const formatTenths = (unitBytes: number): string =>
+    numberFormat.format(Math.ceil((10 * sizeBytes) / unitBytes) / 10);
+  if (sizeBytes >= BYTES_PER_GIGABYTE) return `${formatTenths(BYTES_PER_GIGABYTE)} GB`;
+  if (sizeBytes >= BYTES_PER_MEGABYTE) return `${formatTenths(BYTES_PER_MEGABYTE)} MB`;
   return `${numberFormat.format(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE))} KB`;
 }
 

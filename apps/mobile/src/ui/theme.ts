@@ -49,8 +49,10 @@ export const EDGE_WIDTH = 3;
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_FORM_WIDTH = 640;
 
-/** Bars have a fixed number of items per row, so their text grows less than content text. */
-export const MAX_BAR_FONT_SCALE = 1.3;
+/** Text in a fixed bar stops growing here, so that the content keeps some of the screen. */
+export const MAX_BAR_FONT_SCALE = 2;
+/** A header's title starts large and shares one line with its buttons. */
+export const MAX_TITLE_FONT_SCALE = 1.3;
 
 export const TITLE_FONT_FAMILY = 'ZillaSlab_600SemiBold';
 

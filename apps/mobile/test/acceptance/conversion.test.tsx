@@ -89,7 +89,7 @@ test('declining the notice uploads nothing and deletes the picked copy', async (
   expect(standIn.requests).toEqual([]);
 });
 
-test('Back from the Viewer returns to Create, where the next conversion needs no notice', async () => {
+test('a second conversion needs no notice', async () => {
   const app = await convertLetter();
   await findFirstPage();
 

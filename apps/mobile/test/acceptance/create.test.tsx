@@ -198,3 +198,12 @@ test('Import PDF refuses a file that is no PDF and keeps nothing', async () => {
   expect(await screen.findByText("This file couldn't be opened")).toBeOnTheScreen();
   await waitFor(() => expect(app.listStoredFiles()).toEqual([DATABASE_PATH]));
 });
+
+test('the empty library opens the camera', async () => {
+  app.device.queueCameraPhoto(photos.red);
+  await pressTab('Files');
+
+  await pressButton('Scan with camera');
+
+  expect(getPageColors(await createPdf(1))).toEqual(['red']);
+});

@@ -111,5 +111,5 @@ test('the user is told of an edit that a power loss undid', async () => {
 
   await app.restart();
 
-  expect(await screen.findByText(/previous version of "Lease"/)).toBeVisible();
+  expect(await screen.findByText(/previous version of “Lease”/)).toBeVisible();
 });

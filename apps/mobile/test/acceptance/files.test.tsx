@@ -1,23 +1,19 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
-import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { getPageCount } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { commitChanges } from '../../src/library/commitChanges';
 import { DATABASE_PATH } from '../../src/library/paths';
 import { putRow } from '../../src/library/rowChanges';
 import { formatDate } from '../../src/ui/format';
 import { addTestAnnotation } from '../library/addTestAnnotation';
-import { drawSignature } from '../sign/signActions';
 import { pressButton } from '../support/actions';
-import { enterPassword } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
-import { openDocument } from '../viewer/viewerActions';
 
 const sourcePath = getFixturePath('linked-form-a.pdf');
 const ROW_LABEL = /, 3 pages, /;
@@ -44,6 +40,15 @@ function expectListedNames(expectedNames: string[]) {
 
 function findRow(name: string) {
   return screen.findByLabelText(new RegExp(`^${name}${ROW_LABEL.source}`));
+}
+
+function waitForThumbnails(count: number) {
+  return waitFor(() => expect(screen.UNSAFE_getAllByType(Image)).toHaveLength(count));
+}
+
+/** Each render of a row resolves the URI of its thumbnail. */
+function spyOnRowRenders({ platform }) {
+  return jest.spyOn(platform.fileSystem, 'getUri');
 }
 
 async function chooseFromMenu(name: string, actionLabel: string) {
@@ -117,16 +122,44 @@ describe('the list', () => {
     await expectListedNames(['Lease']);
   });
 
-  test('renders only the changed row again', async () => {
+  test.each([
+    ['renamed', () => renameDocument('Lease', 'Tenancy'), ['Tenancy', 'Contract', 'Bill']],
+    ['added', () => chooseFromMenu('Bill', 'Duplicate'), ['Bill (2)', 'Lease', 'Contract', 'Bill']],
+  ])('renders only the %s row', async (_changeName, changeList, expectedNames) => {
     const app = await renderWithDocuments('Bill', 'Contract', 'Lease');
-    await expectListedNames(['Lease', 'Contract', 'Bill']);
-    const getUri = jest.spyOn(app.platform.fileSystem, 'getUri');
+    await waitForThumbnails(3);
+    const rowRenders = spyOnRowRenders(app);
 
-    await renameDocument('Lease', 'Tenancy');
+    await changeList();
 
-    await expectListedNames(['Tenancy', 'Contract', 'Bill']);
-    // Each render of a row resolves the URI of its thumbnail.
-    expect(getUri).toHaveBeenCalledTimes(1);
+    await expectListedNames(expectedNames);
+    await waitForThumbnails(expectedNames.length);
+    expect(rowRenders).toHaveBeenCalledTimes(1);
+  });
+
+  test('renders only the selected row', async () => {
+    const app = await renderWithDocuments('Bill', 'Contract', 'Lease');
+    await selectDocuments();
+    await waitForThumbnails(3);
+    const rowRenders = spyOnRowRenders(app);
+
+    fireEvent.press(await findRow('Lease'));
+
+    expect(rowRenders).toHaveBeenCalledTimes(1);
+  });
+
+  test('adds the thumbnail of a row that was stored without one', async () => {
+    await renderApp({
+      documents: [{ sourcePath, name: 'Lease' }],
+      seed: ({ library }) => {
+        const [document] = library.store.getRows('documents');
+        return commitChanges(library, () => [
+          putRow('documents', { ...document, thumbnailPath: null }),
+        ]);
+      },
+    });
+
+    await waitFor(() => expect(screen.UNSAFE_getByType(Image).props.source.uri).toMatch(/\.jpg$/));
   });
 
   test('mounts only the first of 5,000 rows, with page count and date', async () => {
@@ -164,6 +197,14 @@ describe('the document menu', () => {
     await pressButton('Duplicate');
 
     await expectListedNames(['Lease (2)', 'Lease']);
+  });
+
+  test('opens Reduce size', async () => {
+    await renderWithDocuments('Lease');
+
+    await chooseFromMenu('Lease', 'Reduce size');
+
+    expect(await screen.findByLabelText('Size limit')).toBeVisible();
   });
 
   test('reports a failed write and keeps the original', async () => {
@@ -204,6 +245,16 @@ describe('the document menu', () => {
 });
 
 describe('a selection', () => {
+  test('replaces the tab bar until it ends', async () => {
+    await renderWithDocuments('Lease');
+    await selectDocuments('Lease');
+    expect(screen.queryAllByRole('tab')).toEqual([]);
+
+    await pressButton('Cancel selection');
+
+    expect(await screen.findAllByRole('tab')).toHaveLength(3);
+  });
+
   test('is shared in one sheet, in the order of selection', async () => {
     const { device } = await renderWithDocuments('Bill', 'Contract', 'Lease');
     await selectDocuments('Bill', 'Lease');
@@ -228,52 +279,5 @@ describe('a selection', () => {
     await screen.findByRole('button', { name: 'Select documents' });
     await pressButton('Clear search');
     await expectListedNames(['Lease']);
-  });
-});
-
-describe('an encrypted PDF', () => {
-  const password = 'abcd1234';
-  const directory = createTemporaryDirectory();
-  const protectedPath = path.join(directory, 'Payslip.pdf');
-  beforeAll(() => encryptWithQpdf(sourcePath, protectedPath, password));
-  afterAll(() => rmSync(directory, { recursive: true }));
-
-  test('is imported and opened with one password prompt', async () => {
-    const { device } = await renderApp();
-    device.queueFiles(protectedPath);
-    await pressButton('Import file');
-
-    await enterPassword(password);
-
-    expect(await screen.findByRole('button', { name: 'Sign' })).toBeVisible();
-  });
-
-  test('opens on a retry after "Incorrect password"', async () => {
-    const { device } = await renderApp({ documents: [{ sourcePath: protectedPath, password }] });
-    await pressButton(/^Payslip, .*, protected$/);
-    await enterPassword('wrong');
-    expect(await screen.findByRole('alert')).toHaveTextContent('Incorrect password');
-
-    await enterPassword(password);
-
-    expect(await screen.findByRole('button', { name: 'Sign' })).toBeVisible();
-    expect(device.hapticEvents).toEqual(['error']);
-  });
-
-  test.each([
-    ['--modify=none', 'The author restricted changes'],
-    ['--modify=form', 'Apply signature permanently?'],
-  ])('with only an owner password and %s asks "%s" first', async (restriction, expectedTitle) => {
-    const restrictedPath = path.join(directory, 'Form.pdf');
-    encryptWithQpdf(sourcePath, restrictedPath, '', [restriction]);
-    await renderApp({ documents: [{ sourcePath: restrictedPath }] });
-    await openDocument('Form');
-    await pressButton('Sign');
-    await drawSignature();
-    await pressButton('Save');
-
-    await pressButton('Apply');
-
-    expect(await screen.findByText(expectedTitle)).toBeVisible();
   });
 });

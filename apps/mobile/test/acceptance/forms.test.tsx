@@ -1,79 +1,28 @@
-import { rmSync } from 'node:fs';
-import path from 'node:path';
-
-import { getCoveredFraction, getRectCenter } from '@paperdesk/geometry';
-import { findChangedRect } from '@paperdesk/test-support/bitmap';
+import { getRectCenter } from '@paperdesk/geometry';
 import { readValuesWithQpdf } from '@paperdesk/test-support/fieldValues';
-import { FIELD_RECTS, FORM_PAGE_SIZE, writeFormFixture } from '@paperdesk/test-support/formFixture';
-import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
-import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
-import { readQpdfJson } from '@paperdesk/test-support/qpdf';
-import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
-import { extractWordBoxes } from '@paperdesk/test-support/wordBoxes';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FIELD_RECTS, FORM_PAGE_SIZE } from '@paperdesk/test-support/formFixture';
+import { extractText } from '@paperdesk/test-support/poppler';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { tapRect } from '../forms/formActions';
-import { applySignatures, drawSignature, saveTestSignature } from '../sign/signActions';
-import { pressButton } from '../support/actions';
+import { findInkRect, openForm, protectedFormPath, tapField, typeName } from '../forms/formFixture';
+import { pressButton, pressControl } from '../support/actions';
 import { enterPassword, shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { getDocumentPath } from '../support/storedDocuments';
 import { typeText } from '../support/typeText';
-import { dragBy, getPageView, getViewportPoint, waitForFrames } from '../viewer/pageViewDriver';
-import { goToPage, openDocument, pressDocument } from '../viewer/viewerActions';
-
-const PASSWORD = 'abcd1234';
-const BLANK_RECT = { x: 480, y: 180, width: 40, height: 40 };
-const directory = createTemporaryDirectory();
-const formPath = path.join(directory, 'form.pdf');
-beforeAll(() => writeFormFixture(formPath));
-afterAll(() => rmSync(directory, { recursive: true }));
-
-async function openForm({ signatureCount = 1 } = {}) {
-  const app = await renderApp({
-    documents: [{ sourcePath: formPath, name: 'Form' }],
-    seed: ({ library }) =>
-      Promise.all(Array.from({ length: signatureCount }, () => saveTestSignature(library))),
-  });
-  await openDocument('Form');
-  await screen.findByText('This form has 9 fields');
-  return app;
-}
+import { PASSWORD } from '../tools/toolActions';
+import { getViewportPoint, resizePageView } from '../viewer/pageViewDriver';
+import { pressDocument } from '../viewer/viewerActions';
 
 async function unlockForm() {
   await pressDocument('Form');
   await enterPassword(PASSWORD);
 }
 
-function tapField(key) {
-  return tapRect(0, FIELD_RECTS[key], FORM_PAGE_SIZE);
-}
-
-async function typeName(text = 'Lovelace') {
-  await pressButton('Fill in');
-  await typeText('Full name', text);
-}
-
 async function moveToField(buttonName, fieldNumber) {
   await pressButton(buttonName);
   await screen.findByText(`Field ${fieldNumber} of 9`);
-}
-
-async function pressOption(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function applyStamps() {
-  await pressButton('Apply');
-  await screen.findByText('Apply permanently?');
-  await pressButton('Apply');
-}
-
-function findInkRect(pdfPath, pageIndex = 0) {
-  return findChangedRect(
-    ...[formPath, pdfPath].map((file) => renderWithPoppler(file, { pageIndex })),
-  );
 }
 
 describe('filling', () => {
@@ -87,14 +36,14 @@ describe('filling', () => {
     await moveToField('Next field', 3);
     await typeText('Notes', 'one\ntwo');
     await moveToField('Next field', 4);
-    await pressOption('checkbox', 'Check this box');
+    await pressControl('checkbox', 'Check this box');
     await moveToField('Next field', 5);
-    await pressOption('radio', 'Yearly');
+    await pressControl('radio', 'Yearly');
     await moveToField('Next field', 6);
-    await pressOption('radio', 'Germany');
+    await pressControl('radio', 'Germany');
     await moveToField('Next field', 7);
-    await pressOption('checkbox', 'Garden');
-    await pressOption('checkbox', 'Parking');
+    await pressControl('checkbox', 'Garden');
+    await pressControl('checkbox', 'Parking');
     await moveToField('Next field', 8);
     await pressButton('Today');
     await pressButton('Done');
@@ -138,14 +87,14 @@ describe('filling', () => {
     { text: '12345', expected: /takes up to 4 characters/ },
     { text: '1😀', expected: /😀 can't be written/ },
   ])('$text is reported while typing and keeps the focus', async ({ text, expected }) => {
-    await openForm();
+    const app = await openForm();
     await tapField('code');
 
     await typeText('Code', text);
 
     await screen.findByText(expected);
     await pressButton('Next field');
-    await waitForFrames();
+    await app.waitUntilIdle();
     expect(screen.getByLabelText('Code')).toHaveDisplayValue(text);
   });
 
@@ -154,7 +103,7 @@ describe('filling', () => {
     await tapField('date');
     await screen.findByText('Field 8 of 9');
 
-    fireEvent(getPageView(), 'layout', { nativeEvent: { layout: { width: 390, height: 180 } } });
+    await resizePageView({ width: 390, height: 180 });
 
     await waitFor(() => {
       const [, y] = getViewportPoint(0, getRectCenter(FIELD_RECTS.date), FORM_PAGE_SIZE);
@@ -201,7 +150,7 @@ describe('unsaved values', () => {
   test('survive process termination', async () => {
     const app = await openForm();
     await typeName();
-    await waitForFrames();
+    await app.waitUntilIdle();
 
     await app.restart();
 
@@ -236,9 +185,9 @@ describe('unsaved values', () => {
   });
 
   test('of a protected document are written before Back locks it', async () => {
-    const sourcePath = path.join(directory, 'protected.pdf');
-    encryptWithQpdf(formPath, sourcePath, PASSWORD);
-    const app = await renderApp({ documents: [{ sourcePath, name: 'Form', password: PASSWORD }] });
+    const app = await renderApp({
+      documents: [{ sourcePath: protectedFormPath, name: 'Form', password: PASSWORD }],
+    });
     await unlockForm();
     await typeName();
 
@@ -247,102 +196,5 @@ describe('unsaved values', () => {
     await screen.findByText('Form saved');
     await unlockForm();
     expect(extractText(await shareDocument(app), { password: PASSWORD })).toContain('Lovelace');
-  });
-});
-
-describe('signing', () => {
-  test.each([
-    { signatureCount: 0, choose: () => drawSignature().then(() => pressButton('Save')) },
-    { signatureCount: 1, choose: () => {} },
-    {
-      signatureCount: 2,
-      choose: () =>
-        screen.findByText(/^Choose the signature/).then(() => pressButton('Place signature 2')),
-    },
-  ])(
-    'with $signatureCount saved, a tap puts the signature in its field',
-    async ({ signatureCount, choose }) => {
-      const app = await openForm({ signatureCount });
-
-      await tapField('signature');
-      await choose();
-      await applySignatures();
-
-      expect(getCoveredFraction(findInkRect(await shareDocument(app)), FIELD_RECTS.signature)).toBe(
-        1,
-      );
-    },
-  );
-
-  test('values, a signature and a stamp on another page become one read-only version', async () => {
-    const app = await openForm();
-    await typeName();
-    await tapField('signature');
-    await screen.findByLabelText('Placed signature');
-    await goToPage(2);
-    await pressButton('Add text');
-    await typeText('Your text', 'Read and approved');
-    await pressButton('Place text');
-    await screen.findByLabelText('Placed text');
-
-    await pressButton('Apply');
-    await pressOption('checkbox', 'Make the fields read-only');
-    await pressButton('Apply');
-
-    const sharedPath = await shareDocument(app);
-    expect(extractText(sharedPath)).toMatch(/Lovelace.*\fRead and approved/s);
-    expect(
-      readQpdfJson(sharedPath, 'acroform').fields.filter(({ fieldflags }) => fieldflags % 2 === 0),
-    ).toEqual([]);
-    expect(app.listStoredFiles().filter((file) => file.startsWith('versions/'))).toHaveLength(1);
-  });
-
-  test('a date goes where the page is tapped and scales with its handle', async () => {
-    const app = await openForm();
-    await pressButton('Sign');
-    await pressButton('Add date');
-    await screen.findByLabelText('Placed date');
-
-    await tapRect(0, BLANK_RECT, FORM_PAGE_SIZE);
-    await dragBy(screen.getByTestId('resize-handle'), [36, 10]);
-    await applyStamps();
-
-    const expectedText = new Date().toLocaleDateString('en-GB');
-    const { rect } = extractWordBoxes(await shareDocument(app)).find(
-      ({ text }) => text === expectedText,
-    );
-    expect(rect).toMatchObject({
-      x: expect.closeTo(471, -1),
-      y: expect.closeTo(192, -1),
-      width: expect.closeTo(118, -1),
-    });
-  });
-
-  test.each(['check mark', 'cross'])('each tap on the page adds a %s', async (noun) => {
-    const app = await openForm();
-    await pressButton('Sign');
-    await pressButton(`Add ${noun}`);
-
-    await tapRect(0, BLANK_RECT, FORM_PAGE_SIZE);
-    await tapRect(0, { ...BLANK_RECT, y: 280 }, FORM_PAGE_SIZE);
-    await applyStamps();
-
-    const inkRect = findInkRect(await shareDocument(app));
-    expect(getRectCenter(inkRect)).toEqual([500, 250]);
-    expect(inkRect.height).toBe(110);
-  });
-
-  test('placed marks survive process termination', async () => {
-    const app = await openForm();
-    await tapField('signature');
-    await screen.findByLabelText('Placed signature');
-    await pressButton('Add cross');
-    await waitForFrames();
-
-    await app.restart();
-
-    await openDocument('Form');
-    await pressButton('Continue');
-    await waitFor(() => expect(screen.getAllByLabelText(/^Placed /)).toHaveLength(2));
   });
 });

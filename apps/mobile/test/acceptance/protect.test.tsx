@@ -82,6 +82,24 @@ describe('Protect', () => {
     expect(extractText(getDocumentPath(app), { password: PASSWORD })).toContain('Approved');
   });
 
+  test('the password field has the focus', async () => {
+    await renderWithLease();
+
+    await openToolWithLease('Protect');
+
+    expect(await screen.findByLabelText('Password')).toHaveProp('autoFocus', true);
+  });
+
+  test('the message of success shares the protected document', async () => {
+    const app = await renderWithLease();
+    await openToolWithLease('Protect');
+    await submitNewPassword();
+
+    const sharedPath = await shareDocument(app);
+
+    expect(() => extractText(sharedPath)).toThrow(/Incorrect password/);
+  });
+
   test('a protected copy is shared while the original stays readable', async () => {
     const app = await renderWithLease();
     await openToolWithLease('Protect');

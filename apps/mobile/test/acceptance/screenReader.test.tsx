@@ -2,21 +2,23 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { getPixel } from '@paperdesk/test-support/bitmap';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { writeFormFixture } from '@paperdesk/test-support/formFixture';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getPageCount } from '@paperdesk/test-support/qpdf';
 import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { createSolidImage, getColorName } from '@paperdesk/test-support/testImages';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { startStandInServer } from '../conversion/standInServer';
-import { writeReportPdf } from '../reading/reportPdf';
-import { pressButton, pressTab } from '../support/actions';
+import { getCellCenter, writeReportPdf } from '../reading/reportPdf';
+import { pressButton, pressControl, pressTab } from '../support/actions';
 import { shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
+import { pressMenuItem } from '../viewer/viewerActions';
 
 const PASSWORD = 'abcd1234';
 const ACCOUNT_NUMBER = '4417 2290 8851';
@@ -49,8 +51,7 @@ async function fillField(label: string, text: string) {
 }
 
 async function redactText(text: string) {
-  await pressButton('More actions');
-  await pressButton('Redact');
+  await pressMenuItem('Redact');
   await screen.findByRole('button', { name: 'Save redacted copy' });
   await pressButton('Find');
   await typeText('Name, number or phrase', text);
@@ -83,10 +84,6 @@ async function writeReceipt(color: (typeof RECEIPT_COLORS)[number]) {
   return outputPath;
 }
 
-async function pressCheckbox(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
 test('a screen reader fills, redacts, protects and shares a received form', async () => {
   const formPath = path.join(directory, 'Tax form.pdf');
   await writeFormFixture(formPath);
@@ -114,13 +111,12 @@ test('a screen reader converts two files, merges them with receipts and deletes 
   app.device.queuePhotos(...(await Promise.all(RECEIPT_COLORS.map(writeReceipt))));
 
   await convertOfficeFiles(app);
-  await pressButton('More actions');
-  await pressButton('Merge');
-  await pressCheckbox(/^Invoice/);
+  await pressMenuItem('Merge');
+  await pressControl('checkbox', /^Invoice/);
   await pressButton('Add 1 file');
   await pressButton('Merge');
   await pressButton('Pages');
-  await pressCheckbox('Page 2');
+  await pressControl('checkbox', 'Page 2');
   await pressButton('Delete');
   await pressButton('Add');
   await pressButton('From photos');
@@ -134,11 +130,37 @@ test('a screen reader converts two files, merges them with receipts and deletes 
   ).toEqual(RECEIPT_COLORS);
 });
 
-test("a screen reader reads a page's text and continues on the next page", async () => {
+async function openReport() {
   const reportPath = path.join(directory, 'Report.pdf');
   writeReportPdf(reportPath);
-  const { device } = await renderApp();
-  await device.deliverFiles(reportPath);
+  const app = await renderApp();
+  await app.device.deliverFiles(reportPath);
+  return app;
+}
+
+test('a screen reader finds a clause, highlights it with a note and extracts its chapter', async () => {
+  const app = await openReport();
+
+  await pressButton('Find');
+  await typeText('Find in document', 'Clause 3');
+  await pressButton('Add note');
+  await typeText('Your note', 'Ask the agent');
+  await pressButton('Save note');
+  await pressMenuItem('Contents');
+  await pressButton('Extract chapter');
+  await pressButton('Open');
+
+  await screen.findByRole('heading', { name: 'Report (page 3)' });
+  expect(await screen.findByRole('button', { name: 'Note: Ask the agent' })).toBeOnTheScreen();
+  const [red, , blue] = getPixel(
+    renderWithPoppler(await shareDocument(app)),
+    ...getCellCenter(6, 0),
+  );
+  expect(red - blue).toBeGreaterThan(50);
+});
+
+test("a screen reader reads a page's text and continues on the next page", async () => {
+  await openReport();
   await screen.findByLabelText(/^The deposit is due before/);
 
   await activatePageElement('Go to page 2');

@@ -5,10 +5,10 @@ import Slider from '@react-native-community/slider';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatFileSize } from '../../src/ui/format';
-import { pressButton } from '../support/actions';
+import { pressButton, pressControl } from '../support/actions';
 import { findFilesContaining } from '../support/findFilesContaining';
 import { renderApp } from '../support/renderApp';
-import { pressControl, renderWithLease } from '../tools/toolActions';
+import { renderWithLease } from '../tools/toolActions';
 
 describe('Settings', () => {
   test('changed settings are kept after a restart', async () => {

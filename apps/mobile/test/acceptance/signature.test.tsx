@@ -20,7 +20,7 @@ import {
 import { pressButton } from '../support/actions';
 import { shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
-import { dragBy, getPageView, getViewportPoint, pinchBy } from '../viewer/pageViewDriver';
+import { dragBy, getViewportPoint, pinchBy, resizePageView } from '../viewer/pageViewDriver';
 import { goToPage, openDocument } from '../viewer/viewerActions';
 
 const FORM_PATH = getFixturePath('linked-form-a.pdf');
@@ -147,6 +147,16 @@ describe('Signature Pad', () => {
     expect(await screen.findByText('Draw your signature first.')).toBeOnTheScreen();
   });
 
+  test('Undo removes only the last stroke', async () => {
+    await startSigning();
+    await drawSignature();
+
+    await pressButton('Undo last stroke');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/needs at least 2 strokes/)).toBeOnTheScreen();
+  });
+
   test('a blue signature is stored as a cropped PNG', async () => {
     const app = await startSigning();
     await drawSignature();
@@ -236,7 +246,7 @@ describe('a placed signature', () => {
     await placeSavedSignature();
     const layout = { width: 844, height: 200 };
 
-    fireEvent(getPageView(), 'layout', { nativeEvent: { layout } });
+    await resizePageView(layout);
 
     const { y, height } = await getPlacementRect();
     expect(y).toBeGreaterThan(0);

@@ -4,7 +4,7 @@ import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support/actions';
+import { pressButton, pressControl } from '../support/actions';
 import { enterPassword, shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
@@ -12,7 +12,6 @@ import {
   openTool,
   openToolWithLease,
   PASSWORD,
-  pressControl,
   renderWithLease,
   renderWithProtectedLease,
   sourcePath,
@@ -105,9 +104,19 @@ describe('file chooser', () => {
     app.device.queueFiles(sourcePath);
     await openTool('PDF to images');
 
-    await pressButton('Import PDF');
+    await pressButton('Import file');
 
     expect(await screen.findByText('3 images of 1224 × 1584 pixels.')).toBeOnTheScreen();
+  });
+
+  test('an imported photo opens in the tool as a PDF', async () => {
+    const app = await renderApp();
+    app.device.queueFiles(getFixturePath('orientation-zero.jpg'));
+    await openTool('Reduce size');
+
+    await pressButton('Import file');
+
+    expect(await screen.findByRole('button', { name: 'Reduce' })).toBeEnabled();
   });
 
   test('Remove password does not list an unprotected document', async () => {

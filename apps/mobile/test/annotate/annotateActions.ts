@@ -8,13 +8,8 @@ import { createElement, Fragment } from 'react';
 import { PageCanvas } from '../../src/features/viewer/PageCanvas';
 import { pressButton } from '../support/actions';
 import { typeText } from '../support/typeText';
-import {
-  dragTool,
-  getPageView,
-  getViewportPoint,
-  tapViewport,
-  waitForFrames,
-} from '../viewer/pageViewDriver';
+import { waitForFrames } from '../support/waitForFrames';
+import { dragTool, getPageView, getViewportPoint, tapViewport } from '../viewer/pageViewDriver';
 import { renderNodes } from './renderNodes';
 
 const PAGE_WIDTH_POINTS = 612;

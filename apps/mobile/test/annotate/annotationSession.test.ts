@@ -11,6 +11,7 @@ import {
 } from '../../src/library/annotations/annotationDraft';
 import { createAnnotationSession } from '../../src/library/annotations/annotationSession';
 import { fitText } from '../../src/library/annotations/fitText';
+import { saveAnnotations } from '../../src/library/annotations/saveAnnotations';
 import { createAnnotationRow, getDocument } from '../../src/library/documents';
 import { saveDraft } from '../../src/library/drafts';
 import { unlockDocument } from '../../src/library/locking';
@@ -156,6 +157,35 @@ describe('the draft', () => {
     await saveDraft(context.library, getAnnotationDraftKey(document.id), changes);
 
     expect(readAnnotationDraft(context.library, document.id)).toBeUndefined();
+  });
+
+  test('is left by a save with keepsDraft', async () => {
+    const document = await context.addDocument();
+    startSession(document).putAnnotation(createRow(document, 'Unsaved'));
+    await waitForDraft('Unsaved');
+    const changes = { changedRows: [createRow(document, 'Saved')], deletedIds: [] };
+
+    await saveAnnotations(context.library, document.id, changes, { keepsDraft: true });
+
+    expect(startSession(document).getState().annotations).toMatchObject([
+      { text: 'Saved' },
+      { text: 'Unsaved' },
+    ]);
+  });
+
+  test.each([
+    ['edit', (row) => ({ changedRows: [{ ...row, text: 'Older' }], deletedIds: [] })],
+    ['deletion', (row) => ({ changedRows: [], deletedIds: [row.id] })],
+  ])('loses its %s of a row that is saved later', async (_name, getDraft) => {
+    const document = await context.addDocument();
+    const row = createRow(document, 'Original');
+    await saveAnnotations(context.library, document.id, { changedRows: [row], deletedIds: [] });
+    await saveDraft(context.library, getAnnotationDraftKey(document.id), getDraft(row));
+    const changes = { changedRows: [{ ...row, text: 'Newer' }], deletedIds: [] };
+
+    await saveAnnotations(context.library, document.id, changes, { keepsDraft: true });
+
+    expect(startSession(document).getState().annotations).toMatchObject([{ text: 'Newer' }]);
   });
 
   test('is deleted by discard, also while a write is pending', async () => {

@@ -17,6 +17,7 @@ const REVIEWED_USES = [
   '@cantoo/pdf-lib: getName()',
   'base64.ts: toBase64()',
   'buffer: SharedArrayBuffer',
+  'decodeImage.ts: ImageDecoder',
   'fflate: Error.captureStackTrace',
   'restructure: toArray()',
   'svgpath: toArray()',

@@ -74,6 +74,13 @@ function createHandlers(rootDirectory: string, appendOutput) {
         supportsIncrementalUpdate: true,
       };
     },
+    verifyDocuments: ({ inputFiles }) => ({
+      documents: inputFiles.map(openPdf).map(({ pages, password }) => ({
+        pageCount: pages.length,
+        needsPassword: password !== undefined,
+        firstPage: PAGE_GEOMETRY,
+      })),
+    }),
     renderPage: ({ inputFile }) => ({
       imageBase64: btoa(openPdf(inputFile).pages[0]),
       width: 1,

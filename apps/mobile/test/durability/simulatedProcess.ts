@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { FakeDevice } from '@paperdesk/node-host/fakeDevice';
 import { createNodeArchiver } from '@paperdesk/node-host/nodeArchiver';
 import { openNodeDatabase } from '@paperdesk/node-host/nodeDatabase';
 import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
@@ -10,7 +11,6 @@ import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
 import { createEngineClient } from '../../src/engine/engineClient';
 import type { Library } from '../../src/library/library';
 import { openLibrary } from '../../src/library/openLibrary';
-import { FakeDevice } from '../support/fakeDevice';
 import { FaultInjector } from './faultInjector';
 import { createSimulatedTransport, serializePdf } from './simulatedEnginePage';
 

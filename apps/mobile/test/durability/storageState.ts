@@ -13,7 +13,8 @@ import { TABLE_NAMES } from '../../src/library/schema';
 import type { SimulatedProcess } from './simulatedProcess';
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-const TIMESTAMP = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+/** An ISO timestamp, or the date and minute in a scan's default name. */
+const TIMESTAMP = /\d{4}-\d\d-\d\d(T[\d:.]+Z| \d{4})/g;
 /** A job records the progress of a conversion, so it has intermediate states by design. */
 const COMPARED_TABLE_NAMES = TABLE_NAMES.filter((name) => name !== 'conversionJobs');
 

@@ -55,11 +55,14 @@ function createFakePage() {
     reportProgress: (name) =>
       page.respondTo(name, { type: 'progress', progress: { completedCount: 1, totalCount: 2 } }),
     /** Returns the app's acknowledgement. */
-    async writeOutput(name, path, text, ranges = [{ offset: 0, length: text.length }]) {
+    async requestOperation(name, operation) {
       const operationId = nextOperationId++;
-      const operation = { name: 'appendOutput', path, batch: { inlineBase64: btoa(text), ranges } };
       await page.respondTo(name, { type: 'fileOperation', operationId, operation });
       return waitFor(() => page.messages.find((message) => message.operationId === operationId));
+    },
+    writeOutput(name, path, text, ranges = [{ offset: 0, length: text.length }]) {
+      const batch = { inlineBase64: btoa(text), ranges };
+      return page.requestOperation(name, { name: 'appendOutput', path, batch });
     },
   };
   return page;

@@ -1,5 +1,8 @@
+import { truncateSync } from 'node:fs';
+
+import { MAX_PDF_BYTES } from '@paperdesk/contracts';
 import { listFiles } from '@paperdesk/test-support/temporaryDirectory';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createClientWithFakePage } from './fakeEnginePage';
 
@@ -111,4 +114,44 @@ test('partial output from an earlier run of the app is deleted', async () => {
   await outcome;
 
   expect(await readFiles()).toEqual({});
+});
+
+describe('a prepared copy', () => {
+  const PREPARE_COPY = { name: 'prepareCopy', path: 'input' };
+
+  test.each([
+    ['the whole input', [{ path: 'input', offset: 0, length: 8 }], 'original+'],
+    ['part of the input', [{ path: 'input', offset: 0, length: 4 }], 'orig+'],
+    ['another file', [{ path: 'other', offset: 0, length: 8 }], 'replaced+'],
+    ['no file', [], '+'],
+  ])('does not alter an output that starts with %s', async (_start, ranges, expectedText) => {
+    const inputFiles = { input: 'original', other: 'replaced' };
+    const { page, outcome, readFiles } = await startRequest(inputFiles);
+    await page.requestOperation('a', PREPARE_COPY);
+
+    await page.writeOutput('a', 'out', '+', [...ranges, { offset: 0, length: 1 }]);
+    await page.respondTo('a');
+    await outcome;
+
+    expect(await readFiles()).toEqual({ ...inputFiles, out: expectedText });
+  });
+
+  test('is deleted if the request fails', async () => {
+    const { page, outcome, readFiles } = await startRequest({ input: 'original' });
+    await page.requestOperation('a', PREPARE_COPY);
+
+    await page.respondTo('a', { type: 'error', error: { code: 'corrupt_file', message: '' } });
+    await outcome;
+
+    expect(await readFiles()).toEqual({ input: 'original' });
+  });
+
+  test('is not made of a file past the size limit', async () => {
+    const { page, rootDirectory } = await startRequest({ input: '' });
+    truncateSync(`${rootDirectory}/input`, MAX_PDF_BYTES + 1);
+
+    await page.requestOperation('a', PREPARE_COPY);
+
+    expect(listFiles(rootDirectory)).toEqual(['input']);
+  });
 });

@@ -1,7 +1,8 @@
 import type { Rect } from '@paperdesk/contracts';
 import { getRectCenter } from '@paperdesk/geometry';
 
-import { getViewportPoint, tapViewport, waitForFrames } from '../viewer/pageViewDriver';
+import { waitForFrames } from '../support/waitForFrames';
+import { getViewportPoint, tapViewport } from '../viewer/pageViewDriver';
 
 /** Taps the center of `rect`, which is in display points. */
 export async function tapRect(pageIndex: number, rect: Rect, pageWidthPoints: number) {

@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { getDocument } from '../../src/library/documents';
 import { duplicateDocument } from '../../src/library/duplicateDocument';
 import { saveDocumentToDevice, shareDocuments } from '../../src/library/exportDocuments';
+import { withFlattenedCopy } from '../../src/library/flattenedCopy';
 import { saveFormValues } from '../../src/library/forms/saveForm';
 import { setUnsavedValues } from '../../src/library/forms/unsavedValues';
 import { printDocument } from '../../src/library/printDocument';
@@ -32,6 +33,16 @@ test.each([
   await exportDocument(context.library, id);
 
   expect(extractText(context.device[listName][0].absolutePath)).toContain('Lovelace');
+});
+
+test('a flattened copy includes unsaved values', async () => {
+  const id = await addFilledDocument();
+
+  const text = await withFlattenedCopy(context.library, id, async ({ path }) =>
+    extractText(context.resolvePath(path)),
+  );
+
+  expect(text).toContain('Lovelace');
 });
 
 test('a duplicate includes unsaved values', async () => {

@@ -2,7 +2,8 @@ import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 
-import { AppError, MAX_PDF_BYTES } from '@paperdesk/contracts';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { AppError, BYTES_PER_MEGABYTE, MAX_PDF_BYTES } from '@paperdesk/contracts';
 import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { describe, expect, test, vi } from 'vitest';
@@ -112,19 +113,43 @@ describe('createDocuments', () => {
   const PART = { name: 'Part', source: 'split' } as const;
   const writePdf = (outputPath: string) => cp(DEFAULT_PDF_PATH, context.resolvePath(outputPath));
 
+  const writePdfs = (outputs) => Promise.all(outputs.map(({ outputPath }) => writePdf(outputPath)));
+
   test('adds several documents in order', async () => {
-    const documents = await createDocuments(context.library, [PART, PART], (outputs) =>
-      Promise.all(outputs.map(({ outputPath }) => writePdf(outputPath))),
-    );
+    const documents = await createDocuments(context.library, [PART, PART], writePdfs);
 
     expect(documents.map(({ name }) => name)).toEqual(['Part', 'Part (2)']);
   });
 
-  test('adds none if the last file is damaged', async () => {
-    const result = createDocuments(context.library, [PART, PART], async ([first, second]) => {
-      await writePdf(first.outputPath);
-      writeFileSync(context.resolvePath(second.outputPath), 'damaged');
-    });
+  test('writes thumbnails only for the first ten documents', async () => {
+    const documents = await createDocuments(context.library, Array(11).fill(PART), writePdfs);
+
+    expect(documents.findIndex(({ thumbnailPath }) => thumbnailPath === null)).toBe(10);
+  });
+
+  test('reads each large file once, for its verification and its thumbnail', async () => {
+    const document = await PDFDocument.load(pdfBytes);
+    document.context.register(document.context.stream(new Uint8Array(20 * BYTES_PER_MEGABYTE)));
+    const largePath = path.join(context.testDirectory, 'large.pdf');
+    writeFileSync(largePath, await document.save());
+    const getUri = vi.spyOn(context.engineFileSystem, 'getUri');
+
+    const documents = await createDocuments(context.library, [PART, PART], (outputs) =>
+      Promise.all(outputs.map(({ outputPath }) => cp(largePath, context.resolvePath(outputPath)))),
+    );
+
+    expect(getUri.mock.calls.flat()).toEqual(documents.map(({ filePath }) => filePath));
+  });
+
+  test.each([2, 40])('adds none if the last of %i files is damaged', async (fileCount) => {
+    const result = createDocuments(
+      context.library,
+      Array(fileCount).fill(PART),
+      async (outputs) => {
+        await writePdfs(outputs);
+        writeFileSync(context.resolvePath(outputs.at(-1).outputPath), 'damaged');
+      },
+    );
 
     await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
     expect(context.getState()).toMatchObject(EMPTY_STATE);

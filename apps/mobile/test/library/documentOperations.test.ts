@@ -1,14 +1,13 @@
 import { rmSync } from 'node:fs';
 
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
-import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { getPageCount } from '@paperdesk/test-support/qpdf';
 import { describe, expect, test, vi } from 'vitest';
 
 import { commitChanges } from '../../src/library/commitChanges';
 import { deleteDocuments } from '../../src/library/deleteDocuments';
-import { getDocument, getInputFile } from '../../src/library/documents';
+import { getInputFile } from '../../src/library/documents';
 import { saveDraft } from '../../src/library/drafts';
 import { duplicateDocument } from '../../src/library/duplicateDocument';
 import { saveDocumentToDevice, shareDocuments } from '../../src/library/exportDocuments';
@@ -16,7 +15,6 @@ import { withFlattenedCopy } from '../../src/library/flattenedCopy';
 import { lockDocument, unlockDocument } from '../../src/library/locking';
 import { renameDocument } from '../../src/library/renameDocument';
 import { putRow } from '../../src/library/rowChanges';
-import { refreshThumbnail } from '../../src/library/thumbnails';
 import { DEFAULT_PDF_PATH, PASSWORD, setUpTestLibrary } from './testLibrary';
 
 const context = setUpTestLibrary();
@@ -170,27 +168,6 @@ describe('exporting', () => {
 
     expect(highlight).toMatchObject(HIGHLIGHT_SIZE);
   });
-});
-
-test('refreshThumbnail replaces the thumbnail with one that has the annotations', async () => {
-  const original = await context.addDocument();
-  const originalImage = await decodeImage(context.resolvePath(original.thumbnailPath));
-  await context.addAnnotation(original.id);
-
-  await refreshThumbnail(context.library, original.id);
-
-  const { thumbnailPath } = getDocument(context.library, original.id);
-  const image = await decodeImage(context.resolvePath(thumbnailPath));
-  expect(findChangedRect(originalImage, image, 30)).not.toBeNull();
-  expect(context.listFiles()).toEqual([original.filePath, thumbnailPath]);
-});
-
-test('refreshThumbnail keeps updatedAt', async () => {
-  const { id, updatedAt } = await context.addDocument();
-
-  await refreshThumbnail(context.library, id);
-
-  expect(getDocument(context.library, id).updatedAt).toBe(updatedAt);
 });
 
 describe('locking', () => {

@@ -21,8 +21,10 @@ test.each([
 });
 
 test.each([
-  ['sign', true, []],
-  ['annotate', true, []],
+  ['fill', true, []],
+  ['sign', true, ['changesSignedContent']],
+  ['annotate', true, ['changesSignedContent']],
+  ['fill', false, ['invalidatesSignature']],
   ['sign', false, ['invalidatesSignature']],
   ['pages', true, ['invalidatesSignature']],
   ['rewrite', true, ['invalidatesSignature']],

@@ -4,6 +4,9 @@ import path from 'node:path';
 
 import type { AnnotationContent } from '@paperdesk/contracts';
 import { startEngine } from '@paperdesk/node-host/engineHost';
+import { FakeDevice } from '@paperdesk/node-host/fakeDevice';
+import { createNodeFileSystem } from '@paperdesk/node-host/nodeFileSystem';
+import { createTestPlatform } from '@paperdesk/node-host/testPlatform';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
 import { listFiles } from '@paperdesk/test-support/temporaryDirectory';
@@ -14,9 +17,7 @@ import { openLibrary } from '../../src/library/openLibrary';
 import { DATABASE_PATH } from '../../src/library/paths';
 import { TABLE_NAMES } from '../../src/library/schema';
 import type { Platform } from '../../src/platform/platform';
-import { FakeDevice } from '../support/fakeDevice';
 import { findFilesContaining } from '../support/findFilesContaining';
-import { createTestPlatform } from '../support/testPlatform';
 import { addTestAnnotation } from './addTestAnnotation';
 import { importTestPdf, type TestPdf } from './importTestPdf';
 
@@ -29,6 +30,7 @@ const isEngineFile = (filePath: string) => filePath.startsWith('engine/');
 class TestLibrary {
   readonly testDirectory = mkdtempSync(path.join(tmpdir(), 'paperdesk-library-'));
   readonly documentDirectory = path.join(this.testDirectory, 'documents');
+  readonly engineFileSystem = createNodeFileSystem(this.documentDirectory);
   engine: Awaited<ReturnType<typeof startEngine>>;
   device: FakeDevice;
   platform: Platform;
@@ -94,7 +96,9 @@ export function setUpTestLibrary() {
   const context = new TestLibrary();
   beforeAll(async () => {
     mkdirSync(context.documentDirectory);
-    context.engine = await startEngine(context.documentDirectory);
+    context.engine = await startEngine(context.documentDirectory, {
+      fileSystem: context.engineFileSystem,
+    });
   });
   beforeEach(async () => {
     context.device = new FakeDevice(path.join(context.testDirectory, 'cache'));

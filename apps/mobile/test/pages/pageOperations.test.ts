@@ -1,3 +1,5 @@
+import { truncateSync } from 'node:fs';
+
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { extractText } from '@paperdesk/test-support/poppler';
 import { describe, expect, test, vi } from 'vitest';
@@ -166,16 +168,15 @@ test('splitDocument creates no file if the last one fails', async () => {
   const { id } = await context.addDocument();
   const stateBefore = context.getState();
   const callEngine = context.engine.call;
-  let inspectionCount = 0;
-  vi.spyOn(context.engine, 'call').mockImplementation(async (method, ...args) => {
-    if (method === 'inspectDocument' && ++inspectionCount === 3) throw new Error('third file');
-    return callEngine(method, ...args);
+  vi.spyOn(context.engine, 'call').mockImplementation(async (method, params, options) => {
+    const result = await callEngine(method, params, options);
+    if (method === 'assemblePages') truncateSync(context.resolvePath(params.outputs[2].path), 60);
+    return result;
   });
 
-  await expect(splitDocument(context.library, id, listSinglePageRanges(3))).rejects.toThrow(
-    'third file',
-  );
+  const result = splitDocument(context.library, id, listSinglePageRanges(3));
 
+  await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
   expect(context.getState()).toEqual(stateBefore);
 });
 

@@ -19,8 +19,8 @@ describe('device adapters', () => {
   const LEASE = { path: 'library/lease', fileName: 'Lease.pdf', mimeType: 'application/pdf' };
   const PHOTO = { name: 'IMG_1.jpg', content: 'photo' };
 
-  /** The characters that java.net.URI accepts in a path (RFC 2396, section 3.3). */
-  const STRICT_FILE_URI = /^file:\/\/([\w.!~*'():@&=+$,;/-]|%[\dA-F]{2})+$/;
+  /** The characters that both java.net.URI and Android's MimeTypeMap accept in a path. */
+  const STRICT_FILE_URI = /^file:\/\/([\w.()/-]|%[\dA-F]{2})+$/;
 
   let driver, fileSystem, fileExporter, inbox;
   const hasExportedCopy = () => new File(phone.receivedFiles[0].uri).exists;
@@ -54,6 +54,16 @@ describe('device adapters', () => {
     expect(phone.flushedContents).toEqual(expectedContents);
   });
 
+  test('importFile reads all of a file that a content provider serves through a pipe', async () => {
+    jest
+      .spyOn(File.prototype, 'copy')
+      .mockImplementationOnce(async (emptyCopy) => emptyCopy.create());
+
+    await fileSystem.importFile(writeNativeFile('content://share/1', 'lease'), 'tmp/a');
+
+    expect(await fileSystem.readText('tmp/a')).toBe('lease');
+  });
+
   test('importFile gives unavailable_file for a file that is not downloaded', async () => {
     await expect(fileSystem.importFile('content://drive/offline', 'tmp/a')).rejects.toMatchObject({
       code: 'unavailable_file',
@@ -73,7 +83,7 @@ describe('device adapters', () => {
     expect(new File(file.uri).exists).toBe(Platform.OS === 'android');
   });
 
-  test.each(['Café [50%] #2.pdf', 'a%20b^{c}`.pdf', '契約書 🖋.pdf'])(
+  test.each(['Café [50%] #2.pdf', 'a%20b^{c}`.pdf', '契約書 🖋.pdf', "Ann's lease!~.pdf"])(
     'shareFiles shares %s at a valid URI',
     async (fileName) => {
       await fileExporter.shareFiles([{ ...LEASE, fileName }]);

@@ -2,13 +2,13 @@ import { cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { startEngine } from '@paperdesk/node-host/engineHost';
+import { createTestPlatform } from '@paperdesk/node-host/testPlatform';
 import { getQpdfWarnings } from '@paperdesk/test-support/qpdf';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { shareDocuments } from '../../src/library/exportDocuments';
 import { openLibrary } from '../../src/library/openLibrary';
 import { setUpTestLibrary } from '../library/testLibrary';
-import { createTestPlatform } from '../support/testPlatform';
 
 const context = setUpTestLibrary();
 

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { FakeDevice } from '@paperdesk/node-host/fakeDevice';
+import { createTestPlatform } from '@paperdesk/node-host/testPlatform';
 import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
-
-import { FakeDevice } from '../support/fakeDevice';
-import { createTestPlatform } from '../support/testPlatform';
 
 const testDirectory = createTemporaryDirectory();
 afterAll(() => rmSync(testDirectory, { recursive: true }));

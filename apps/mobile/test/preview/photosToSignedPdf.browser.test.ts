@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { launchChromium } from '@paperdesk/node-host/chromiumLauncher';
 import { findChangedRect, getMeanDifference } from '@paperdesk/test-support/bitmap';
+import { runCommand } from '@paperdesk/test-support/command';
 import { listCorpusFiles } from '@paperdesk/test-support/corpus';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
@@ -71,7 +72,7 @@ async function signFirstPage(page: Page) {
   const signature = page.getByLabel('Placed signature');
   await signature.hover();
   const signatureRect = await signature.boundingBox();
-  const pageRect = await page.getByTestId('page-image-0').last().boundingBox();
+  const pageRect = await page.getByTestId('page-0').last().boundingBox();
   await pressButton(page, 'Apply');
   await page.getByRole('dialog').getByRole('button', { name: 'Apply' }).click();
   return { signatureRect, pageRect };
@@ -187,7 +188,8 @@ describe('competing gestures', () => {
 
   test('a tap on a link fires while a focused field disables the double tap', async () => {
     await pressButton(page, 'Fill in');
-    // The zoom to the field moves the link out of view.
+    // The zoom to the field, which comes with this bar, moves the link out of view.
+    await page.getByText('Field 1 of').hover();
     await pressButton(page, 'Page 1 of 3');
     await page.getByLabel('Page number').fill('1');
     await pressButton(page, 'Go');
@@ -199,4 +201,26 @@ describe('competing gestures', () => {
     const pageIndicator = page.getByRole('button', { name: /^Page \d of 3$/ });
     await expect.poll(() => pageIndicator.textContent(), POLL_OPTIONS).not.toBe('1 of 3');
   });
+});
+
+test('a list of 300 pages stays virtualized under another screen', async () => {
+  const reportPath = path.join(outputDirectory, 'report.pdf');
+  const pageNumbers = Array(300).fill(1).join();
+  runCommand('qpdf', [
+    '--empty',
+    '--pages',
+    getFixturePath('one-page.pdf'),
+    pageNumbers,
+    '--',
+    reportPath,
+  ]);
+  await page.reload();
+  await page.getByRole('tab', { name: 'Create' }).click();
+  await pickFiles(page, 'Import PDF', [reportPath]);
+  await pressButton(page, 'Pages');
+
+  await pressButton(page, 'Split');
+
+  await page.getByLabel('Page ranges').click();
+  expect(await page.getByRole('checkbox', { includeHidden: true }).count()).toBeLessThan(100);
 });

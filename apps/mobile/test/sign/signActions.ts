@@ -6,13 +6,8 @@ import { renderSignaturePng } from '../../src/features/sign/signatureShape';
 import { saveSignature } from '../../src/library/signatures/savedSignatures';
 import { TOUCH_TARGET_SIZE } from '../../src/ui/theme';
 import { pressButton } from '../support/actions';
-import {
-  dragBy,
-  dragThrough,
-  getDisplayedRect,
-  getViewportPoint,
-  waitForFrames,
-} from '../viewer/pageViewDriver';
+import { waitForFrames } from '../support/waitForFrames';
+import { dragBy, dragThrough, getAnchorRect, getViewportPoint } from '../viewer/pageViewDriver';
 
 export function saveTestSignature(library) {
   const [svgPath, color] = ['M0 0 L0 80 M0 80 L240 80', '#000000'];
@@ -37,9 +32,7 @@ async function findLastPlacement() {
 
 /** Returns the viewport rectangle of the last placed signature. */
 export async function getPlacementRect() {
-  let anchor = await findLastPlacement();
-  while (!anchor.props.jestAnimatedStyle) anchor = anchor.parent;
-  return inflateRect(getDisplayedRect(anchor), -TOUCH_TARGET_SIZE / 2);
+  return inflateRect(getAnchorRect(await findLastPlacement()), -TOUCH_TARGET_SIZE / 2);
 }
 
 /** Drags and resizes the last placed signature until it covers `rect`, in display points. */

@@ -3,18 +3,20 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { assertControlsAccessible } from './accessibility';
 
-function pressControl(control) {
+/** Waits until the control is accessible and enabled, checks the screen's controls, and presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await screen.findByRole(role, { name, disabled: false });
   assertControlsAccessible();
-  fireEvent.press(control);
+  // The screen can be remounted before `findByRole` resolves, and a stale element ignores events.
+  fireEvent.press(screen.getByRole(role, { name, disabled: false }));
 }
 
-/** Waits until the button is accessible and enabled, checks the screen's controls, and presses it. */
-export async function pressButton(name: string | RegExp) {
-  pressControl(await screen.findByRole('button', { name, disabled: false }));
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
-export async function pressTab(name: string) {
-  pressControl(await screen.findByRole('tab', { name }));
+export function pressTab(name: string) {
+  return pressControl('tab', name);
 }
 
 /** Presses Android's back button. Under the iOS preset nothing listens to it. */

@@ -52,6 +52,7 @@ export function startAppProcess(platform: Platform) {
           }),
       }),
     },
+    hasPendingCalls: () => pendingCalls.size > 0,
     async terminate() {
       termination.abort();
       await Promise.allSettled(pendingCalls);

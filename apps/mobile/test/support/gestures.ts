@@ -3,6 +3,8 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+import { waitForFrames } from './waitForFrames';
+
 /** Relative to the view that the gesture is attached to. */
 interface TouchPoint {
   x: number;
@@ -27,6 +29,12 @@ function findGesture(element: ReactTestInstance, handlerName: string, tapCount =
   throw new Error(`No ancestor of the element has an enabled ${handlerName}`);
 }
 
+/** A gesture's worklets call into React asynchronously, after `act` has returned. */
+async function fireGesture(gesture, events) {
+  act(() => fireGestureHandler(gesture, events));
+  await waitForFrames();
+}
+
 function getTouchFields({ x, y, numberOfPointers = 1 }: TouchPoint) {
   return { x, y, absoluteX: x, absoluteY: y, numberOfPointers };
 }
@@ -41,7 +49,7 @@ export function dragElement(element: ReactTestInstance, points: TouchPoint[]) {
     velocityX: 0,
     velocityY: 0,
   }));
-  act(() => fireGestureHandler(findGesture(element, 'PanGestureHandler'), events));
+  return fireGesture(findGesture(element, 'PanGestureHandler'), events);
 }
 
 export function pinchElement(
@@ -54,7 +62,7 @@ export function pinchElement(
     focalY: focalPoint.y,
     velocity: 0,
   }));
-  act(() => fireGestureHandler(findGesture(element, 'PinchGestureHandler'), events));
+  return fireGesture(findGesture(element, 'PinchGestureHandler'), events);
 }
 
 function createPressEvents(point: TouchPoint) {
@@ -63,10 +71,10 @@ function createPressEvents(point: TouchPoint) {
 
 export function tapElement(element: ReactTestInstance, point: TouchPoint, { tapCount = 1 } = {}) {
   const gesture = findGesture(element, 'TapGestureHandler', tapCount);
-  act(() => fireGestureHandler(gesture, createPressEvents(point)));
+  return fireGesture(gesture, createPressEvents(point));
 }
 
 export function longPressElement(element: ReactTestInstance, point: TouchPoint) {
   const gesture = findGesture(element, 'LongPressGestureHandler');
-  act(() => fireGestureHandler(gesture, createPressEvents(point)));
+  return fireGesture(gesture, createPressEvents(point));
 }

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createChromiumTransport } from '@paperdesk/node-host/chromiumTransport';
+import { FakeDevice, type SourceFile } from '@paperdesk/node-host/fakeDevice';
+import { createTestPlatform } from '@paperdesk/node-host/testPlatform';
 import { cleanupAsync, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
@@ -10,9 +12,8 @@ import type { Services } from '../../src/services/services';
 import { openServices } from '../../src/startup/openServices';
 import { importTestPdf } from '../library/importTestPdf';
 import { startAppProcess } from './appProcess';
-import { FakeDevice, type SourceFile } from './fakeDevice';
 import { ReusableEnginePage } from './reusableEnginePage';
-import { createTestPlatform } from './testPlatform';
+import { waitForFrames } from './waitForFrames';
 
 interface RenderAppOptions {
   /** PDFs that are in the library when the app starts. */
@@ -61,6 +62,15 @@ function listStoredFiles() {
     .sort();
 }
 
+/**
+ * Waits until storage and the engine have answered every call, and React has rendered the results.
+ * It does not wait for the app's timers.
+ */
+async function waitUntilIdle() {
+  await waitForFrames();
+  while (appProcess.hasPendingCalls() || enginePage.isBusy()) await waitForFrames();
+}
+
 /** Installs and starts the app. Resolves when it shows Files or a start-up error. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { documents = [], seed, incomingFiles = [], serverUrl = '' } = options;
@@ -94,6 +104,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     platform,
     documentDirectory,
     listStoredFiles,
+    waitUntilIdle,
     restart: launchApp,
     terminateEnginePage: () => chromiumTransport.terminatePage(),
   };

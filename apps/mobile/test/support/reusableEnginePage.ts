@@ -33,6 +33,10 @@ export class ReusableEnginePage implements EngineTransport {
     this.transport.sendMessage(text);
   }
 
+  isBusy() {
+    return this.state === 'loading' || this.runningRequestIds.size > 0;
+  }
+
   /** Detaches a terminated process and ends its requests. */
   releasePage() {
     this.listener = undefined;

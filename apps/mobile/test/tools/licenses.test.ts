@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { embeddedComponents } from '../../scripts/licenses/embeddedComponents';
 import { createLicenseList, LICENSE_LIST_PATH } from '../../scripts/licenses/licenseList';
+import { getStandardText } from '../../scripts/licenses/licensePolicy';
 import { listShippedPackages } from '../../scripts/licenses/shippedPackages';
 
 const storedList = JSON.parse(readFileSync(LICENSE_LIST_PATH, 'utf8'));
@@ -26,10 +27,15 @@ test.each([
   ['@cantoo/pdf-lib', true],
   ['@expo-google-fonts/noto-sans', true],
   ['FreeType', true],
+  ['expo-dev-launcher', true],
   ['fastify', false],
   ['@expo/cli', false],
 ])('the license list includes %s: %s', (name, expected) => {
   expect(listedNames.includes(name)).toBe(expected);
+});
+
+test('the standard ISC text names no copyright holder', () => {
+  expect(getStandardText('ISC')).not.toMatch(/^Copyright/m);
 });
 
 test.each(['GPL-3.0-only', 'MIT AND AGPL-3.0-or-later', 'SEE LICENSE IN EULA', undefined])(

@@ -1,5 +1,4 @@
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { protectDocument } from '../../src/library/protection/documentProtection';
 import { pressButton, pressTab } from '../support/actions';
@@ -19,10 +18,6 @@ export function renderWithLease(prepareDocument?) {
 
 export function renderWithProtectedLease() {
   return renderWithLease((library, documentId) => protectDocument(library, documentId, PASSWORD));
-}
-
-export async function pressControl(role: string, name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function openTool(label: string) {

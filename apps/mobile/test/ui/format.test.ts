@@ -13,6 +13,7 @@ test.each([
 test.each([
   [0, '0 KB'],
   [1, '1 KB'],
+  [1_900_001, '2 MB'],
   [25_000_000, '25 MB'],
   [2_000_000_000, '2 GB'],
 ])('formatFileSize(%i) is "%s"', (sizeBytes, expected) => {

@@ -1,6 +1,6 @@
 /** Gestures on, and measurements of, the page view of the focused screen. */
 import type { Point } from '@paperdesk/contracts';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
@@ -8,18 +8,16 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { dragElement, pinchElement, tapElement } from '../support/gestures';
-
-const PROPAGATION_FRAME_COUNT = 5;
-
-/** Waits until a change of a shared value has reached the animated styles and React. */
-export async function waitForFrames() {
-  for (let frameIndex = 0; frameIndex < PROPAGATION_FRAME_COUNT; frameIndex++) {
-    await new Promise(requestAnimationFrame);
-  }
-}
+import { waitForFrames } from '../support/waitForFrames';
 
 export function getPageView() {
   return screen.getByLabelText('Document pages');
+}
+
+/** Resizes the view, as a rotation or the keyboard does. */
+export async function resizePageView(layout: { width: number; height: number }) {
+  fireEvent(getPageView(), 'layout', { nativeEvent: { layout } });
+  await waitForFrames();
 }
 
 /** Returns the viewport rectangle of an animated view that is positioned by its transform. */
@@ -29,6 +27,13 @@ export function getDisplayedRect(element: ReactTestInstance) {
   return { x: translateX, y: translateY, width: style.width * scale, height: style.height * scale };
 }
 
+/** Returns the viewport rectangle of the PageAnchor that contains `element`. */
+export function getAnchorRect(element: ReactTestInstance) {
+  return element.props.jestAnimatedStyle
+    ? getDisplayedRect(element)
+    : getAnchorRect(element.parent);
+}
+
 /** Converts a display point of a mounted page that is `pageWidthPoints` wide. */
 export function getViewportPoint(pageIndex: number, [x, y]: Point, pageWidthPoints: number): Point {
   const page = getDisplayedRect(screen.getByTestId(`page-${pageIndex}`));
@@ -36,12 +41,11 @@ export function getViewportPoint(pageIndex: number, [x, y]: Point, pageWidthPoin
   return [page.x + x * scale, page.y + y * scale];
 }
 
-export async function dragThrough(element: ReactTestInstance, points: Point[]) {
-  dragElement(
+export function dragThrough(element: ReactTestInstance, points: Point[]) {
+  return dragElement(
     element,
     points.map(([x, y]) => ({ x, y })),
   );
-  await waitForFrames();
 }
 
 /** The first two points begin and activate the pan. */
@@ -67,12 +71,10 @@ export function interruptFling(velocityY: number) {
   });
 }
 
-export async function pinchBy(scale: number, [x, y]: Point) {
-  pinchElement(getPageView(), { scale, focalPoint: { x, y } });
-  await waitForFrames();
+export function pinchBy(scale: number, [x, y]: Point) {
+  return pinchElement(getPageView(), { scale, focalPoint: { x, y } });
 }
 
-export async function tapViewport([x, y]: Point, tapCount = 1) {
-  tapElement(getPageView(), { x, y }, { tapCount });
-  await waitForFrames();
+export function tapViewport([x, y]: Point, tapCount = 1) {
+  return tapElement(getPageView(), { x, y }, { tapCount });
 }

@@ -1,15 +1,15 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
-import { encryptWithQpdf } from '@paperdesk/test-support/protectedFixture';
+import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { ViewerToolbar } from '../../src/features/viewer/ViewerToolbar';
 import { pressButton } from '../support/actions';
-import { enterPassword } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 import {
@@ -19,22 +19,21 @@ import {
   getViewportPoint,
   interruptFling,
   pinchBy,
+  resizePageView,
   scrollBy,
   tapViewport,
-  waitForFrames,
 } from './pageViewDriver';
 import {
   enterPageNumber,
   findPageIndicator,
   goToPage,
   openDocument,
-  pressDocument,
+  pressMenuItem,
 } from './viewerActions';
 
 const FORM_PATH = getFixturePath('linked-form-a.pdf');
 const FORM_WIDTH = 612;
 const FITTED_WIDTH = 374;
-const PASSWORD = 'abcd1234';
 const inputDirectory = createTemporaryDirectory();
 
 afterAll(() => rmSync(inputDirectory, { recursive: true }));
@@ -49,15 +48,21 @@ function getPageRect(pageIndex) {
   return getDisplayedRect(screen.getByTestId(`page-${pageIndex}`));
 }
 
-/** Makes the engine fail `method`, by pointing its requests at a file that does not exist. */
-function injectEngineFailure({ platform: { engineTransport } }, method) {
-  const sendMessage = engineTransport.sendMessage.bind(engineTransport);
-  return jest
-    .spyOn(engineTransport, 'sendMessage')
-    .mockImplementation((message) =>
-      sendMessage(message.includes(method) ? message.replace('.pdf', '.missing') : message),
-    );
-}
+test('a page image without its margins is displayed where Poppler draws the content', async () => {
+  const bitmap = renderWithPoppler(FORM_PATH);
+  const contentRect = findChangedRect({ ...bitmap, data: bitmap.data.map(() => 255) }, bitmap);
+  const scale = FITTED_WIDTH / FORM_WIDTH;
+  const expectLength = (length) => expect.closeTo(length, -1);
+
+  await openViewer();
+
+  expect(getDisplayedRect(screen.getByTestId('page-image-0'))).toEqual({
+    x: expectLength(contentRect.x * scale),
+    y: expectLength(contentRect.y * scale),
+    width: expectLength(contentRect.width * scale),
+    height: expectLength(contentRect.height * scale),
+  });
+});
 
 describe('scrolling', () => {
   test('the page indicator follows a drag', async () => {
@@ -74,11 +79,12 @@ describe('scrolling', () => {
   ])(
     'a tap on a field after a release at $velocityY dp/s focuses it: $isFocused',
     async ({ velocityY, isFocused }) => {
-      await openViewer();
+      const app = await openViewer();
       await screen.findByRole('button', { name: 'Fill in' });
       interruptFling(velocityY);
 
       await tapViewport(getViewportPoint(0, [172, 382], FORM_WIDTH));
+      await app.waitUntilIdle();
 
       expect(screen.queryByText(/^Field 1 of/) !== null).toBe(isFocused);
     },
@@ -117,10 +123,17 @@ describe('scrolling', () => {
     await openViewer();
     await goToPage(2);
 
-    fireEvent(getPageView(), 'layout', { nativeEvent: { layout: { width: 844, height: 280 } } });
-    await waitForFrames();
+    await resizePageView({ width: 844, height: 280 });
 
     expect(getPageRect(1)).toMatchObject({ y: expect.closeTo(8), width: expect.closeTo(828) });
+  });
+
+  test('the page indicator does not cover the low view above a keyboard', async () => {
+    await openViewer();
+
+    await resizePageView({ width: 844, height: 60 });
+
+    expect(screen.queryByText('1 of 3')).toBeNull();
   });
 
   test('the last page read is restored after a restart, without reordering Files', async () => {
@@ -129,7 +142,7 @@ describe('scrolling', () => {
     await openDocument('Older');
     await goToPage(3);
     await pressButton('Back');
-    await waitForFrames();
+    await app.waitUntilIdle();
 
     await app.restart();
 
@@ -187,72 +200,11 @@ describe('zooming', () => {
   });
 });
 
-describe('a protected document', () => {
-  async function showPasswordPrompt() {
-    const sourcePath = path.join(inputDirectory, 'protected.pdf');
-    encryptWithQpdf(FORM_PATH, sourcePath, PASSWORD);
-    const app = await renderApp({ documents: [{ sourcePath, name: 'Lease', password: PASSWORD }] });
-    await pressDocument('Lease');
-    return app;
-  }
-
-  async function unlockFirstPage() {
-    await enterPassword(PASSWORD);
-    return screen.findByTestId('page-image-0');
-  }
-
-  test('stays locked after Cancel, and opens from the locked state', async () => {
-    await showPasswordPrompt();
-
-    await pressButton('Cancel');
-    await screen.findByText('This document is locked');
-    await pressButton('Enter password');
-
-    expect(await unlockFirstPage()).toBeOnTheScreen();
-  });
-
-  test('is shown without writing a page image to disk', async () => {
-    const app = await showPasswordPrompt();
-    const filesBefore = app.listStoredFiles();
-
-    const pageImage = await unlockFirstPage();
-
-    expect(pageImage).toHaveProp('cachePolicy', 'none');
-    expect(app.listStoredFiles()).toEqual(filesBefore);
-  });
-
-  test('locks again when the Viewer is closed', async () => {
-    await showPasswordPrompt();
-    await unlockFirstPage();
-
-    await pressButton('Back');
-    await pressDocument('Lease');
-
-    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
-  });
-});
-
-test.each([
-  { method: 'inspectDocument', message: "This file couldn't be found" },
-  { method: 'renderPage', message: "Page 1 couldn't be shown" },
-])('after a failure of $method, Try again shows the page', async ({ method, message }) => {
-  const app = await renderApp({ documents: [{ sourcePath: FORM_PATH, name: 'Lease' }] });
-  const failure = injectEngineFailure(app, method);
-  await pressDocument('Lease');
-  await screen.findByText(message);
-  failure.mockRestore();
-
-  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
-
-  expect(await screen.findByTestId('page-image-0')).toBeOnTheScreen();
-});
-
 describe('the header menu', () => {
   test('Rename changes the title', async () => {
     await openViewer();
 
-    await pressButton('More actions');
-    await pressButton('Rename');
+    await pressMenuItem('Rename');
     await typeText('Name', 'Flat 4');
     fireEvent(screen.getByLabelText('Name'), 'submitEditing');
 
@@ -262,8 +214,7 @@ describe('the header menu', () => {
   test('Save to device exports the document under its name', async () => {
     const { device } = await openViewer();
 
-    await pressButton('More actions');
-    await pressButton('Save to device');
+    await pressMenuItem('Save to device');
 
     await waitFor(() => expect(device.savedFiles).toMatchObject([{ fileName: 'Lease.pdf' }]));
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
 import { typeText } from '../support/typeText';
-import { waitForFrames } from './pageViewDriver';
+import { waitForFrames } from '../support/waitForFrames';
 
 export async function pressDocument(name: string) {
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}, `)));
@@ -29,4 +29,9 @@ export async function goToPage(pageNumber: number) {
   await enterPageNumber(pageNumber);
   await findPageIndicator(pageNumber);
   await waitForFrames();
+}
+
+export async function pressMenuItem(name: string) {
+  await pressButton('More actions');
+  await pressButton(name);
 }

@@ -174,6 +174,16 @@ test('revealRect shows a rectangle on a distant page', () => {
   expect(Math.min(x, y, PORTRAIT.width - x - width, PORTRAIT.height - y - height)).toBeCloseTo(56);
 });
 
+test('revealRect centers a rectangle in a view that is too low for its margins', () => {
+  const { layout, viewport } = openPages([A4], createPagePosition(0), { width: 844, height: 60 });
+  const rect = { x: 200, y: 400, width: 100, height: 20 };
+
+  const revealed = revealRect(layout, viewport, { pageIndex: 0, rect });
+
+  const { y, height } = transformRect(rect, getFrameMatrix(layout.frames[0], revealed));
+  expect(y + height / 2).toBeCloseTo(30);
+});
+
 test('centerRect centers a rectangle that was not visible', () => {
   const { layout, viewport } = openPages(Array(50).fill(A4));
   const rect = { x: 450, y: 700, width: 100, height: 20 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { rotationDegreesSchema } from '../coordinates';
 import { relativePathSchema, writeResultSchema } from '../files';
+import { jpgQualitySchema } from '../imageFormat';
 import { qualityPresetSchema } from './compressionMethods';
 import { DEFAULT_SCAN_SETTINGS, scanSettingsSchema } from './scanMethods';
 
@@ -21,7 +22,7 @@ const sourceImageSchema = z.object({
 const pageImagesSchema = z.object({
   images: z.array(sourceImageSchema).min(1),
   /** Applies only to the images that must be encoded as JPEG. */
-  jpgQuality: z.int().min(1).max(100).default(90),
+  jpgQuality: jpgQualitySchema,
   /** Null keeps the full resolution. */
   preset: qualityPresetSchema.nullable().default(null),
 });

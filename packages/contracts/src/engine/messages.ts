@@ -31,6 +31,7 @@ export type OutputBatch = z.infer<typeof outputBatchSchema>;
 
 const singleFileOperationSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('locateFile'), path: relativePathSchema }),
+  z.object({ name: z.literal('prepareCopy'), path: relativePathSchema }),
   z.object({ name: z.literal('appendOutput'), path: relativePathSchema, batch: outputBatchSchema }),
 ]);
 export type SingleFileOperation = z.infer<typeof singleFileOperationSchema>;

@@ -7,6 +7,11 @@ export const ocrLanguageSchema = z.enum(['en', 'es', 'fr', 'de', 'pt']);
 export type OcrLanguage = z.infer<typeof ocrLanguageSchema>;
 
 export const ocrMethods = {
+  findScannedPage: {
+    params: z.object({ inputFile: inputFileSchema }),
+    /** The first page that `recognizeText` would not skip, or null if there is none. */
+    result: z.object({ pageIndex: z.int().nonnegative().nullable() }),
+  },
   recognizeText: {
     params: z.object({
       inputFile: inputFileSchema,

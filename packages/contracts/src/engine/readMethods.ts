@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
-import { pageGeometrySchema, pageIndexSchema, rectSchema } from '../coordinates';
+import {
+  nonemptyRectSchema,
+  pageGeometrySchema,
+  pageIndexSchema,
+  rectSchema,
+} from '../coordinates';
 import { inputFileSchema, relativePathSchema } from '../files';
-import { MAX_CANVAS_PIXELS } from '../limits';
+import { jpgQualitySchema } from '../imageFormat';
 
 const documentInfoSchema = z.object({
   pageCount: z.int().positive(),
@@ -27,38 +32,21 @@ const documentInfoSchema = z.object({
 });
 export type DocumentInfo = z.infer<typeof documentInfoSchema>;
 
-/** WebKit refuses a canvas with a longer side. */
-const MAX_CANVAS_SIDE_PIXELS = 32_767;
-/** Keeps a side such as `width * (1200 / width)` from rounding up to 1,201. */
-const ROUNDING_TOLERANCE_PIXELS = 0.001;
-
-/**
- * Returns the pixel size at which `renderPage` draws an area of `width` by `height` points: rounded
- * up, or at the largest scale that fits if `scale` would exceed the canvas limits.
- */
-export function getRenderSize(
-  { width, height }: { width: number; height: number },
-  scale: number,
-): { width: number; height: number } {
-  const getSize = (toPixels: (points: number) => number): { width: number; height: number } => ({
-    width: Math.max(1, toPixels(width)),
-    height: Math.max(1, toPixels(height)),
-  });
-  const fittingScale = Math.min(
-    scale,
-    Math.sqrt(MAX_CANVAS_PIXELS / (width * height)),
-    MAX_CANVAS_SIDE_PIXELS / Math.max(width, height),
-  );
-  const size = getSize((points) => Math.ceil(points * fittingScale - ROUNDING_TOLERANCE_PIXELS));
-  return size.width * size.height <= MAX_CANVAS_PIXELS
-    ? size
-    : getSize((points) => Math.floor(points * fittingScale));
-}
-
 export const readMethods = {
   inspectDocument: {
     params: z.object({ inputFile: inputFileSchema }),
     result: documentInfoSchema,
+  },
+  /** Makes the checks of `inspectDocument` on each file. The files are in memory together. */
+  verifyDocuments: {
+    params: z.object({ inputFiles: z.array(inputFileSchema) }),
+    result: z.object({
+      documents: z.array(
+        documentInfoSchema
+          .pick({ pageCount: true, needsPassword: true })
+          .extend({ firstPage: pageGeometrySchema }),
+      ),
+    }),
   },
   renderPage: {
     params: z.object({
@@ -67,13 +55,20 @@ export const readMethods = {
       /** Pixels per point. */
       scale: z.number().positive(),
       imageFormat: z.enum(['png', 'jpg']),
-      jpgQuality: z.int().min(1).max(100).default(90),
+      jpgQuality: jpgQualitySchema,
       /** Part of the displayed page, in points from its top left. Defaults to the whole page. */
-      region: rectSchema
-        .extend({ width: z.number().positive(), height: z.number().positive() })
-        .optional(),
+      region: nonemptyRectSchema.optional(),
+      /** Leaves white margins out of the image, which shortens its encoding and decoding. */
+      trimsMargins: z.boolean().default(false),
     }),
-    result: z.object({ imageBase64: z.string(), width: z.int(), height: z.int() }),
+    result: z.object({
+      imageBase64: z.string(),
+      /** In pixels, with the margins. */
+      width: z.int(),
+      height: z.int(),
+      /** With `trimsMargins`, the pixels that the image has. */
+      contentBounds: rectSchema.optional(),
+    }),
   },
   closeDocument: {
     params: z.object({ inputFile: z.object({ path: relativePathSchema }) }),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { pageIndexSchema, rectSchema } from '../coordinates';
+import { nonemptyRectSchema, pageIndexSchema } from '../coordinates';
 import { inputFileSchema, relativePathSchema, writeResultSchema } from '../files';
 import { ocrLanguageSchema } from './ocrMethods';
 
 const redactionRegionSchema = z.object({
   pageIndex: pageIndexSchema,
-  rect: rectSchema.extend({ width: z.number().positive(), height: z.number().positive() }),
+  rect: nonemptyRectSchema,
 });
 export type RedactionRegion = z.infer<typeof redactionRegionSchema>;
 

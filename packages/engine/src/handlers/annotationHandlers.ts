@@ -1,20 +1,18 @@
 import { drawAnnotations } from '@paperdesk/pdf/annotations/drawAnnotations';
-import { editDocument } from '@paperdesk/pdf/document/editDocument';
 import { convertLayoutToSvgPath, layoutText } from '@paperdesk/pdf/text/layoutText';
 
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
+import { writeEditedDocument } from './writeEditedDocument';
 
 export const annotationHandlers: Handlers<'flattenAnnotations' | 'layoutText'> = {
-  async flattenAnnotations({ inputFile, annotations, outputPath }, context) {
-    const source = await context.openDocument(inputFile);
-    const chunks = await editDocument(source, (document) =>
+  flattenAnnotations({ annotations, ...paths }, context) {
+    return writeEditedDocument(context, paths, (document) =>
       drawAnnotations(document, annotations, {
         loadFont: (assetName) => loadFont(assetName, context),
         reportProgress: context.reportProgress,
       }),
     );
-    return { sizeBytes: await context.writeFile(outputPath, chunks) };
   },
 
   async layoutText(block, context) {

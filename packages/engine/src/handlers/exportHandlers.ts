@@ -3,6 +3,7 @@ import { clampValue, type Size } from '@paperdesk/geometry';
 import { getPageGeometry } from '@paperdesk/pdf/pdfium/pageGeometry';
 
 import { type ImageEncoder, withImageEncoder } from '../export/imageEncoder';
+import { renderDisplayedPage } from '../images/renderDisplayedPage';
 import type { Handlers } from '../requestContext';
 
 const MAX_ENCODER_COUNT = 3;
@@ -26,7 +27,8 @@ export const exportHandlers: Handlers<'exportPages'> = {
     async function consumePageQueue(encodeImage: ImageEncoder): Promise<void> {
       try {
         for (let page = pageQueue.shift(); page; page = pageQueue.shift()) {
-          const bitmap = await context.pageRenderer.renderPage(
+          const bitmap = await renderDisplayedPage(
+            context.pageRenderer,
             document,
             { pageIndex: page.pageIndex, scale },
             ({ pixels, ...size }) => ({ ...size, pixels: pixels.slice() }),

@@ -1,4 +1,3 @@
-import { editDocument } from '@paperdesk/pdf/document/editDocument';
 import { loadDocument } from '@paperdesk/pdf/document/loadDocument';
 import { copyXfaLabels } from '@paperdesk/pdf/forms/copyXfaLabels';
 import { fillForm } from '@paperdesk/pdf/forms/fillForm';
@@ -7,31 +6,32 @@ import { hasForm } from '@paperdesk/pdf/forms/orphanFields';
 import { readForm } from '@paperdesk/pdf/forms/readForm';
 import { convertLayoutToSvgPath } from '@paperdesk/pdf/text/layoutText';
 
-import { parseXfaLabels } from '../forms/xfaLabels';
+import { getXfaLabels } from '../forms/xfaLabels';
 import type { Handlers } from '../requestContext';
 import { loadFont } from './loadFont';
+import { writeEditedDocument } from './writeEditedDocument';
 
 export const formHandlers: Handlers<'readForm' | 'fillForm' | 'layoutField'> = {
   async readForm({ inputFile }, context) {
+    const source = await context.openDocument(inputFile);
     // Every viewed document is asked for its form, and loading an encrypted one decrypts all of it.
-    if (!hasForm(await context.openDocument(inputFile))) {
+    if (!hasForm(source)) {
       return { xfaKind: 'none', fields: [], widgets: [] };
     }
-    const { document } = await loadDocument(await context.openDocument(inputFile));
-    copyXfaLabels(document, parseXfaLabels);
+    const { document } = await loadDocument(source);
+    copyXfaLabels(document, (readTemplate) => getXfaLabels(source, readTemplate));
     return readForm(document);
   },
 
-  async fillForm({ inputFile, outputPath, ...edit }, context) {
-    const source = await context.openDocument(inputFile);
-    const chunks = await editDocument(source, (document) => {
-      copyXfaLabels(document, parseXfaLabels);
+  fillForm({ inputFile, outputPath, ...edit }, context) {
+    return writeEditedDocument(context, { inputFile, outputPath }, async (document) => {
+      const source = await context.openDocument(inputFile);
+      copyXfaLabels(document, (readTemplate) => getXfaLabels(source, readTemplate));
       return fillForm(document, edit, {
         loadFont: (assetName) => loadFont(assetName, context),
         reportProgress: context.reportProgress,
       });
     });
-    return { sizeBytes: await context.writeFile(outputPath, chunks) };
   },
 
   async layoutField({ field, widget, value }, context) {

@@ -1,7 +1,11 @@
 import type { readMethods } from '@paperdesk/contracts';
+import { getPageGeometry } from '@paperdesk/geometry';
 import { inspectDocument } from '@paperdesk/pdf/pdfium/inspectDocument';
+import { clearShapedRuns } from '@paperdesk/pdf/text/shapeText';
 
 import { encodeDrawing } from '../images/canvas';
+import { findContentBounds } from '../images/findContentBounds';
+import { renderDisplayedPage } from '../images/renderDisplayedPage';
 import type { Handlers } from '../requestContext';
 
 export const readHandlers: Handlers<keyof typeof readMethods> = {
@@ -9,18 +13,32 @@ export const readHandlers: Handlers<keyof typeof readMethods> = {
     return inspectDocument(await context.openDocument(inputFile));
   },
 
-  async renderPage({ inputFile, imageFormat, jpgQuality, ...options }, context) {
-    const document = await context.openDocument(inputFile);
-    return context.pageRenderer.renderPage(document, options, ({ width, height, pixels }) => {
-      const imageBase64 = encodeDrawing({ width, height }, { imageFormat, jpgQuality }, (canvas) =>
-        canvas.putImageData(new ImageData(pixels, width, height), 0, 0),
+  async verifyDocuments({ inputFiles }, context) {
+    const summaries = inputFiles.map(async (inputFile) => {
+      const { pageCount, needsPassword, pages } = inspectDocument(
+        await context.openDocument(inputFile),
       );
-      return { imageBase64, width, height };
+      return { pageCount, needsPassword, firstPage: getPageGeometry(pages, 0) };
+    });
+    return { documents: await Promise.all(summaries) };
+  },
+
+  async renderPage({ inputFile, imageFormat, jpgQuality, trimsMargins, ...options }, context) {
+    const document = await context.openDocument(inputFile);
+    return renderDisplayedPage(context.pageRenderer, document, options, (bitmap) => {
+      const { width, height, pixels } = bitmap;
+      const contentBounds = trimsMargins ? findContentBounds(bitmap) : undefined;
+      const bounds = contentBounds ?? { x: 0, y: 0, width, height };
+      const imageBase64 = encodeDrawing(bounds, { imageFormat, jpgQuality }, (canvas) =>
+        canvas.putImageData(new ImageData(pixels, width, height), -bounds.x, -bounds.y),
+      );
+      return { imageBase64, width, height, contentBounds };
     });
   },
 
   async closeDocument({ inputFile }, context) {
     context.evictDocument(inputFile.path);
+    clearShapedRuns();
     return {};
   },
 };

@@ -1,6 +1,6 @@
 import type { EmbeddableImage } from '@paperdesk/pdf/images/sourceImage';
 
-import { deflateStream } from './encodeLossless';
+import { deflateBuffers } from './deflateBuffers';
 
 /** Stores an image whose pixels are all black or white with one bit for each, without loss. */
 export async function encodeBilevel({ data, width, height }: ImageData): Promise<EmbeddableImage> {
@@ -14,6 +14,6 @@ export async function encodeBilevel({ data, width, height }: ImageData): Promise
       rows[offset] = (rows[offset] ?? 0) | (highBit >> (x & 7));
     }
   }
-  const chunks = [await deflateStream(new Blob([rows]).stream())];
+  const chunks = [await deflateBuffers([rows])];
   return { width, height, compression: 'png', chunks, bitsPerComponent: 1, componentCount: 1 };
 }

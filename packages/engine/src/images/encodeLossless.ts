@@ -1,15 +1,17 @@
 import type { Bytes } from '@paperdesk/pdf/images/imageBytes';
 import type { EmbeddableImage } from '@paperdesk/pdf/images/sourceImage';
 
+import { freeBytes } from '../freeBytes';
 import { withCanvas } from './canvas';
+import { deflateBuffers } from './deflateBuffers';
 
 /** Strips keep memory low and let an image exceed the canvas limit at full resolution. */
 const STRIP_ROW_COUNT = 256;
 const PNG_SUB_FILTER = 1;
 
 /** Returns RGB rows in which each sample is its difference from the one to its left. */
-function filterRows({ data, width, height }: ImageData): Bytes {
-  const pixels = new DataView(data.buffer);
+export function filterRows({ data, width, height }: ImageData): Bytes {
+  const pixels = new DataView(data.buffer, data.byteOffset, data.length);
   const rows = new Uint8Array(height * (1 + 3 * width));
   let outputOffset = 0;
   for (let y = 0; y < height; y++) {
@@ -26,31 +28,22 @@ function filterRows({ data, width, height }: ImageData): Bytes {
   return rows;
 }
 
-function readStrip(bitmap: ImageBitmap, top: number): ImageData {
+function* generateStrips(bitmap: ImageBitmap): Generator<Bytes> {
   const { width } = bitmap;
-  const height = Math.min(STRIP_ROW_COUNT, bitmap.height - top);
-  return withCanvas({ width, height }, (context) => {
-    context.drawImage(bitmap, 0, top, width, height, 0, 0, width, height);
-    return context.getImageData(0, 0, width, height);
-  });
-}
-
-export async function deflateStream(stream: ReadableStream<BufferSource>): Promise<Bytes> {
-  const deflatedStream = stream.pipeThrough(new CompressionStream('deflate'));
-  return new Uint8Array(await new Response(deflatedStream).arrayBuffer());
+  for (let top = 0; top < bitmap.height; top += STRIP_ROW_COUNT) {
+    const height = Math.min(STRIP_ROW_COUNT, bitmap.height - top);
+    const strip = withCanvas({ width, height }, (context) => {
+      context.drawImage(bitmap, 0, top, width, height, 0, 0, width, height);
+      return context.getImageData(0, 0, width, height);
+    });
+    yield filterRows(strip);
+    freeBytes(strip.data);
+  }
 }
 
 /** Composites `bitmap` on white, the color of the page, and compresses it without loss. */
 export async function encodeLossless(bitmap: ImageBitmap): Promise<EmbeddableImage> {
   const { width, height } = bitmap;
-  let top = 0;
-  const rows = new ReadableStream<BufferSource>({
-    pull(controller) {
-      controller.enqueue(filterRows(readStrip(bitmap, top)));
-      top += STRIP_ROW_COUNT;
-      if (top >= height) controller.close();
-    },
-  });
-  const chunks = [await deflateStream(rows)];
+  const chunks = [await deflateBuffers(generateStrips(bitmap))];
   return { width, height, compression: 'png', chunks, bitsPerComponent: 8, componentCount: 3 };
 }

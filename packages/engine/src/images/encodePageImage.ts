@@ -10,10 +10,11 @@ import { getEmbeddedSize } from '@paperdesk/pdf/images/sizeBudget';
 import type { EmbeddableImage } from '@paperdesk/pdf/images/sourceImage';
 
 import { changesPixels, getScanSize, scanImage } from '../scan/scanImage';
-import { withBitmap, withDecodedImage } from './decodeImage';
+import { decodeImage, getScaleForLength } from './decodeImage';
 import { encodeBilevel } from './encodeBilevel';
 import { encodeJpeg } from './encodeJpeg';
 import { encodeLossless } from './encodeLossless';
+import { convertToBitmap, withBitmap } from './imageBitmaps';
 import type { ImageFile } from './readImage';
 
 export interface PageImageFile extends ImageFile {
@@ -47,19 +48,22 @@ export async function encodePageImage(
   maxBytes = Infinity,
 ): Promise<EmbeddableImage> {
   const { maxLength, jpgQuality } = chooseJpegSettings(file, options);
-  const encodeLossy = (bitmap: ImageBitmap): EmbeddableImage =>
-    parseJpeg(encodeJpeg(bitmap, jpgQuality, { maxBytes, maxLength })).embeddable;
+  const encodeLossy = async (bitmap: ImageBitmap): Promise<EmbeddableImage> =>
+    parseJpeg(await encodeJpeg(bitmap, jpgQuality, { maxBytes, maxLength })).embeddable;
 
   if (changesPixels(file.scan)) {
     const pixels = await scanImage(file, file.scan, maxLength);
     const bilevel = file.scan.filter === 'blackAndWhite' ? await encodeBilevel(pixels) : null;
     if (bilevel && getEmbeddedSize(bilevel) <= maxBytes) return bilevel;
-    return withBitmap(await createImageBitmap(pixels), encodeLossy);
+    return withBitmap(await convertToBitmap(pixels), encodeLossy);
   }
 
-  if (file.embeddable === null && file.isLossy) return withDecodedImage(file, encodeLossy);
-  const original = file.embeddable ?? (await withDecodedImage(file, encodeLossless));
+  const reduceImage = async (): Promise<EmbeddableImage> =>
+    withBitmap(await decodeImage(file, getScaleForLength(file, maxLength)), encodeLossy);
+  if (file.embeddable === null && file.isLossy) return reduceImage();
+  const original =
+    file.embeddable ?? (await withBitmap(await decodeImage(file, 1), encodeLossless));
   if (options.preset === null && getEmbeddedSize(original) <= maxBytes) return original;
-  const reduced = await withDecodedImage(file, encodeLossy);
+  const reduced = await reduceImage();
   return getEmbeddedSize(reduced) < getEmbeddedSize(original) ? reduced : original;
 }

@@ -1,12 +1,13 @@
 import type { ScanSettings } from '@paperdesk/contracts';
 import { limitPixelSize } from '@paperdesk/geometry';
 import type { Bytes } from '@paperdesk/pdf/images/imageBytes';
-import { getUprightSize, UPRIGHT, type Orientation } from '@paperdesk/pdf/images/orientation';
+import { getUprightSize, UPRIGHT } from '@paperdesk/pdf/images/orientation';
 
 import { changesPixels, scanImage } from '../scan/scanImage';
 import { drawUpright } from './canvas';
-import { withBitmap, withDecodedImage } from './decodeImage';
+import { decodeImage, getScaleForLength } from './decodeImage';
 import { drawJpeg } from './encodeJpeg';
+import { convertToBitmap, withBitmap } from './imageBitmaps';
 import type { ImageFile } from './readImage';
 
 const PREVIEW_JPG_QUALITY = 80;
@@ -17,16 +18,13 @@ export async function renderPreview(
   scan: ScanSettings,
   maxLength: number,
 ): Promise<Bytes> {
-  function encodePreview(bitmap: ImageBitmap, orientation: Orientation): Bytes {
-    const size = limitPixelSize(getUprightSize(bitmap, orientation), Infinity, maxLength);
-    return drawJpeg(size, PREVIEW_JPG_QUALITY, (context) =>
+  const [bitmap, orientation] = changesPixels(scan)
+    ? [await convertToBitmap(await scanImage(file, scan, maxLength)), UPRIGHT]
+    : [await decodeImage(file, getScaleForLength(file, maxLength)), file.orientation];
+  const size = limitPixelSize(getUprightSize(bitmap, orientation), Infinity, maxLength);
+  return withBitmap(bitmap, () =>
+    drawJpeg(size, PREVIEW_JPG_QUALITY, (context) =>
       drawUpright(context, bitmap, orientation, size),
-    );
-  }
-
-  if (!changesPixels(scan)) {
-    return withDecodedImage(file, (bitmap) => encodePreview(bitmap, file.orientation));
-  }
-  const pixels = await scanImage(file, scan, maxLength);
-  return withBitmap(await createImageBitmap(pixels), (bitmap) => encodePreview(bitmap, UPRIGHT));
+    ),
+  );
 }

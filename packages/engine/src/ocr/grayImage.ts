@@ -9,14 +9,12 @@ export interface GrayImage {
   samples: Uint8Array<ArrayBuffer>;
 }
 
-export function convertToGray({ width, height, pixels }: PageBitmap): GrayImage {
-  const view = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
+/** Copies a bitmap that was rendered with `isGray`, without the padding of its rows. */
+export function copyGrayBitmap({ width, height, pixels }: PageBitmap): GrayImage {
+  const stride = pixels.length / height;
   const samples = new Uint8Array(width * height);
-  for (let index = 0; index < samples.length; index++) {
-    const pixel = view.getUint32(4 * index, true);
-    // The luma weights of ITU-R BT.601, in 256ths.
-    samples[index] =
-      (77 * (pixel & 0xff) + 150 * ((pixel >> 8) & 0xff) + 29 * ((pixel >> 16) & 0xff)) >> 8;
+  for (let y = 0; y < height; y++) {
+    samples.set(pixels.subarray(y * stride, y * stride + width), y * width);
   }
   return { width, height, samples };
 }

@@ -1,4 +1,5 @@
 /** The entry point of the worker that runs Tesseract. It serves one request at a time. */
+import { freeBytes } from '../freeBytes';
 import type { WorkerResponse } from '../workerClient';
 import type { GrayImage } from './grayImage';
 import { type RecognizedWord, recognizeImage } from './recognizeImage';
@@ -33,4 +34,5 @@ self.onmessage = async ({ data: { image, assets } }: MessageEvent<OcrRequest>) =
   } catch (error) {
     sendResponse({ type: 'error', message: String(error) });
   }
+  freeBytes(image.samples);
 };

@@ -8,7 +8,7 @@ import type { RequestContext } from '../requestContext';
 import { recognizePage } from './recognizePage';
 import { type Recognizer, withRecognizer } from './recognizer';
 
-/** Each worker takes about 150 MB. */
+/** Each worker takes about 80 MB for an A4 page. */
 const WORKER_COUNT = 2;
 
 function repeatsText(word: LayerWord, textBoxes: Rect[]): boolean {

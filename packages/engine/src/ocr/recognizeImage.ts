@@ -8,7 +8,8 @@ import type { Layout, ReadLines, TesseractLine } from './tesseract';
 const MIN_CONFIDENCE = 70;
 /** A shorter word can be read confidently upside down, as "no" is. */
 const MIN_EVIDENCE_LENGTH = 3;
-const MIN_UPRIGHT_FRACTION = 0.5;
+/** A few words can be legible in more than one rotation. */
+const MIN_CONCLUSIVE_SCORE = 30;
 const SAMPLE_SIDE_PIXELS = 700;
 /** With fewer words, a sample would be too small, and block detection may have missed text. */
 const MIN_DENSE_WORD_COUNT = 30;
@@ -30,6 +31,8 @@ interface Reading {
   words: RecognizedWord[];
   /** The number of characters that are evidence for the orientation. */
   score: number;
+  /** Tesseract reads every vertical line downward, but finds the columns only of an upright page. */
+  verticalWords: RecognizedWord[];
 }
 
 function isVertical({ baseline: { x0, y0, x1, y1 } }: TesseractLine): boolean {
@@ -55,6 +58,16 @@ function locateWords(line: TesseractLine, matrix: Matrix): RecognizedWord[] {
 
 function countCharacters(words: readonly RecognizedWord[]): number {
   return words.reduce((sum, { text }) => sum + text.length, 0);
+}
+
+function countEvidence(words: readonly RecognizedWord[]): number {
+  return countCharacters(
+    words.filter(({ text, isConfident }) => isConfident && text.length >= MIN_EVIDENCE_LENGTH),
+  );
+}
+
+function isMajority(characterCount: number, { words }: Reading): boolean {
+  return characterCount >= countCharacters(words) / 2;
 }
 
 function getMaxBy<T>(items: readonly T[], getValue: (item: T) => number): T {
@@ -85,13 +98,9 @@ export function recognizeImage(readLines: ReadLines, image: GrayImage): Recogniz
   function readView(rect: Rect, rotationDegrees: number, layout: Layout): Reading {
     const { view, matrix } = extractView(image, rect, rotationDegrees);
     const lines = readLines(view, layout);
-    // Tesseract reads some sideways lines, but finds the columns only of an upright page.
-    const evidence = lines
-      .filter((line) => !isVertical(line))
-      .flatMap((line) => locateWords(line, matrix))
-      .filter(({ text, isConfident }) => isConfident && text.length >= MIN_EVIDENCE_LENGTH);
     const words = lines.flatMap((line) => locateWords(line, matrix));
-    return { words, score: countCharacters(evidence) };
+    const verticalWords = lines.filter(isVertical).flatMap((line) => locateWords(line, matrix));
+    return { words, verticalWords, score: countEvidence(words) - countEvidence(verticalWords) };
   }
 
   const imageRect = { x: 0, y: 0, width: image.width, height: image.height };
@@ -105,21 +114,31 @@ export function recognizeImage(readLines: ReadLines, image: GrayImage): Recogniz
   }
 
   /** Returns undefined if `rect` has no confident word in any rotation. */
-  function findRotation(rect: Rect): number | undefined {
-    const candidates = [0, 90, 180, 270].map((rotationDegrees) => ({
-      rotationDegrees,
-      score: readView(rect, rotationDegrees, 'sparse').score,
-    }));
-    const { rotationDegrees, score } = getMaxBy(candidates, (candidate) => candidate.score);
-    return score > 0 ? rotationDegrees : undefined;
+  function searchRotations(rect: Rect, rotations: readonly number[]): number | undefined {
+    let best: { rotationDegrees?: number; score: number } = { score: 0 };
+    for (const rotationDegrees of rotations) {
+      const reading = readView(rect, rotationDegrees, 'sparse');
+      const { score } = reading;
+      if (score > best.score) best = { rotationDegrees, score };
+      if (score >= MIN_CONCLUSIVE_SCORE && isMajority(score, reading)) break;
+    }
+    return best.rotationDegrees;
+  }
+
+  function findRotation(upright: Reading): number {
+    const { words, verticalWords } = upright;
+    if (isMajority(countEvidence(verticalWords), upright)) return 270;
+    const isSideways = isMajority(countCharacters(verticalWords), upright);
+    const rotations = isSideways ? [90, 270, 0, 180] : [180, 0, 90, 270];
+    const isDense = words.length >= MIN_DENSE_WORD_COUNT;
+    const sampleRotation = isDense
+      ? searchRotations(findSampleRect(image, words), rotations)
+      : undefined;
+    return sampleRotation ?? searchRotations(imageRect, rotations) ?? 0;
   }
 
   const upright = readImage(0);
-  const { words } = upright;
-  if (upright.score >= MIN_UPRIGHT_FRACTION * countCharacters(words)) return words;
-  const isDense = words.length >= MIN_DENSE_WORD_COUNT;
-  const sampleRotation = isDense ? findRotation(findSampleRect(image, words)) : undefined;
-  const rotationDegrees = sampleRotation ?? findRotation(imageRect) ?? 0;
-  if (rotationDegrees === 0) return words;
+  const rotationDegrees = isMajority(upright.score, upright) ? 0 : findRotation(upright);
+  if (rotationDegrees === 0) return upright.words;
   return getMaxBy([upright, readImage(rotationDegrees)], ({ score }) => score).words;
 }

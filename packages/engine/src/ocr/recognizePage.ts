@@ -13,7 +13,7 @@ import { getPageGeometry } from '@paperdesk/pdf/pdfium/pageGeometry';
 import { getRasterScale } from '@paperdesk/pdf/pdfium/rasterScale';
 
 import type { RequestContext } from '../requestContext';
-import { convertToGray } from './grayImage';
+import { copyGrayBitmap } from './grayImage';
 import type { Recognizer } from './recognizer';
 
 const PIXELS_PER_INCH = 300;
@@ -37,8 +37,8 @@ export async function recognizePage(
   const scale = getRasterScale(page, PIXELS_PER_INCH);
   if (Math.min(region.width, region.height) * scale < MIN_SIDE_PIXELS) return [];
 
-  const options = { pageIndex, scale, region, annotationIndexes: [] };
-  const image = await pageRenderer.renderPage(document, options, convertToGray);
+  const options = { pageIndex, scale, region, annotationIndexes: [], isGray: true };
+  const image = await pageRenderer.renderPage(document, options, copyGrayBitmap);
   if (image.samples.every((sample) => sample === image.samples[0])) return [];
   const imageToPdf = multiplyMatrices(
     [region.width / image.width, 0, 0, region.height / image.height, region.x, region.y],

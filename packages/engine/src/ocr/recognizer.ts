@@ -35,6 +35,7 @@ export async function withRecognizer<Result>(
         readAsset(`tesseract-${language}.model`),
       ]);
       hasSentAssets = true;
+      buffers.push(wasmBinary.buffer, model.buffer);
       return worker.sendRequest({ image, assets: { wasmBinary, model } }, buffers);
     });
   } finally {

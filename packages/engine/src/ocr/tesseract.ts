@@ -1,5 +1,7 @@
+import { gunzipSync } from 'fflate';
 import createTesseractCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 
+import { freeBytes } from '../freeBytes';
 import type { GrayImage } from './grayImage';
 
 /** Two points, in pixels from the top left. */
@@ -41,9 +43,10 @@ const THRESHOLD_VARIABLES = {
   thresholding_kfactor: '0.22',
 };
 
+/** Takes ownership of the samples of `image`. */
 export type ReadLines = (image: GrayImage, layout: Layout) => TesseractLine[];
 
-function encodePgm({ width, height, samples }: GrayImage): Uint8Array {
+function encodePgm({ width, height, samples }: GrayImage): Uint8Array<ArrayBuffer> {
   const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
   const file = new Uint8Array(header.length + samples.length);
   file.set(header);
@@ -61,17 +64,28 @@ export async function loadTesseract(
   onProgress: () => void,
 ): Promise<ReadLines> {
   const core = await createTesseractCore({ wasmBinary, TesseractProgress: onProgress });
-  const modelStream = new Blob([model]).stream().pipeThrough(new DecompressionStream('gzip'));
-  const trainedData = new Uint8Array(await new Response(modelStream).arrayBuffer());
-  core.FS.writeFile('/model.traineddata', trainedData);
+  freeBytes(wasmBinary);
+
+  /** Provides `content` at `path` for the duration of `readFile`, and then frees it. */
+  function withFile(path: string, content: Uint8Array<ArrayBuffer>, readFile: () => void): void {
+    core.FS.writeFile(path, content, { canOwn: true });
+    readFile();
+    core.FS.unlink(path);
+    freeBytes(content);
+  }
+
   const api = new core.TessBaseAPI();
-  assertSuccess('Init', api.Init('/', 'model'));
+  const trainedData = gunzipSync(model) as Uint8Array<ArrayBuffer>;
+  freeBytes(model);
+  withFile('/model.traineddata', trainedData, () => assertSuccess('Init', api.Init('/', 'model')));
   for (const [name, value] of Object.entries(THRESHOLD_VARIABLES)) api.SetVariable(name, value);
 
   return (image, layout) => {
     api.SetVariable('tessedit_pageseg_mode', SEGMENTATION_MODES[layout]);
-    core.FS.writeFile('/input', encodePgm(image));
-    assertSuccess('SetImageFile', api.SetImageFile(1, 0));
+    withFile('/input', encodePgm(image), () =>
+      assertSuccess('SetImageFile', api.SetImageFile(1, 0)),
+    );
+    freeBytes(image.samples);
     assertSuccess('Recognize', api.Recognize(null));
     const { blocks } = JSON.parse(api.GetJSONText()) as TesseractPage;
     return blocks.flatMap(({ paragraphs }) => paragraphs).flatMap(({ lines }) => lines);

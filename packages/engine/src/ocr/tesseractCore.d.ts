@@ -14,7 +14,11 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     wasmBinary: Uint8Array;
     TesseractProgress(percentage: number): void;
   }): Promise<{
-    FS: { writeFile(path: string, content: Uint8Array): void };
+    FS: {
+      /** With `canOwn`, the file refers to `content` instead of a copy. */
+      writeFile(path: string, content: Uint8Array, options: { canOwn: boolean }): void;
+      unlink(path: string): void;
+    };
     TessBaseAPI: new () => TessBaseAPI;
   }>;
 }

@@ -18,8 +18,10 @@ import {
 } from '@paperdesk/geometry';
 import { getUprightSize } from '@paperdesk/pdf/images/orientation';
 
+import { freeBytes } from '../freeBytes';
 import { drawUpright, withCanvas } from '../images/canvas';
-import { withDecodedImage } from '../images/decodeImage';
+import { decodeImage } from '../images/decodeImage';
+import { withBitmap } from '../images/imageBitmaps';
 import type { ImageFile } from '../images/readImage';
 import { applyFilter } from './applyFilter';
 import { DETECTION_LENGTH_PIXELS, detectPage } from './detection/detectPage';
@@ -32,8 +34,9 @@ const MIN_BILEVEL_PIXELS = 3_900_000;
 const MAX_BILEVEL_ENLARGEMENT = 4;
 
 /** Returns `region` of the upright image, resampled to `size`. */
-function readRegion(file: ImageFile, region: Rect, size: Size): Promise<ImageData> {
-  return withDecodedImage(file, (bitmap) =>
+async function readRegion(file: ImageFile, region: Rect, size: Size): Promise<ImageData> {
+  const minScale = Math.max(size.width / region.width, size.height / region.height);
+  return withBitmap(await decodeImage(file, minScale), (bitmap) =>
     withCanvas(size, (context) => {
       context.scale(size.width / region.width, size.height / region.height);
       context.translate(-region.x, -region.y);
@@ -91,9 +94,9 @@ export async function scanImage(
     ((x - region.x) * sourceSize.width) / region.width,
     ((y - region.y) * sourceSize.height) / region.height,
   ]);
-  const image = scan.corners
-    ? warpImage(await readRegion(file, region, sourceSize), sourceQuad, size)
-    : await readRegion(file, region, size);
+  const source = await readRegion(file, region, scan.corners ? sourceSize : size);
+  const image = scan.corners ? warpImage(source, sourceQuad, size) : source;
+  if (image !== source) freeBytes(source.data);
   applyFilter(image, scan.filter);
   return new ImageData(image.data, size.width, size.height);
 }

@@ -10,7 +10,7 @@ import type { AnnotationContent } from '@paperdesk/contracts';
 import { getTextBlock, getUprightFrame, type UprightFrame } from '@paperdesk/geometry';
 
 import { appendPageContent } from '../document/appendPageContent';
-import { lowerFieldBackgrounds } from '../document/lowerFieldBackgrounds';
+import { lowerAnnotations } from '../document/lowerAnnotations';
 import { getPage, readPageGeometry } from '../document/pages';
 import { appendToGroup } from '../pages/assemblyInput';
 import type { LoadFont } from '../text/fonts';
@@ -77,7 +77,7 @@ export async function drawAnnotations(
     const page = getPage(document, pageIndex);
     const { rotationDegrees } = readPageGeometry(page);
     const drawnRects = pageAnnotations.map(({ rect }) => rect);
-    const drawings = [lowerFieldBackgrounds(page, drawnRects)];
+    const drawings = [lowerAnnotations(page, drawnRects)];
     for (const annotation of pageAnnotations) {
       const frame = getUprightFrame(annotation, rotationDegrees);
       const operators = await drawAnnotation(annotation, frame, loadFont, textWriter);

@@ -29,6 +29,9 @@ import {
 import { convertSvgPathToOperators } from '../document/drawing';
 import { PathWriter } from '../document/pathWriter';
 
+/** Ink is written in integers, which are shorter than fractions and much faster to format. */
+const INK_UNITS_PER_POINT = 100;
+
 /** The /ExtGState resources that `drawHighlight` refers to. */
 export const HIGHLIGHT_GRAPHICS_STATES = { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } };
 
@@ -51,10 +54,16 @@ export function drawHighlight({ rect, color }: AnnotationContent): PDFOperator[]
 }
 
 export function drawInk({ points, color, strokeWidth }: AnnotationContent): PDFOperator[] {
-  const writer = new PathWriter();
+  const [originX = 0, originY = 0] = points?.[0] ?? [];
+  const writer = new PathWriter(
+    (x) => Math.round((x - originX) * INK_UNITS_PER_POINT),
+    (y) => Math.round((y - originY) * INK_UNITS_PER_POINT),
+  );
   traceStroke(writer, points ?? []);
+  const scale = 1 / INK_UNITS_PER_POINT;
   return [
-    ...setRoundStroke(color, strokeWidth ?? DEFAULT_STROKE_WIDTH),
+    concatTransformationMatrix(scale, 0, 0, scale, originX, originY),
+    ...setRoundStroke(color, (strokeWidth ?? DEFAULT_STROKE_WIDTH) * INK_UNITS_PER_POINT),
     ...writer.getOperators(),
     stroke(),
   ];

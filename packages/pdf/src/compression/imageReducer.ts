@@ -1,4 +1,5 @@
 import { mergeUint8Arrays, type PDFContext, PDFStream } from '@cantoo/pdf-lib';
+import { getErrorCode } from '@paperdesk/contracts';
 
 import type { Bytes } from '../images/imageBytes';
 import { parseJpeg, removeColorProfile } from '../images/parseJpeg';
@@ -32,18 +33,19 @@ const INITIAL_SEARCH_POSITION = 0.3;
 async function withEncoder<Result>(
   services: ReducerServices,
   image: StoredImage,
-  callback: (encodeAt: (level: QualityLevel) => Bytes) => Result,
+  callback: (encodeAt: (level: QualityLevel) => Promise<Bytes>) => Promise<Result>,
 ): Promise<Result | null> {
-  const source = await readImageSource(services.pdfium, image);
-  const encoder = source && (await services.openJpegEncoder(source));
-  if (encoder === null) return null;
+  const encoder = services.openJpegEncoder(await readImageSource(services.pdfium, image));
   const lengthPoints = services.getReadingLength(image);
   try {
-    return callback((level) => {
-      const { fileChunks } = parseJpeg(encoder.encode(getJpegSettings(level, lengthPoints)));
+    return await callback(async (level) => {
+      const { fileChunks } = parseJpeg(await encoder.encode(getJpegSettings(level, lengthPoints)));
       // The encoder labels its output as sRGB, which would contradict /ColorSpace.
-      return new Uint8Array(mergeUint8Arrays(removeColorProfile(fileChunks)));
+      return mergeUint8Arrays(removeColorProfile(fileChunks)) as Bytes;
     });
+  } catch (error) {
+    if (getErrorCode(error) === 'unreadable_image') return null;
+    throw error;
   } finally {
     encoder.close();
   }

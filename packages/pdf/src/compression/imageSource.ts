@@ -1,13 +1,13 @@
 import { PDFDocument, PDFName, PDFObjectCopier } from '@cantoo/pdf-lib';
-import { MAX_CANVAS_PIXELS } from '@paperdesk/contracts';
-import { limitPixelSize, type Size } from '@paperdesk/geometry';
+import { AppError, MAX_CANVAS_PIXELS } from '@paperdesk/contracts';
+import { limitPixelSize, scalePixelSize, type Size } from '@paperdesk/geometry';
 
 import { copyStream } from '../document/chunkedStream';
 import { collectBytes } from '../document/collectBytes';
-import { lookupElements } from '../document/lookup';
 import { serializeDocument } from '../document/serializeDocument';
 import type { Bytes } from '../images/imageBytes';
-import { parseJpeg, removeColorProfile } from '../images/parseJpeg';
+import { removeColorProfile } from '../images/parseJpeg';
+import { readStoredJpeg } from '../images/storedJpeg';
 import { withDocument } from '../pdfium/openDocument';
 import type { PageBitmap } from '../pdfium/pageRenderer';
 import type { Pdfium } from '../pdfium/pdfium';
@@ -15,13 +15,19 @@ import { withTextPage, type TextPage } from '../pdfium/textPage';
 import type { JpegSettings } from './qualityLevels';
 import type { StoredImage } from './storedImages';
 
-/** The colors of an image, without its masks. */
-type ImageSource = { jpegChunks: Bytes[] } | PageBitmap;
+/** Returns new pixels at a `scale` of at most 1. Throws `unreadable_image`. */
+type RenderPixels = (scale: number) => PageBitmap;
 
-/** Decodes `source` once for any number of encodings. Resolves with null if it cannot be decoded. */
-export type OpenJpegEncoder = (
-  source: ImageSource,
-) => Promise<{ encode(settings: JpegSettings): Bytes; close(): void } | null>;
+/** The colors of an image, without its masks. `fileChunks` are those of a JPEG file. */
+export type ImageSource = Size & ({ fileChunks: Bytes[] } | { renderPixels: RenderPixels });
+
+export interface JpegEncoder {
+  /** Rejects with `unreadable_image` if the source cannot be decoded. */
+  encode(settings: JpegSettings): Promise<Bytes>;
+  close(): void;
+}
+
+export type OpenJpegEncoder = (source: ImageSource) => JpegEncoder;
 
 const SAMPLE_KEYS = [
   'Subtype',
@@ -37,22 +43,10 @@ const FPDF_REVERSE_BYTE_ORDER = 0x10;
 
 /** Returns the image as a JPEG file, if an ordinary decoder reads it as a PDF reader does. */
 function readPlainJpeg({ stream, colorModel, width, height }: StoredImage): ImageSource | null {
-  const isPlain =
-    colorModel !== 'other' &&
-    lookupElements(stream.dict, 'Filter')[0] === PDFName.of('DCTDecode') &&
-    ['Decode', 'DecodeParms'].every((key) => lookupElements(stream.dict, key).length === 0);
-  if (!isPlain) return null;
-  try {
-    const { embeddable: jpeg } = parseJpeg(stream.getContents().slice());
-    const matchesDictionary =
-      jpeg.width === width &&
-      jpeg.height === height &&
-      jpeg.componentCount === (colorModel === 'rgb' ? 3 : 1);
-    // PDF readers use /ColorSpace and ignore a profile inside the JPEG.
-    return matchesDictionary ? { jpegChunks: removeColorProfile(jpeg.chunks) } : null;
-  } catch {
-    return null;
-  }
+  if (colorModel === 'other') return null;
+  const jpeg = readStoredJpeg(stream, colorModel === 'rgb' ? 3 : 1);
+  // PDF readers use /ColorSpace and ignore a profile inside the JPEG.
+  return jpeg && { width, height, fileChunks: removeColorProfile(jpeg.chunks) };
 }
 
 /** Returns a PDF whose only page is filled by the image. */
@@ -101,17 +95,18 @@ function renderOpaquePage(
   }
 }
 
-/** Returns null if the image cannot be decoded. */
-export async function readImageSource(
-  pdfium: Pdfium,
-  image: StoredImage,
-): Promise<ImageSource | null> {
-  return (
-    readPlainJpeg(image) ??
-    withDocument(pdfium, await isolateImage(image), undefined, (document) =>
-      withTextPage(document, 0, (page) =>
-        renderOpaquePage(page, limitPixelSize(image, MAX_CANVAS_PIXELS)),
-      ),
-    )
-  );
+export async function readImageSource(pdfium: Pdfium, image: StoredImage): Promise<ImageSource> {
+  const jpeg = readPlainJpeg(image);
+  if (jpeg) return jpeg;
+  const file = await isolateImage(image);
+  function renderPixels(scale: number): PageBitmap {
+    const size = limitPixelSize(scalePixelSize(image, scale), MAX_CANVAS_PIXELS);
+    const bitmap = withDocument(pdfium, file, undefined, (document) =>
+      withTextPage(document, 0, (page) => renderOpaquePage(page, size)),
+    );
+    if (bitmap === null)
+      throw new AppError('unreadable_image', `PDFium cannot decode image ${image.ref.toString()}`);
+    return bitmap;
+  }
+  return { width: image.width, height: image.height, renderPixels };
 }

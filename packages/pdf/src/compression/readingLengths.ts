@@ -2,10 +2,10 @@ import type { Size } from '@paperdesk/geometry';
 
 import type { PdfSource } from '../document/loadDocument';
 import { appendToGroup } from '../pages/assemblyInput';
-import { openDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import { listPageImages } from '../pdfium/pageImages';
 import { withTextPage } from '../pdfium/textPage';
+import { visitPages } from '../pdfium/visitPages';
 import { getFullPageLength, POINTS_PER_INCH } from './qualityLevels';
 import type { StoredImage } from './storedImages';
 
@@ -34,27 +34,21 @@ function getPlacementLength(image: Size, { page, size }: Placement): number {
 
 /** An image that only an annotation or a pattern draws counts as a full page. */
 export async function measureReadingLengths(
-  { pdfium, bytes, password }: PdfSource,
+  source: PdfSource,
   pageIndexes: readonly number[],
   onPageParsed: () => Promise<void>,
 ): Promise<GetReadingLength> {
   const placements = new Map<string, Placement[]>();
-  // PDFium keeps every stream that it has parsed until its document is closed.
-  const document = openDocument(pdfium, bytes, password);
-  try {
-    for (const pageIndex of pageIndexes) {
-      const { cropBox } = getPageGeometry(document, pageIndex);
-      const images = withTextPage(document, pageIndex, (page) => listPageImages(page, cropBox));
-      for (const { fingerprint, matrix } of images) {
-        const [a, b, c, d] = matrix;
-        const size = { width: Math.hypot(a, b), height: Math.hypot(c, d) };
-        appendToGroup(placements, fingerprint, { page: cropBox, size });
-      }
-      await onPageParsed();
+  await visitPages(source, pageIndexes, async (document, pageIndex) => {
+    const { cropBox } = getPageGeometry(document, pageIndex);
+    const images = withTextPage(document, pageIndex, (page) => listPageImages(page, cropBox));
+    for (const { fingerprint, matrix } of images) {
+      const [a, b, c, d] = matrix;
+      const size = { width: Math.hypot(a, b), height: Math.hypot(c, d) };
+      appendToGroup(placements, fingerprint, { page: cropBox, size });
     }
-  } finally {
-    document.close();
-  }
+    await onPageParsed();
+  });
   return (image) =>
     placements
       .get(`${image.width} ${image.height} ${image.stream.getContentsSize()}`)

@@ -11,18 +11,18 @@ const MIN_SLOPE = 0.5;
  * Finds a position from 0 to 1 on the quality scale whose result nearly fills `maxBytes`. Returns
  * null if no attempt fits. Similar pages need one attempt when `initialPosition` is the last result.
  */
-export function searchLevel<Result extends { length: number }>(
-  encodeAt: (position: number) => Result,
+export async function searchLevel<Result extends { length: number }>(
+  encodeAt: (position: number) => Promise<Result>,
   maxBytes: number,
   initialPosition: number,
-): { position: number; result: Result } | null {
+): Promise<{ position: number; result: Result } | null> {
   const targetBytes = (maxBytes * (1 + MIN_USED_FRACTION)) / 2;
   let best: { position: number; result: Result } | null = null;
   let [lowerBound, upperBound] = [-Infinity, Infinity];
   let position = initialPosition;
   let previous: { position: number; length: number } | null = null;
   for (let attemptCount = 1; attemptCount <= MAX_ATTEMPT_COUNT; attemptCount++) {
-    const result = encodeAt(position);
+    const result = await encodeAt(position);
     if (result.length > maxBytes) {
       upperBound = position;
     } else {

@@ -5,7 +5,6 @@
 import {
   CharCodes,
   mergeUint8Arrays,
-  PDFContentStream,
   type PDFContext,
   PDFDict,
   PDFName,
@@ -18,25 +17,25 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { analyzeNesting } from './contentNesting';
-import { decodeStream } from './decodeStream';
-import { lookupElements } from './lookup';
+import { decodeContentStream } from './decodeStream';
+import { deflateQuickly } from './deflate';
+import { lookupDict, lookupElements } from './lookup';
 import { lookupInherited, readPageGeometry } from './pages';
 
 const STREAM_SEPARATOR = Uint8Array.of(CharCodes.Newline);
+/**
+ * Some producers list the images of all pages in one dictionary. A copy for each edited page would
+ * make the file grow quadratically, so those pages share one copy of a dictionary above this size.
+ */
+const MAX_UNSHARED_XOBJECT_COUNT = 32;
 
-function decodeContentStream(stream: PDFObject | undefined): Uint8Array {
-  if (stream instanceof PDFContentStream) return stream.getUnencodedContents();
-  try {
-    return stream instanceof PDFRawStream ? decodeStream(stream) : new Uint8Array();
-  } catch {
-    // An undecodable stream stays in the page and is taken to be balanced.
-    return new Uint8Array();
-  }
-}
+/** The shared copy of each such dictionary. A copy maps to itself, so all additions go to one. */
+const sharedCopyRefs = new WeakMap<PDFDict, PDFRef>();
 
 /** Returns the page's content streams, wrapped so that they restore the initial graphics state. */
 function isolateContents({ node }: PDFPage): PDFObject[] {
   const { context } = node;
+  // An undecodable stream stays in the page and is taken to be balanced.
   const streams = lookupElements(node, 'Contents')
     .filter((ref) => context.lookup(ref) instanceof PDFStream)
     .map((ref) => ({ ref, bytes: decodeContentStream(context.lookup(ref)) }));
@@ -64,13 +63,24 @@ function copyDict(object: PDFObject | undefined, context: PDFContext): PDFDict {
   return object instanceof PDFDict ? object.clone() : context.obj({});
 }
 
+/** Returns a copy of the /XObject entry of `resources`, or a reference to one. */
+function copyXObjects(resources: PDFDict): PDFDict | PDFRef {
+  const { context } = resources;
+  const original = lookupDict(resources, 'XObject');
+  if (original === undefined || original.keys().length <= MAX_UNSHARED_XOBJECT_COUNT) {
+    return copyDict(original, context);
+  }
+  const ref = sharedCopyRefs.get(original) ?? context.register(original.clone());
+  sharedCopyRefs.set(original, ref).set(context.lookup(ref, PDFDict), ref);
+  return ref;
+}
+
 function addXObject(page: PDFPage, xObjectRef: PDFRef): PDFName {
-  const { context } = page.doc;
-  const resources = copyDict(lookupInherited(page, PDFName.Resources), context);
-  const xObjects = copyDict(resources.lookup(PDFName.XObject), context);
+  const resources = copyDict(lookupInherited(page, PDFName.Resources), page.doc.context);
+  resources.set(PDFName.XObject, copyXObjects(resources));
+  const xObjects = resources.lookup(PDFName.XObject, PDFDict);
   const name = xObjects.uniqueKey('Overlay');
   xObjects.set(name, xObjectRef);
-  resources.set(PDFName.XObject, xObjects);
   page.node.set(PDFName.Resources, resources);
   return name;
 }
@@ -90,7 +100,11 @@ export function appendPageContent(
     BBox: [x, y, x + width, y + height],
     Resources: resources ?? {},
   });
-  const formName = addXObject(page, context.register(form));
+  // Compressing now releases the operators, which take far more memory.
+  const formRef = context.register(
+    PDFRawStream.of(form.dict, deflateQuickly(form.getUnencodedContents())),
+  );
+  const formName = addXObject(page, formRef);
   const invocationRef = context.register(context.stream(`${formName.asString()} Do\n`));
   page.node.set(PDFName.Contents, context.obj([...isolateContents(page), invocationRef]));
 }

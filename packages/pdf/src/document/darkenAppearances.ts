@@ -4,82 +4,96 @@ import {
   concatTransformationMatrix,
   drawObject,
   endPath,
-  PDFDict,
-  PDFName,
-  PDFStream,
   popGraphicsState,
   pushGraphicsState,
   rectangle,
   setGraphicsState,
-  type PDFObject,
+  type PDFDict,
   type PDFOperator,
-  type PDFRef,
+  PDFStream,
 } from '@cantoo/pdf-lib';
 import type { Rect } from '@paperdesk/contracts';
-import { inflateRect, transformRect, type Matrix } from '@paperdesk/geometry';
+import { inflateRect } from '@paperdesk/geometry';
 
-import { lookupNumbers, lookupRect } from './lookupGeometry';
+import {
+  copyAsFormXObject,
+  getAppearanceMatrix,
+  getNormalAppearance,
+  replaceAppearances,
+} from './appearances';
+import { lookupDict, lookupDicts, lookupValue } from './lookup';
+import { lookupRect } from './lookupGeometry';
 
-/** /AP holds streams, or dictionaries with one stream per state (ISO 32000-2, 12.5.5). */
-const APPEARANCE_DICTIONARY_DEPTH = 2;
 /** Keeps a clipping path's antialiased edge away from the edge of the appearance. */
 const CLIP_MARGIN_POINTS = 10;
+/** The entry of a darkened appearance that lists its regions, so that a later edit can add one. */
+const REGIONS_KEY = 'XXDarkenedRegions';
 
 export function traceRect({ x, y, width, height }: Rect): PDFOperator {
   return rectangle(x, y, width, height);
 }
 
-/** Returns the transform with which a reader fits `appearance` to the annotation's `rect`. */
-function getAppearanceMatrix({ dict }: PDFStream, rect: Rect): Matrix {
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = lookupNumbers(dict, 'Matrix');
-  const box = transformRect(lookupRect(dict, 'BBox'), [a, b, c, d, e, f]);
-  const [scaleX, scaleY] = [rect.width / box.width, rect.height / box.height];
-  return [scaleX, 0, 0, scaleY, rect.x - box.x * scaleX, rect.y - box.y * scaleY];
+function listCoordinates({ x, y, width, height }: Rect): number[] {
+  return [x, y, x + width, y + height];
 }
 
-function wrapAppearance(appearance: PDFStream, rect: Rect, region: Rect): PDFRef | undefined {
-  const matrix = getAppearanceMatrix(appearance, rect);
-  if (!matrix.every(Number.isFinite)) return undefined;
-  const { context } = appearance.dict;
-  // Readers accept an appearance without /Subtype, but the Do operator requires it.
-  const original = appearance.clone();
-  original.dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
+function lookupOriginal(appearance: PDFStream | undefined): PDFStream | undefined {
+  const resources = lookupDict(appearance?.dict, 'Resources');
+  const original = lookupValue(lookupDict(resources, 'XObject'), 'Original');
+  return original instanceof PDFStream ? original : undefined;
+}
 
+function wrapAppearance(appearance: PDFStream, rect: Rect, regions: Rect[]): PDFStream | undefined {
+  const matrix = getAppearanceMatrix(appearance, rect);
+  if (matrix === undefined) return undefined;
+  const { context } = appearance.dict;
   const drawOriginal = [concatTransformationMatrix(...matrix), drawObject('Original')];
-  const clipOutside = [
+  const clipOutside = regions.flatMap((region) => [
     traceRect(inflateRect(rect, CLIP_MARGIN_POINTS)),
     traceRect(region),
     clipEvenOdd(),
-  ];
+    endPath(),
+  ]);
   const operators = [
-    ...[pushGraphicsState(), ...clipOutside, endPath(), ...drawOriginal, popGraphicsState()],
-    ...[traceRect(region), clip(), endPath(), setGraphicsState('Darken'), ...drawOriginal],
+    ...[pushGraphicsState(), ...clipOutside, ...drawOriginal, popGraphicsState()],
+    ...regions.map(traceRect),
+    ...[clip(), endPath(), setGraphicsState('Darken'), drawObject('Group')],
   ];
-  return context.register(
-    context.formXObject(operators, {
-      BBox: [rect.x, rect.y, rect.x + rect.width, rect.y + rect.height],
-      Resources: {
-        ExtGState: { Darken: { BM: 'Darken' } },
-        XObject: { Original: context.register(original) },
-      },
-    }),
-  );
+  const BBox = listCoordinates(rect);
+  const Original = context.register(copyAsFormXObject(appearance));
+  // Without a group, light text would be blended with the appearance's own background and vanish.
+  const group = context.stream(drawOriginal.join('\n'), {
+    Subtype: 'Form',
+    BBox,
+    Group: { S: 'Transparency', I: true },
+    Resources: { XObject: { Original } },
+  });
+  return context.stream(operators.join('\n'), {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox,
+    [REGIONS_KEY]: regions.map((region) => ({ Rect: listCoordinates(region) })),
+    Resources: {
+      ExtGState: { Darken: { BM: 'Darken' } },
+      XObject: { Original, Group: context.register(group) },
+    },
+  });
+}
+
+/** Returns true if `darkenAppearances` wrote the displayed appearance of `annotation`. */
+export function hasDarkenedAppearance(annotation: PDFDict): boolean {
+  return lookupOriginal(getNormalAppearance(annotation)) !== undefined;
 }
 
 /** Gives the annotation the Darken blend mode inside `region`, so darker page content shows. */
 export function darkenAppearances(annotation: PDFDict, region: Rect): void {
   const rect = lookupRect(annotation, 'Rect');
-
-  // The dictionaries are copied, because other annotations may share them.
-  function mapEntry(entry: PDFObject, depth: number): PDFObject {
-    const value = annotation.context.lookup(entry);
-    if (value instanceof PDFStream) return wrapAppearance(value, rect, region) ?? entry;
-    if (!(value instanceof PDFDict) || depth === APPEARANCE_DICTIONARY_DEPTH) return entry;
-    const copy = value.clone();
-    for (const [key, child] of copy.entries()) copy.set(key, mapEntry(child, depth + 1));
-    return copy;
-  }
-
-  const appearances = annotation.get(PDFName.of('AP'));
-  if (appearances) annotation.set(PDFName.of('AP'), mapEntry(appearances, 0));
+  replaceAppearances(annotation, (appearance) => {
+    const regions = lookupDicts(appearance.dict, REGIONS_KEY).map((dict) =>
+      lookupRect(dict, 'Rect'),
+    );
+    // A wrapper draws its original twice, so nested wrappers would take exponential time to render.
+    const original = regions.length > 0 ? lookupOriginal(appearance) : undefined;
+    return wrapAppearance(original ?? appearance, rect, [...regions, region]);
+  });
 }

@@ -1,11 +1,19 @@
-import { decodePDFRawStream, PDFArray, PDFDict, PDFName, type PDFRawStream } from '@cantoo/pdf-lib';
+import {
+  decodePDFRawStream,
+  PDFArray,
+  PDFContentStream,
+  PDFDict,
+  PDFName,
+  type PDFObject,
+  PDFRawStream,
+} from '@cantoo/pdf-lib';
 
 import { lookupNumber } from './lookup';
 
 const NO_PREDICTOR = 1;
 const FIRST_PNG_PREDICTOR = 10;
 const PNG_FILTER_NONE = 0;
-const PNG_FILTER_UP = 2;
+export const PNG_FILTER_UP = 2;
 
 function reversePngPredictor(encoded: Uint8Array, columnCount: number): Uint8Array {
   const rowCount = Math.floor(encoded.length / (columnCount + 1));
@@ -38,4 +46,14 @@ export function decodeStream(stream: PDFRawStream): Uint8Array {
   if (predictor === NO_PREDICTOR) return bytes;
   if (predictor < FIRST_PNG_PREDICTOR) throw new RangeError(`unsupported predictor ${predictor}`);
   return reversePngPredictor(bytes, lookupNumber(parameters, 'Columns') ?? 1);
+}
+
+/** Returns no bytes if `stream` is not a stream or cannot be decoded. */
+export function decodeContentStream(stream: PDFObject | undefined): Uint8Array {
+  if (stream instanceof PDFContentStream) return stream.getUnencodedContents();
+  try {
+    return stream instanceof PDFRawStream ? decodeStream(stream) : new Uint8Array();
+  } catch {
+    return new Uint8Array();
+  }
 }

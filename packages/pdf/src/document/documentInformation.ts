@@ -1,10 +1,8 @@
-import { type PDFContext, type PDFDict, PDFHexString, PDFName, PDFString } from '@cantoo/pdf-lib';
+import { type PDFContext, type PDFDict, PDFName } from '@cantoo/pdf-lib';
 
 import { withMemory } from '../pdfium/memory';
 import type { PdfiumDocument } from '../pdfium/openDocument';
-
-/** Text that needs neither escapes nor UTF-16, such as a date. */
-const PLAIN_TEXT = /^[\w :'+.-]*$/;
+import { encodeText } from './objectText';
 
 function readKey({ pdfium, handle }: PdfiumDocument, keyIndex: number): string {
   const byteCount = pdfium.EPDF_GetMetaKeyName(handle, keyIndex, false, 0, 0);
@@ -30,10 +28,7 @@ export function readInformationDict(document: PdfiumDocument, context: PDFContex
     const key = readKey(document, keyIndex);
     const text = readValue(document, key);
     if (text === '') continue;
-    dict.set(
-      PDFName.of(key),
-      PLAIN_TEXT.test(text) ? PDFString.of(text) : PDFHexString.fromText(text),
-    );
+    dict.set(PDFName.of(key), encodeText(text));
   }
   return dict;
 }

@@ -19,11 +19,11 @@ export function convertSvgPathToOperators(svgPath: string): PDFOperator[] {
         return writer.lineTo(startX, segment[1]);
       case 'C': {
         const [, ...coordinates] = segment;
-        return writer.addCubic(coordinates);
+        return writer.cubicTo(...coordinates);
       }
       case 'Q': {
         const [, ...coordinates] = segment;
-        return writer.addQuadratic(startX, startY, coordinates);
+        return writer.quadTo(...coordinates);
       }
       default:
         return writer.closePath();

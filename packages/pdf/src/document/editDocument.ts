@@ -16,9 +16,12 @@ export async function editDocument(
   source: PdfSource,
   edit: (document: PDFDocument) => void | Promise<void>,
 ): Promise<AsyncIterable<Uint8Array>> {
-  const { document, protection, original } = await loadDocument(source);
+  const { document, protection, original, isUntouched } = await loadDocument(source, {
+    hasLazyPageTree: true,
+  });
   await edit(document);
+  await document.flush();
   if (protection) return serializeEncrypted(document, protection);
-  if (original) return serializeUpdate(document, original);
+  if (original) return serializeUpdate(document, original, isUntouched);
   return serializeDocument(document);
 }

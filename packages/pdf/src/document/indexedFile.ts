@@ -27,7 +27,7 @@ export function openRepairedCopy(source: PdfSource, context: PDFContext): Indexe
     source.bytes,
     source.password,
     (document) => ({
-      bytes: saveAsCopy(document, { removeSecurity: true }),
+      bytes: saveAsCopy(document),
       information: readInformationDict(document, context),
     }),
   );

@@ -5,7 +5,8 @@ import type { Protection } from '../encryption/securityHandler';
 import { type PdfiumDocument, withDocument } from '../pdfium/openDocument';
 import type { Pdfium } from '../pdfium/pdfium';
 import { type IndexedFile, openOriginal, openRepairedCopy, type OriginalFile } from './indexedFile';
-import { enableLazyLoading } from './objectLoader';
+import { enableLazyLoading, type UntouchedPredicate } from './lazyLoading';
+import { enableLazyPageTree } from './lazyPageTree';
 import { normalizePageTree } from './pageTree';
 
 /**
@@ -22,12 +23,18 @@ export interface PdfSource {
   password?: string;
 }
 
+interface LoadOptions {
+  /** Parses only the pages that are used, if the source is an open PdfiumDocument. */
+  hasLazyPageTree?: boolean;
+}
+
 interface LoadedDocument {
   document: PDFDocument;
   /** Undefined if the source is not encrypted. */
   protection?: Protection;
   /** Undefined if the source had to be decrypted or repaired. */
   original?: OriginalFile;
+  isUntouched: UntouchedPredicate;
 }
 
 /** Opening the file in PDFium also checks the password, the size and the page count. */
@@ -42,11 +49,11 @@ function readProtection(source: PdfSource | PdfiumDocument): Protection | undefi
 }
 
 /** Replaces the contents of the empty `document` with those of the file. */
-function attachFile(document: PDFDocument, file: IndexedFile): void {
+function attachFile(document: PDFDocument, file: IndexedFile): UntouchedPredicate {
   const { context, catalog } = document;
   const { header, trailer, size } = file.crossReference;
   for (const [ref] of context.enumerateIndirectObjects()) context.delete(ref);
-  enableLazyLoading(context, file.loadObject);
+  const isUntouched = enableLazyLoading(context, file.loadObject);
 
   context.largestObjectNumber = size - 1 + RESERVED_OBJECT_COUNT;
 
@@ -60,17 +67,22 @@ function attachFile(document: PDFDocument, file: IndexedFile): void {
   context.assign(Root, catalog);
   context.header = header;
   context.trailerInfo = { Root, Info: Info instanceof PDFDict ? context.register(Info) : Info, ID };
+  return isUntouched;
 }
 
 /**
  * Loads a PDF for editing without changing its metadata. Throws `password_required`,
  * `incorrect_password`, `corrupt_file` or `limit_exceeded`.
  */
-export async function loadDocument(source: PdfSource): Promise<LoadedDocument> {
+export async function loadDocument(
+  source: PdfSource | PdfiumDocument,
+  { hasLazyPageTree = false }: LoadOptions = {},
+): Promise<LoadedDocument> {
   const protection = readProtection(source);
   const document = await PDFDocument.create({ updateMetadata: false });
   const original = protection ? undefined : openOriginal(source, document.context);
-  attachFile(document, original ?? openRepairedCopy(source, document.context));
-  normalizePageTree(document);
-  return { document, protection, original };
+  const isUntouched = attachFile(document, original ?? openRepairedCopy(source, document.context));
+  if (hasLazyPageTree && original && 'handle' in source) enableLazyPageTree(document, source);
+  else normalizePageTree(document);
+  return { document, protection, original, isUntouched };
 }

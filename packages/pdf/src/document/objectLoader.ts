@@ -1,4 +1,4 @@
-import { type PDFContext, type PDFObject, PDFRawStream, PDFRef } from '@cantoo/pdf-lib';
+import { type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
 
 import type { CrossReference } from './crossReference';
 import { decodeStream } from './decodeStream';
@@ -53,34 +53,4 @@ export function createObjectLoader(
   }
 
   return loadObject;
-}
-
-/**
- * Makes `context` load each object when it is first used, so that the time and memory of an edit
- * do not grow with the parts of the file that it leaves alone. PDFContext cannot be subclassed,
- * so this decorates its public methods that resolve a reference.
- */
-export function enableLazyLoading(context: PDFContext, loadObject: ObjectLoader): void {
-  const lookupLoadedObject = context.lookup.bind(context);
-  const requestedRefs = new Set<PDFRef>();
-
-  function ensureLoaded(ref: unknown): void {
-    if (!(ref instanceof PDFRef) || requestedRefs.has(ref)) return;
-    requestedRefs.add(ref);
-    const object = lookupLoadedObject(ref) ?? loadObject(ref.objectNumber);
-    if (object !== undefined) context.assign(ref, object);
-  }
-
-  function decorateMethod<Method extends CallableFunction>(method: Method): Method {
-    return new Proxy(method, {
-      apply(target, _receiver, args) {
-        ensureLoaded(args[0]);
-        return Reflect.apply(target, context, args);
-      },
-    });
-  }
-
-  context.lookup = decorateMethod(context.lookup);
-  context.lookupMaybe = decorateMethod(context.lookupMaybe);
-  context.delete = decorateMethod(context.delete);
 }

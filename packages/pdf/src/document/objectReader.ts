@@ -1,4 +1,5 @@
 import {
+  arrayAsString,
   type PDFContext,
   type PDFDict,
   PDFName,
@@ -8,6 +9,13 @@ import {
   PDFRawStream,
   type PDFStream,
 } from '@cantoo/pdf-lib';
+
+import { skipToken } from './contentTokens';
+import { parseName } from './objectText';
+
+const NAME_CACHE_SIZE = 4096;
+/** The most recently parsed name for each hash of a token. */
+const nameCache = new Array<PDFName | undefined>(NAME_CACHE_SIZE);
 
 /**
  * Gives pdf-lib's parser random access. By itself it reads a file front to back and ignores the
@@ -70,6 +78,21 @@ export class ObjectReader extends PDFParser {
     const end = start + dict.lookup(PDFName.Length, PDFNumber).asNumber();
     this.seek(end).expectKeyword('endstream');
     return PDFRawStream.of(dict, this.source.subarray(start, end));
+  }
+
+  /** pdf-lib's method is slow, and decodes escapes twice: it reads `/Item#2341` as `/ItemA`. */
+  protected override parseName(): PDFName {
+    const { source } = this;
+    const start = this.bytes.offset();
+    const end = skipToken(source, start);
+    let hash = 0;
+    for (let offset = start; offset < end; offset++) {
+      hash = (31 * hash + (source[offset] ?? 0)) & (NAME_CACHE_SIZE - 1);
+    }
+    const name = nameCache[hash];
+    if (name?.sizeInBytes() === end - start && this.acceptText(name.asString())) return name;
+    this.seek(end);
+    return (nameCache[hash] = parseName(arrayAsString(source.subarray(start + 1, end))));
   }
 
   private acceptText(text: string): boolean {

@@ -30,7 +30,8 @@ export function normalizePageTree({ context, catalog }: PDFDocument): void {
 
     const kids = node.lookup(KIDS);
     if (!(kids instanceof PDFArray)) {
-      context.assign(ref, PDFPageLeaf.fromMapWithContext(node.asMap(), context));
+      const isValid = ref === entry && node instanceof PDFPageLeaf;
+      if (!isValid) context.assign(ref, PDFPageLeaf.fromMapWithContext(node.asMap(), context));
       return ref;
     }
     if (isRepeated) throw new AppError('corrupt_file', `the page tree repeats node ${entry.tag}`);

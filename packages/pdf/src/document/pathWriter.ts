@@ -1,11 +1,16 @@
 import { numberToString, PDFOperator, PDFOperatorNames } from '@cantoo/pdf-lib';
+import type { Point } from '@paperdesk/contracts';
 import type { PathBuilder } from '@paperdesk/geometry';
 
-/** Coordinates are rounded to thousandths of a unit. */
-const COORDINATE_SCALE = 1000;
+/** JavaScript formats this and larger numbers with an exponent, which PDF does not have. */
+const MIN_EXPONENTIAL_VALUE = 1e21;
 
-function formatCoordinate(value: number): string {
-  return numberToString(Math.round(value * COORDINATE_SCALE) / COORDINATE_SCALE);
+function roundToThousandths(value: number): number {
+  return Math.round(value * 1000) / 1000;
+}
+
+function createToken(value: number): string | number {
+  return Math.abs(value) < MIN_EXPONENTIAL_VALUE ? value : numberToString(value);
 }
 
 /** Degree elevation: a cubic's control point lies 2/3 of the way to the quadratic's. */
@@ -15,38 +20,46 @@ function elevateControl(endpoint: number, control: number): number {
 
 /** Writes path construction operators as text. pdf-lib's helpers keep an object for each number. */
 export class PathWriter implements PathBuilder {
-  private readonly tokens: string[] = [];
+  private readonly tokens: (string | number)[] = [];
   private lastOperator: PDFOperatorNames | undefined;
-  private lastCoordinates: number[] = [];
+  private subpathStart: Point = [0, 0];
+  private currentX = 0;
+  private currentY = 0;
+
+  /** The functions return the operand for a coordinate, with at most 6 decimal places. */
+  constructor(
+    private readonly convertX = roundToThousandths,
+    private readonly convertY = roundToThousandths,
+  ) {}
 
   moveTo(x: number, y: number): void {
-    this.addOperator(PDFOperatorNames.MoveTo, [x, y]);
+    this.beginOperator(PDFOperatorNames.MoveTo);
+    this.addPoint(x, y);
+    this.subpathStart = [x, y];
   }
 
   lineTo(x: number, y: number): void {
-    this.addOperator(PDFOperatorNames.LineTo, [x, y]);
+    this.beginOperator(PDFOperatorNames.LineTo);
+    this.addPoint(x, y);
   }
 
   quadTo(controlX: number, controlY: number, x: number, y: number): void {
-    const [startX = 0, startY = 0] = this.lastCoordinates.slice(-2);
-    this.addQuadratic(startX, startY, [controlX, controlY, x, y]);
+    this.beginOperator(PDFOperatorNames.AppendBezierCurve);
+    this.addPoint(elevateControl(this.currentX, controlX), elevateControl(this.currentY, controlY));
+    this.addPoint(elevateControl(x, controlX), elevateControl(y, controlY));
+    this.addPoint(x, y);
   }
 
-  addQuadratic(
-    startX: number,
-    startY: number,
-    [controlX, controlY, x, y]: [number, number, number, number],
-  ): void {
-    const [x1, y1] = [elevateControl(startX, controlX), elevateControl(startY, controlY)];
-    this.addCubic([x1, y1, elevateControl(x, controlX), elevateControl(y, controlY), x, y]);
-  }
-
-  addCubic(coordinates: number[]): void {
-    this.addOperator(PDFOperatorNames.AppendBezierCurve, coordinates);
+  cubicTo(x1: number, y1: number, x2: number, y2: number, x: number, y: number): void {
+    this.beginOperator(PDFOperatorNames.AppendBezierCurve);
+    this.addPoint(x1, y1);
+    this.addPoint(x2, y2);
+    this.addPoint(x, y);
   }
 
   closePath(): void {
-    this.addOperator(PDFOperatorNames.ClosePath, []);
+    this.beginOperator(PDFOperatorNames.ClosePath);
+    [this.currentX, this.currentY] = this.subpathStart;
   }
 
   /** pdf-lib writes a string operand verbatim, so the last operator carries all that precedes it. */
@@ -54,10 +67,14 @@ export class PathWriter implements PathBuilder {
     return this.lastOperator ? [PDFOperator.of(this.lastOperator, [this.tokens.join(' ')])] : [];
   }
 
-  private addOperator(name: PDFOperatorNames, coordinates: number[]): void {
+  private beginOperator(name: PDFOperatorNames): void {
     if (this.lastOperator) this.tokens.push(this.lastOperator);
-    for (const value of coordinates) this.tokens.push(formatCoordinate(value));
     this.lastOperator = name;
-    this.lastCoordinates = coordinates;
+  }
+
+  private addPoint(x: number, y: number): void {
+    this.tokens.push(createToken(this.convertX(x)), createToken(this.convertY(y)));
+    this.currentX = x;
+    this.currentY = y;
   }
 }

@@ -10,6 +10,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { copyStream } from './chunkedStream';
+import { getRef } from './internedObjects';
 
 export type IndirectObject = [ref: PDFRef, object: PDFObject];
 
@@ -51,7 +52,7 @@ export class ObjectNumbering {
   constructor(private readonly context: PDFContext) {}
 
   allocateRef(): PDFRef {
-    return PDFRef.of(this.nextObjectNumber++);
+    return getRef(this.nextObjectNumber++);
   }
 
   /** A reference to a missing object becomes null (ISO 32000-2, 7.3.10). */

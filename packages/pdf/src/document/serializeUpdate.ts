@@ -1,6 +1,7 @@
 import {
   type PDFDocument,
   PDFName,
+  PDFNull,
   PDFNumber,
   type PDFObject,
   PDFRawStream,
@@ -10,6 +11,7 @@ import {
 
 import { FileWriter } from './fileWriter';
 import type { OriginalFile } from './indexedFile';
+import type { UntouchedPredicate } from './lazyLoading';
 import { RESERVED_OBJECT_COUNT } from './loadDocument';
 import { createTrailer } from './trailer';
 
@@ -21,7 +23,6 @@ function isSameView(first: Uint8Array, second: Uint8Array): boolean {
   );
 }
 
-/** pdf-lib's own change tracking scans all objects on every mutation, which is quadratic. */
 function isUnchanged(current: PDFObject, stored: PDFObject | undefined): boolean {
   if (current instanceof PDFRawStream && stored instanceof PDFRawStream) {
     return isSameView(current.contents, stored.contents) && isUnchanged(current.dict, stored.dict);
@@ -37,8 +38,8 @@ function isUnchanged(current: PDFObject, stored: PDFObject | undefined): boolean
 export async function* serializeUpdate(
   document: PDFDocument,
   { bytes, crossReference, loadObject, repairedObjectNumbers }: OriginalFile,
+  isUntouched: UntouchedPredicate,
 ): AsyncGenerator<Uint8Array> {
-  await document.flush();
   const { context } = document;
   const trailer = createTrailer(context);
   trailer.set(PDFName.of('Prev'), PDFNumber.of(crossReference.offset));
@@ -49,13 +50,14 @@ export async function* serializeUpdate(
   // Loading is lazy, so this lists only the objects that the edit read or created.
   for (const [ref, object] of context.enumerateIndirectObjects()) {
     const isRepaired = repairedObjectNumbers.has(ref.objectNumber);
-    if (isRepaired || !isUnchanged(object, loadObject(ref.objectNumber))) {
+    if (isRepaired || !(isUntouched(ref) || isUnchanged(object, loadObject(ref.objectNumber)))) {
       writer.writeObject(ref, object);
     }
   }
+  // Every object number needs an entry (7.5.4), and signature validators reject a new free entry.
   for (let index = 0; index < RESERVED_OBJECT_COUNT; index++) {
-    const objectNumber = crossReference.size + index;
-    if (context.lookup(PDFRef.of(objectNumber)) === undefined) writer.addFreeEntry(objectNumber);
+    const ref = PDFRef.of(crossReference.size + index);
+    if (context.lookup(ref) === undefined) writer.writeObject(ref, PDFNull);
   }
   writer.writeCrossReference(crossReference.kind, trailer, context.largestObjectNumber + 1);
   yield* writer.takeChunks();

@@ -1,7 +1,7 @@
 export const AES_BLOCK_BYTES = 16;
 
-/** WebCrypto copies its input, so a large stream is encrypted in slices. */
-const SLICE_BYTES = 4 * 1024 * 1024;
+/** WebCrypto copies its input and output. A copy of this size reuses memory and stays in cache. */
+const SLICE_BYTES = 512 * 1024;
 
 export function generateRandomBytes(byteCount: number): Uint8Array {
   return crypto.getRandomValues(new Uint8Array(byteCount));

@@ -1,26 +1,26 @@
-import { PDFHexString, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 
+import { encodeText } from '../document/objectText';
 import { listFields } from './readForm';
 import { getXfaKind, readXfaTemplate } from './xfa';
 
 /**
  * Copies missing labels to /TU from the XFA template, which is the only place where IRS forms have
- * them, and which `fillForm` removes. The caller supplies the XML parser.
+ * them, and which `fillForm` removes. `readLabels` returns them by fully qualified field name.
  */
 export function copyXfaLabels(
   document: PDFDocument,
-  parseLabels: (xmlBytes: Uint8Array) => (fieldName: string) => string | undefined,
+  readLabels: (readTemplate: () => Uint8Array | undefined) => ReadonlyMap<string, string>,
 ): void {
   if (getXfaKind(document) !== 'hybrid') return;
   const unlabeledFields = listFields(document).filter(({ field }) => field.label === '');
-  const template = unlabeledFields.length > 0 && readXfaTemplate(document);
-  if (!template) return;
+  if (unlabeledFields.length === 0) return;
 
-  const findLabel = parseLabels(template);
+  const labels = readLabels(() => readXfaTemplate(document));
   for (const { field, widgets } of unlabeledFields) {
-    const label = findLabel(field.name);
+    const label = labels.get(field.name);
     if (label === undefined) continue;
-    const labelString = PDFHexString.fromText(label);
+    const labelString = encodeText(label);
     for (const { fieldDict } of widgets) fieldDict.set(PDFName.of('TU'), labelString);
   }
 }

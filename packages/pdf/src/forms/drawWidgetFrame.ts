@@ -20,7 +20,7 @@ import { getRotatedSize, type Size } from '@paperdesk/geometry';
 
 import { lookupDict, lookupValue } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
-import { readFieldBackground } from '../document/lowerFieldBackgrounds';
+import { isBackgroundInPageContent, readFieldBackground } from '../document/lowerFieldBackground';
 import { decodeText } from '../document/objectText';
 import type { StoredWidget } from './pageWidgets';
 import { readBorderColor } from './widgetStyle';
@@ -33,7 +33,7 @@ export function getFrameGraphicsStates({ dict }: StoredWidget): Record<string, {
 }
 
 function drawBackground({ dict, widget }: StoredWidget, { width, height }: Size): PDFOperator[] {
-  if (widget.backgroundColor === undefined) return [];
+  if (widget.backgroundColor === undefined || isBackgroundInPageContent(dict)) return [];
   return [
     // A signature or mark in the page content is under a lowered background.
     ...(readFieldBackground(dict).isLowered ? [setGraphicsState('Darken')] : []),

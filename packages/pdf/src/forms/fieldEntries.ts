@@ -1,5 +1,11 @@
 /** Lenient access to the entries of field and widget dictionaries (ISO 32000-2, 12.7.4). */
-import { PDFNumber, type PDFDict, type PDFDocument, type PDFObject } from '@cantoo/pdf-lib';
+import {
+  PDFBool,
+  PDFNumber,
+  type PDFDict,
+  type PDFDocument,
+  type PDFObject,
+} from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupValue } from '../document/lookup';
 import { decodeText } from '../document/objectText';
@@ -9,6 +15,10 @@ export type Ancestry = readonly (PDFDict | undefined)[];
 
 export function getFormDict(document: PDFDocument): PDFDict | undefined {
   return lookupDict(document.catalog, 'AcroForm');
+}
+
+export function needsAppearances(document: PDFDocument): boolean {
+  return lookupValue(getFormDict(document), 'NeedAppearances') === PDFBool.True;
 }
 
 export function listAncestry(dict: PDFDict): PDFDict[] {

@@ -1,11 +1,10 @@
-import { PDFBool, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 import { AppError, getErrorCode, type FieldValue, type FieldValues } from '@paperdesk/contracts';
 
-import { lookupValue } from '../document/lookup';
 import type { LoadFont } from '../text/fonts';
 import { AppearanceWriter } from './appearanceWriter';
 import { describeField } from './describeField';
-import { getFormDict } from './fieldEntries';
+import { getFormDict, needsAppearances } from './fieldEntries';
 import type { StoredWidget } from './pageWidgets';
 import { parseFieldValue } from './parseFieldValue';
 import type { StoredField } from './readForm';
@@ -37,10 +36,6 @@ async function refreshAppearance(writer: AppearanceWriter, stored: StoredWidget)
     if (!['unsupported_character', 'limit_exceeded'].includes(getErrorCode(error))) throw error;
     stored.dict.delete(PDFName.of('AP'));
   }
-}
-
-export function needsAppearances(document: PDFDocument): boolean {
-  return lookupValue(getFormDict(document), 'NeedAppearances') === PDFBool.True;
 }
 
 /** Stores `fieldValues` with their appearances. */

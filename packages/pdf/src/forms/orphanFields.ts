@@ -11,9 +11,13 @@ const FORMTYPE_NONE = 0;
 /** Parsing every link of a long book would delay its first pages. */
 const MAX_SCANNED_PAGE_COUNT = 20;
 
+export function hasFormDict({ pdfium, handle }: PdfiumDocument): boolean {
+  return pdfium.FPDF_GetFormType(handle) !== FORMTYPE_NONE;
+}
+
 /** Returns true if the document has /AcroForm, or a widget on one of its first pages. */
 export function hasForm(document: PdfiumDocument): boolean {
-  if (document.pdfium.FPDF_GetFormType(document.handle) !== FORMTYPE_NONE) return true;
+  if (hasFormDict(document)) return true;
   const pageIndexes = [...Array(Math.min(document.pageCount, MAX_SCANNED_PAGE_COUNT)).keys()];
   return pageIndexes.some(
     (pageIndex) =>
@@ -30,7 +34,8 @@ export function registerOrphanFields(document: PDFDocument, fields: readonly Sto
   const roots = new Set(
     fields.flatMap(({ widgets }) => widgets.flatMap(({ dict }) => listAncestry(dict).slice(-1))),
   );
-  const Fields = context.obj([...roots].map((root) => context.getObjectRef(root) ?? root));
+  const refs = new Map(context.enumerateIndirectObjects().map(([ref, object]) => [object, ref]));
+  const Fields = context.obj([...roots].map((root) => refs.get(root) ?? root));
   if (formDict) formDict.set(PDFName.of('Fields'), Fields);
   else catalog.set(PDFName.of('AcroForm'), context.obj({ Fields }));
 }

@@ -1,13 +1,21 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
+import { lookupDicts, lookupElements } from '../document/lookup';
+import { decodeText } from '../document/objectText';
 import type { LoadFont } from '../text/fonts';
-import { fillFields, needsAppearances } from './fillFields';
+import { listAncestry, needsAppearances } from './fieldEntries';
+import { fillFields } from './fillFields';
 import { listFields } from './readForm';
 
 const NON_LATIN1_CHARACTER = /[\u0100-\uffff]/;
 
 function hasNonLatinValue(document: PDFDocument): boolean {
-  return listFields(document).some(({ field }) => NON_LATIN1_CHARACTER.test(String(field.value)));
+  return document
+    .getPages()
+    .flatMap(({ node }) => lookupDicts(node, 'Annots'))
+    .flatMap(listAncestry)
+    .flatMap((field) => lookupElements(field, 'V'))
+    .some((value) => NON_LATIN1_CHARACTER.test(decodeText(document.context.lookup(value))));
 }
 
 /**

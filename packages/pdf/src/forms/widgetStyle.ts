@@ -2,9 +2,10 @@ import type { PDFDict } from '@cantoo/pdf-lib';
 import type { FormWidget } from '@paperdesk/contracts';
 import { clampValue, normalizeRotation } from '@paperdesk/geometry';
 
+import { COLOR_OPERAND_COUNTS } from '../document/backgroundFill';
 import { lookupDict } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
-import { readFieldBackground } from '../document/lowerFieldBackgrounds';
+import { readFieldBackground } from '../document/lowerFieldBackground';
 import { decodeText } from '../document/objectText';
 import { findEntry, findNumber, type Ancestry } from './fieldEntries';
 
@@ -12,11 +13,6 @@ type WidgetStyle = Omit<FormWidget, 'id' | 'fieldName' | 'pageIndex' | 'rect' | 
 
 /** By the value of /Q. */
 const ALIGNMENTS = ['left', 'center', 'right'] as const;
-const COLOR_OPERAND_COUNTS = new Map([
-  ['g', 1],
-  ['rg', 3],
-  ['k', 4],
-]);
 /** By the ZapfDingbats character in /CA. */
 const MARK_SHAPES = new Map<string, FormWidget['markShape']>([
   ['4', 'check'],

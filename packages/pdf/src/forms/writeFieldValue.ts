@@ -34,7 +34,8 @@ export function writeFieldValue({ field, widgets }: StoredField, value: FieldVal
     const { context } = stored.dict;
     const [firstString = PDFHexString.of('')] = strings;
     setEntry(stored, 'V', strings.length > 1 ? context.obj(strings) : firstString);
-    setEntry(stored, 'I', optionIndexes.length > 0 ? context.obj(optionIndexes) : undefined);
+    // /V identifies a single option, and some signature validators reject a change to /I.
+    setEntry(stored, 'I', optionIndexes.length > 1 ? context.obj(optionIndexes) : undefined);
     // Acrobat prefers the rich text value, which still has the old text.
     setEntry(stored, 'RV');
   }

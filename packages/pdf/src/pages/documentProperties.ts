@@ -1,8 +1,11 @@
-import { PDFDict, type PDFDocument, PDFName, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
+import { PDFDict, type PDFDocument, type PDFObject, PDFRawStream } from '@cantoo/pdf-lib';
 
 import { decodeStream } from '../document/decodeStream';
+import { getName } from '../document/internedObjects';
 import { lookupValue } from '../document/lookup';
+import { decodeName } from '../document/objectText';
 import { isXfaValid } from './acroForm';
+import { memoizeByInput } from './assemblyInput';
 import { copyDestination } from './destinations';
 import { isScriptAction, keepsDocumentScripts } from './documentScripts';
 import type { Entries } from './objectCopier';
@@ -22,16 +25,21 @@ const UNCOPIED_KEYS = new Set([
 /** The XMP properties in which Adobe's applications store page thumbnails and page text. */
 const PAGE_CONTENT_IN_XMP = /ns\.adobe\.com\/xap\/1\.0\/g\/img\/|photoshop:TextLayers/;
 
+const inspectXmp = memoizeByInput(({ document }) => {
+  const metadata = lookupValue(document.catalog, 'Metadata');
+  try {
+    const xml = metadata instanceof PDFRawStream ? decodeStream(metadata) : undefined;
+    return { mayHavePageContent: PAGE_CONTENT_IN_XMP.test(new TextDecoder().decode(xml)) };
+  } catch {
+    return { mayHavePageContent: true };
+  }
+});
+
 function canKeepXmp({ input, isComplete, isPrimary }: OutputPart): boolean {
   const metadata = lookupValue(input.document.catalog, 'Metadata');
   // XMP can claim conformance to a standard that the other inputs of a merge do not meet.
   if (!isPrimary || !(metadata instanceof PDFRawStream)) return false;
-  if (isComplete) return true;
-  try {
-    return !PAGE_CONTENT_IN_XMP.test(new TextDecoder().decode(decodeStream(metadata)));
-  } catch {
-    return false;
-  }
+  return isComplete || !inspectXmp(input).mayHavePageContent;
 }
 
 /** Returns the catalog's /OpenAction and /AA. All actions of the latter are scripts. */
@@ -71,14 +79,12 @@ export function copyDocumentProperties(
 
   const keys = catalog
     .keys()
-    .map((key) => key.decodeText())
+    .map(decodeName)
     .filter((key) => (isWholeDocument ? !UNCOPIED_KEYS.has(key) : GENERAL_KEYS.includes(key)));
   if (canKeepXmp(part)) keys.push('Metadata');
   if (isXfaValid(parts)) keys.push('NeedsRendering');
   return {
-    ...Object.fromEntries(
-      keys.map((key) => [key, copier.copyObject(catalog.get(PDFName.of(key)))]),
-    ),
+    ...Object.fromEntries(keys.map((key) => [key, copier.copyObject(catalog.get(getName(key)))])),
     ...copyDocumentActions(part),
   };
 }

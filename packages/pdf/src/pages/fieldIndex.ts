@@ -1,5 +1,6 @@
-import { type PDFDict, PDFName } from '@cantoo/pdf-lib';
+import type { PDFDict } from '@cantoo/pdf-lib';
 
+import { getName } from '../document/internedObjects';
 import { lookupDict, lookupDicts, lookupValue } from '../document/lookup';
 import {
   type AssemblyInput,
@@ -14,7 +15,7 @@ export function getAcroForm({ document }: AssemblyInput): PDFDict | undefined {
 }
 
 function isWidget(dict: PDFDict): boolean {
-  return lookupValue(dict, 'Subtype') === PDFName.of('Widget');
+  return lookupValue(dict, 'Subtype') === getName('Widget');
 }
 
 /** Indexes the fields and widgets (ISO 32000-2, 12.7.4), also those that /Fields does not reach. */

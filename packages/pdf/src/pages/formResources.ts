@@ -2,11 +2,11 @@
 import { type PDFContext, PDFDict, PDFName, type PDFObject } from '@cantoo/pdf-lib';
 
 import { isPdfString, lookupDict, lookupValue } from '../document/lookup';
+import { parseName } from '../document/objectText';
 import { getAcroForm } from './fieldIndex';
 import { decodeByteString, encodeByteString } from './keyedTrees';
 import type { OutputPart } from './outputParts';
 import { reserveNames } from './reserveNames';
-import { parseName } from './resourceNames';
 
 const FONT_OPERAND = /\/([^\s/]+)(?=\s+\S+\s+Tf)/g;
 

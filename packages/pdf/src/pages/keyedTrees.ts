@@ -8,18 +8,21 @@ import {
   PDFNumber,
   type PDFObject,
   type PDFRef,
+  PDFString,
   typedArrayFor,
 } from '@cantoo/pdf-lib';
 
 import { isPdfString, lookupDicts, lookupElements } from '../document/lookup';
+import { getUnescapedText, isUnescapedText } from '../document/objectText';
 
 /** Returns the bytes of a string or name, one per character. */
 export function decodeByteString(object: PDFObject | undefined): string | undefined {
   const hasBytes = isPdfString(object) || object instanceof PDFName;
-  return hasBytes ? arrayAsString(object.asBytes()) : undefined;
+  return hasBytes ? (getUnescapedText(object) ?? arrayAsString(object.asBytes())) : undefined;
 }
 
-export function encodeByteString(byteString: string): PDFHexString {
+export function encodeByteString(byteString: string): PDFString | PDFHexString {
+  if (isUnescapedText(byteString)) return PDFString.of(byteString);
   return PDFHexString.fromBytes(typedArrayFor(byteString));
 }
 

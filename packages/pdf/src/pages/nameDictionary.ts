@@ -2,6 +2,7 @@
 import type { PDFContext, PDFObject } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupElements } from '../document/lookup';
+import { decodeName } from '../document/objectText';
 import { copyNamedDestinations } from './destinations';
 import { keepsDocumentScripts } from './documentScripts';
 import { createNameTree, readNameTree } from './keyedTrees';
@@ -25,7 +26,7 @@ export function copyNameDictionary(parts: readonly OutputPart[], context: PDFCon
   const trees = new Map<string, [string, PDFObject][]>([['Dests', copyNamedDestinations(parts)]]);
   for (const part of parts) {
     const dictionary = lookupDict(part.input.document.catalog, 'Names');
-    const categories = dictionary?.keys().map((key) => key.decodeText()) ?? [];
+    const categories = dictionary?.keys().map(decodeName) ?? [];
     for (const category of categories.filter((name) => keepsNameTree(part, name))) {
       const outputEntries = trees.get(category) ?? [];
       const entries = readNameTree(lookupDict(dictionary, category));

@@ -2,13 +2,17 @@ import {
   PDFArray,
   type PDFContext,
   PDFDict,
-  PDFName,
+  type PDFName,
+  PDFNull,
+  PDFNumber,
   type PDFObject,
   PDFRef,
   PDFStream,
 } from '@cantoo/pdf-lib';
 
 import { copyStream } from '../document/chunkedStream';
+import { getName } from '../document/internedObjects';
+import { forEachEntry } from '../document/lookup';
 
 /** Output values by key. They replace the input's entries, and undefined omits an entry. */
 export type Entries = Record<string, PDFObject | undefined>;
@@ -16,10 +20,26 @@ export type Entries = Record<string, PDFObject | undefined>;
 /** Returns the output value for an entry of `owner`, or undefined to omit the entry. */
 type EntryRule = (value: PDFObject, owner: PDFDict | PDFStream) => PDFObject | undefined;
 
+interface PendingCopy {
+  ref: PDFRef;
+  object: PDFObject;
+  getOverrides?: () => Entries;
+}
+
+/** The serializer computes the /Length of a stream. */
+const STREAM_OVERRIDES: Entries = { Length: undefined };
+
+function isNumberArray(array: PDFArray): boolean {
+  for (let index = 0; index < array.size(); index++) {
+    if (!(array.get(index) instanceof PDFNumber)) return false;
+  }
+  return array.size() > 0;
+}
+
 /** Copies an input's objects, and those that they refer to, into an output, each at most once. */
 export class ObjectCopier {
   private readonly outputRefs = new Map<PDFObject | undefined, PDFRef>();
-  private readonly pendingCopies: [PDFRef, () => PDFObject][] = [];
+  private readonly pendingCopies: PendingCopy[] = [];
   private readonly entryRules = new Map<PDFName, EntryRule>();
   private readonly exclusionRules: ((dict: PDFDict) => boolean)[] = [];
 
@@ -32,7 +52,7 @@ export class ObjectCopier {
 
   /** Applies `rule` to the entry `key` of every dictionary. */
   setEntryRule(key: string, rule: EntryRule): void {
-    this.entryRules.set(PDFName.of(key), rule);
+    this.entryRules.set(getName(key), rule);
   }
 
   /** Omits the references to each matching dictionary, unless it is passed to `addDict`. */
@@ -45,12 +65,12 @@ export class ObjectCopier {
     return this.outputRefs.get(object) ?? this.baseCopier?.getOutputRef(object);
   }
 
-  /** Its entries are copied by `flush`, so they can refer to dictionaries that are added later. */
+  /**
+   * Its entries are copied by `flush`, so they can refer to dictionaries that are added later. If a
+   * dictionary is added twice, the first overrides apply.
+   */
   addDict(dict: PDFDict, getOverrides: () => Entries): PDFRef {
-    const ref = this.outputRefs.get(dict) ?? this.outputContext.nextRef();
-    this.outputRefs.set(dict, ref);
-    this.pendingCopies.push([ref, () => this.copyDict(dict, getOverrides())]);
-    return ref;
+    return this.outputRefs.get(dict) ?? this.enqueueCopy(dict, getOverrides);
   }
 
   /** Returns undefined for a missing or excluded object. */
@@ -68,46 +88,56 @@ export class ObjectCopier {
   copyAsIndirect(object: PDFObject | undefined): PDFRef | undefined {
     const existingRef = this.getOutputRef(object);
     if (existingRef || object === undefined || this.isExcluded(object)) return existingRef;
-    if (this.baseCopier) return this.baseCopier.copyAsIndirect(object);
-    const ref = this.outputContext.nextRef();
-    this.outputRefs.set(object, ref);
-    this.pendingCopies.push([ref, () => this.copyValue(object)]);
-    return ref;
+    return this.baseCopier ? this.baseCopier.copyAsIndirect(object) : this.enqueueCopy(object);
   }
 
-  copyDict(owner: PDFDict | PDFStream, overrides: Entries = {}): PDFDict {
-    const entries = (owner instanceof PDFStream ? owner.dict : owner).asMap();
-    for (const key in overrides) entries.delete(PDFName.of(key));
-    entries.forEach((value, key) => {
+  copyDict(owner: PDFDict | PDFStream, overrides?: Entries): PDFDict {
+    const overriddenKeys = overrides && Object.keys(overrides).map(getName);
+    const entries = new Map<PDFName, PDFObject>();
+    forEachEntry(owner instanceof PDFStream ? owner.dict : owner, (key, value) => {
+      if (overriddenKeys?.includes(key)) return;
       const rule = this.entryRules.get(key);
       const copy = rule ? rule(value, owner) : this.copyObject(value);
       if (copy) entries.set(key, copy);
-      else entries.delete(key);
     });
-    for (const [key, value] of Object.entries(overrides)) {
-      if (value) entries.set(PDFName.of(key), value);
+    for (const key in overrides) {
+      const value = overrides[key];
+      if (value) entries.set(getName(key), value);
     }
     return PDFDict.fromMapWithContext(entries, this.outputContext);
   }
 
-  /** Completes all copies. If a dictionary was added twice, the first overrides apply. */
+  /** Completes all copies. */
   flush(): void {
     // `pendingCopies` is the queue of a breadth-first traversal: each copy can append to it.
-    for (const [ref, createCopy] of this.pendingCopies) {
-      if (!this.outputContext.lookup(ref)) this.outputContext.assign(ref, createCopy());
+    for (const { ref, object, getOverrides } of this.pendingCopies) {
+      this.outputContext.assign(ref, this.copyValue(object, getOverrides?.()));
     }
     this.pendingCopies.length = 0;
     this.baseCopier?.flush();
+  }
+
+  private enqueueCopy(object: PDFObject, getOverrides?: () => Entries): PDFRef {
+    const ref = this.outputContext.nextRef();
+    this.outputRefs.set(object, ref);
+    this.pendingCopies.push({ ref, object, getOverrides });
+    return ref;
   }
 
   private isExcluded(object: PDFObject): boolean {
     return object instanceof PDFDict && this.exclusionRules.some((rule) => rule(object));
   }
 
-  private copyValue(object: PDFObject): PDFObject {
-    if (object instanceof PDFDict) return this.copyDict(object);
-    if (object instanceof PDFStream) return copyStream(object, this.copyDict(object));
-    if (!(object instanceof PDFArray)) return object;
-    return this.outputContext.obj(object.asArray().map((element) => this.copyObject(element)));
+  private copyValue(object: PDFObject, overrides?: Entries): PDFObject {
+    if (object instanceof PDFDict) return this.copyDict(object, overrides);
+    if (object instanceof PDFStream)
+      return copyStream(object, this.copyDict(object, STREAM_OVERRIDES));
+    // Rectangles, matrices and glyph widths are shared with the input, like the numbers in them.
+    if (!(object instanceof PDFArray) || isNumberArray(object)) return object;
+    const copy = PDFArray.withContext(this.outputContext);
+    for (let index = 0; index < object.size(); index++) {
+      copy.push(this.copyObject(object.get(index)) ?? PDFNull);
+    }
+    return copy;
   }
 }

@@ -12,6 +12,7 @@ import { Inflate, inflateSync } from 'fflate';
 import { createByteClass, skipInlineImageData, skipToken } from '../document/contentTokens';
 import { decodeStream } from '../document/decodeStream';
 import { lookupElements, lookupValue } from '../document/lookup';
+import { parseName } from '../document/objectText';
 
 /** The last name before each of these operators is a key of the given resource category. */
 const OPERATOR_CATEGORIES = new Map([
@@ -39,13 +40,8 @@ const isOperatorEnd = createByteClass('ofshnNCPID');
 /** The names that are used, by resource category. */
 export type ResourceNames = Map<string, Set<PDFName>>;
 
-/** Returns the name for `token`, which excludes the slash. pdf-lib reads only uppercase escapes. */
-export function parseName(token: string): PDFName {
-  return PDFName.of(token.replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
-}
-
 /** Returns what precedes the damaged or missing part of `bytes`, which is what viewers draw. */
-function inflateLeniently(bytes: Uint8Array, chunkBytes = bytes.length): Uint8Array[] {
+function inflateLeniently(bytes: Uint8Array, chunkBytes = bytes.length): Uint8Array {
   const chunks: Uint8Array[] = [];
   const inflater = new Inflate((chunk) => chunks.push(chunk));
   try {
@@ -55,19 +51,21 @@ function inflateLeniently(bytes: Uint8Array, chunkBytes = bytes.length): Uint8Ar
   } catch {
     if (chunkBytes > RECOVERY_CHUNK_BYTES) return inflateLeniently(bytes, RECOVERY_CHUNK_BYTES);
   }
-  return chunks;
+  return mergeUint8Arrays(chunks);
 }
 
-function inflateContent(bytes: Uint8Array): Uint8Array[] {
+/** The result is valid until the next call. */
+function inflateContent(bytes: Uint8Array): Uint8Array {
   try {
     const content = inflateSync(bytes.subarray(ZLIB_HEADER_BYTES), { out: inflateBuffer });
-    return content.length < inflateBuffer.length ? [content.slice()] : inflateLeniently(bytes);
+    return content.length < inflateBuffer.length ? content : inflateLeniently(bytes);
   } catch {
     return inflateLeniently(bytes);
   }
 }
 
-function decodeContent(stream: PDFStream): Uint8Array[] {
+/** The result is valid until the next call. */
+function decodeContent(stream: PDFStream): Uint8Array {
   const [filter, ...otherFilters] = lookupElements(stream.dict, 'Filter');
   const isPlainFlate =
     filter === PDFName.FlateDecode &&
@@ -75,7 +73,7 @@ function decodeContent(stream: PDFStream): Uint8Array[] {
     !lookupValue(stream.dict, 'DecodeParms');
   const contents = stream.getContents();
   if (isPlainFlate) return inflateContent(contents);
-  return [decodeStream(PDFRawStream.of(stream.dict, contents))];
+  return decodeStream(PDFRawStream.of(stream.dict, contents));
 }
 
 function scanContent(content: Uint8Array): ResourceNames {
@@ -108,11 +106,12 @@ function scanContent(content: Uint8Array): ResourceNames {
 
 /** Scans the concatenation of `streams`. Returns undefined if one of them cannot be decoded. */
 export function findResourceNames(streams: readonly PDFStream[]): ResourceNames | undefined {
-  let chunks: Uint8Array[];
+  const [firstStream] = streams;
   try {
-    chunks = streams.flatMap((stream) => [...decodeContent(stream), STREAM_SEPARATOR]);
+    if (firstStream && streams.length === 1) return scanContent(decodeContent(firstStream));
+    const chunks = streams.flatMap((stream) => [decodeContent(stream).slice(), STREAM_SEPARATOR]);
+    return scanContent(mergeUint8Arrays(chunks));
   } catch {
     return undefined;
   }
-  return scanContent(mergeUint8Arrays(chunks));
 }

@@ -1,5 +1,6 @@
-import { PDFDict, PDFName, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
+import { PDFDict, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
 
+import { getName } from '../document/internedObjects';
 import { lookupDict, lookupElements, lookupValue } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
 import { getPage } from '../document/pages';
@@ -54,7 +55,7 @@ export const getStructureIndex = memoizeByInput((input) => {
       const dict = kid instanceof PDFDict ? kid : undefined;
       const page = lookupValue(dict, 'Pg') ?? parentPage;
       const pageIndex = findPageIndex(input, page);
-      if (!dict?.has(PDFName.of('S'))) {
+      if (!dict?.has(getName('S'))) {
         if (kid) addContent(kid, parent, pageIndex);
       } else if (!elements.has(dict)) {
         elements.add(dict);

@@ -4,6 +4,7 @@
  */
 import { PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } from '@cantoo/pdf-lib';
 
+import { getName } from '../document/internedObjects';
 import { lookupDict, lookupDicts, lookupElements, lookupValue } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
 import { findResourceNames } from './resourceNames';
@@ -49,7 +50,7 @@ function computeUsage(
   additionalNames.forEach(addResource);
 
   const usedResources = context.obj(usedEntries);
-  for (const key of UNPRUNED_CATEGORIES.map(PDFName.of)) {
+  for (const key of UNPRUNED_CATEGORIES.map(getName)) {
     const value = resources?.get(key);
     if (value) usedResources.set(key, value);
   }
@@ -61,7 +62,7 @@ function analyzeObject(object: PDFObject): ResourceUsage {
     // A form or a tiling pattern has a bounding box. An appearance stream can lack its /Subtype.
     const { dict } = object;
     const hasContent =
-      lookupValue(dict, 'Subtype') === PDFName.of('Form') ||
+      lookupValue(dict, 'Subtype') === getName('Form') ||
       (lookupValue(dict, 'BBox') && !lookupValue(dict, 'ShadingType'));
     return hasContent ? computeUsage(dict, [object]) : UNKNOWN_USAGE;
   }

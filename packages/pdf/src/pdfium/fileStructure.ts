@@ -1,4 +1,4 @@
-/** Checks of a file's first and last bytes, where PDFium's tolerance differs from the app's. */
+/** Checks of a file's raw bytes, where PDFium's tolerance differs from the app's. */
 
 /** PDFium accepts a header at this offset or before. */
 const MAX_HEADER_OFFSET = 1024;
@@ -16,6 +16,20 @@ function decodeLatin1(bytes: Uint8Array): string {
 
 export function hasEndMarker(bytes: Uint8Array): boolean {
   return decodeLatin1(bytes.subarray(-END_MARKER_BYTES)).includes('%%EOF');
+}
+
+/** Compares bytes, because decoding a whole file as text takes several times as long. */
+export function containsKeyword(bytes: Uint8Array, keyword: string): boolean {
+  const keywordBytes = new TextEncoder().encode(keyword);
+  const firstByte = keyword.charCodeAt(0);
+  for (
+    let start = bytes.indexOf(firstByte);
+    start >= 0;
+    start = bytes.indexOf(firstByte, start + 1)
+  ) {
+    if (keywordBytes.every((byte, index) => bytes[start + index] === byte)) return true;
+  }
+  return false;
 }
 
 /** Returns a copy with a header if `bytes` end like a PDF but have none that PDFium would find. */

@@ -1,6 +1,8 @@
+import { PDFContext } from '@cantoo/pdf-lib';
 import type { DocumentInfo } from '@paperdesk/contracts';
 
-import { supportsIncrementalUpdate } from '../document/crossReference';
+import { openOriginal } from '../document/indexedFile';
+import { inspectSignatures } from '../signatures/certificateSignatures';
 import { hasEndMarker } from './fileStructure';
 import type { PdfiumDocument } from './openDocument';
 import { getPageGeometry, hasPageDictionary } from './pageGeometry';
@@ -25,23 +27,6 @@ function readPermissions({ pdfium, handle }: PdfiumDocument): DocumentInfo['perm
   };
 }
 
-/** PDFium also lists signature fields that nobody has signed. Those have no /ByteRange. */
-function listSignatures({ pdfium, handle }: PdfiumDocument): number[] {
-  const fields = Array.from({ length: pdfium.FPDF_GetSignatureCount(handle) }, (_, fieldIndex) =>
-    pdfium.FPDF_GetSignatureObject(handle, fieldIndex),
-  );
-  return fields.filter((field) => pdfium.FPDFSignatureObj_GetByteRange(field, 0, 0) > 0);
-}
-
-/** PDFium returns 0 for a signature that does not certify the document. */
-function readCertificationLevel(
-  { pdfium }: PdfiumDocument,
-  signatures: readonly number[],
-): number | undefined {
-  const levels = signatures.map((field) => pdfium.FPDFSignatureObj_GetDocMDPPermission(field));
-  return levels.find((level) => level > 0);
-}
-
 /** PDFium trusts /Count. In a complete file, pages missing from the end mean that it is too high. */
 function countPages(document: PdfiumDocument): number {
   let { pageCount } = document;
@@ -53,7 +38,7 @@ function countPages(document: PdfiumDocument): number {
 function readDocumentInfo(document: PdfiumDocument): DocumentInfo {
   const { pdfium, handle, needsPassword } = document;
   const pageCount = countPages(document);
-  const signatures = listSignatures(document);
+  const original = openOriginal(document, PDFContext.create());
   return {
     pageCount,
     pages: Array.from({ length: pageCount }, (_, pageIndex) =>
@@ -62,9 +47,8 @@ function readDocumentInfo(document: PdfiumDocument): DocumentInfo {
     isEncrypted: pdfium.EPDF_IsEncrypted(handle),
     needsPassword,
     permissions: readPermissions(document),
-    signatureCount: signatures.length,
-    certificationLevel: readCertificationLevel(document, signatures),
-    supportsIncrementalUpdate: supportsIncrementalUpdate(document.bytes),
+    ...inspectSignatures(document, original),
+    supportsIncrementalUpdate: original !== undefined,
   };
 }
 

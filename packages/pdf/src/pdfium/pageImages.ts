@@ -76,3 +76,22 @@ export function listPageImages({ pdfium, pageHandle }: TextPage, cropBox: Rect):
     listImages(pdfium.FPDFPage_GetObject(pageHandle, index), [1, 0, 0, 1, 0, 0], cropBox),
   ).flat();
 }
+
+/** Returns the page's first object, if it is an image without clipping, transparency or marks. */
+export function readBottomImage(
+  pdfium: Pdfium,
+  pageHandle: number,
+): { matrix: Matrix; sizeBytes: number } | null {
+  const object = pdfium.FPDFPage_GetObject(pageHandle, 0);
+  const isPlainImage =
+    pdfium.FPDFPageObj_GetType(object) === FPDF_PAGEOBJ_IMAGE &&
+    readClipRects(pdfium, object).length === 0 &&
+    !pdfium.FPDFPageObj_HasTransparency(object) &&
+    // A mark can put the image in a hidden layer.
+    pdfium.FPDFPageObj_CountMarks(object) === 0;
+  if (!isPlainImage) return null;
+  return {
+    matrix: readMatrix(pdfium, (pointer) => pdfium.FPDFPageObj_GetMatrix(object, pointer)),
+    sizeBytes: pdfium.FPDFImageObj_GetImageDataRaw(object, 0, 0),
+  };
+}

@@ -2,6 +2,7 @@ import { AppError, getRenderSize, type Rect } from '@paperdesk/contracts';
 
 import type { FontAssetName } from '../text/fontAssets';
 import { hideOtherAnnotations } from './annotationAppearances';
+import { BitmapCache } from './bitmapCache';
 import { chooseGlyphFont, DEFAULT_GLYPH_FONT } from './chooseGlyphFont';
 import { installFallbackFonts, type ReadAsset } from './fallbackFonts';
 import { openDocument, type PdfiumDocument } from './openDocument';
@@ -11,9 +12,6 @@ import type { Pdfium } from './pdfium';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const RENDER_FLAGS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
-const OPAQUE_WHITE = 0xffffffff;
-const BYTES_PER_PIXEL = 4;
 const RECT_OUTSIDE_BITMAP: Viewport['pageRect'] = [-1000, -1000, 1, 1];
 const MAX_INT32 = 2 ** 31 - 1;
 
@@ -25,9 +23,13 @@ interface RenderOptions {
   region?: Rect;
   /** The annotations to draw, by index in /Annots. Defaults to all. */
   annotationIndexes?: readonly number[];
+  /** Opaque pixels of the result's size, which already show the page's first object. */
+  backdrop?: Uint8ClampedArray;
+  /** Gives 1 byte per pixel, in rows that are padded to a multiple of 4. Excludes `backdrop`. */
+  isGray?: boolean;
 }
 
-/** Opaque RGBA pixels. `pixels` is a view of PDFium's heap. */
+/** Opaque RGBA pixels, unless rendered with `isGray`. `pixels` is a view of PDFium's heap. */
 export interface PageBitmap {
   width: number;
   height: number;
@@ -35,6 +37,8 @@ export interface PageBitmap {
 }
 
 export interface PageRenderer {
+  /** Returns the FPDF_PAGE that `renderPage` draws. It is valid until the next `await`. */
+  loadPage(document: PdfiumDocument, pageIndex: number): number;
   /**
    * Draws a page on white, with its annotations and form values, and returns the result of
    * `consumeBitmap`. The bitmap is valid only during that synchronous call.
@@ -71,29 +75,20 @@ function getViewport(document: PdfiumDocument, options: RenderOptions): Viewport
   return { width, height, pageRect };
 }
 
-/** Returns a white FPDF_BITMAP that the caller destroys. */
-function createBitmap(pdfium: Pdfium, { width, height }: Viewport): number {
-  const bitmap = pdfium.FPDFBitmap_Create(width, height, 0);
-  if (bitmap === 0) {
-    throw new AppError('limit_exceeded', `FPDFBitmap_Create failed for ${width}x${height} pixels`);
-  }
-  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-  return bitmap;
-}
-
 function viewBitmap(pdfium: Pdfium, bitmap: number, { width, height }: Viewport): PageBitmap {
   const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
   const heap = pdfium.pdfium.HEAPU8.buffer as ArrayBuffer;
   return {
     width,
     height,
-    pixels: new Uint8ClampedArray(heap, pointer, width * height * BYTES_PER_PIXEL),
+    pixels: new Uint8ClampedArray(heap, pointer, pdfium.FPDFBitmap_GetStride(bitmap) * height),
   };
 }
 
 /** Create one renderer for each PDFium instance. `readAsset` supplies the fallback fonts. */
 export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRenderer {
   const fallbackFonts = installFallbackFonts(pdfium, readAsset);
+  const bitmapCache = new BitmapCache(pdfium);
   const pageLoaders = new WeakMap<PdfiumDocument, PageLoader>();
   const reopenedDocuments = new WeakMap<PdfiumDocument, PdfiumDocument>();
   /** PDFium takes all missing glyphs from one font. This is the one that a page last needed. */
@@ -127,10 +122,19 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
     const loader = activateLoader(document);
     const pageHandle = loader.loadPage(options.pageIndex);
     const glyphFont = getGlyphFont(document);
-    const bitmap = createBitmap(pdfium, viewport);
+    const { backdrop, isGray } = options;
+    // Without an alpha channel, PDFium blends with the objects below and not with the pixels.
+    const colorFormat = backdrop ? 'alpha' : 'opaque';
+    const bitmap = bitmapCache.getWhiteBitmap(viewport, isGray ? 'gray' : colorFormat);
+    const flags = isGray ? FPDF_ANNOT : FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+    const firstObject = pdfium.FPDFPage_GetObject(pageHandle, 0);
+    if (backdrop) {
+      viewBitmap(pdfium, bitmap, viewport).pixels.set(backdrop);
+      pdfium.FPDFPageObj_SetIsActive(firstObject, false);
+    }
     const drawPage = (pageRect: Viewport['pageRect']): void => {
-      pdfium.FPDF_RenderPageBitmap(bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
-      pdfium.FPDF_FFLDraw(loader.formHandle, bitmap, pageHandle, ...pageRect, 0, RENDER_FLAGS);
+      pdfium.FPDF_RenderPageBitmap(bitmap, pageHandle, ...pageRect, 0, flags);
+      pdfium.FPDF_FFLDraw(loader.formHandle, bitmap, pageHandle, ...pageRect, 0, flags);
     };
     const restoreAnnotations =
       options.annotationIndexes &&
@@ -150,12 +154,15 @@ export function createPageRenderer(pdfium: Pdfium, readAsset: ReadAsset): PageRe
       }
     } finally {
       restoreAnnotations?.();
-      pdfium.FPDFBitmap_Destroy(bitmap);
+      if (backdrop) pdfium.FPDFPageObj_SetIsActive(firstObject, true);
     }
     replaceLoader(document);
     if (fallbackFonts.hasMissingFonts()) await fallbackFonts.loadMissingFonts();
     return renderPage(document, options, consumeBitmap);
   };
 
-  return { renderPage };
+  return {
+    loadPage: (document, pageIndex) => activateLoader(document).loadPage(pageIndex),
+    renderPage,
+  };
 }

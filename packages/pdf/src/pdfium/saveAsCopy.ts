@@ -3,26 +3,18 @@ import { AppError } from '@paperdesk/contracts';
 import { allocateStruct } from './memory';
 import { type PdfiumDocument, withDocument } from './openDocument';
 
-const FPDF_NO_INCREMENTAL = 2;
 const FPDF_REMOVE_SECURITY = 3;
 
 /** Expanding object streams enlarges a file. Unwritten capacity occupies no physical memory. */
 const CAPACITY_FACTOR = 1.5;
 
-/** Rewrites the document with a new cross-reference table and without object streams. */
-export function saveAsCopy(
-  { pdfium, bytes, password }: PdfiumDocument,
-  { removeSecurity }: { removeSecurity: boolean },
-): Uint8Array<ArrayBuffer> {
-  const flags = removeSecurity ? FPDF_REMOVE_SECURITY : FPDF_NO_INCREMENTAL;
+/** Rewrites the document with a new cross-reference table, no object streams and no encryption. */
+export function saveAsCopy({ pdfium, bytes, password }: PdfiumDocument): Uint8Array<ArrayBuffer> {
   // Rendering adds appearance streams to a handle's objects, so the copy comes from a new handle.
-  return withDocument(pdfium, bytes, password, (document) => serializeDocument(document, flags));
+  return withDocument(pdfium, bytes, password, serializeDocument);
 }
 
-function serializeDocument(
-  { pdfium, handle, bytes }: PdfiumDocument,
-  flags: number,
-): Uint8Array<ArrayBuffer> {
+function serializeDocument({ pdfium, handle, bytes }: PdfiumDocument): Uint8Array<ArrayBuffer> {
   const runtime = pdfium.pdfium;
   let output = new Uint8Array(Math.ceil(bytes.length * CAPACITY_FACTOR));
   let outputLength = 0;
@@ -41,8 +33,8 @@ function serializeDocument(
   const fileWrite = allocateStruct(pdfium, [1, writeBlock]);
 
   try {
-    if (!pdfium.FPDF_SaveAsCopy(handle, fileWrite, flags)) {
-      throw new AppError('corrupt_file', `FPDF_SaveAsCopy failed with flags ${flags}`);
+    if (!pdfium.FPDF_SaveAsCopy(handle, fileWrite, FPDF_REMOVE_SECURITY)) {
+      throw new AppError('corrupt_file', 'FPDF_SaveAsCopy failed');
     }
     return output.subarray(0, outputLength);
   } finally {

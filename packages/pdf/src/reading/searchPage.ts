@@ -48,6 +48,19 @@ function hasBodyText(document: PdfiumDocument, pageIndex: number, foldedText: st
   return foldedText !== '' && !inspectPageText(document, pageIndex).needsRecognition;
 }
 
+/** `candidates` can also repeat each other, because a darkened appearance draws its text twice. */
+function appendNewMatches(matches: TextMatch[], candidates: TextMatch[]): TextMatch[] {
+  const result = [...matches];
+  const isDuplicate = (rect: Rect): boolean =>
+    result.some(({ rects }) =>
+      rects.some((otherRect) => getCoveredFraction(rect, otherRect) >= MIN_DUPLICATE_OVERLAP),
+    );
+  for (const candidate of candidates) {
+    if (!candidate.rects.every(isDuplicate)) result.push(candidate);
+  }
+  return result;
+}
+
 /** PDFium can sort a stamp's text into the line below it, so the page is also searched alone. */
 function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: RegExp): PageSearch {
   const content = searchContent(document, pageIndex, pattern);
@@ -56,16 +69,11 @@ function parseAndSearch(document: PdfiumDocument, pageIndex: number, pattern: Re
   if (textDocument === document) return { ...content, patternSource: pattern.source, hasText };
 
   const flattened = searchContent(textDocument, pageIndex, pattern);
-  const contentRects = content.matches.flatMap(({ rects }) => rects);
-  const isNew = (rect: Rect): boolean =>
-    contentRects.every(
-      (contentRect) => getCoveredFraction(rect, contentRect) < MIN_DUPLICATE_OVERLAP,
-    );
   return {
     foldedText: `${content.foldedText}\n${flattened.foldedText}`.trim(),
     patternSource: pattern.source,
     hasText,
-    matches: [...content.matches, ...flattened.matches.filter(({ rects }) => rects.some(isNew))],
+    matches: appendNewMatches(content.matches, flattened.matches),
   };
 }
 

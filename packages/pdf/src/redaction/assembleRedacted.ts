@@ -1,17 +1,35 @@
-import { type PDFDict, type PDFPage } from '@cantoo/pdf-lib';
+import type { PDFDict } from '@cantoo/pdf-lib';
 
-import { collectBytes } from '../document/collectBytes';
+import type { Bytes } from '../images/imageBytes';
 import { assembleDocument } from '../pages/assembleDocument';
 import type { AssemblyInput } from '../pages/assemblyInput';
+import type { RedactionServices } from './redactionServices';
 import { moveAnnotations } from './removeAnnotations';
+import type { ReplacementPage } from './replacementPage';
 import { scrubDocument } from './scrubDocument';
 import type { TermMatcher } from './termMatcher';
 
 interface RedactionPlan {
   /** By page index. */
-  replacements: ReadonlyMap<number, PDFPage>;
+  replacements: ReadonlyMap<number, ReplacementPage>;
   removedAnnotations: ReadonlySet<PDFDict>;
   matcher: TermMatcher;
+}
+
+async function joinChunks(
+  output: AsyncIterable<Uint8Array>,
+  onChunkCopied: (chunk: Uint8Array) => void,
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of output) chunks.push(chunk);
+  const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+    onChunkCopied(chunk);
+  }
+  return bytes;
 }
 
 /**
@@ -21,6 +39,7 @@ interface RedactionPlan {
 export async function assembleRedacted(
   input: AssemblyInput,
   { replacements, removedAnnotations, matcher }: RedactionPlan,
+  { freeBytes }: RedactionServices,
 ): Promise<Uint8Array> {
   const { document } = input;
   const originals = [...document.getPages()];
@@ -28,7 +47,7 @@ export async function assembleRedacted(
   const pages = originals.map((original, pageIndex) => {
     moveAnnotations(original, omittedPage, (annotation) => removedAnnotations.has(annotation));
     const reference = { inputIndex: 0, pageIndex, rotationDegrees: 0 };
-    const replacement = replacements.get(pageIndex);
+    const replacement = replacements.get(pageIndex)?.page;
     if (replacement === undefined) return reference;
     moveAnnotations(original, replacement, () => true);
     document.addPage(replacement);
@@ -39,5 +58,11 @@ export async function assembleRedacted(
     pages,
     editOutput: (assembled) => scrubDocument(assembled, matcher),
   });
-  return collectBytes(output);
+  // The images are most of the file, so freeing each of them halves the peak memory.
+  const imageChunks = new Set<Uint8Array>(
+    [...replacements.values()].flatMap(({ image }) => image.chunks),
+  );
+  return joinChunks(output, (chunk) => {
+    if (imageChunks.has(chunk)) freeBytes(chunk as Bytes);
+  });
 }

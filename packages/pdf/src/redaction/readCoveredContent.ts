@@ -6,7 +6,7 @@ import { getPageGeometry } from '../pdfium/pageGeometry';
 import { withTextPage } from '../pdfium/textPage';
 import { type CoveredImagePart, findCoveredImageParts } from './hiddenCopies';
 import { type MarkedPage, readRenderedCharacters } from './markedPage';
-import type { RedactionServices } from './redactionServices';
+import type { RecognizeRegion } from './redactionServices';
 import { findCoveredAnnotations } from './removeAnnotations';
 import { hasReliableText, isAnchoredIn, splitPageText } from './splitPageText';
 
@@ -23,14 +23,14 @@ export interface CoveredContent {
 export async function readCoveredContent(
   source: PdfiumDocument,
   markedPage: MarkedPage,
-  services: RedactionServices,
+  recognizeRegion: RecognizeRegion,
 ): Promise<CoveredContent> {
   const { page, pageIndex, rects } = markedPage;
   const { cropBox } = getPageGeometry(source, pageIndex);
   const { characters, annotationCharacters } = readRenderedCharacters(source, markedPage);
   const recognizedTexts: string[] = [];
   for (const rect of rects.filter((candidate) => !hasReliableText(characters, candidate))) {
-    recognizedTexts.push(await services.recognizeRegion({ pageIndex, rect }));
+    recognizedTexts.push(await recognizeRegion({ pageIndex, rect }));
   }
 
   // A value can be longer than what its field shows. All of it is covered unless a part remains.

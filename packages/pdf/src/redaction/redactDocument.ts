@@ -1,8 +1,9 @@
-import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { RedactionRegion } from '@paperdesk/contracts';
 
 import { loadDocument } from '../document/loadDocument';
 import { getPage } from '../document/pages';
+import { getEmbeddedSize } from '../images/sizeBudget';
 import { createTextLayerWriter } from '../ocr/textLayer';
 import { assertPdfSize, type PdfiumDocument } from '../pdfium/openDocument';
 import { assembleRedacted } from './assembleRedacted';
@@ -13,7 +14,7 @@ import type { MarkedPage } from './markedPage';
 import { type CoveredContent, readCoveredContent } from './readCoveredContent';
 import type { RedactionServices } from './redactionServices';
 import { selectRemovedAnnotations } from './removeAnnotations';
-import { createReplacementPage } from './replacementPage';
+import { createReplacementPage, type ReplacementPage } from './replacementPage';
 import type { TermMatcher } from './termMatcher';
 import { verifyRedaction } from './verifyRedaction';
 
@@ -52,10 +53,12 @@ export async function redactDocument(
   const markedPages = groupRegions(input.document, regions);
 
   const contents: CoveredContent[] = [];
-  for (const markedPage of markedPages.values()) {
-    await services.reportProgress(0, pageCount);
-    contents.push(await readCoveredContent(source, markedPage, services));
-  }
+  await services.withRecognizer(async (recognizeRegion) => {
+    for (const markedPage of markedPages.values()) {
+      await services.reportProgress(0, pageCount);
+      contents.push(await readCoveredContent(source, markedPage, recognizeRegion));
+    }
+  });
   const extractedTexts = contents.flatMap((content) => content.extractedTexts);
   const recognizedTexts = contents.flatMap((content) => content.recognizedTexts);
   const terms = new CoveredTerms([...extractedTexts, ...recognizedTexts]);
@@ -67,13 +70,18 @@ export async function redactDocument(
   // Where a region shows words but has no text, the page's text can have them at a wrong position.
   const omittedText = new CoveredTerms(recognizedTexts).phraseMatcher;
   const layerOptions = { textWriter, omittedText, coveredText: terms.phraseMatcher };
-  const replacements = new Map<number, PDFPage>();
+  const replacements = new Map<number, ReplacementPage>();
   let imageBytes = 0;
   async function replacePage(markedPage: MarkedPage): Promise<void> {
-    const replacement = await createReplacementPage(source, markedPage, layerOptions, services);
-    replacements.set(markedPage.pageIndex, replacement.page);
-    terms.exemptWords(replacement.text);
-    imageBytes += replacement.sizeBytes;
+    const { text, ...replacement } = await createReplacementPage(
+      source,
+      markedPage,
+      layerOptions,
+      services,
+    );
+    replacements.set(markedPage.pageIndex, replacement);
+    terms.exemptWords(text);
+    imageBytes += getEmbeddedSize(replacement.image);
     assertPdfSize(imageBytes);
   }
 
@@ -103,7 +111,7 @@ export async function redactDocument(
   textWriter.embedFont();
 
   const plan = { replacements, removedAnnotations: removed, matcher };
-  const bytes = await assembleRedacted(input, plan);
+  const bytes = await assembleRedacted(input, plan, services);
   await verifyRedaction(
     { pdfium: source.pdfium, bytes, password: source.password },
     { pageCount, markedPages: [...markedPages.values()], matcher },

@@ -4,7 +4,6 @@ import { getDisplayToPdfMatrix, multiplyMatrices } from '@paperdesk/geometry';
 
 import { LETTER_BOX, lookupInherited } from '../document/pages';
 import { writeImage } from '../images/serializeImagePages';
-import { getEmbeddedSize } from '../images/sizeBudget';
 import type { EmbeddableImage } from '../images/sourceImage';
 import type { TextLayerWriter } from '../ocr/textLayer';
 import type { PdfiumDocument } from '../pdfium/openDocument';
@@ -22,6 +21,11 @@ import type { TermMatcher } from './termMatcher';
 const PIXELS_PER_INCH = 216;
 /** The only entries that a replacement takes from its original. */
 const GEOMETRY_KEYS = ['MediaBox', 'CropBox', 'BleedBox', 'TrimBox', 'Rotate', 'UserUnit'];
+
+export interface ReplacementPage {
+  page: PDFPage;
+  image: EmbeddableImage;
+}
 
 interface TextLayerOptions {
   textWriter: TextLayerWriter;
@@ -71,7 +75,7 @@ export async function createReplacementPage(
   markedPage: MarkedPage,
   { textWriter, omittedText, coveredText }: TextLayerOptions,
   { pageRenderer, encodeBitmap }: RedactionServices,
-): Promise<{ page: PDFPage; text: string; sizeBytes: number }> {
+): Promise<ReplacementPage & { text: string }> {
   const { page: original, pageIndex, rects } = markedPage;
   const geometry = getPageGeometry(source, pageIndex);
   const options = {
@@ -90,9 +94,5 @@ export async function createReplacementPage(
 
   const page = createImagePage(original, geometry, image);
   textWriter.addLayer(page, groupWords(layerCharacters));
-  return {
-    page,
-    text: joinCharacters(layerCharacters),
-    sizeBytes: getEmbeddedSize(image),
-  };
+  return { page, image, text: joinCharacters(layerCharacters) };
 }

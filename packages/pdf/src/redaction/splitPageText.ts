@@ -1,26 +1,28 @@
-import type { Point, Rect } from '@paperdesk/contracts';
-import { getCoveredFraction, transformPoint } from '@paperdesk/geometry';
+import type { Rect } from '@paperdesk/contracts';
+import { getCoveredFraction } from '@paperdesk/geometry';
 
-import { getBaselineMatrix } from '../ocr/textLayer';
 import { isWhitespace, type PageCharacter } from '../ocr/pageCharacters';
 import type { TermMatcher } from './termMatcher';
 
 /** A box that covers less, as it may of the adjacent line, leaves a character legible. */
 const MIN_COVERED_FRACTION = 0.25;
 /** In em from the origin: a point that the ink of nearly every letter and digit surrounds. */
-const ANCHOR_OFFSET: Point = [0.1, 0.3];
+const ANCHOR_OFFSET = { x: 0.1, y: 0.3 };
 /** In square em. */
 const CHARACTER_AREA = 0.5;
 /** A box that has less text than this fraction of its area can also have pictured words. */
 const MIN_TEXT_FRACTION = 0.15;
 
 /** Locates a character without its outline, which the fonts of some OCR layers leave blank. */
-export function isAnchoredIn(character: PageCharacter, { x, y, width, height }: Rect): boolean {
-  const { fontSize } = character;
-  const [anchorX, anchorY] = transformPoint(
-    [ANCHOR_OFFSET[0] * fontSize, ANCHOR_OFFSET[1] * fontSize],
-    getBaselineMatrix(character),
-  );
+export function isAnchoredIn(
+  { origin, angle, fontSize }: PageCharacter,
+  { x, y, width, height }: Rect,
+): boolean {
+  // This runs several times for each character, so it allocates no matrix.
+  const cosine = fontSize * Math.cos(angle);
+  const sine = fontSize * Math.sin(angle);
+  const anchorX = origin[0] + ANCHOR_OFFSET.x * cosine - ANCHOR_OFFSET.y * sine;
+  const anchorY = origin[1] + ANCHOR_OFFSET.x * sine + ANCHOR_OFFSET.y * cosine;
   return anchorX >= x && anchorX <= x + width && anchorY >= y && anchorY <= y + height;
 }
 

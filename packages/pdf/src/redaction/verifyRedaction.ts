@@ -4,11 +4,12 @@ import { inflateRect } from '@paperdesk/geometry';
 
 import { loadDocument, type PdfSource } from '../document/loadDocument';
 import { getPage } from '../document/pages';
-import { openDocument, type PdfiumDocument } from '../pdfium/openDocument';
 import { isWhitespace, readPageCharacters } from '../ocr/pageCharacters';
+import { type PdfiumDocument, withDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import type { PageRenderer } from '../pdfium/pageRenderer';
 import { withTextPage } from '../pdfium/textPage';
+import { visitPages } from '../pdfium/visitPages';
 import type { MarkedPage } from './markedPage';
 import { isRegionBlack } from './regionPixels';
 import { findCoveredAnnotations } from './removeAnnotations';
@@ -77,15 +78,16 @@ export async function verifyRedaction(
   pageRenderer: PageRenderer,
   onPageVerified: () => Promise<void>,
 ): Promise<void> {
-  const output = openDocument(file.pdfium, file.bytes, file.password);
-  try {
-    assertAbsent(output.pageCount !== expectations.pageCount, `pageCount ${output.pageCount}`);
-    verifyObjects((await loadDocument(file)).document, expectations);
-    for (const markedPage of expectations.markedPages) {
-      await verifyPage(output, markedPage, pageRenderer);
-      await onPageVerified();
-    }
-  } finally {
-    output.close();
-  }
+  const pageCount = withDocument(
+    file.pdfium,
+    file.bytes,
+    file.password,
+    (output) => output.pageCount,
+  );
+  assertAbsent(pageCount !== expectations.pageCount, `pageCount ${pageCount}`);
+  verifyObjects((await loadDocument(file)).document, expectations);
+  await visitPages(file, expectations.markedPages, async (output, markedPage) => {
+    await verifyPage(output, markedPage, pageRenderer);
+    await onPageVerified();
+  });
 }

@@ -4,7 +4,7 @@ import { inflateRect } from '@paperdesk/geometry';
 
 import { setRoundStroke } from '../annotations/drawShapes';
 import { appendPageContent } from '../document/appendPageContent';
-import { lowerFieldBackgrounds } from '../document/lowerFieldBackgrounds';
+import { lowerAnnotations } from '../document/lowerAnnotations';
 import { getPage, readPageGeometry } from '../document/pages';
 import { traceSignaturePath } from './signaturePath';
 
@@ -29,7 +29,7 @@ export function drawSignatures(
       inflateRect(rect, strokeWidth / 2),
     );
     appendPageContent(page, [
-      ...lowerFieldBackgrounds(page, inkRects),
+      ...lowerAnnotations(page, inkRects),
       ...pageSignatures.flatMap((signature) => strokeSignature(signature, rotationDegrees)),
     ]);
   }

@@ -17,7 +17,15 @@ export interface ShapedRun extends TextRun {
   width: number;
 }
 
-const characterRuns = new WeakMap<Font, Map<string, ShapedRun>>();
+const MAX_CACHED_RUN_COUNT = 1000;
+const MAX_CACHED_RUN_LENGTH = 32;
+
+let cachedRuns = new WeakMap<Font, Map<string, ShapedRun>>();
+
+/** The cache holds the words that were typed into a document, which must not outlive it. */
+export function clearShapedRuns(): void {
+  cachedRuns = new WeakMap();
+}
 
 export function isRightToLeft(run: TextRun): boolean {
   return run.bidiLevel % 2 === 1;
@@ -71,13 +79,14 @@ function shapeRun(run: TextRun): ShapedRun {
   return { ...run, glyphs: shapedGlyphs, width };
 }
 
-/** fontkit's setup dominates for one character, such as a space or the digit in a comb cell. */
+/** Each keystroke lays out all words of its text again, and so does saving it. */
 function shapeRunWithCache(run: TextRun): ShapedRun {
-  if (run.text.length > 1) return shapeRun(run);
-  const fontRuns = characterRuns.get(run.font) ?? new Map<string, ShapedRun>();
+  if (run.text.length > MAX_CACHED_RUN_LENGTH) return shapeRun(run);
+  const fontRuns = cachedRuns.get(run.font) ?? new Map<string, ShapedRun>();
+  if (fontRuns.size >= MAX_CACHED_RUN_COUNT) fontRuns.clear();
   const key = `${run.bidiLevel} ${run.text}`;
   const shapedRun = fontRuns.get(key) ?? shapeRun(run);
-  characterRuns.set(run.font, fontRuns.set(key, shapedRun));
+  cachedRuns.set(run.font, fontRuns.set(key, shapedRun));
   return shapedRun;
 }
 

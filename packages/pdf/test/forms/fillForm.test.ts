@@ -91,6 +91,17 @@ describe('fillForm', () => {
   });
 
   test.each([
+    { value: ['B'], expected: undefined },
+    { value: ['A', 'B'], expected: '0 1' },
+  ])('the list selection $value has the indexes $expected in /I', async ({ value, expected }) => {
+    const inputPath = await createForm(['/FT/Ch/Ff 2097152/T(a)/Opt[(A)(B)]/Rect[10 10 200 60]']);
+
+    const outputPath = await fillPdf(inputPath, { a: value });
+
+    expect(/\/I\[(.*?)\]/.exec(readFileSync(outputPath, 'latin1'))?.[1]).toBe(expected);
+  });
+
+  test.each([
     [{ missing: 'a' }, 'does not exist'],
     [{ Reference: 'a' }, 'is read-only'],
     [{ Code: '12345' }, 'has maxLength 4'],

@@ -32,6 +32,7 @@ export const services = {
   pageRenderer: createPageRenderer(pdfium, async (assetName) => readAsset(assetName)),
   font: parseFont(readAsset('NotoSans.ttf')),
   encodeBitmap,
+  freeBytes: (bytes) => bytes.fill(0),
   reportProgress: async () => {},
 };
 
@@ -59,7 +60,7 @@ export async function redactPdf(
   try {
     const { bytes, ...result } = await redactDocument(source, regions, {
       ...services,
-      recognizeRegion: async () => recognizedText,
+      withRecognizer: (callback) => callback(async () => recognizedText),
     });
     return { outputPath: await writePdf(bytes), ...result };
   } finally {

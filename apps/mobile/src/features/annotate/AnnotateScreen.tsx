@@ -1,5 +1,5 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hasChanges } from '../../library/annotations/annotationChanges';
 import { createAnnotationSession } from '../../library/annotations/annotationSession';
@@ -12,6 +12,8 @@ import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation
 import { StackScreen } from '../../ui/StackScreen';
 import { spacing } from '../../ui/theme';
 import { UndoRedoButtons } from '../../ui/UndoRedoButtons';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { AnnotateToolbar } from './AnnotateToolbar';
@@ -33,7 +35,7 @@ interface AnnotateEditorProps extends ScreenProps<'Annotate'> {
 function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): ReactElement {
   const { library } = useServices();
   const { reportError } = useOverlays();
-  const window = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [session] = useState(() =>
     createAnnotationSession(library, source.document.id, reportError),
   );
@@ -51,15 +53,15 @@ function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): Rea
 
   const flattenButton = (
     <Button
-      label="Flatten & save"
+      label={isLargeText ? 'Flatten' : 'Flatten & save'}
       variant="secondary"
       disabled={state.annotations.length === 0}
       onPress={flattenAndSave}
     />
   );
   const doneButton = <Button label="Done" onPress={saveChanges} />;
-  // In landscape, a row of buttons below the tools would leave little of the page.
-  const isLandscape = window.width > window.height;
+  // In a short window, a row of buttons below the tools would leave little of the page.
+  const isShortWindow = useIsShortWindow();
 
   return (
     <StackScreen
@@ -70,7 +72,7 @@ function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): Rea
             onUndo={state.canUndo && !isTyping ? session.undo : undefined}
             onRedo={state.canRedo && !isTyping ? session.redo : undefined}
           />
-          {isLandscape && !isTyping && (
+          {isShortWindow && !isTyping && (
             <>
               {flattenButton}
               {doneButton}
@@ -87,7 +89,7 @@ function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): Rea
               settings={settings}
               onChange={(changes) => setSettings({ ...settings, ...changes })}
             />
-            {!isLandscape && (
+            {!isShortWindow && (
               <Footer>
                 {flattenButton}
                 {doneButton}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { BarSections } from '../../ui/BarSections';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
-import { BarSections } from './BarSections';
 import { ToolOptions } from './ToolOptions';
 import { TOOLS, type ToolSettings } from './toolSettings';
 

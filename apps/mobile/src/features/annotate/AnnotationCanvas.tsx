@@ -2,12 +2,7 @@ import type { AnnotationContent, PageGeometry } from '@paperdesk/contracts';
 import { getDisplayToPdfMatrix, transformPoint } from '@paperdesk/geometry';
 import { useCallback, useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 
-import {
-  createNote,
-  createTextBox,
-  getDisplayRect,
-  getPage,
-} from '../../library/annotations/annotationContent';
+import { createNote, createTextBox, getPage } from '../../library/annotations/annotationContent';
 import type { AnnotationSession } from '../../library/annotations/annotationSession';
 import { findAnnotationAt } from '../../library/annotations/hitTest';
 import { createAnnotationRow } from '../../library/documents';
@@ -16,6 +11,7 @@ import { useServices } from '../../services/services';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { usePageLoader } from '../reading/usePageLoader';
 import { useVisibleContents } from '../reading/useVisibleContents';
+import { convertToPageRect } from '../viewer/convertToPageRect';
 import type { PagePoint } from '../viewer/pageLayout';
 import { PageView } from '../viewer/PageView';
 import type { DocumentSource } from '../viewer/useDocumentSource';
@@ -37,9 +33,7 @@ function useRevealedAnnotation(
   { scrollToRect }: PageViewController,
 ): void {
   useEffect(() => {
-    if (annotation === undefined) return;
-    const { pageIndex } = annotation;
-    scrollToRect({ pageIndex, rect: getDisplayRect(annotation, getPage(pages, pageIndex)) });
+    if (annotation) scrollToRect(convertToPageRect(annotation, pages));
   }, [annotation, pages, scrollToRect]);
 }
 

@@ -5,7 +5,6 @@ import {
   getPdfToDisplayMatrix,
   getUprightFrame,
   multiplyMatrices,
-  type Matrix,
 } from '@paperdesk/geometry';
 import { Group } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
@@ -14,14 +13,10 @@ import { useDerivedValue } from 'react-native-reanimated';
 import type { Annotations } from '../../library/annotations/annotationChanges';
 import { getDisplayRect } from '../../library/annotations/annotationContent';
 import type { AnnotationRow } from '../../library/schema';
+import { convertToSkiaMatrix } from '../viewer/skiaTransforms';
 import { HighlightShape, InkShape, NotePinShape, TextShape } from './AnnotationShapes';
 import { getCurrentRect, type DraggedBox } from './draggedBox';
 import type { TextOutlines } from './useTextOutlines';
-
-/** Returns the 3 by 3 matrix in row-major order. */
-export function convertToSkiaMatrix([a, b, c, d, e, f]: Matrix): number[] {
-  return [a, c, e, b, d, f, 0, 0, 1];
-}
 
 interface BoxProps {
   annotation: AnnotationRow;

@@ -15,11 +15,11 @@ function WidthSample({
   ...props
 }: TouchableProps & { strokeWidth: number }): ReactElement {
   const colors = useColors();
+  const stateStyle = props['aria-checked']
+    ? { backgroundColor: colors.accentTint, borderColor: colors.accent, borderWidth: 3 }
+    : { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <Touchable
-      style={[styles.sample, { backgroundColor: colors.card, borderColor: colors.border }, style]}
-      {...props}
-    >
+    <Touchable style={[styles.sample, stateStyle, style]} {...props}>
       <View style={[styles.line, { height: strokeWidth, backgroundColor: colors.text }]} />
       <Text variant="toolbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {strokeWidth} pt
@@ -34,14 +34,8 @@ interface StrokeWidthButtonProps {
 }
 
 export function StrokeWidthButton({ value, onChange }: StrokeWidthButtonProps): ReactElement {
-  const colors = useColors();
   const { showSheet } = useOverlays();
   const runTask = useTask();
-  const selectedStyle = {
-    backgroundColor: colors.accentTint,
-    borderColor: colors.accent,
-    borderWidth: 3,
-  };
 
   async function chooseWidth(): Promise<void> {
     const chosenWidth = await showSheet<number>((close) => (
@@ -55,7 +49,7 @@ export function StrokeWidthButton({ value, onChange }: StrokeWidthButtonProps): 
               aria-checked={strokeWidth === value}
               accessibilityLabel={`${strokeWidth} pt`}
               onPress={() => close(strokeWidth)}
-              style={[styles.cell, strokeWidth === value && selectedStyle]}
+              style={styles.cell}
             />
           ))}
         </View>

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
 import type { TextProblem } from '../../library/annotations/fitText';
+import { BarSections } from '../../ui/BarSections';
 import { ColorPicker } from '../../ui/ColorPicker';
-import { ErrorText } from '../../ui/ErrorText';
-import { formatCount } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import {
@@ -17,8 +16,8 @@ import {
   TOUCH_TARGET_SIZE,
   useColors,
 } from '../../ui/theme';
-import { formatCharacterList } from '../forms/fieldText';
-import { BarSections } from './BarSections';
+import { describeLengthLimit, formatCharacterList } from '../forms/fieldText';
+import { BarError } from '../viewer/BarError';
 import { FONT_SIZES, PEN_COLORS } from './toolSettings';
 import type { EntryChanges, TextEntry } from './useTextEntry';
 
@@ -27,7 +26,7 @@ function describeProblem(problem: TextProblem): string {
     case 'unsupported_characters':
       return `${formatCharacterList(problem.characters)} can't be used in a text box. Remove it, or use a note.`;
     case 'too_long':
-      return `Shorten the text to ${formatCount(MAX_ANNOTATION_TEXT_LENGTH, 'character')}.`;
+      return describeLengthLimit(MAX_ANNOTATION_TEXT_LENGTH);
     case 'exceeds_page':
       return "The text doesn't fit on the page. Shorten it or make it smaller.";
   }
@@ -83,17 +82,13 @@ export function TextEntryBar({ annotation, entry }: TextEntryBarProps): ReactEle
   const colors = useColors();
   const { problem, updateEntry } = entry;
   const noun = annotation.type === 'note' ? 'note' : 'text';
+  // A problem that no style solves takes their row, so that the input stays above the keyboard.
+  const hasStyleOptions = noun === 'text' && (problem === null || problem.code === 'exceeds_page');
   return (
     <View>
-      {problem && (
-        <View style={styles.problem}>
-          <ErrorText message={describeProblem(problem)} />
-        </View>
-      )}
+      {problem && <BarError message={describeProblem(problem)} />}
       <BarSections>
-        {annotation.type === 'text' && (
-          <TextStyleOptions annotation={annotation} onChange={updateEntry} />
-        )}
+        {hasStyleOptions && <TextStyleOptions annotation={annotation} onChange={updateEntry} />}
         <View style={styles.inputRow}>
           <IconButton
             icon="trash-can-outline"
@@ -135,7 +130,6 @@ export function TextEntryBar({ annotation, entry }: TextEntryBarProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  problem: { alignSelf: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   options: { alignItems: 'center', padding: spacing.xs },
   inputRow: {
     flexDirection: 'row',

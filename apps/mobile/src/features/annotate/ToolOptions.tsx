@@ -2,16 +2,22 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ColorPicker } from '../../ui/ColorPicker';
-import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { BarHint } from '../viewer/BarHint';
 import { StrokeWidthButton } from './StrokeWidthButton';
 import { HIGHLIGHT_COLORS, PEN_COLORS, type ToolSettings } from './toolSettings';
 
 const TOOL_HINTS = {
-  highlighter: 'Drag to highlight.\nScroll with two fingers.',
-  text: 'Tap the page to add text.\nTap text to edit it, or drag to move it.',
-  note: 'Tap the page to pin a note.\nTap a pin to edit it, or drag to move it.',
-  eraser: 'Tap an annotation to remove it.',
+  highlighter: { text: 'Drag to highlight.\nScroll with two fingers.', shortText: 'Drag on text' },
+  text: {
+    text: 'Tap the page to add text.\nTap text to edit it, or drag to move it.',
+    shortText: 'Tap to add text',
+  },
+  note: {
+    text: 'Tap the page to pin a note.\nTap a pin to edit it, or drag to move it.',
+    shortText: 'Tap to pin a note',
+  },
+  eraser: { text: 'Tap an annotation to remove it.', shortText: 'Tap a mark to erase' },
 };
 
 interface ToolOptionsProps {
@@ -50,14 +56,7 @@ export function ToolOptions({ settings, onChange }: ToolOptionsProps): ReactElem
           onChange={(highlightColor) => onChange({ highlightColor })}
         />
       )}
-      <Text
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={[styles.hint, toolName !== 'highlighter' && styles.centeredHint]}
-      >
-        {TOOL_HINTS[toolName]}
-      </Text>
+      <BarHint {...TOOL_HINTS[toolName]} />
     </View>
   );
 }
@@ -73,6 +72,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   swatches: { flexGrow: 0 },
-  hint: { flexShrink: 1 },
-  centeredHint: { textAlign: 'center' },
 });

@@ -6,19 +6,7 @@ import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
-
-const FLATTEN_QUESTION = {
-  title: 'Flatten annotations?',
-  message: "They will become part of the PDF and can't be edited or erased afterwards.",
-  confirmLabel: 'Flatten',
-};
-
-const PROTECTED_QUESTION = {
-  title: 'Save annotations permanently?',
-  message:
-    "To keep them behind this document's password, they will become part of the PDF and can't be edited or erased afterwards.",
-  confirmLabel: 'Save',
-};
+import { FLATTEN_QUESTION, PROTECTED_QUESTION } from './flattenQuestions';
 
 interface SaveActions {
   /** Done. A protected document cannot have annotation rows, so there it flattens. */

@@ -1,48 +1,20 @@
-import { getPageGeometry } from '@paperdesk/geometry';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo } from 'react';
 
-import { getDisplayRect } from '../../library/annotations/annotationContent';
-import type { AnnotationRow } from '../../library/schema';
 import { useDocumentRows } from '../../services/libraryHooks';
-import { useOverlays } from '../../ui/overlays/overlayContext';
-import { Sheet } from '../../ui/overlays/Sheet';
-import { useTask } from '../../ui/overlays/useTask';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { convertToPageRect } from '../viewer/convertToPageRect';
 import { PageAnchor } from '../viewer/PageAnchor';
-import type { PageViewProps } from '../viewer/PageView';
+import type { PageLayer } from '../viewer/pageLayers';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import type { PageViewController } from '../viewer/usePageView';
-import { describeBox, BOX_TOUCH_OUTSET } from './boxTargets';
+import { BOX_TOUCH_OUTSET } from './boxTargets';
+import { NoteButton } from './NoteButton';
 import { useAnnotationLayer } from './useAnnotationLayer';
 
-function NoteButton({ note }: { note: AnnotationRow }): ReactElement {
-  const { showSheet } = useOverlays();
-  const runTask = useTask();
-
-  async function showNote(): Promise<void> {
-    await showSheet((close) => (
-      <Sheet title={`Note on page ${note.pageIndex + 1}`} onDismiss={() => close(null)}>
-        <Text selectable>{note.text}</Text>
-      </Sheet>
-    ));
-  }
-
-  return (
-    <Touchable
-      accessibilityLabel={describeBox(note)}
-      onPress={() => runTask(showNote)}
-      style={styles.fill}
-    />
-  );
-}
-
-/** Returns the PageView props that draw the document's saved annotations and open its notes. */
+/** Returns the layer that draws the document's saved annotations and opens its notes. */
 export function useSavedAnnotationLayer(
   { document, info: { pages } }: DocumentSource,
   controller: PageViewController,
-): Pick<PageViewProps, 'renderPageOverlay' | 'renderMultiplyOverlay' | 'renderPageViews'> {
+): PageLayer {
   const annotations = useDocumentRows('annotations', document.id);
   const layer = useAnnotationLayer(annotations, pages);
 
@@ -63,15 +35,13 @@ export function useSavedAnnotationLayer(
             <PageAnchor
               key={note.id}
               controller={controller}
-              target={{ pageIndex, rect: getDisplayRect(note, getPageGeometry(pages, pageIndex)) }}
+              target={convertToPageRect(note, pages)}
               outset={BOX_TOUCH_OUTSET}
             >
-              <NoteButton note={note} />
+              <NoteButton document={document} note={note} />
             </PageAnchor>
           )),
     }),
-    [annotations, layer, pages, controller],
+    [document, annotations, layer, pages, controller],
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -11,33 +11,22 @@ import {
 import type { DocumentRow } from '../../library/schema';
 import { useDocumentRows } from '../../services/libraryHooks';
 import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/ErrorText';
 import { Footer } from '../../ui/Footer';
 import { formatFileSize } from '../../ui/format';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
 import { PRESET_OPTIONS } from './presetOptions';
+import { SizeLimitField } from './SizeLimitField';
 
 export interface GoalFormValues {
   choice: QualityPreset | 'target';
   targetText: string;
   unit: SizeUnit;
 }
-
-const UNIT_OPTIONS: { value: SizeUnit; label: string }[] = [
-  { value: 'KB', label: 'KB' },
-  { value: 'MB', label: 'MB' },
-];
-
-const TARGET_ERRORS: Record<TargetSizeError, string> = {
-  invalid: 'Enter a number above 0, such as 2 or 1.5.',
-  ambiguous: 'Enter the number without a thousands separator, such as 1500.',
-};
 
 interface GoalFormProps {
   title: string;
@@ -90,32 +79,16 @@ export function GoalForm({
             <Text color="textMuted">Now {formatFileSize(document.sizeBytes)}</Text>
           </View>
         </View>
-        <View style={styles.group}>
-          <View style={styles.row}>
-            <View style={styles.column}>
-              <TextField
-                label="Size limit"
-                placeholder="Optional"
-                value={targetText}
-                onChangeText={(text) =>
-                  changeValues({ targetText: text, choice: text === '' ? 'medium' : 'target' })
-                }
-                inputMode="decimal"
-                returnKeyType="done"
-                onSubmitEditing={submitGoal}
-              />
-            </View>
-            <View style={styles.column}>
-              <SegmentedControl
-                label="Unit"
-                options={UNIT_OPTIONS}
-                value={unit}
-                onChange={(value) => changeValues({ unit: value })}
-              />
-            </View>
-          </View>
-          {error !== null && <ErrorText message={TARGET_ERRORS[error]} />}
-        </View>
+        <SizeLimitField
+          text={targetText}
+          unit={unit}
+          error={error}
+          onChangeText={(text) =>
+            changeValues({ targetText: text, choice: text === '' ? 'medium' : 'target' })
+          }
+          onChangeUnit={(value) => changeValues({ unit: value })}
+          onSubmit={submitGoal}
+        />
         <View style={styles.group}>
           <SegmentedControl
             label="Or choose a quality"

@@ -40,8 +40,8 @@ function ReduceSizeSteps({ document }: { document: DocumentRow }): ReactElement 
 
   function reduceSize(goal: ReductionGoal): void {
     runTask(async (task) => {
-      if (!(await confirmEdit(document.id, 'rewrite'))) return;
       task.showProgress('Reducing size…', { isCancellable: true });
+      if (!(await confirmEdit(document.id, 'rewrite'))) return;
       const newCopy = await prepareReducedCopy(library, document.id, goal, task);
       task.hideProgress();
       if (newCopy.sizeBytes < newCopy.originalSizeBytes) return setCopy(newCopy);

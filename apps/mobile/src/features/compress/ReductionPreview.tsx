@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { saveReducedCopy, type ReducedCopy } from '../../library/compression/reducedCopy';
+import {
+  saveReducedCopy,
+  shareReducedCopy,
+  type ReducedCopy,
+} from '../../library/compression/reducedCopy';
 import type { DocumentRow } from '../../library/schema';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
+import { Heading } from '../../ui/Heading';
+import { IconButton } from '../../ui/IconButton';
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
@@ -34,6 +40,10 @@ export function ReductionPreview({
   const pageView = usePageView({ document, inputFile: copy.inputFile, info: copy.info }, 0);
   const summary = describeReduction(copy);
 
+  function shareCopy(): void {
+    runTask(() => shareReducedCopy(library, document.id, copy));
+  }
+
   function saveCopy(): void {
     runTask(async (task) => {
       task.showProgress('Saving…');
@@ -46,17 +56,25 @@ export function ReductionPreview({
   return (
     <StackScreen
       title={title}
+      headerActions={
+        <IconButton icon="tune-variant" accessibilityLabel="Size options" onPress={onChangeSize} />
+      }
       footer={
-        <Footer>
-          <Button label="Change size" variant="secondary" onPress={onChangeSize} />
-          <Button label={summary.missesTarget ? 'Save anyway' : 'Save copy'} onPress={saveCopy} />
-        </Footer>
+        summary.missesTarget ? (
+          <Footer>
+            <Button label="Change size" variant="secondary" onPress={onChangeSize} />
+            <Button label="Save anyway" onPress={saveCopy} />
+          </Footer>
+        ) : (
+          <Footer>
+            <Button label="Save copy" variant="secondary" onPress={saveCopy} />
+            <Button label="Share" onPress={shareCopy} />
+          </Footer>
+        )
       }
     >
       <ScrollView style={styles.summary} contentContainerStyle={styles.summaryContent}>
-        <Text role="heading" variant="title" color={summary.missesTarget ? 'danger' : 'text'}>
-          {summary.title}
-        </Text>
+        <Heading color={summary.missesTarget ? 'danger' : 'text'}>{summary.title}</Heading>
         <Text variant="caption" color="textMuted">
           {summary.message}
         </Text>

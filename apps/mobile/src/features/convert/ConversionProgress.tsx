@@ -25,22 +25,25 @@ export function ConversionProgress({
       title={input.inputName}
       message="Keep Paperdesk open. The server deletes its copy as soon as your PDF is ready."
     >
-      <View style={styles.status}>
-        <Text variant="bodyStrong" aria-live="polite" style={styles.label}>
-          {isUploading ? 'Uploading…' : 'Converting…'}
-        </Text>
-        {isUploading ? (
-          <Text color="textMuted">{Math.floor(uploadFraction * 100)}%</Text>
-        ) : (
-          <ActivityIndicator color={colors.accent} />
-        )}
+      <View style={styles.progress}>
+        <View style={styles.status}>
+          <Text variant="bodyStrong" aria-live="polite" style={styles.label}>
+            {isUploading ? 'Uploading…' : 'Converting…'}
+          </Text>
+          {isUploading ? (
+            <Text color="textMuted">{Math.floor(uploadFraction * 100)}%</Text>
+          ) : (
+            <ActivityIndicator color={colors.accent} />
+          )}
+        </View>
+        <ProgressBar accessibilityLabel="Upload" fraction={uploadFraction} />
       </View>
-      <ProgressBar accessibilityLabel="Upload" fraction={uploadFraction} />
     </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
+  progress: { gap: spacing.md },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
 });

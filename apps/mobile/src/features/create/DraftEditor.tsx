@@ -1,32 +1,38 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { createDocumentFromDraft } from '../../library/images/createFromDraft';
 import { discardImageDraft, type ImageDraft } from '../../library/images/imageDraft';
 import { normalizeName } from '../../library/names';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { formatCount } from '../../ui/format';
-import { IconButton } from '../../ui/IconButton';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import { MAX_FORM_WIDTH, spacing } from '../../ui/theme';
-import { AddPhotoButtons } from './AddPhotoButtons';
+import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { DraftOptions } from './DraftOptions';
 import { ImageGrid } from './ImageGrid';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { useDraftScroll } from './useDraftScroll';
+import { usePhotoToPdf } from './usePhotoToPdf';
 
 export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft }): ReactElement {
   const { library, platform } = useServices();
   const navigation = useStackNavigation();
   const runTask = useTask();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const nameFieldRef = useRef<TextInput>(null);
+  const isTyping = useIsKeyboardVisible();
+  const addPhotos = usePhotoToPdf();
   const pageCount = draft.images.length;
+  const { scrollViewRef, scrollViewProps, nameFieldRef, handleGridLayout, scrollToOptions } =
+    useDraftScroll(pageCount);
   const discardQuestion = {
     title: `Discard ${formatCount(pageCount, 'page')}?`,
     message:
@@ -35,15 +41,6 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
   const allowLeaving = useDiscardConfirmation(true, discardQuestion, () =>
     discardImageDraft(library),
   );
-
-  function scrollToOptions(): void {
-    scrollViewRef.current?.scrollToEnd();
-  }
-
-  /** The keyboard shrinks the view and an error extends the content. iOS scrolls for neither. */
-  function revealFocusedName(): void {
-    if (nameFieldRef.current?.isFocused()) scrollToOptions();
-  }
 
   function createPdf(): void {
     if (normalizeName(draft.name) === '') {
@@ -63,33 +60,39 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
   return (
     <StackScreen
       title={title}
-      headerActions={
-        <IconButton
-          icon="tune-variant"
-          accessibilityLabel="Name and page options"
-          onPress={scrollToOptions}
-        />
-      }
       footer={
-        <Footer>
-          <Button label="Create PDF" onPress={createPdf} />
-        </Footer>
+        <BarSections>
+          {!isTyping && (
+            <Toolbar>
+              <PhotoSourceButtons onPress={addPhotos} />
+              <ToolbarButton
+                label="Options"
+                accessibilityLabel="Name and page options"
+                icon="tune-variant"
+                onPress={scrollToOptions}
+              />
+            </Toolbar>
+          )}
+          <Footer>
+            <Button label="Create PDF" onPress={createPdf} />
+          </Footer>
+        </BarSections>
       }
     >
       <Animated.ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLayout={revealFocusedName}
-        onContentSizeChange={revealFocusedName}
+        {...scrollViewProps}
       >
         <Text variant="caption" color="textMuted">
           {formatCount(pageCount, 'page')}
           {pageCount > 1 && ' · To move one, tap it or hold and drag'}
         </Text>
-        <ImageGrid draft={draft} scrollableRef={scrollViewRef} />
+        <View onLayout={handleGridLayout}>
+          <ImageGrid draft={draft} scrollableRef={scrollViewRef} />
+        </View>
         <View style={styles.form}>
-          <AddPhotoButtons />
           <DraftOptions draft={draft} nameFieldRef={nameFieldRef} />
         </View>
       </Animated.ScrollView>

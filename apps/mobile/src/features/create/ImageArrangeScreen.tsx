@@ -6,9 +6,11 @@ import { useServices } from '../../services/services';
 import { EmptyState } from '../../ui/EmptyState';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { StackScreen } from '../../ui/StackScreen';
-import { AddPhotoButtons } from './AddPhotoButtons';
+import { Toolbar } from '../../ui/Toolbar';
 import { DraftEditor } from './DraftEditor';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { useImageDraft } from './useImageDraft';
+import { usePhotoToPdf } from './usePhotoToPdf';
 
 const TITLE = 'Arrange photos';
 
@@ -17,6 +19,7 @@ function EmptyDraft(): ReactElement {
   const { library } = useServices();
   const navigation = useStackNavigation();
   const { reportError } = useOverlays();
+  const addPhotos = usePhotoToPdf();
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
@@ -25,19 +28,26 @@ function EmptyDraft(): ReactElement {
     [library, navigation, reportError],
   );
   return (
-    <EmptyState
-      icon="image-multiple-outline"
-      title="No photos left"
-      message="Add a photo to make your PDF."
+    <StackScreen
+      title={TITLE}
+      footer={
+        <Toolbar>
+          <PhotoSourceButtons onPress={addPhotos} />
+        </Toolbar>
+      }
     >
-      <AddPhotoButtons />
-    </EmptyState>
+      <EmptyState
+        icon="image-multiple-outline"
+        title="No photos left"
+        message="Add a photo to make your PDF."
+      />
+    </StackScreen>
   );
 }
 
 export function ImageArrangeScreen(): ReactElement {
   const draft = useImageDraft();
-  if (draft && draft.images.length > 0) return <DraftEditor title={TITLE} draft={draft} />;
   // There is no draft while the screen is closing.
-  return <StackScreen title={TITLE}>{draft && <EmptyDraft />}</StackScreen>;
+  if (draft === undefined) return <StackScreen title={TITLE}>{null}</StackScreen>;
+  return draft.images.length > 0 ? <DraftEditor title={TITLE} draft={draft} /> : <EmptyDraft />;
 }

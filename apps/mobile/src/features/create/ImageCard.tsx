@@ -12,11 +12,11 @@ import { useDialogs } from '../../ui/overlays/useDialogs';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, EDGE_WIDTH, MAX_BAR_FONT_SCALE, spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { DRAG_DELAY_MS } from './DragGrid';
 import { getMoveMenuItems } from './moveMenu';
 import { PagePreview } from './PagePreview';
 import { useEditDraft } from './useImageDraft';
-
-export const DRAG_DELAY_MS = 250;
 
 /** All values are primitive, so an edit renders only the cards that it changes. */
 interface ImageCardProps extends Omit<DraftImage, 'scan'>, ImageLayoutOptions {
@@ -35,6 +35,7 @@ export const ImageCard = memo(function ImageCard({
   const navigation = useStackNavigation();
   const dialogs = useDialogs();
   const editDraft = useEditDraft();
+  const tabHeight = useIsLargeText() ? spacing.xxl : spacing.xl;
   const pageNumber = pageIndex + 1;
   const isMovable = pageCount > 1;
   const { path, rotationDegrees } = image;
@@ -68,7 +69,7 @@ export const ImageCard = memo(function ImageCard({
         delayLongPress={DRAG_DELAY_MS}
         onLongPress={() => undefined}
       >
-        <FileTab color={colors.chrome} height={spacing.xl}>
+        <FileTab color={colors.chrome} height={tabHeight}>
           <View style={styles.tabContent}>
             <Text variant="toolbar" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {pageNumber}

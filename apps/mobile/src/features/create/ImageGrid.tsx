@@ -1,15 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Sortable, {
-  type SortableGridProps,
-  type SortableGridRenderItem,
-} from 'react-native-sortables';
+import { type SortableGridProps, type SortableGridRenderItem } from 'react-native-sortables';
 
 import { moveImage } from '../../library/images/draftEdits';
 import type { DraftImage, ImageDraft } from '../../library/images/imageDraft';
-import { useServices } from '../../services/services';
 import { getColumnCount, spacing } from '../../ui/theme';
-import { DRAG_DELAY_MS, ImageCard } from './ImageCard';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { DragGrid } from './DragGrid';
+import { ImageCard } from './ImageCard';
 import { useEditDraft } from './useImageDraft';
 
 /** Below this window width, a third of the grid is narrower than a card's two buttons. */
@@ -24,8 +22,8 @@ function getImageKey({ path }: DraftImage): string {
 }
 
 export function ImageGrid({ draft, scrollableRef }: ImageGridProps): ReactElement {
-  const { haptics } = useServices().platform;
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const editDraft = useEditDraft();
   const { images, pageSize, marginPoints } = draft;
   const pageCount = images.length;
@@ -46,21 +44,14 @@ export function ImageGrid({ draft, scrollableRef }: ImageGridProps): ReactElemen
     [pageCount, pageSize, marginPoints],
   );
   return (
-    <Sortable.Grid
+    <DragGrid
       data={images}
       keyExtractor={getImageKey}
       renderItem={renderItem}
-      columns={getColumnCount(width, width < MIN_THREE_COLUMN_WIDTH ? 2 : 3)}
-      columnGap={spacing.md}
-      rowGap={spacing.md}
-      dragActivationDelay={DRAG_DELAY_MS}
-      activeItemShadowOpacity={0}
+      columnCount={getColumnCount(width, isLargeText || width < MIN_THREE_COLUMN_WIDTH ? 2 : 3)}
+      gap={spacing.md}
       scrollableRef={scrollableRef}
-      onDragStart={() => haptics.playFeedback('dragStart')}
-      onDragEnd={({ key, toIndex }) => {
-        haptics.playFeedback('drop');
-        editDraft(moveImage(key, toIndex));
-      }}
+      onMove={(path, targetIndex) => editDraft(moveImage(path, targetIndex))}
     />
   );
 }

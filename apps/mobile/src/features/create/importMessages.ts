@@ -1,13 +1,8 @@
 import { getErrorCode, MAX_IMAGE_COUNT } from '@paperdesk/contracts';
 
 import type { RejectedFile } from '../../library/images/prepareImages';
-import { errorMessages } from '../../ui/errorMessages';
+import { errorMessages, type Message } from '../../ui/errorMessages';
 import { formatCount } from '../../ui/format';
-
-interface Message {
-  title: string;
-  message: string;
-}
 
 const IMAGE_LIMIT_TITLE = `A PDF can have up to ${MAX_IMAGE_COUNT} photos`;
 
@@ -31,7 +26,10 @@ export function getRejectionMessage(rejectedFiles: readonly RejectedFile[]): Mes
       .filter(({ error }) => getErrorCode(error) === errorCode)
       .map(({ name }) => `“${name}”`);
     const verb = names.length === 1 ? 'was' : 'were';
-    return `${names.join(', ')} ${verb} not added. ${errorMessages[errorCode].message}`;
+    const { title, message } = errorMessages[errorCode];
+    // The cause of a single rejection is the heading.
+    const explanation = rejectedFiles.length === 1 ? message : `${title}. ${message}`;
+    return `${names.join(', ')} ${verb} not added. ${explanation}`;
   });
   const [firstCode] = errorCodes;
   return {

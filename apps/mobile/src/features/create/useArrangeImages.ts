@@ -9,14 +9,16 @@ import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import type { Task } from '../../ui/overlays/useTask';
-import { getExcessMessage, getRejectionMessage } from './importMessages';
+import { getExcessMessage } from './importMessages';
+import { useReportRejections } from './useReportRejections';
 
 /** Returns a function that adds files to the draft, opens Image Arrange and says what was left out. */
 export function useArrangeImages(): (files: readonly DetectedFile[], task: Task) => Promise<void> {
   const { library } = useServices();
   const navigation = useStackNavigation();
   const dialogs = useDialogs();
-  const { showToast, reportError } = useOverlays();
+  const { showToast } = useOverlays();
+  const reportRejections = useReportRejections();
   return useCallback(
     async (files, task) => {
       const previousCount = countDraftImages(library);
@@ -29,10 +31,9 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
       } else if (addedCount > 0 && previousCount > 0) {
         showToast(`${formatCount(addedCount, 'photo')} added after page ${previousCount}`);
       }
-      for (const { error } of rejectedFiles) reportError(error);
-      if (rejectedFiles.length > 0) void dialogs.showMessage(getRejectionMessage(rejectedFiles));
+      reportRejections(rejectedFiles);
       if (excessCount > 0) void dialogs.showMessage(getExcessMessage(excessCount));
     },
-    [library, navigation, dialogs, showToast, reportError],
+    [library, navigation, dialogs, showToast, reportRejections],
   );
 }

@@ -6,21 +6,13 @@ import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useTask, type Task } from '../../ui/overlays/useTask';
-import { useImportPdfs } from '../documents/useImportPdfs';
+import { IMPORTABLE_MIME_TYPES } from '../documents/importableTypes';
+import { useImportDocuments } from '../documents/useImportDocuments';
 import { useArrangeImages } from './useArrangeImages';
-
-const MIME_TYPES = [
-  'application/pdf',
-  'image/jpeg',
-  'image/png',
-  'image/webp',
-  'image/heic',
-  'image/heif',
-];
 
 /**
  * Returns a function that sorts files by content. Images go to Image Arrange, and the other files
- * are imported as PDFs. A single PDF opens in the Viewer.
+ * become documents. A single one opens in the Viewer.
  */
 export function useImportPickedFiles(): (
   files: readonly PickedFile[],
@@ -29,14 +21,14 @@ export function useImportPickedFiles(): (
   const { library } = useServices();
   const navigation = useStackNavigation();
   const { showToast } = useOverlays();
-  const importPdfs = useImportPdfs();
+  const importDocuments = useImportDocuments();
   const arrangeImages = useArrangeImages();
 
   async function importFiles(files: readonly DetectedFile[], task: Task): Promise<void> {
-    const pdfFiles = files.filter(({ imageFormat }) => imageFormat === null);
+    const documentFiles = files.filter(({ imageFormat }) => imageFormat === null);
     const imageFiles = files.filter(({ imageFormat }) => imageFormat !== null);
     const opensViewer = files.length === 1;
-    const documentIds = await importPdfs(pdfFiles, task, { staysUnlocked: opensViewer });
+    const documentIds = await importDocuments(documentFiles, task, { staysUnlocked: opensViewer });
     const [documentId] = documentIds;
     if (documentId !== undefined && opensViewer) {
       navigation.navigate('Viewer', { documentId });
@@ -50,11 +42,15 @@ export function useImportPickedFiles(): (
 
   return (pickedFiles, task) => {
     task.showProgress('Importing…', { isCancellable: true });
-    return withStagedFiles(library, pickedFiles, (files) => importFiles(files, task));
+    return withStagedFiles(library, pickedFiles, (stagedFiles) => {
+      // An incoming file keeps its declared type.
+      const files = stagedFiles.map((file, index) => ({ ...pickedFiles[index], ...file }));
+      return importFiles(files, task);
+    });
   };
 }
 
-/** Returns the action that picks PDFs and images and imports them. */
+/** Returns the action that picks files and imports them. */
 export function useImportFiles(): () => void {
   const { filePicker } = useServices().platform;
   const runTask = useTask();
@@ -62,7 +58,7 @@ export function useImportFiles(): () => void {
   return () =>
     runTask(async (task) => {
       const pickedFiles = await filePicker.pickFiles({
-        mimeTypes: MIME_TYPES,
+        mimeTypes: IMPORTABLE_MIME_TYPES,
         allowMultiple: true,
       });
       await importPickedFiles(pickedFiles, task);

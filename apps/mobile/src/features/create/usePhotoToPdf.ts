@@ -1,6 +1,4 @@
 import { getRemainingImageCount } from '../../library/images/addDraftImages';
-import { storeCameraShot, withCameraShots } from '../../library/images/cameraShots';
-import { withStagedFiles } from '../../library/images/stagedFiles';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useDialogs } from '../../ui/overlays/useDialogs';
@@ -8,6 +6,7 @@ import { useTask } from '../../ui/overlays/useTask';
 import { FULL_DRAFT_MESSAGE } from './importMessages';
 import { useArrangeImages } from './useArrangeImages';
 import { usePickPhotos, type PhotoSource } from './usePickPhotos';
+import { withPhotoFiles } from './withPhotoFiles';
 
 /** Returns the action that picks or takes photos and shows them in Image Arrange. */
 export function usePhotoToPdf(): (source: PhotoSource) => void {
@@ -27,10 +26,6 @@ export function usePhotoToPdf(): (source: PhotoSource) => void {
       const photos = await pickPhotos(source, remainingCount);
       if (photos.length === 0) return;
       task.showProgress('Adding photos…');
-      if (source === 'photos') {
-        return withStagedFiles(library, photos, (files) => arrangeImages(files, task));
-      }
-      const shots = await Promise.all(photos.map((photo) => storeCameraShot(library, photo)));
-      await withCameraShots(library, shots, (files) => arrangeImages(files, task));
+      await withPhotoFiles(library, source, photos, (files) => arrangeImages(files, task));
     });
 }

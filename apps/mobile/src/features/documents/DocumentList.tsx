@@ -20,12 +20,15 @@ export function DocumentList({
   ...callbacks
 }: DocumentListProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const columnCount = getColumnCount(width / Math.max(fontScale, 1), 1);
   return (
     <FlashList
+      // FlashList would keep the row heights of the previous layout as minimums.
+      key={`${columnCount}/${fontScale}`}
       ref={ref}
       data={documents}
       keyExtractor={({ id }) => id}
-      numColumns={getColumnCount(width / Math.max(fontScale, 1), 1)}
+      numColumns={columnCount}
       // The default keeps the former first row in view, which hides a new document above it.
       maintainVisibleContentPosition={{ disabled: true }}
       // On Android, the scroll view of an enclosing sheet would otherwise intercept every drag.

@@ -10,6 +10,8 @@ import { spacing, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DocumentThumbnail } from './DocumentThumbnail';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The callbacks must keep their identity, or every row renders again with its list. */
 export interface DocumentCallbacks {
   onPress: (document: DocumentRow) => void;
@@ -31,7 +33,7 @@ export const DocumentListItem = memo(function DocumentListItem({
 }: DocumentListItemProps): ReactElement {
   const colors = useColors();
   // The end of a name, such as "(redacted)", is what tells a copy from its original.
-  const nameLineCount = Math.ceil(2 * useWindowDimensions().fontScale);
+  const nameLineCount = Math.ceil(3 * useWindowDimensions().fontScale);
   const { name, pageCount, updatedAt, isProtected, isPageCountUnknown } = document;
   const dateText = formatDate(updatedAt);
   const details = isPageCountUnknown ? [dateText] : [formatCount(pageCount, 'page'), dateText];
@@ -57,7 +59,7 @@ export const DocumentListItem = memo(function DocumentListItem({
             {name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {details.join(' · ')}
+            {details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
           </Text>
         </View>
         {isSelected !== undefined && (

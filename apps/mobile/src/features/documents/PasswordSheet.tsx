@@ -29,8 +29,8 @@ export function PasswordSheet({
   });
   return (
     <Sheet title="Enter password" hasTextInput onDismiss={() => onClose(null)}>
-      <Text>“{documentName}” is protected.</Text>
       <PasswordField label="Password" autoFocus returnKeyType="go" {...fieldProps} />
+      <Text color="textMuted">“{documentName}” is protected.</Text>
       <ButtonRow>
         <Button label="Cancel" variant="secondary" onPress={() => onClose(null)} />
         <Button

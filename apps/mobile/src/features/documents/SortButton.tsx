@@ -9,12 +9,20 @@ import { useTask } from '../../ui/overlays/useTask';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+
+/** They replace the label where it would take the search box's width. */
+const SORT_ICONS = {
+  date: 'sort-calendar-descending',
+  name: 'sort-alphabetical-ascending',
+} as const;
 
 /** Shows the sort order, and switches to the other one when pressed. */
 export function SortButton(): ReactElement {
   const { library } = useServices();
   const { sortOrder } = useSettings();
   const runTask = useTask();
+  const isLargeText = useIsLargeText();
   const nextOrder = sortOrder === 'date' ? 'name' : 'date';
   return (
     <Touchable
@@ -23,10 +31,16 @@ export function SortButton(): ReactElement {
       onPress={() => runTask(() => updateSettings(library, { sortOrder: nextOrder }))}
       style={styles.button}
     >
-      <Icon name="swap-vertical" />
-      <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
-        {sortOrder === 'date' ? 'Date' : 'Name'}
-      </Text>
+      {isLargeText ? (
+        <Icon name={SORT_ICONS[sortOrder]} size={32} />
+      ) : (
+        <>
+          <Icon name="swap-vertical" />
+          <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+            {sortOrder === 'date' ? 'Date' : 'Name'}
+          </Text>
+        </>
+      )}
     </Touchable>
   );
 }

@@ -3,13 +3,19 @@ import { useCallback } from 'react';
 import { getInputFile } from '../../library/documents';
 import { getEditRisks, type EditKind, type EditRisk } from '../../library/editRisks';
 import { useServices } from '../../services/services';
+import type { Message } from '../../ui/errorMessages';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 
-const RISK_MESSAGES: Record<EditRisk, { title: string; message: string }> = {
+const RISK_MESSAGES: Record<EditRisk, Message> = {
   forbidden: {
     title: 'The author restricted changes',
     message:
       "This PDF is marked as not allowing this kind of change. Continue only if you're allowed to make it.",
+  },
+  changesSignedContent: {
+    title: 'This may affect a digital signature',
+    message:
+      'This PDF was signed with a certificate. That signature stays, but some PDF readers will say the document was changed after signing, or show the signature as invalid.',
   },
   invalidatesSignature: {
     title: 'This will break a digital signature',

@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 
 import { useServices } from '../../services/services';
+import type { Message } from '../../ui/errorMessages';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 
-type ExplainPermission = (explanation: { title: string; message: string }) => Promise<void>;
+type ExplainPermission = (explanation: Message) => Promise<void>;
 
 /** Returns a function that explains a refused permission and offers to open the system settings. */
 export function useExplainPermission(): ExplainPermission {

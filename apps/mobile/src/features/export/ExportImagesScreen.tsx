@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { PageGrid } from '../pages/PageGrid';
 import { PageSelectionBar } from '../pages/PageSelectionBar';
 import { usePageSelection } from '../pages/usePageSelection';
@@ -32,6 +33,7 @@ const SCALE_OPTIONS = [
 
 function ExportForm({ source }: { source: DocumentSource }): ReactElement {
   const { document, inputFile, info } = source;
+  const isLargeText = useIsLargeText();
   const [imageFormat, setImageFormat] = useState<ImagePlan['imageFormat']>('png');
   const [scale, setScale] = useState<ImagePlan['scale']>(2);
   const pages = useMemo(() => listPages({ inputFile, geometries: info.pages }), [inputFile, info]);
@@ -70,7 +72,7 @@ function ExportForm({ source }: { source: DocumentSource }): ReactElement {
   const footer = (
     <Footer>
       <Button
-        label="Save to Photos"
+        label={isLargeText ? 'Save' : 'Save to Photos'}
         variant="secondary"
         disabled={isEmpty}
         onPress={imageExport.startSaving}

@@ -16,6 +16,12 @@ export function EmptyLibrary(): ReactElement {
     >
       <Button label="Photo to PDF" icon="image-outline" onPress={() => startPhotoToPdf('photos')} />
       <Button
+        label="Scan with camera"
+        icon="camera-outline"
+        variant="secondary"
+        onPress={() => startPhotoToPdf('camera')}
+      />
+      <Button
         label="Import file"
         icon="file-import-outline"
         variant="secondary"

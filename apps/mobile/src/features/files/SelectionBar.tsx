@@ -1,9 +1,10 @@
 import { MAX_MERGE_FILE_COUNT, MIN_MERGE_FILE_COUNT } from '@paperdesk/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { DocumentRow } from '../../library/schema';
 import { useStackNavigation } from '../../navigation/routes';
+import { useHideTabBar } from '../../navigation/useHideTabBar';
 import { useBackButton } from '../../ui/overlays/useBackButton';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useColors } from '../../ui/theme';
@@ -18,7 +19,7 @@ interface SelectionBarProps {
   onClose: () => void;
 }
 
-/** The actions on the selected `documents`. */
+/** The actions on the selected `documents`, which replace the tab bar. */
 export function SelectionBar({ documents, onClose }: SelectionBarProps): ReactElement {
   const colors = useColors();
   const navigation = useStackNavigation();
@@ -28,6 +29,7 @@ export function SelectionBar({ documents, onClose }: SelectionBarProps): ReactEl
   const documentIds = documents.map(({ id }) => id);
   const isEmpty = documents.length === 0;
   useBackButton(onClose);
+  useHideTabBar();
 
   function runWithinLimit(verb: string, maxCount: number, action: () => void): void {
     if (documents.length <= maxCount) return action();
@@ -46,7 +48,7 @@ export function SelectionBar({ documents, onClose }: SelectionBarProps): ReactEl
   }
 
   return (
-    <View style={[styles.bar, { borderColor: colors.border, backgroundColor: colors.card }]}>
+    <SafeAreaView edges={['bottom']} style={{ backgroundColor: colors.chrome }}>
       <Toolbar>
         <ToolbarButton
           label="Merge"
@@ -67,8 +69,6 @@ export function SelectionBar({ documents, onClose }: SelectionBarProps): ReactEl
           onPress={() => requestDeletion(documents, onClose)}
         />
       </Toolbar>
-    </View>
+    </SafeAreaView>
   );
 }
-
-const styles = StyleSheet.create({ bar: { borderTopWidth: 1 } });

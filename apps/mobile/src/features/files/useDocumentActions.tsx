@@ -4,6 +4,7 @@ import { deleteDocuments } from '../../library/deleteDocuments';
 import { duplicateDocument } from '../../library/duplicateDocument';
 import type { DocumentRow } from '../../library/schema';
 import { useServices } from '../../services/services';
+import type { Message } from '../../ui/errorMessages';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
@@ -19,7 +20,7 @@ interface DocumentActions {
   requestDeletion(documents: readonly DocumentRow[], onDeleted?: () => void): void;
 }
 
-function getDeletionText(documents: readonly DocumentRow[]): { title: string; message: string } {
+function getDeletionText(documents: readonly DocumentRow[]): Message {
   const [document] = documents;
   if (document && documents.length === 1) {
     return {
@@ -84,7 +85,7 @@ export function useDocumentActions(): DocumentActions {
           icon: 'tray-arrow-down',
           onPress: () => exportActions.saveToDevice(document.id),
         },
-        ...getToolMenuItems(document, ['protect', 'removePassword']),
+        ...getToolMenuItems(document, ['reduceSize', 'protect', 'removePassword']),
         ...getVersionMenuItems(document.id),
         {
           label: 'Delete',

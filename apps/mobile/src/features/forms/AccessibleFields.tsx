@@ -2,7 +2,7 @@ import { isButtonOn, listSelectedValues, type PageGeometry } from '@paperdesk/co
 import type { ReactElement } from 'react';
 
 import type { EditableField } from '../../library/forms/editableFields';
-import { AccessibleArea, getAreaStyle } from '../reading/AccessiblePage';
+import { AccessibleArea, getAreaStyle } from '../reading/AccessibleArea';
 import { PageAnchor } from '../viewer/PageAnchor';
 import type { PageViewController } from '../viewer/usePageView';
 import { getFieldLabel } from './fieldText';

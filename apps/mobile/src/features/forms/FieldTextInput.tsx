@@ -4,15 +4,15 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { useServices } from '../../services/services';
 import { Text } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { getFieldLabel, suggestDate } from './fieldText';
-import { TextButton } from './TextButton';
 
 interface FieldTextInputProps {
   field: FormField;
   text: string;
-  problem: string | undefined;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
 }
@@ -24,11 +24,11 @@ interface FieldTextInputProps {
 export function FieldTextInput({
   field,
   text,
-  problem,
   onChangeText,
   onSubmit,
 }: FieldTextInputProps): ReactElement {
   const { platform } = useServices();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const { isMultiline, maxLength } = field;
   useEffect(() => {
@@ -41,7 +41,7 @@ export function FieldTextInput({
   function renderTrailing(): ReactElement | null {
     const today = text === '' && suggestDate(field, new Date(), platform.getLocale().languageTag);
     if (today) return <TextButton label="Today" onPress={() => onChangeText(today)} />;
-    if (maxLength === undefined) return null;
+    if (maxLength === undefined || isLargeText) return null;
     return (
       <Text variant="caption" color="textMuted" style={styles.counter}>
         {`${[...text].length}/${maxLength}`}
@@ -57,7 +57,6 @@ export function FieldTextInput({
       label={getFieldLabel(field)}
       icon="pencil-outline"
       value={text}
-      error={problem}
       trailing={renderTrailing()}
       multiline={isMultiline}
       numberOfLines={isMultiline ? 3 : 1}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getDraftId } from '../../library/drafts';
 import { saveFormValues } from '../../library/forms/saveForm';
@@ -13,22 +13,25 @@ import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { Text } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
 import { MAX_BAR_FONT_SCALE, MAX_FORM_WIDTH, spacing, useColors } from '../../ui/theme';
-import { TextButton } from './TextButton';
+import { DYNAMIC_FORM_MESSAGE } from './fieldText';
 import type { FormState } from './useForm';
 
-export const DYNAMIC_FORM_MESSAGE = {
-  title: "This form can't be filled in here",
-  message:
-    'It is a dynamic XFA form, which only opens in Adobe Acrobat on a computer. Ask the sender for a standard PDF.',
-};
+/** At the default font size. Buttons that would leave less go below the message. */
+const MIN_MESSAGE_WIDTH = 88;
 
-function Notice({ message, children }: { message: string; children?: ReactNode }): ReactElement {
+function Notice({ message, children }: { message: string; children: ReactNode }): ReactElement {
   const colors = useColors();
+  const minWidth = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={{ backgroundColor: colors.surface }}>
       <View style={styles.row}>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.message}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[styles.message, { minWidth }]}
+        >
           {message}
         </Text>
         {children}
@@ -48,7 +51,7 @@ interface FormNoticeProps {
 export function FormNotice({ documentId, form, fieldCount, onStart }: FormNoticeProps): ReactNode {
   const { library } = useServices();
   const { showToast } = useOverlays();
-  const { confirmAction } = useDialogs();
+  const { confirmAction, showMessage } = useDialogs();
   const navigation = useStackNavigation();
   const runTask = useTask();
   const marksDraft = useRow('drafts', getDraftId(getMarksDraftKey(documentId)));
@@ -76,12 +79,16 @@ export function FormNotice({ documentId, form, fieldCount, onStart }: FormNotice
   }
 
   if (form.xfaKind === 'dynamic') {
-    return <Notice message={`${DYNAMIC_FORM_MESSAGE.title}. ${DYNAMIC_FORM_MESSAGE.message}`} />;
+    return (
+      <Notice message={DYNAMIC_FORM_MESSAGE.title}>
+        <TextButton label="Why?" onPress={() => void showMessage(DYNAMIC_FORM_MESSAGE)} />
+      </Notice>
+    );
   }
   if (placedMark) {
     const params = { documentId, pageIndex: placedMark.pageIndex };
     return (
-      <Notice message="A signature or stamp you placed isn't applied yet">
+      <Notice message="Your signing isn't finished">
         <TextButton label="Continue" onPress={() => navigation.navigate('Sign', params)} />
       </Notice>
     );
@@ -105,11 +112,13 @@ export function FormNotice({ documentId, form, fieldCount, onStart }: FormNotice
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_FORM_WIDTH,
     paddingHorizontal: spacing.xs,
   },
-  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

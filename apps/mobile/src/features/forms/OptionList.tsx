@@ -2,41 +2,14 @@ import { listSelectedValues, type FieldValue, type FormField } from '@paperdesk/
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
-import { ListRow } from '../../ui/ListRow';
+import { toggleOption } from '../../library/forms/editableFields';
+import { OptionRow } from '../../ui/OptionRow';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme';
 
 const MAX_WINDOW_FRACTION = 0.3;
 /** Half of the last row shows that the list scrolls. */
 const ROW_COUNT_WITH_KEYBOARD = 1.5;
 const ROW_COUNT = 4.5;
-
-const ICONS = {
-  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
-  radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
-} as const;
-
-interface OptionRowProps {
-  label: string;
-  description?: string;
-  role: 'checkbox' | 'radio';
-  isChecked: boolean;
-  onPress: () => void;
-}
-
-export function OptionRow({ role, isChecked, ...props }: OptionRowProps): ReactElement {
-  const icon = ICONS[role][isChecked ? 'on' : 'off'];
-  return <ListRow role={role} aria-checked={isChecked} icon={icon} {...props} />;
-}
-
-/** Returns `value` after a tap on an option. A second tap clears a choice made by mistake. */
-export function toggleOption(field: FormField, value: FieldValue, optionValue: string): FieldValue {
-  if (field.type === 'checkbox') return !value;
-  if (!field.isMultiSelect) return value === optionValue ? '' : optionValue;
-  const selectedValues = listSelectedValues(value);
-  return field.options
-    .map((option) => option.value)
-    .filter((other) => selectedValues.includes(other) !== (other === optionValue));
-}
 
 interface OptionListProps {
   field: FormField;

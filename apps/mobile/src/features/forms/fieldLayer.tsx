@@ -16,8 +16,8 @@ import type { ReactElement } from 'react';
 
 import { getUnsavedValue, type EditableField } from '../../library/forms/editableFields';
 import { pageColors } from '../../ui/theme';
-import { convertToSkiaMatrix } from '../annotate/PageAnnotations';
 import type { PageLayer } from '../viewer/pageLayers';
+import { convertToSkiaMatrix } from '../viewer/skiaTransforms';
 import type { FieldOutlines } from './useFieldOutlines';
 import type { FormState } from './useForm';
 

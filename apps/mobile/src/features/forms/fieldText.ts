@@ -1,6 +1,14 @@
 /** The labels, suggestions and messages of the field editor. */
 import type { FormField } from '@paperdesk/contracts';
 
+import { formatCount } from '../../ui/format';
+
+export const DYNAMIC_FORM_MESSAGE = {
+  title: "This form can't be filled in here",
+  message:
+    'It is a dynamic XFA form, which only opens in Adobe Acrobat on a computer. Ask the sender for a standard PDF.',
+};
+
 const TYPE_LABELS: Record<FormField['type'], string> = {
   text: 'Text field',
   checkbox: 'Check box',
@@ -55,4 +63,8 @@ export function formatCharacterList(characters: readonly string[]): string {
 export function describeUnsupportedCharacters(characters: readonly string[]): string | undefined {
   if (characters.length === 0) return undefined;
   return `${formatCharacterList(characters)} can't be written into a PDF. Remove it to continue.`;
+}
+
+export function describeLengthLimit(maxLength: number): string {
+  return `Shorten the text to ${formatCount(maxLength, 'character')}.`;
 }

@@ -2,7 +2,7 @@ import { getPageGeometry } from '@paperdesk/geometry';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { findFieldAt, type EditableField } from '../../library/forms/editableFields';
+import { findFieldAt, toggleOption, type EditableField } from '../../library/forms/editableFields';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
@@ -16,7 +16,6 @@ import { AccessibleFields } from './AccessibleFields';
 import { FieldBar } from './FieldBar';
 import { createFieldLayer } from './fieldLayer';
 import { FormNotice } from './FormNotice';
-import { toggleOption } from './OptionList';
 import { useFieldEditor } from './useFieldEditor';
 import { useFieldFocus } from './useFieldFocus';
 import { useFieldOutlines } from './useFieldOutlines';

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../../services/services';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask, type Task } from '../../ui/overlays/useTask';
+import { getOfficeKind } from '../convert/getOfficeKind';
 import { useImportPickedFiles } from '../create/useImportFiles';
-import { getOfficeKind } from './getOfficeKind';
-import { useConvertIncomingFiles } from './useConvertIncomingFiles';
+import { useConvertIncomingFile } from './useConvertIncomingFile';
 
 /** Imports the files that other apps send. They open above the current screen, which keeps its work. */
 export function useIncomingFiles(): void {
@@ -13,17 +13,16 @@ export function useIncomingFiles(): void {
   const dialogs = useDialogs();
   const runTask = useTask();
   const importPickedFiles = useImportPickedFiles();
-  const convertFiles = useConvertIncomingFiles();
+  const convertFile = useConvertIncomingFile();
   const hasWaitingFiles = useRef(false);
 
   async function importWaitingFiles(task: Task): Promise<void> {
     task.showProgress('Importing…');
     const files = await inbox.takeFiles();
-    const officeFiles = files.filter((file) => getOfficeKind(file) !== null);
-    const otherFiles = files.filter((file) => !officeFiles.includes(file));
-    if (otherFiles.length > 0) await importPickedFiles(otherFiles, task).catch(dialogs.showError);
-    const [firstKind] = officeFiles.map(getOfficeKind);
-    if (firstKind) await convertFiles(officeFiles, firstKind);
+    const [file, ...otherFiles] = files;
+    if (file === undefined) return;
+    const kind = otherFiles.length === 0 ? getOfficeKind(file) : null;
+    await (kind === null ? importPickedFiles(files, task) : convertFile(file, kind));
   }
 
   // `runTask` ignores a call during a task, so the running task takes later arrivals too.

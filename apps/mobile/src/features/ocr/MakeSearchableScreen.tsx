@@ -8,8 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
+import { OptionRow } from '../../ui/OptionRow';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
@@ -52,24 +51,15 @@ function RecognitionForm({ document }: { document: DocumentRow }): ReactElement 
           <Text role="heading" variant="label">
             Language of the document
           </Text>
-          {ocrLanguageSchema.options.map((language) => {
-            const isSelected = language === selectedLanguage;
-            return (
-              <ListRow
-                key={language}
-                role="radio"
-                aria-checked={isSelected}
-                label={LANGUAGE_NAMES[language]}
-                onPress={() => setSelectedLanguage(language)}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                    color={isSelected ? 'accent' : 'outline'}
-                  />
-                }
-              />
-            );
-          })}
+          {ocrLanguageSchema.options.map((language) => (
+            <OptionRow
+              key={language}
+              role="radio"
+              label={LANGUAGE_NAMES[language]}
+              isChecked={language === selectedLanguage}
+              onPress={() => setSelectedLanguage(language)}
+            />
+          ))}
         </View>
       </ScrollContent>
     </StackScreen>

@@ -1,7 +1,7 @@
 import type { OcrLanguage } from '@paperdesk/contracts';
 
 import { getDocument } from '../../library/documents';
-import { makeSearchable } from '../../library/ocr/makeSearchable';
+import { hasScannedPage, makeSearchable } from '../../library/ocr/makeSearchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
@@ -31,16 +31,20 @@ export function useMakeSearchable(documentId: string): (language: OcrLanguage) =
 
   return (language) =>
     runTask(async (task) => {
+      task.showProgress('Reading pages…', { isCancellable: true });
+      if (!(await hasScannedPage(library, documentId, task))) {
+        task.hideProgress();
+        navigation.popTo('Viewer', { documentId });
+        return showMessage(ALREADY_SEARCHABLE);
+      }
       // Like flattened annotations, a text layer is page content in an incremental update.
       if (!(await confirmEdit(documentId, 'annotate'))) return;
-      task.showProgress('Reading pages…', { isCancellable: true });
       const counts = await makeSearchable(library, documentId, language, task);
       task.hideProgress();
 
+      if (counts.recognizedPageCount === 0) return showMessage(NO_TEXT_FOUND);
+
       const scannedPageCount = getDocument(library, documentId).pageCount - counts.skippedPageCount;
-      if (counts.recognizedPageCount === 0) {
-        return showMessage(scannedPageCount === 0 ? ALREADY_SEARCHABLE : NO_TEXT_FOUND);
-      }
       const unreadPageCount = scannedPageCount - counts.recognizedPageCount;
       const summary = `Text recognized on ${formatCount(counts.recognizedPageCount, 'page')}`;
       platform.haptics.playFeedback('success');

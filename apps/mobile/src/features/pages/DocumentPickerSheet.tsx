@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DocumentRow } from '../../library/schema';
 import { useRows } from '../../services/libraryHooks';
@@ -8,14 +8,10 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ErrorText } from '../../ui/ErrorText';
 import { formatCount } from '../../ui/format';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { toggleMember } from '../../ui/toggleMember';
 import { SearchableDocumentList } from '../documents/SearchableDocumentList';
 import { useDocumentSearch } from '../documents/useDocumentSearch';
-
-/** Leaves room for the sheet's header and buttons on a small phone. */
-const LIST_HEIGHT_FRACTION = 0.64;
 
 export interface DocumentChoice {
   /** In the order in which they were selected. */
@@ -35,7 +31,6 @@ export function DocumentPickerSheet({
   excludedIds,
   onClose,
 }: DocumentPickerSheetProps): ReactElement {
-  const { height } = useWindowDimensions();
   const allDocuments = useRows('documents');
   const documents = useMemo(
     () => allDocuments.filter(({ id }) => !excludedIds?.includes(id)),
@@ -51,24 +46,18 @@ export function DocumentPickerSheet({
   const count = documentIds.length;
 
   return (
-    <Sheet title="Choose files" hasTextInput onDismiss={() => onClose(null)}>
-      {documents.length > 0 ? (
-        <View style={[styles.list, { height: height * LIST_HEIGHT_FRACTION }]}>
-          <SearchableDocumentList
-            search={search}
-            selectedIds={selectedIds}
-            onPress={toggleDocument}
-          />
-        </View>
-      ) : (
-        <Text color="textMuted">
-          There is nothing to add from Files. Import PDFs from your device.
-        </Text>
-      )}
+    <Sheet title="Choose files" hasList hasTextInput onDismiss={() => onClose(null)}>
+      <View style={styles.list}>
+        <SearchableDocumentList
+          search={search}
+          selectedIds={selectedIds}
+          onPress={toggleDocument}
+        />
+      </View>
       {count > maxCount && <ErrorText message={`Choose up to ${formatCount(maxCount, 'file')}`} />}
       <ButtonRow isInBar>
         <Button
-          label="Import PDFs"
+          label="Import"
           variant="secondary"
           disabled={count >= maxCount}
           onPress={() => onClose({ documentIds, shouldImport: true })}
@@ -84,5 +73,5 @@ export function DocumentPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+  list: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
 });

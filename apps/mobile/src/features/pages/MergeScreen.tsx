@@ -12,6 +12,7 @@ import type { DocumentRow } from '../../library/schema';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
 import { useServices } from '../../services/services';
+import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { errorMessages } from '../../ui/errorMessages';
@@ -23,8 +24,11 @@ import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
+import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
+import { PhotoSourceButtons } from '../create/PhotoSourceButtons';
 import { MergeList } from './MergeList';
-import { useChooseDocuments } from './useChooseDocuments';
+import { useChooseDocuments, type DocumentOrigin } from './useChooseDocuments';
 import { useConfirmCopy } from './useConfirmCopy';
 
 const DISCARD_QUESTION = {
@@ -48,6 +52,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
   const chooseDocuments = useChooseDocuments();
   const confirmCopy = useConfirmCopy();
   const runTask = useTask();
+  const isTyping = useIsKeyboardVisible();
   const allDocuments = useRows('documents');
   const [selectedIds, setSelectedIds] = useState(route.params.documentIds);
   const [typedName, setTypedName] = useState<string>();
@@ -58,14 +63,15 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
     [selectedIds, allDocuments],
   );
   const documentIds = documents.map(({ id }) => id);
+  const hasOtherDocuments = allDocuments.length > documents.length;
   const remainingCount = MAX_MERGE_FILE_COUNT - documents.length;
   const name = typedName ?? (documents[0] ? getDefaultMergeName(documents[0]) : '');
   const hasValidName = normalizeName(name) !== '';
   const canMerge = hasValidName && documents.length >= MIN_MERGE_FILE_COUNT && remainingCount >= 0;
 
-  function addFiles(): void {
+  function addFiles(origin: DocumentOrigin): void {
     runTask(async (task) => {
-      const addedIds = await chooseDocuments(task, {
+      const addedIds = await chooseDocuments(origin, task, {
         maxCount: remainingCount,
         excludedIds: documentIds,
       });
@@ -73,49 +79,60 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
     });
   }
   const addInitialFiles = useEffectEvent(() => {
-    if (documents.length < MIN_MERGE_FILE_COUNT) addFiles();
+    if (documents.length < MIN_MERGE_FILE_COUNT && hasOtherDocuments) addFiles('library');
   });
   useEffect(() => addInitialFiles(), []);
 
   async function createFile(task: Task): Promise<void> {
     checkMergeLimits(documents);
-    if (!(await confirmCopy(documentIds))) return;
     task.showProgress('Merging…', { isCancellable: true });
+    if (!(await confirmCopy(documentIds))) return;
     const { id } = await mergeDocuments(library, documentIds, name, task);
     platform.haptics.playFeedback('success');
     allowLeaving();
     navigation.replace('Viewer', { documentId: id });
   }
 
+  const isFull = remainingCount <= 0;
+  const footer = (
+    <BarSections>
+      {!isTyping && (
+        <Toolbar>
+          <ToolbarButton
+            label="Your files"
+            icon="folder-plus-outline"
+            disabled={isFull || !hasOtherDocuments}
+            onPress={() => addFiles('library')}
+          />
+          <ToolbarButton
+            label="Import"
+            accessibilityLabel="Import files"
+            icon="file-import-outline"
+            disabled={isFull}
+            onPress={() => addFiles('device')}
+          />
+          <PhotoSourceButtons disabled={isFull} onPress={addFiles} />
+        </Toolbar>
+      )}
+      <Footer>
+        <Button label="Merge" disabled={!canMerge} onPress={() => runTask(createFile)} />
+      </Footer>
+    </BarSections>
+  );
+
   if (documents.length === 0) {
     return (
-      <StackScreen title="Merge">
+      <StackScreen title="Merge" footer={footer}>
         <EmptyState
           icon="file-multiple-outline"
           title="Combine files into one PDF"
-          message={`Choose ${MIN_MERGE_FILE_COUNT} to ${MAX_MERGE_FILE_COUNT} files. The originals are kept.`}
-        >
-          <Button label="Choose files" onPress={addFiles} />
-        </EmptyState>
+          message="Add PDFs, photos, and Word or Excel files below. The originals are kept."
+        />
       </StackScreen>
     );
   }
   return (
-    <StackScreen
-      title="Merge"
-      footer={
-        <Footer>
-          <Button
-            label="Add files"
-            icon="plus"
-            variant="secondary"
-            disabled={remainingCount <= 0}
-            onPress={addFiles}
-          />
-          <Button label="Merge" disabled={!canMerge} onPress={() => runTask(createFile)} />
-        </Footer>
-      }
-    >
+    <StackScreen title="Merge" footer={footer}>
       <MergeList
         documents={documents}
         onChange={(newDocuments) => setSelectedIds(newDocuments.map(({ id }) => id))}

@@ -1,5 +1,5 @@
 import { getRotatedSize } from '@paperdesk/geometry';
-import { Image } from 'expo-image';
+import { Image, type ImageStyle } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,14 +15,27 @@ import {
   useColors,
 } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import type { PageImage } from '../viewer/pageImageCache';
 import { ThumbnailAnnotations } from './ThumbnailAnnotations';
 import { usePageThumbnail } from './usePageThumbnail';
 
 /** Width over height of the area in which a page is centered. */
 const FRAME_ASPECT_RATIO = 0.76;
 
+/** Positions an image, which lacks its white margins, on its page. */
+function getImageStyle({ width, height, contentBounds }: PageImage): ImageStyle {
+  const bounds = contentBounds ?? { x: 0, y: 0, width, height };
+  return {
+    position: 'absolute',
+    left: `${(100 * bounds.x) / width}%`,
+    top: `${(100 * bounds.y) / height}%`,
+    width: `${(100 * bounds.width) / width}%`,
+    height: `${(100 * bounds.height) / height}%`,
+  };
+}
+
 function PageThumbnail({ page }: { page: PlannedPage }): ReactElement {
-  const { uri, hasFailed } = usePageThumbnail(page);
+  const { image, hasFailed } = usePageThumbnail(page);
   const { geometry, rotationDegrees } = page;
   const rotatedSize = getRotatedSize(geometry, rotationDegrees);
   const frameWidthPoints = Math.max(rotatedSize.width, rotatedSize.height * FRAME_ASPECT_RATIO);
@@ -38,15 +51,15 @@ function PageThumbnail({ page }: { page: PlannedPage }): ReactElement {
           },
         ]}
       >
-        {uri !== undefined && (
+        {image && (
           <Image
             testID="page-thumbnail"
-            source={{ uri }}
+            source={{ uri: image.uri }}
             recyclingKey={page.key}
             cachePolicy="none"
             contentFit="fill"
             accessibilityIgnoresInvertColors
-            style={StyleSheet.absoluteFill}
+            style={getImageStyle(image)}
           />
         )}
         <ThumbnailAnnotations page={page} />

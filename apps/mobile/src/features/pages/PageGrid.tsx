@@ -14,7 +14,7 @@ export interface PageGridHandle {
 
 export interface PageGridProps {
   pages: PagePlan;
-  selection: PageSelection;
+  selection: Pick<PageSelection, 'selectedKeys' | 'togglePage'>;
   /** Scrolls with the pages. */
   header?: ReactElement;
   /** The page that is visible first. */
@@ -52,6 +52,7 @@ export function PageGrid({
       initialScrollIndex={initialIndex < columnCount ? undefined : initialIndex}
       // The default would follow the first visible page to wherever it is moved.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.cell}
       contentContainerStyle={styles.content}

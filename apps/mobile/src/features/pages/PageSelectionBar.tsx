@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Chapter } from '../../library/pages/chapters';
 import type { PagePlan } from '../../library/pages/pagePlan';
@@ -8,20 +8,13 @@ import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { Text } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
 import { MAX_BAR_FONT_SCALE, spacing, useColors } from '../../ui/theme';
-import { Touchable, type TouchableProps } from '../../ui/Touchable';
 import { RangeSheet } from './RangeSheet';
 import type { PageSelection } from './usePageSelection';
 
-function BarButton({ label, ...props }: TouchableProps & { label: string }): ReactElement {
-  return (
-    <Touchable style={styles.button} {...props}>
-      <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+/** A width that does not depend on the text keeps the bar from wrapping when a page is selected. */
+const COUNT_WIDTH = 100;
 
 interface PageSelectionBarProps {
   pages: PagePlan;
@@ -42,6 +35,7 @@ export function PageSelectionBar({
   const { showSheet, reportError } = useOverlays();
   const runTask = useTask();
   const { selectedPages, selectPages } = selection;
+  const { fontScale } = useWindowDimensions();
   const selectedCount = selectedPages.length;
 
   async function selectRanges(task: Task): Promise<void> {
@@ -64,29 +58,31 @@ export function PageSelectionBar({
         variant="caption"
         color="textMuted"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.count}
+        style={[styles.count, { flexBasis: COUNT_WIDTH * fontScale }]}
       >
         {selectedCount === 0
           ? formatCount(pages.length, 'page')
           : `${selectedCount} of ${pages.length} selected`}
       </Text>
-      <BarButton
-        label="Range"
-        accessibilityLabel="Select range"
-        onPress={() => runTask(selectRanges)}
-      />
-      <BarButton
-        label="All"
-        accessibilityLabel="Select all"
-        disabled={selectedCount === pages.length}
-        onPress={() => selectPages(pages)}
-      />
-      <BarButton
-        label="None"
-        accessibilityLabel="Select none"
-        disabled={selectedCount === 0}
-        onPress={() => selectPages([])}
-      />
+      <View style={styles.buttons}>
+        <TextButton
+          label="Range"
+          accessibilityLabel="Select range"
+          onPress={() => runTask(selectRanges)}
+        />
+        <TextButton
+          label="All"
+          accessibilityLabel="Select all"
+          disabled={selectedCount === pages.length}
+          onPress={() => selectPages(pages)}
+        />
+        <TextButton
+          label="None"
+          accessibilityLabel="Select none"
+          disabled={selectedCount === 0}
+          onPress={() => selectPages([])}
+        />
+      </View>
     </View>
   );
 }
@@ -94,11 +90,12 @@ export function PageSelectionBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
     borderBottomWidth: 1,
   },
-  count: { flex: 1 },
-  button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  count: { flexGrow: 1, paddingLeft: spacing.lg },
+  buttons: { flexDirection: 'row' },
 });

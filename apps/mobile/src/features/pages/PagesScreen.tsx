@@ -1,28 +1,25 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement } from 'react';
 
 import { findChapters, type Chapter } from '../../library/pages/chapters';
-import { movePages } from '../../library/pages/pagePlan';
 import { savePages } from '../../library/pages/savePages';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
-import { Text } from '../../ui/Text';
 import { UndoRedoButtons } from '../../ui/UndoRedoButtons';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import { usePageViewSession } from '../viewer/PageViewProvider';
 import type { DocumentSource } from '../viewer/useDocumentSource';
-import { PageGrid, type PageGridHandle } from './PageGrid';
+import { EditorGrid } from './EditorGrid';
 import { PageSelectionBar } from './PageSelectionBar';
 import { PagesToolbar } from './PagesToolbar';
-import { MAX_SORTABLE_PAGE_COUNT, SortablePageGrid } from './SortablePageGrid';
-import { usePageEditor, type PageEditor } from './usePageEditor';
+import { usePageEditor } from './usePageEditor';
 
 const TITLE = 'Pages';
 const DISCARD_QUESTION = {
@@ -34,36 +31,6 @@ const SAVE_BEFORE_SPLIT_QUESTION = {
   message: 'Split works on the saved document.',
   confirmLabel: 'Save and continue',
 };
-
-function EditorGrid({
-  editor,
-  initialIndex,
-}: {
-  editor: PageEditor;
-  initialIndex: number;
-}): ReactElement {
-  const { plan, selection, scrollTarget, setPlan } = editor;
-  const gridRef = useRef<PageGridHandle>(null);
-  useEffect(() => {
-    if (scrollTarget) gridRef.current?.scrollToIndex(scrollTarget.index);
-  }, [scrollTarget]);
-
-  const isSortable = plan.length <= MAX_SORTABLE_PAGE_COUNT;
-  const header = (
-    <Text variant="caption" color="textMuted">
-      Tap to select. {isSortable ? 'Hold and drag to reorder.' : 'Use Move to reorder.'}
-    </Text>
-  );
-  const gridProps = { pages: plan, selection, header, initialIndex };
-  if (!isSortable) return <PageGrid ref={gridRef} {...gridProps} />;
-  return (
-    <SortablePageGrid
-      ref={gridRef}
-      {...gridProps}
-      onMove={(key, targetIndex) => setPlan(movePages(plan, new Set([key]), targetIndex))}
-    />
-  );
-}
 
 function PagesEditor({
   source,
@@ -78,8 +45,6 @@ function PagesEditor({
   const { confirmAction } = useDialogs();
   const confirmEdit = useConfirmEdit();
   const runTask = useTask();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
   const editor = usePageEditor(source);
   const { documentId, plan, hasChanges, undoEdit, redoEdit } = editor;
   const allowLeaving = useDiscardConfirmation(hasChanges, DISCARD_QUESTION);
@@ -95,8 +60,8 @@ function PagesEditor({
 
   /** Resolves false if the user declines. */
   async function saveChanges(task: Task): Promise<boolean> {
-    if (!(await confirmEdit(documentId, 'pages'))) return false;
     task.showProgress('Saving pages…', { isCancellable: true });
+    if (!(await confirmEdit(documentId, 'pages'))) return false;
     await savePages(library, documentId, editor, task);
     // The Viewer then starts from the stored reading position, which has followed its page.
     positions.delete(documentId);
@@ -122,23 +87,19 @@ function PagesEditor({
       title={TITLE}
       headerActions={<UndoRedoButtons onUndo={undoEdit} onRedo={redoEdit} />}
       footer={
-        <View style={isLandscape && styles.row}>
-          <View style={isLandscape && styles.half}>
-            <PagesToolbar editor={editor} />
-          </View>
-          <View style={isLandscape && styles.half}>
-            <Footer>
-              <Button
-                label="Split"
-                icon="content-cut"
-                variant="secondary"
-                disabled={plan.length === 1}
-                onPress={() => runTask(openSplit)}
-              />
-              <Button label="Save" disabled={!hasChanges} onPress={() => runTask(saveAndClose)} />
-            </Footer>
-          </View>
-        </View>
+        <BarSections>
+          <PagesToolbar editor={editor} />
+          <Footer>
+            <Button
+              label="Split"
+              icon="content-cut"
+              variant="secondary"
+              disabled={plan.length === 1}
+              onPress={() => runTask(openSplit)}
+            />
+            <Button label="Save" disabled={!hasChanges} onPress={() => runTask(saveAndClose)} />
+          </Footer>
+        </BarSections>
       }
     >
       <PageSelectionBar
@@ -160,8 +121,3 @@ export function PagesScreen({ route }: ScreenProps<'Pages'>): ReactElement {
     </DocumentLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  half: { flex: 1 },
-});

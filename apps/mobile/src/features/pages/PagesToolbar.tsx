@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { extractPages } from '../../library/pages/derivedDocuments';
 import { deletePages, movePages, rotatePages } from '../../library/pages/pagePlan';
-import { useStackNavigation } from '../../navigation/routes';
-import { useServices } from '../../services/services';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
@@ -12,19 +9,17 @@ import { useTask } from '../../ui/overlays/useTask';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { MovePagesSheet } from './MovePagesSheet';
 import { useAddPages } from './useAddPages';
-import { useConfirmCopy } from './useConfirmCopy';
+import { useExtractPages } from './useExtractPages';
 import type { PageEditor } from './usePageEditor';
 
 /** Add, and the actions on the selected pages. */
 export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
-  const { library, platform } = useServices();
-  const navigation = useStackNavigation();
   const { showSheet } = useOverlays();
-  const { showMessage, confirmAction } = useDialogs();
+  const { showMessage } = useDialogs();
   const runTask = useTask();
-  const confirmCopy = useConfirmCopy(editor);
+  const extractPages = useExtractPages(editor.documentId, editor);
   const showAddMenu = useAddPages(editor);
-  const { documentId, plan, selection, setPlan } = editor;
+  const { plan, selection, setPlan } = editor;
   const keys = selection.selectedKeys;
   const isEmpty = keys.size === 0;
 
@@ -60,27 +55,9 @@ export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
       return;
     }
     setPlan(deletePages(plan, keys));
+    // A page that Undo restores must not be part of the next deletion.
+    selection.selectPages([]);
     announceEdit('deleted');
-  }
-
-  function extractSelection(): void {
-    runTask(async (task) => {
-      if (!(await confirmCopy([documentId]))) return;
-      task.showProgress('Extracting pages…', { isCancellable: true });
-      const { id, name } = await extractPages(library, documentId, { plan, keys }, task);
-      task.hideProgress();
-      platform.haptics.playFeedback('success');
-      const shouldOpen = await confirmAction({
-        title: 'Saved as a new PDF',
-        message: `“${name}” is in Files. This document still has those pages.`,
-        confirmLabel: 'Open',
-        cancelLabel: 'Stay here',
-      });
-      if (!shouldOpen) return;
-      // Back returns to this screen only if it has unsaved changes.
-      if (editor.hasChanges) navigation.push('Viewer', { documentId: id });
-      else navigation.replace('Viewer', { documentId: id });
-    });
   }
 
   return (
@@ -102,7 +79,7 @@ export function PagesToolbar({ editor }: { editor: PageEditor }): ReactElement {
         label="Extract"
         icon="file-export-outline"
         disabled={isEmpty}
-        onPress={extractSelection}
+        onPress={() => extractPages({ plan, keys })}
       />
       <ToolbarButton
         label="Delete"

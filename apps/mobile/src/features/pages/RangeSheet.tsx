@@ -5,11 +5,8 @@ import { parsePageRanges, type PageRange } from '../../library/pages/pageRanges'
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/overlays/Sheet';
+import { describeRange } from './describeRange';
 import { PageRangeField } from './PageRangeField';
-
-function describeRange({ startIndex, endIndex }: PageRange): string {
-  return endIndex - startIndex === 1 ? `Page ${endIndex}` : `Pages ${startIndex + 1}-${endIndex}`;
-}
 
 interface RangeSheetProps {
   pageCount: number;
@@ -37,7 +34,8 @@ export function RangeSheet({ pageCount, chapters, onClose }: RangeSheetProps): R
       ))}
       <PageRangeField
         label="Pages to select"
-        autoFocus
+        // The keyboard would cover the chapters.
+        autoFocus={chapters.length === 0}
         value={text}
         parsedRanges={parsedRanges}
         pageCount={pageCount}

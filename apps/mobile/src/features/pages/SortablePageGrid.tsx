@@ -9,12 +9,11 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { type SortableGridRenderItem } from 'react-native-sortables';
 
 import type { PlannedPage } from '../../library/pages/pagePlan';
-import { useServices } from '../../services/services';
 import { spacing } from '../../ui/theme';
-import { DRAG_DELAY_MS } from '../create/ImageCard';
+import { DRAG_DELAY_MS, DragGrid } from '../create/DragGrid';
 import { PageCell } from './PageCell';
 import { usePageColumnCount, type PageGridProps } from './PageGrid';
 import { useThumbnailRetention } from './usePageThumbnail';
@@ -44,7 +43,6 @@ export function SortablePageGrid({
   onMove,
   ref,
 }: SortablePageGridProps): ReactElement {
-  const { haptics } = useServices().platform;
   const focusCount = useFocusCount();
   const data = useMemo(() => [...pages], [pages]);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
@@ -90,22 +88,15 @@ export function SortablePageGrid({
       }}
     >
       {header}
-      <Sortable.Grid
+      <DragGrid
         // On iOS a drag can stick after the screen is attached again, so the grid is remounted.
         key={focusCount}
         data={data}
         renderItem={renderItem}
-        columns={columnCount}
-        columnGap={spacing.sm}
-        rowGap={spacing.sm}
-        dragActivationDelay={DRAG_DELAY_MS}
-        activeItemShadowOpacity={0}
+        columnCount={columnCount}
+        gap={spacing.sm}
         scrollableRef={scrollViewRef}
-        onDragStart={() => haptics.playFeedback('dragStart')}
-        onDragEnd={({ key, toIndex }) => {
-          haptics.playFeedback('drop');
-          onMove(key, toIndex);
-        }}
+        onMove={onMove}
       />
     </Animated.ScrollView>
   );

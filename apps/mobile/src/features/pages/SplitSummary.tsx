@@ -13,20 +13,20 @@ interface SplitSummaryProps {
 }
 
 function describeResult({ parsedRanges: { ranges }, pageCount }: SplitSummaryProps): string {
-  if (ranges.length === 0) return 'Each range becomes a new file. The original is kept.';
+  if (ranges.length === 0) return 'Each range becomes a new file.';
   const omittedCount = pageCount - countRangePages(ranges);
   const omission = omittedCount === 0 ? '' : ` and leaves out ${formatCount(omittedCount, 'page')}`;
   return `Creates ${formatCount(ranges.length, 'new file')}${omission}. The original is kept.`;
 }
 
-/** Shows how the typed ranges were understood: one chip for each, red if it is invalid. */
+/** Says what the ranges create or, if any is invalid, shows a chip for each with those in red. */
 export function SplitSummary(props: SplitSummaryProps): ReactElement {
   const colors = useColors();
   const { rangeTexts, errors } = props.parsedRanges;
   const invalidIndexes = new Set(errors.map(({ rangeIndex }) => rangeIndex));
   return (
     <>
-      {rangeTexts.length > 0 && (
+      {errors.length > 0 && (
         <View style={styles.chips}>
           {rangeTexts.map((rangeText, rangeIndex) => {
             const isInvalid = invalidIndexes.has(rangeIndex);

@@ -4,6 +4,7 @@ import type { PagePlan, PlannedPage } from '../../library/pages/pagePlan';
 import { useServices } from '../../services/services';
 import { startCancellableCall } from '../../services/startCancellableCall';
 import { useOverlays } from '../../ui/overlays/overlayContext';
+import type { PageImage } from '../viewer/pageImageCache';
 import { createPageImageLoader } from '../viewer/pageImageLoader';
 import { usePageViewSession } from '../viewer/PageViewProvider';
 
@@ -11,7 +12,7 @@ const LONG_SIDE_PIXELS = 400;
 
 interface Thumbnail {
   /** Undefined until the page is rendered. */
-  uri?: string;
+  image?: PageImage;
   hasFailed?: boolean;
 }
 
@@ -47,7 +48,7 @@ export function usePageThumbnail({ key, source, pageIndex, geometry }: PlannedPa
     const loadImage = createPageImageLoader(engine, imageCache, inputFile);
     return startCancellableCall(
       (signal) => loadImage({ pageIndex, scale }, { signal, priority: 'low' }),
-      ({ uri }) => setResult({ key, uri }),
+      (image) => setResult({ key, image }),
       (error) => {
         reportError(error);
         setResult({ key, hasFailed: true });
@@ -56,5 +57,5 @@ export function usePageThumbnail({ key, source, pageIndex, geometry }: PlannedPa
   }, [engine, imageCache, inputFile, key, pageIndex, scale, reportError]);
 
   if (result?.key === key) return result;
-  return { uri: imageCache.getImage(inputFile.path, { pageIndex, scale })?.uri };
+  return { image: imageCache.getImage(inputFile.path, { pageIndex, scale }) };
 }

@@ -1,4 +1,4 @@
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@paperdesk/contracts';
+import { MIN_PASSWORD_LENGTH } from '@paperdesk/contracts';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
@@ -54,11 +54,12 @@ export function NewPasswordForm({ document, actionLabel }: NewPasswordFormProps)
   return (
     <StackScreen title={actionLabel} footer={footer}>
       <ScrollContent>
-        <RecoveryWarning documentName={document.name} />
+        <RecoveryWarning />
         <PasswordField
           ref={passwordRef}
           label="Password"
-          placeholder={`${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`}
+          autoFocus
+          placeholder={`${MIN_PASSWORD_LENGTH}+ characters`}
           value={password}
           error={visibleErrors?.password}
           returnKeyType="next"
@@ -76,8 +77,8 @@ export function NewPasswordForm({ document, actionLabel }: NewPasswordFormProps)
           onSubmitEditing={() => setShowsErrors(true)}
         />
         <Text variant="caption" color="textMuted">
-          This replaces the document and deletes its earlier versions. To leave it as it is, share a
-          copy instead.
+          This locks “{document.name}” and deletes its earlier versions. To leave it as it is, share
+          a copy.
         </Text>
         <Button
           label="Share a protected copy"

@@ -45,11 +45,6 @@ export function ProtectionOptions({
 
   const footer = (
     <Footer>
-      <Button
-        label="Change password"
-        variant="secondary"
-        onPress={() => runTask(startPasswordChange)}
-      />
       <Button label="Remove password" onPress={() => runProtectionTask(removeProtection)} />
     </Footer>
   );
@@ -59,7 +54,13 @@ export function ProtectionOptions({
         icon="lock-outline"
         title="This document is protected"
         message="If you remove its password, anyone who gets the file can read it. Copies you already shared keep their password."
-      />
+      >
+        <Button
+          label="Change password"
+          variant="secondary"
+          onPress={() => runTask(startPasswordChange)}
+        />
+      </EmptyState>
     </StackScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useExportActions } from '../documents/useExportActions';
 import { describeConsequences } from './describeConsequences';
 import { useProtectionTask } from './useProtectionTask';
 
@@ -13,14 +14,12 @@ interface ProtectActions {
 }
 
 /** Returns the two uses of a new password. Each calls `onApplied` when it has succeeded. */
-export function useProtectActions(
-  { id, name }: DocumentRow,
-  onApplied: () => void,
-): ProtectActions {
+export function useProtectActions({ id }: DocumentRow, onApplied: () => void): ProtectActions {
   const { library, platform } = useServices();
   const navigation = useStackNavigation();
   const { showToast } = useOverlays();
   const { confirmAction } = useDialogs();
+  const { shareDocuments } = useExportActions();
   const runTask = useProtectionTask(id);
 
   async function confirmConsequences(): Promise<boolean> {
@@ -41,7 +40,7 @@ export function useProtectActions(
         await protectDocument(library, id, password, task);
         onApplied();
         platform.haptics.playFeedback('success');
-        showToast(`“${name}” is now protected`);
+        showToast('Document protected', { label: 'Share', onPress: () => shareDocuments([id]) });
         // Back could lead to the Viewer, which would ask for the password at once.
         navigation.popTo('Tabs', { screen: 'Files' });
       }),

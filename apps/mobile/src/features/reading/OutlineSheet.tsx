@@ -3,14 +3,19 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { Chapter } from '../../library/pages/chapters';
+import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, spacing, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { describeRange } from '../pages/describeRange';
 
 const MAX_INDENT_DEPTH = 4;
-const MAX_WINDOW_FRACTION = 0.65;
+/** The rows that are shown above the current one when the list opens scrolled. */
+const LEADING_ROW_COUNT = 1;
 
 function getPageIndex({ target }: OutlineItem): number | undefined {
   return target?.type === 'page' ? target.pageIndex : undefined;
@@ -67,41 +72,56 @@ function OutlineRow({ item, isCurrent, onPress }: OutlineRowProps): ReactElement
 interface OutlineSheetProps {
   items: readonly OutlineItem[];
   currentPageIndex: number;
-  onClose: (target: LinkTarget | null) => void;
+  /** The chapter that contains the current page. */
+  chapter: Chapter | undefined;
+  /** Receives the target to go to, or the chapter to extract. */
+  onClose: (choice: LinkTarget | Chapter | null) => void;
 }
 
 export function OutlineSheet({
   items,
   currentPageIndex,
+  chapter,
   onClose,
 }: OutlineSheetProps): ReactElement {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
   const currentIndex = findCurrentIndex(items, currentPageIndex);
-  const rowHeight = TOUCH_TARGET_SIZE * Math.max(1, fontScale);
-  // The sheet is a scroll view, in which a list is virtualized only if it has a fixed height.
-  const height = Math.min((items.length + 1) * rowHeight, windowHeight * MAX_WINDOW_FRACTION);
-  const firstIndex = currentIndex - Math.floor(height / rowHeight / 3);
+  const isBelowMiddle = currentIndex * TOUCH_TARGET_SIZE * fontScale > height / 2;
 
   return (
-    <Sheet title="Contents" onDismiss={() => onClose(null)}>
-      <View style={[styles.list, { height }]}>
+    <Sheet title="Contents" hasList onDismiss={() => onClose(null)}>
+      <View style={styles.list}>
         <FlashList
           data={items}
-          nestedScrollEnabled
-          initialScrollIndex={
-            firstIndex > 0 && items.length * rowHeight > height ? firstIndex : undefined
-          }
+          initialScrollIndex={isBelowMiddle ? currentIndex - LEADING_ROW_COUNT : undefined}
           renderItem={({ item, index }) => (
             <OutlineRow item={item} isCurrent={index === currentIndex} onPress={onClose} />
           )}
         />
       </View>
+      {chapter && (
+        <View style={[styles.footer, { borderColor: colors.border }]}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.chapter}>
+            {isLargeText ? describeRange(chapter) : `${describeRange(chapter)} · ${chapter.title}`}
+          </Text>
+          <Button
+            label="Extract chapter"
+            icon="file-export-outline"
+            variant="secondary"
+            onPress={() => onClose(chapter)}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.sm },
+  list: { flex: 1, marginHorizontal: -spacing.sm },
+  footer: { gap: spacing.sm, marginTop: -spacing.lg, paddingTop: spacing.sm, borderTopWidth: 1 },
+  chapter: { textAlign: 'center' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

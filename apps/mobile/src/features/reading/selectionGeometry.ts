@@ -10,6 +10,8 @@ import {
   type TextRange,
 } from '@paperdesk/geometry';
 
+import type { TextRegion } from '../../library/annotations/textMarkup';
+
 /** Selected characters of one page. */
 export interface TextSelection extends TextRange {
   pageIndex: number;
@@ -28,12 +30,15 @@ export interface HandlePosition {
   side: 'left' | 'right';
 }
 
+export function getSelectedRegion(selection: TextSelection): TextRegion {
+  const { pageIndex, content } = selection;
+  return { pageIndex, rects: getRangeRects(content.lines, selection) };
+}
+
 /** Returns one rectangle for each selected line, in display points. */
 export function getSelectionRects(selection: TextSelection): Rect[] {
   const matrix = getPdfToDisplayMatrix(selection.page);
-  return getRangeRects(selection.content.lines, selection).map((rect) =>
-    transformRect(rect, matrix),
-  );
+  return getSelectedRegion(selection).rects.map((rect) => transformRect(rect, matrix));
 }
 
 function getEdgeOffset({ startOffset, endOffset }: TextRange, edge: SelectionEdge): number {

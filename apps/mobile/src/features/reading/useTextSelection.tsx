@@ -9,10 +9,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { Rect } from '@shopify/react-native-skia';
 import { useCallback, useState } from 'react';
 
+import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
-import { useOverlays } from '../../ui/overlays/overlayContext';
+import { useScreenToast } from '../../ui/overlays/useScreenToast';
 import { useTask } from '../../ui/overlays/useTask';
 import { pageColors, TOUCH_TARGET_SIZE } from '../../ui/theme';
+import { documentTools } from '../tools/documentTools';
 import type { PageLayer } from '../viewer/pageLayers';
 import type { PagePoint } from '../viewer/pageLayout';
 import type { DocumentSource } from '../viewer/useDocumentSource';
@@ -58,12 +60,13 @@ function createSelectionLayer(
 
 /** The Viewer's text selection. It is cleared when the screen loses the focus. */
 export function useTextSelection(
-  { info: { pages } }: DocumentSource,
+  { document, info: { pages } }: DocumentSource,
   controller: PageViewController,
   loadPage: LoadPage,
 ): TextSelector {
   const { platform } = useServices();
-  const { showToast } = useOverlays();
+  const showScreenToast = useScreenToast();
+  const navigation = useStackNavigation();
   const runTask = useTask();
   const [selection, setSelection] = useState<TextSelection | null>(null);
   const clearSelection = useCallback(() => setSelection(null), []);
@@ -73,7 +76,10 @@ export function useTextSelection(
   async function loadPageSelection(pageIndex: number): Promise<TextSelection | null> {
     const content = await loadPage(pageIndex);
     if (content.text === '') {
-      showToast('This page has no text. Try Make searchable in the menu.');
+      showScreenToast('This page has no text', {
+        label: documentTools.makeSearchable.label,
+        onPress: () => navigation.navigate('MakeSearchable', { documentId: document.id }),
+      });
       return null;
     }
     const page = getPageGeometry(pages, pageIndex);

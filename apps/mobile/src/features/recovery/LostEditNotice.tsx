@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { acknowledgeLostEdits, getRevertedDocuments } from '../../library/recovery/lostEdits';
-import { refreshThumbnail } from '../../library/thumbnails';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
@@ -16,13 +15,12 @@ export function LostEditNotice(): null {
     async function showNotice(): Promise<void> {
       const documents = getRevertedDocuments(library);
       if (documents.length === 0) return;
-      const names = documents.map(({ name }) => `"${name}"`).join(', ');
+      const names = documents.map(({ name }) => `“${name}”`).join(', ');
       await showMessage({
         title: "Your last change wasn't saved",
         message: `Your device may have turned off while saving. Paperdesk went back to the previous version of ${names}. Please make the change again.`,
       });
       await acknowledgeLostEdits(library);
-      for (const { id } of documents) await refreshThumbnail(library, id);
     }
     showNotice().catch(reportError);
   }, [library, reportError, showMessage]);

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { errorMessages } from '../../ui/errorMessages';
 import { formatCount } from '../../ui/format';
+import { useOverlays } from '../../ui/overlays/overlayContext';
 import { OverlayProvider } from '../../ui/overlays/OverlayProvider';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
@@ -23,13 +24,13 @@ interface RecoveryScreenProps {
   engine: EngineClient;
   /** `database_unreadable` or `database_too_new`. */
   errorCode: ErrorCode;
-  /** Opens the library again. */
-  onRetry: () => void;
+  /** Opens the library again, and resolves false if that fails. */
+  onRetry: () => Promise<boolean>;
 }
 
 function describeNames({ unnamedCount }: RebuildResult): string {
   if (unnamedCount === 0) return 'Your file list is ready.';
-  return `The name couldn't be read for ${formatCount(unnamedCount, 'document')}. Look for "Recovered" in Files, and rename what you want to keep.`;
+  return `The name couldn't be read for ${formatCount(unnamedCount, 'document')}. Look for “Recovered” in Files, and rename what you want to keep.`;
 }
 
 function RecoveryOptions({
@@ -39,8 +40,16 @@ function RecoveryOptions({
   onRetry,
 }: RecoveryScreenProps): ReactElement {
   const dialogs = useDialogs();
+  const { showToast } = useOverlays();
   const runTask = useTask();
   const isTooNew = errorCode === 'database_too_new';
+
+  function retryOpening(): void {
+    runTask(async (task) => {
+      task.showProgress('Opening…');
+      if (!(await onRetry())) showToast("It still can't be read. Try rebuilding it.");
+    });
+  }
 
   function confirmRebuild(): void {
     runTask(async (task) => {
@@ -55,13 +64,13 @@ function RecoveryOptions({
       const result = await rebuildLibrary(platform, engine, task);
       const title = `${formatCount(result.documentCount, 'document')} found`;
       await dialogs.showMessage({ title, message: describeNames(result) });
-      onRetry();
+      await onRetry();
     });
   }
 
   return (
     <EmptyState icon={isTooNew ? 'update' : 'alert-circle-outline'} {...errorMessages[errorCode]}>
-      {!isTooNew && <Button label="Try again" onPress={onRetry} />}
+      {!isTooNew && <Button label="Try again" onPress={retryOpening} />}
       <Button label="Rebuild file list" variant="secondary" onPress={confirmRebuild} />
     </EmptyState>
   );

@@ -1,56 +1,29 @@
 import { MAX_QUERY_LENGTH } from '@paperdesk/contracts';
 import { useState, type ReactElement } from 'react';
 
-import { findTextRegions } from '../../library/redaction/findTextRegions';
-import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
-import { formatCount } from '../../ui/format';
-import { useOverlays } from '../../ui/overlays/overlayContext';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { useDialogs } from '../../ui/overlays/useDialogs';
-import { useTask } from '../../ui/overlays/useTask';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import type { DocumentSource } from '../viewer/useDocumentSource';
-import { describePages } from './describePages';
-import type { Mark } from './useMarks';
 
-function describeUnsearchedPages(pageCount: number): string {
-  return `${formatCount(pageCount, 'page')} had no text to search. For scans, use Make searchable first or mark them yourself.`;
+export interface FailedSearch {
+  query: string;
+  error: string;
 }
 
 interface FindTextSheetProps {
-  source: DocumentSource;
-  onClose: (marks: Mark[] | null) => void;
+  /** The previous search, if it found nothing. */
+  failedSearch?: FailedSearch;
+  onClose: (query: string | null) => void;
 }
 
-export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactElement {
-  const { document, info } = source;
-  const { library } = useServices();
-  const { showToast } = useOverlays();
-  const { showMessage } = useDialogs();
-  const runTask = useTask();
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-  const query = text.trim();
+export function FindTextSheet({ failedSearch, onClose }: FindTextSheetProps): ReactElement {
+  const [text, setText] = useState(failedSearch?.query ?? '');
+  const [error, setError] = useState(failedSearch?.error);
 
-  function markMatches(): void {
-    if (query === '') return setError('Enter a name, number or phrase');
-    runTask(async (task) => {
-      task.showProgress('Searching…', { isCancellable: true });
-      const { regions, textPageCount } = await findTextRegions(library, document.id, query, task);
-      task.hideProgress();
-      const isComplete = textPageCount === info.pageCount;
-      const warning = describeUnsearchedPages(info.pageCount - textPageCount);
-      if (regions.length === 0)
-        return setError(isComplete ? 'No matches' : `No matches. ${warning}`);
-
-      const marks = regions.map((region) => ({ ...region, query }));
-      onClose(marks);
-      const summary = `Marked ${formatCount(marks.length, 'area')} on ${describePages(marks)}`;
-      if (isComplete) showToast(summary);
-      else await showMessage({ title: summary, message: warning });
-    });
+  function submitQuery(): void {
+    if (text.trim() === '') setError('Enter a name, number or phrase');
+    else onClose(text.trim());
   }
 
   return (
@@ -70,9 +43,9 @@ export function FindTextSheet({ source, onClose }: FindTextSheetProps): ReactEle
           setText(nextText);
           setError(undefined);
         }}
-        onSubmitEditing={markMatches}
+        onSubmitEditing={submitQuery}
       />
-      <Button label="Mark all matches" onPress={markMatches} />
+      <Button label="Mark all matches" onPress={submitQuery} />
       <Text variant="caption" color="textMuted">
         Search can miss words in scans, pictures and handwriting. Look through the pages and mark
         those yourself.

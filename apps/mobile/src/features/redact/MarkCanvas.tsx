@@ -1,17 +1,12 @@
 import type { AnnotationContent, Rect } from '@paperdesk/contracts';
-import {
-  getCoveredFraction,
-  getPageGeometry,
-  getPdfToDisplayMatrix,
-  inflateRect,
-  transformRect,
-} from '@paperdesk/geometry';
+import { getCoveredFraction, inflateRect } from '@paperdesk/geometry';
 import { Group, Rect as SkiaRect } from '@shopify/react-native-skia';
 import { useCallback, type ReactElement } from 'react';
 
 import { pageColors } from '../../ui/theme';
 import { useHighlighter } from '../annotate/useHighlighter';
 import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
+import { convertToPageRect } from '../viewer/convertToPageRect';
 import type { PagePoint } from '../viewer/pageLayout';
 import { PageView } from '../viewer/PageView';
 import type { DocumentSource } from '../viewer/useDocumentSource';
@@ -19,10 +14,6 @@ import type { PageViewController } from '../viewer/usePageView';
 import type { Mark } from './useMarks';
 
 const TAP_SLOP_DP = 16;
-
-export function getMarkDisplayRect({ info }: DocumentSource, { pageIndex, rect }: Mark): Rect {
-  return transformRect(rect, getPdfToDisplayMatrix(getPageGeometry(info.pages, pageIndex)));
-}
 
 /** Translucent, so that the user can check what it covers. */
 function MarkShape({ rect, isSelected }: { rect: Rect; isSelected: boolean }): ReactElement {
@@ -48,6 +39,7 @@ interface MarkCanvasProps {
 
 export function MarkCanvas(props: MarkCanvasProps): ReactElement {
   const { source, controller, marks, selectedMark, isDrawing, onAdd, onSelect } = props;
+  const { pages } = source.info;
   const { renderPageOverlay: renderAnnotations, renderMultiplyOverlay } = useSavedAnnotationLayer(
     source,
     controller,
@@ -56,7 +48,7 @@ export function MarkCanvas(props: MarkCanvasProps): ReactElement {
     ({ pageIndex, rect }: AnnotationContent) => onAdd([{ pageIndex, rect }]),
     [onAdd],
   );
-  const { handlers, renderLiveMark } = useHighlighter(source.info.pages, pageColors.danger, addBox);
+  const { handlers, renderLiveMark } = useHighlighter(pages, pageColors.danger, addBox);
 
   const renderPageOverlay = useCallback(
     (pageIndex: number) => (
@@ -67,14 +59,14 @@ export function MarkCanvas(props: MarkCanvasProps): ReactElement {
           .map((mark, index) => (
             <MarkShape
               key={index}
-              rect={getMarkDisplayRect(source, mark)}
+              rect={convertToPageRect(mark, pages).rect}
               isSelected={mark === selectedMark}
             />
           ))}
         {renderLiveMark(pageIndex)}
       </>
     ),
-    [source, marks, selectedMark, renderAnnotations, renderLiveMark],
+    [pages, marks, selectedMark, renderAnnotations, renderLiveMark],
   );
 
   function selectMarkAt({ pageIndex, point: [x, y], scale }: PagePoint): void {
@@ -83,7 +75,7 @@ export function MarkCanvas(props: MarkCanvasProps): ReactElement {
       .filter((mark) => mark.pageIndex === pageIndex)
       .map((mark) => ({
         mark,
-        overlap: getCoveredFraction(touchRect, getMarkDisplayRect(source, mark)),
+        overlap: getCoveredFraction(touchRect, convertToPageRect(mark, pages).rect),
       }))
       .filter(({ overlap }) => overlap > 0)
       .sort((first, second) => second.overlap - first.overlap);

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { describePages } from './describePages';
+import { describeAreas } from './describeAreas';
 import type { Mark } from './useMarks';
 
 interface MarkGroup {
@@ -50,7 +49,7 @@ export function MarkListSheet({ marks, onRemove, onClose }: MarkListSheetProps):
             <View style={styles.fill}>
               <ListRow
                 label={group.label}
-                description={`${formatCount(group.marks.length, 'area')} on ${describePages(group.marks)}`}
+                description={describeAreas(group.marks)}
                 icon={group.marks[0].query === undefined ? 'selection-drag' : 'magnify'}
                 onPress={() => onClose(group.marks[0])}
               />

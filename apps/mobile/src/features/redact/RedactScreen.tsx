@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { getLastPageIndex } from '../../library/readingPositions';
 import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
 import { formatCount } from '../../ui/format';
@@ -11,18 +11,18 @@ import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
-import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { UndoRedoButtons } from '../../ui/UndoRedoButtons';
-import { BarSections } from '../annotate/BarSections';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { BarHint, type Hint } from '../viewer/BarHint';
+import { convertToPageRect } from '../viewer/convertToPageRect';
 import { DocumentLoader } from '../viewer/DocumentLoader';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { usePageView } from '../viewer/usePageView';
-import { FindTextSheet } from './FindTextSheet';
-import { getMarkDisplayRect, MarkCanvas } from './MarkCanvas';
+import { MarkCanvas } from './MarkCanvas';
 import { MarkListSheet } from './MarkListSheet';
 import { useApplyRedaction } from './useApplyRedaction';
+import { useFindMarks } from './useFindMarks';
 import { useMarks, type Mark } from './useMarks';
 
 const TITLE = 'Redact';
@@ -32,19 +32,31 @@ const DISCARD_QUESTION = {
   message: 'Nothing is redacted until you tap Save redacted copy.',
 };
 
-function getHint(markCount: number, isDrawing: boolean): string {
-  if (markCount > 0) return `${formatCount(markCount, 'area')} marked. Tap a mark to select it.`;
-  return isDrawing ? 'Drag to mark. Two fingers scroll and zoom.' : 'Tap Mark to draw a box.';
+function getHint(markCount: number, isDrawing: boolean): Hint {
+  if (markCount > 0) {
+    const shortText = `${formatCount(markCount, 'area')} marked`;
+    return { text: `${shortText}. Tap a mark to select it.`, shortText };
+  }
+  return isDrawing
+    ? { text: 'Drag to mark. Two fingers scroll and zoom.', shortText: 'Drag to mark' }
+    : { text: 'Tap Mark to draw a box.', shortText: 'Tap Mark to draw' };
 }
 
-function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
+interface RedactEditorProps {
+  source: DocumentSource;
+  /** The text that was selected in the Viewer. */
+  initialMarks: readonly Mark[];
+}
+
+function RedactEditor({ source, initialMarks }: RedactEditorProps): ReactElement {
   const { library } = useServices();
   const navigation = useStackNavigation();
   const { showSheet } = useOverlays();
+  const isLargeText = useIsLargeText();
   const runTask = useTask();
   const pageView = usePageView(source, getLastPageIndex(library, source.document.id));
-  const { marks, canUndo, canRedo, actions } = useMarks();
-  const [isDrawing, setIsDrawing] = useState(true);
+  const { marks, canUndo, canRedo, actions } = useMarks(initialMarks);
+  const [isDrawing, setIsDrawing] = useState(initialMarks.length === 0);
   const [tappedMark, setTappedMark] = useState<Mark>();
   const selectedMark = marks.find((mark) => mark === tappedMark);
 
@@ -54,19 +66,18 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
     navigation.popTo('Viewer', { documentId });
   });
 
-  function showMark(mark: Mark): void {
-    pageView.scrollToRect({ pageIndex: mark.pageIndex, rect: getMarkDisplayRect(source, mark) });
+  function showMark(mark: Mark | undefined): void {
+    if (mark) pageView.scrollToRect(convertToPageRect(mark, source.info.pages));
   }
 
-  async function findText(): Promise<void> {
-    const foundMarks = await showSheet<Mark[]>((close) => (
-      <FindTextSheet source={source} onClose={close} />
-    ));
-    if (foundMarks?.[0] === undefined) return;
+  const showInitialMark = useEffectEvent(() => showMark(initialMarks[0]));
+  useEffect(() => showInitialMark(), []);
+
+  const findMarks = useFindMarks(source.document, (foundMarks) => {
     actions.addMarks(foundMarks);
     showMark(foundMarks[0]);
     setIsDrawing(false);
-  }
+  });
 
   async function reviewMarks(): Promise<void> {
     const mark = await showSheet<Mark>((close) => (
@@ -88,14 +99,7 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
       }
       footer={
         <>
-          <Text
-            variant="caption"
-            aria-live="polite"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.hint}
-          >
-            {getHint(marks.length, isDrawing)}
-          </Text>
+          <BarHint {...getHint(marks.length, isDrawing)} />
           <BarSections>
             <Toolbar>
               <ToolbarButton
@@ -110,7 +114,7 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
                 isSelected={isDrawing}
                 onPress={() => setIsDrawing(true)}
               />
-              <ToolbarButton label="Find" icon="magnify" onPress={() => runTask(findText)} />
+              <ToolbarButton label="Find" icon="magnify" onPress={findMarks} />
               <ToolbarButton
                 label="Review"
                 icon="format-list-bulleted"
@@ -126,7 +130,7 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
             </Toolbar>
             <Footer>
               <Button
-                label="Save redacted copy"
+                label={isLargeText ? 'Save copy' : 'Save redacted copy'}
                 disabled={marks.length === 0}
                 onPress={() => applyRedaction(marks)}
               />
@@ -151,11 +155,7 @@ function RedactEditor({ source }: { source: DocumentSource }): ReactElement {
 export function RedactScreen({ route }: ScreenProps<'Redact'>): ReactElement {
   return (
     <DocumentLoader documentId={route.params.documentId} title={TITLE}>
-      {(source) => <RedactEditor source={source} />}
+      {(source) => <RedactEditor source={source} initialMarks={route.params.regions ?? []} />}
     </DocumentLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { textAlign: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});

@@ -3,11 +3,10 @@ import { unlockDocument } from '../../library/locking';
 import { createRedactedCopy } from '../../library/redaction/createRedactedCopy';
 import type { DocumentRow } from '../../library/schema';
 import { useServices } from '../../services/services';
-import { formatCount } from '../../ui/format';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
-import { describePages } from './describePages';
+import { describeAreas } from './describeAreas';
 import type { Mark } from './useMarks';
 
 function describeResult(
@@ -16,7 +15,7 @@ function describeResult(
   removedDuplicateCount: number,
 ): string {
   const warning = `The original, “${original.name}”, still has everything you marked. Look through the copy, and share only that.`;
-  const summary = `Erased from the copy: ${formatCount(marks.length, 'area')} on ${describePages(marks)}, any attachments and the document properties.`;
+  const summary = `Erased from the copy: ${describeAreas(marks)}, any attachments and the document properties.`;
   if (removedDuplicateCount === 0) return `${warning}\n\n${summary}`;
   const duplicates =
     removedDuplicateCount === 1

@@ -25,8 +25,8 @@ interface Marks {
 }
 
 /** The marks are never stored, because a query is itself the content to be removed. */
-export function useMarks(): Marks {
-  const [history, setHistory] = useState(() => createHistory<readonly Mark[]>([]));
+export function useMarks(initialMarks: readonly Mark[]): Marks {
+  const [history, setHistory] = useState(() => createHistory(initialMarks));
   const actions = useMemo((): MarkActions => {
     function updateMarks(isRetained: (mark: Mark) => boolean, added: readonly Mark[] = []): void {
       setHistory((current) =>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { DraftImage, ImageDraft } from '../../library/images/imageDraft';
 import type { ScreenProps } from '../../navigation/routes';
+import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { Footer } from '../../ui/Footer';
@@ -10,11 +11,11 @@ import type { IconName } from '../../ui/Icon';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { StackScreen } from '../../ui/StackScreen';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
-import { BarSections } from '../annotate/BarSections';
 import { useImageDraft } from '../create/useImageDraft';
 import { CropEditor } from './CropEditor';
 import { Photo } from './Photo';
 import { ScanCanvas } from './ScanCanvas';
+import { ScanLayout } from './ScanLayout';
 import { useScanSession } from './useScanSession';
 
 const FILTERS: { filter: ScanFilter; label: string; icon: IconName }[] = [
@@ -90,22 +91,21 @@ function ScanEditor({ draft, image }: { draft: ImageDraft; image: DraftImage }):
     </Toolbar>
   );
 
+  const controls = (
+    <BarSections>
+      {cropTools}
+      {filterTools}
+      <Footer>
+        {draft.images.length > 1 && (
+          <Button label="Apply to all" variant="secondary" onPress={applyToAll} />
+        )}
+        <Button label="Done" onPress={() => applyScan('none')} />
+      </Footer>
+    </BarSections>
+  );
+
   return (
-    <StackScreen
-      title={`Scan page ${draft.images.indexOf(image) + 1}`}
-      footer={
-        <BarSections>
-          {cropTools}
-          {filterTools}
-          <Footer>
-            {draft.images.length > 1 && (
-              <Button label="Apply to all" variant="secondary" onPress={applyToAll} />
-            )}
-            <Button label="Done" onPress={() => applyScan('none')} />
-          </Footer>
-        </BarSections>
-      }
-    >
+    <ScanLayout title={`Scan page ${draft.images.indexOf(image) + 1}`} controls={controls}>
       <ScanCanvas image={image} scan={DEFAULT_SCAN_SETTINGS} isHidden={!isCropping}>
         {(photo) => (
           <CropEditor
@@ -122,7 +122,7 @@ function ScanEditor({ draft, image }: { draft: ImageDraft; image: DraftImage }):
           )}
         </ScanCanvas>
       )}
-    </StackScreen>
+    </ScanLayout>
   );
 }
 

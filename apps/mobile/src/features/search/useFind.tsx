@@ -1,8 +1,9 @@
 import type { TextMatch } from '@paperdesk/contracts';
-import { getPageGeometry, getPdfToDisplayMatrix, transformRect } from '@paperdesk/geometry';
+import { getPageGeometry } from '@paperdesk/geometry';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
+import { convertToPageRect } from '../viewer/convertToPageRect';
 import type { PageLayer } from '../viewer/pageLayers';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import type { PageViewController } from '../viewer/usePageView';
@@ -14,7 +15,8 @@ export interface Find {
   queryText: string;
   /** Null while the query is blank. */
   search: SearchState | null;
-  /** The index of the current match, or -1. */
+  currentMatch: TextMatch | undefined;
+  /** The index of `currentMatch`, or -1. */
   matchIndex: number;
   layer: PageLayer;
   /** Opens Find if it is closed. */
@@ -40,9 +42,7 @@ export function useFind(source: DocumentSource, controller: PageViewController):
 
   useEffect(() => {
     if (currentMatch?.rects[0] === undefined) return;
-    const { pageIndex } = currentMatch;
-    const matrix = getPdfToDisplayMatrix(getPageGeometry(pages, pageIndex));
-    centerOnRect({ pageIndex, rect: transformRect(currentMatch.rects[0], matrix) });
+    centerOnRect(convertToPageRect({ ...currentMatch, rect: currentMatch.rects[0] }, pages));
   }, [currentMatch, pages, centerOnRect]);
 
   function renderMatches(pageIndex: number): ReactElement {
@@ -59,6 +59,7 @@ export function useFind(source: DocumentSource, controller: PageViewController):
     isOpen: query !== null,
     queryText: query?.text ?? '',
     search,
+    currentMatch,
     matchIndex,
     layer: { renderMultiplyOverlay: query === null ? undefined : renderMatches },
     findText: (text) => setQuery({ text, startPageIndex: scheduler.getCurrentPageIndex() }),

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui/Text';
+import { Heading } from '../../ui/Heading';
 import { spacing, useColors } from '../../ui/theme';
 
 interface SettingsSectionProps {
@@ -14,9 +14,7 @@ export function SettingsSection({ title, children }: SettingsSectionProps): Reac
   return (
     <View style={styles.section}>
       <View style={[styles.heading, { borderColor: colors.border }]}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
+        <Heading>{title}</Heading>
       </View>
       {children}
     </View>

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { InkPath } from '../viewer/InkPath';
-import { convertToSkiaTransform } from '../viewer/PageCanvas';
 import { getPageMatrix, type SharedViewport } from '../viewer/sharedViewport';
+import { convertToSkiaTransform } from '../viewer/skiaTransforms';
 import { getMarkStrokeWidth } from './marks';
 import { usePlacementBox, type EditedBoxes, type Placement } from './usePlacements';
 

@@ -7,7 +7,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '../../ui/Text';
-import { CORNER_RADIUS, EDGE_WIDTH, MAX_BAR_FONT_SCALE, pageColors, spacing } from '../../ui/theme';
+import { CORNER_RADIUS, EDGE_WIDTH, pageColors, spacing } from '../../ui/theme';
 import { InkPath } from '../viewer/InkPath';
 import { useDragGesture, type DragHandlers } from '../viewer/useDragGesture';
 import { useLiveStroke } from '../viewer/useLiveStroke';
@@ -15,6 +15,8 @@ import type { Strokes } from './signatureInk';
 
 const STROKE_WIDTH = 3;
 const MAX_HEIGHT = 340;
+/** The hint has one line below the baseline. */
+const MAX_HINT_FONT_SCALE = 1.5;
 
 interface SignatureCanvasProps {
   strokes: Strokes;
@@ -59,7 +61,7 @@ export function SignatureCanvas({
   return (
     <View style={styles.paper}>
       <View style={styles.baseline}>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.hint}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE} style={styles.hint}>
           Sign above the line
         </Text>
       </View>

@@ -6,7 +6,7 @@ import type { SignatureRow } from '../../library/schema';
 import { useServices } from '../../services/services';
 import { CORNER_RADIUS, EDGE_WIDTH, pageColors, spacing } from '../../ui/theme';
 
-/** A saved signature on a card of paper. */
+/** A saved signature on a card of paper, which takes its parent's width. */
 export function SignatureImage({ signature }: { signature: SignatureRow }): ReactElement {
   const { fileSystem } = useServices().platform;
   return (
@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     borderColor: pageColors.outline,
     backgroundColor: pageColors.paper,
   },
-  image: { width: 96, height: 44 },
+  image: { minWidth: 64, height: 44 },
 });

@@ -14,7 +14,8 @@ import { formatDate } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { SignatureImage } from './SignatureImage';
 
 interface SignatureListItemProps {
@@ -26,6 +27,7 @@ interface SignatureListItemProps {
 function SignatureListItem({ signature, signatureNumber }: SignatureListItemProps): ReactElement {
   const { library } = useServices();
   const { reportError } = useOverlays();
+  const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
@@ -40,12 +42,11 @@ function SignatureListItem({ signature, signatureNumber }: SignatureListItemProp
   return (
     <View style={styles.item}>
       <View style={styles.row}>
-        <SignatureImage signature={signature} />
+        <View style={styles.image}>
+          <SignatureImage signature={signature} />
+        </View>
         <View style={styles.text}>
-          <Text
-            variant="bodyStrong"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >{`Signature ${signatureNumber}`}</Text>
+          {!isLargeText && <Text variant="bodyStrong">{`Signature ${signatureNumber}`}</Text>}
           <Text variant="caption" color="textMuted">
             {formatDate(signature.createdAt)}
           </Text>
@@ -90,5 +91,6 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   item: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  image: { width: 112 },
   text: { flex: 1 },
 });

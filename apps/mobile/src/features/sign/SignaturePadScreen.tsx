@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ColorPicker } from '../../ui/ColorPicker';
 import { ErrorText } from '../../ui/ErrorText';
+import { IconButton } from '../../ui/IconButton';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
@@ -50,8 +51,8 @@ export function SignaturePadScreen({
     setProblem(null);
   }
 
-  function clearStrokes(): void {
-    setStrokes([]);
+  function keepStrokes(strokeCount: number): void {
+    setStrokes(strokes.slice(0, strokeCount));
     setProblem(null);
   }
 
@@ -75,6 +76,14 @@ export function SignaturePadScreen({
   return (
     <StackScreen
       title="New signature"
+      headerActions={
+        <IconButton
+          icon="undo"
+          accessibilityLabel="Undo last stroke"
+          disabled={strokes.length === 0}
+          onPress={() => keepStrokes(strokes.length - 1)}
+        />
+      }
       footer={
         <View style={[styles.column, styles.footer]}>
           <ColorPicker label="Ink color" options={INK_COLORS} value={color} onChange={setColor} />
@@ -84,7 +93,7 @@ export function SignaturePadScreen({
                 label="Clear"
                 variant="secondary"
                 disabled={strokes.length === 0}
-                onPress={clearStrokes}
+                onPress={() => keepStrokes(0)}
               />
               <Button label="Save" onPress={() => runTask(saveStrokes)} />
             </ButtonRow>

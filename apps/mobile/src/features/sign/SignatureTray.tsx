@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRows } from '../../services/libraryHooks';
+import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
+import { Footer } from '../../ui/Footer';
 import type { IconName } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
-import { ToolbarButton } from '../../ui/Toolbar';
+import { spacing } from '../../ui/theme';
+import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { Touchable } from '../../ui/Touchable';
-import { describeMarks } from './ApplySheet';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+import { BarHint, type Hint } from '../viewer/BarHint';
+import { describeMarks } from './describeMarks';
 import { isSymbol, MARK_NOUNS } from './marks';
 import { SignatureImage } from './SignatureImage';
 import type { MarkActions, StampKind } from './useMarkActions';
 import type { Placements } from './usePlacements';
-
-const MIN_SINGLE_ROW_WIDTH = 660;
 
 const STAMPS: { kind: StampKind; label: string; icon: IconName }[] = [
   { kind: 'date', label: 'Date', icon: 'calendar-outline' },
@@ -31,12 +31,25 @@ interface SignatureTrayProps {
   onApply: () => void;
 }
 
-function getHint({ placements, selected, isPositioning }: Placements): string {
-  if (selected === undefined) return 'Tap a signature or stamp to put it on this page';
-  if (isPositioning) return `Tap where the ${MARK_NOUNS[selected.mark.kind]} goes, or drag it`;
-  if (isSymbol(selected.mark))
-    return `Tap the page to add another ${MARK_NOUNS[selected.mark.kind]}`;
-  return `${describeMarks(placements)} placed`;
+function getHint(
+  { placements, selected, isPositioning }: Placements,
+  { targetField }: MarkActions,
+): Hint {
+  if (targetField)
+    return { text: 'Choose the signature for this field', shortText: 'Choose a signature' };
+  if (selected === undefined) {
+    return {
+      text: 'Tap a signature or stamp to put it on this page',
+      shortText: 'Tap one to place it',
+    };
+  }
+  const noun = MARK_NOUNS[selected.mark.kind];
+  if (isPositioning)
+    return { text: `Tap where the ${noun} goes, or drag it`, shortText: 'Tap where it goes' };
+  if (isSymbol(selected.mark)) {
+    return { text: `Tap the page to add another ${noun}`, shortText: 'Tap to add another' };
+  }
+  return { text: `${describeMarks(placements)} placed`, shortText: `${placements.length} placed` };
 }
 
 /** The Sign screen's footer: the saved signatures, the stamps, New signature and Apply. */
@@ -47,67 +60,46 @@ export function SignatureTray({
   onApply,
 }: SignatureTrayProps): ReactElement {
   const signatures = useRows('signatures');
-  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.tray, isSingleRow && styles.singleRow]}>
-      <View style={[styles.picker, isSingleRow && styles.fill]}>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.inset}>
-          {actions.targetField ? 'Choose the signature for this field' : getHint(editor)}
-        </Text>
-        <View style={styles.marks}>
-          <ScrollView
-            horizontal
-            persistentScrollbar
-            contentContainerStyle={[styles.inset, styles.cards]}
-          >
-            {signatures.map((signature, index) => (
-              <Touchable
-                key={signature.id}
-                accessibilityLabel={`Place signature ${index + 1}`}
-                onPress={() => actions.addSignature(signature)}
-              >
-                <SignatureImage signature={signature} />
-              </Touchable>
+    <BarSections>
+      <View>
+        <BarHint {...getHint(editor, actions)} />
+        <Toolbar>
+          {signatures.map((signature, index) => (
+            <Touchable
+              key={signature.id}
+              accessibilityLabel={`Place signature ${index + 1}`}
+              onPress={() => actions.addSignature(signature)}
+              style={styles.signature}
+            >
+              <SignatureImage signature={signature} />
+            </Touchable>
+          ))}
+          {actions.targetField === undefined &&
+            STAMPS.map(({ kind, label, icon }) => (
+              <ToolbarButton
+                key={kind}
+                label={label}
+                accessibilityLabel={`Add ${MARK_NOUNS[kind]}`}
+                icon={icon}
+                onPress={() => actions.addStamp(kind)}
+              />
             ))}
-            {signatures.length === 0 && (
-              <Text variant="caption" color="textMuted">
-                No saved signatures
-              </Text>
-            )}
-          </ScrollView>
-          {actions.targetField === undefined && (
-            <View style={styles.stamps}>
-              {STAMPS.map(({ kind, label, icon }) => (
-                <ToolbarButton
-                  key={kind}
-                  label={label}
-                  accessibilityLabel={`Add ${MARK_NOUNS[kind]}`}
-                  icon={icon}
-                  onPress={() => actions.addStamp(kind)}
-                />
-              ))}
-            </View>
-          )}
-        </View>
+        </Toolbar>
       </View>
-      <View style={[styles.inset, isSingleRow && styles.trailingButtons]}>
-        <ButtonRow isInBar>
-          <Button label="New signature" variant="secondary" onPress={onNewSignature} />
-          <Button label="Apply" disabled={editor.placements.length === 0} onPress={onApply} />
-        </ButtonRow>
-      </View>
-    </View>
+      <Footer>
+        <Button
+          label={isLargeText ? 'New' : 'New signature'}
+          variant="secondary"
+          onPress={onNewSignature}
+        />
+        <Button label="Apply" disabled={editor.placements.length === 0} onPress={onApply} />
+      </Footer>
+    </BarSections>
   );
 }
 
 const styles = StyleSheet.create({
-  tray: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  singleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 0 },
-  picker: { gap: spacing.xs },
-  fill: { flex: 1 },
-  inset: { paddingHorizontal: spacing.lg },
-  marks: { flexDirection: 'row' },
-  cards: { alignItems: 'center', gap: spacing.sm },
-  stamps: { flexDirection: 'row', paddingHorizontal: spacing.xs },
-  trailingButtons: { width: 340 },
+  signature: { flexGrow: 4, maxWidth: 128, justifyContent: 'center', marginLeft: spacing.xs },
 });

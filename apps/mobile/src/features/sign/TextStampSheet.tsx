@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useEngineQuery } from '../../services/useEngineQuery';
 import { Button } from '../../ui/Button';
 import { errorMessages } from '../../ui/errorMessages';
-import { formatCount } from '../../ui/format';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { TextField } from '../../ui/TextField';
-import { describeUnsupportedCharacters } from '../forms/fieldText';
+import { describeLengthLimit, describeUnsupportedCharacters } from '../forms/fieldText';
 import { getStampTextBlock } from './marks';
 
 const MAX_STAMP_LENGTH = 1_000;
@@ -24,9 +23,7 @@ export function TextStampSheet({ initialText, onClose }: TextStampSheetProps): R
   const { result: outline, errorCode, isPending } = useEngineQuery('layoutText', block);
 
   function findProblem(): string | undefined {
-    if (text.length > MAX_STAMP_LENGTH) {
-      return `Shorten the text to ${formatCount(MAX_STAMP_LENGTH, 'character')}.`;
-    }
+    if (text.length > MAX_STAMP_LENGTH) return describeLengthLimit(MAX_STAMP_LENGTH);
     if (errorCode) return errorMessages[errorCode].title;
     return describeUnsupportedCharacters(outline?.unsupportedCharacters ?? []);
   }

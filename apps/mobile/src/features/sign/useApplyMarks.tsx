@@ -5,10 +5,11 @@ import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
-import { DYNAMIC_FORM_MESSAGE } from '../forms/FormNotice';
+import { DYNAMIC_FORM_MESSAGE } from '../forms/fieldText';
 import type { FormState } from '../forms/useForm';
 import type { DocumentSource } from '../viewer/useDocumentSource';
-import { ApplySheet, countSignatures } from './ApplySheet';
+import { ApplySheet } from './ApplySheet';
+import { countSignatures } from './describeMarks';
 import { convertToFormEdit } from './marks';
 
 /** Returns a function that asks for confirmation, writes the marks and calls `onApplied`. */

@@ -13,7 +13,7 @@ import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { SearchableDocumentList } from '../documents/SearchableDocumentList';
 import { useDocumentSearch } from '../documents/useDocumentSearch';
-import { usePickPdfs } from '../documents/usePickPdfs';
+import { usePickDocuments } from '../documents/usePickDocuments';
 import { documentTools, isToolApplicable } from './documentTools';
 
 /** Chooses the document for a tool, and is then replaced by the tool's screen. */
@@ -25,7 +25,7 @@ export function ChooseDocumentScreen({
   const { chooserTitle, icon, routeName, requiresProtection } = documentTools[toolId];
   const { library } = useServices();
   const { showMessage } = useDialogs();
-  const pickPdfs = usePickPdfs();
+  const pickDocuments = usePickDocuments();
   const runTask = useTask();
   const allDocuments = useRows('documents');
   const documents = useMemo(
@@ -43,7 +43,7 @@ export function ChooseDocumentScreen({
 
   async function importDocument(task: Task): Promise<void> {
     const staysUnlocked = isToolApplicable(toolId, { isProtected: true });
-    const [documentId] = await pickPdfs(task, { allowMultiple: false, staysUnlocked });
+    const [documentId] = await pickDocuments(task, { allowMultiple: false, staysUnlocked });
     if (documentId === undefined) return;
     const document = getDocument(library, documentId);
     if (isToolApplicable(toolId, document)) return openTool(document);
@@ -59,7 +59,7 @@ export function ChooseDocumentScreen({
   const footer = (
     <Footer>
       <Button
-        label="Import PDF"
+        label="Import file"
         icon="file-import-outline"
         variant={documents.length === 0 ? 'primary' : 'secondary'}
         onPress={() => runTask(importDocument)}
@@ -72,7 +72,7 @@ export function ChooseDocumentScreen({
         <EmptyState
           icon={icon}
           title={allDocuments.length === 0 ? 'No documents yet' : noCandidateTitle}
-          message="Import a PDF from your device to use this tool."
+          message="Import a PDF, a picture, or a Word or Excel file to use this tool."
         />
       ) : (
         <SearchableDocumentList search={search} onPress={openTool} />

@@ -15,7 +15,7 @@ export function ToolsScreen(): ReactElement {
         <TileGrid>
           <Tile
             label="Merge"
-            description="Combine several PDFs into one"
+            description="Combine files and photos"
             icon="call-merge"
             onPress={() => navigation.navigate('Merge', { documentIds: [] })}
           />

@@ -1,19 +1,12 @@
-import type { Matrix } from '@paperdesk/geometry';
-import { Canvas, Group, type Transforms3d } from '@shopify/react-native-skia';
+import { Canvas, Group } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { PageFrame } from './pageLayout';
 import { getViewport, type SharedViewport } from './sharedViewport';
+import { convertToSkiaTransform } from './skiaTransforms';
 import { getFrameMatrix } from './viewport';
-
-/** Converts a page matrix, which is a uniform scale and a translation. */
-export function convertToSkiaTransform(pageMatrix: Matrix): Transforms3d {
-  'worklet';
-  const [scale, , , , translateX, translateY] = pageMatrix;
-  return [{ translateX }, { translateY }, { scale }];
-}
 
 interface PageGroupProps {
   frame: PageFrame;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -8,7 +9,9 @@ import { useProgressDelay } from '../../ui/useProgressDelay';
 import { PageAnchor } from './PageAnchor';
 import { getPageFrame } from './pageLayout';
 import type { MountedPage } from './pageScheduler';
+import { getViewport } from './sharedViewport';
 import type { PageViewController } from './usePageView';
+import { getVisibleRect } from './viewport';
 
 interface PageStatusProps {
   controller: PageViewController;
@@ -20,11 +23,17 @@ export function PageStatus({ controller, page }: PageStatusProps): ReactElement 
   const colors = useColors();
   const isSlow = useProgressDelay();
   const { pageIndex, hasFailed } = page;
+  const { sharedViewport } = controller;
+  const frame = getPageFrame(controller.layout, pageIndex);
+  // In landscape or at a high zoom, the center of the page is usually outside the view.
+  const visiblePart = useDerivedValue(() => ({
+    pageIndex,
+    rect: getVisibleRect(frame, getViewport(sharedViewport)),
+  }));
   if (!hasFailed && !isSlow) return null;
 
-  const rect = { x: 0, y: 0, ...getPageFrame(controller.layout, pageIndex).pageSize };
   return (
-    <PageAnchor controller={controller} target={{ pageIndex, rect }}>
+    <PageAnchor controller={controller} target={visiblePart}>
       <View style={styles.page}>
         {hasFailed ? (
           <View style={[styles.card, { backgroundColor: colors.surface }]}>
@@ -45,7 +54,13 @@ export function PageStatus({ controller, page }: PageStatusProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   card: { gap: spacing.md, margin: spacing.lg, padding: spacing.lg, borderRadius: CORNER_RADIUS },
   message: { textAlign: 'center' },
 });

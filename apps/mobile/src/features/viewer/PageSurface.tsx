@@ -1,3 +1,5 @@
+import type { Rect } from '@paperdesk/contracts';
+import { transformRect, type Size } from '@paperdesk/geometry';
 import { Image } from 'expo-image';
 import { memo, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
@@ -9,17 +11,30 @@ import type { PageFrame } from './pageLayout';
 import { getViewport, type SharedViewport } from './sharedViewport';
 import { getFrameMatrix } from './viewport';
 
-interface ImageLayerProps {
+interface PageImageProps {
   frame: PageFrame;
   image: PageImage;
-  onDisplay?: () => void;
+}
+
+interface ImageLayerProps extends PageImageProps {
+  testID: string | undefined;
+  onDisplay: () => void;
+}
+
+/** Returns the part of the displayed page that `image.uri` shows, in points. */
+function getCoveredRegion({ request, width, height, contentBounds }: PageImage, page: Size): Rect {
+  const region = request.region ?? { x: 0, y: 0, ...page };
+  if (contentBounds === undefined) return region;
+  const [scaleX, scaleY] = [region.width / width, region.height / height];
+  return transformRect(contentBounds, [scaleX, 0, 0, scaleY, region.x, region.y]);
 }
 
 /** A transform positions the image, because layout is rounded to pixels before the zoom applies. */
-function ImageLayer({ frame, image, onDisplay }: ImageLayerProps): ReactElement {
-  const region = image.request.region ?? { x: 0, y: 0, ...frame.pageSize };
-  const width = image.width / PixelRatio.get();
-  const height = image.height / PixelRatio.get();
+function ImageLayer({ frame, image, testID, onDisplay }: ImageLayerProps): ReactElement {
+  const region = getCoveredRegion(image, frame.pageSize);
+  const pixelSize = image.contentBounds ?? image;
+  const width = pixelSize.width / PixelRatio.get();
+  const height = pixelSize.height / PixelRatio.get();
   const transform = [
     { translateX: region.x * frame.scale },
     { translateY: region.y * frame.scale },
@@ -28,7 +43,7 @@ function ImageLayer({ frame, image, onDisplay }: ImageLayerProps): ReactElement 
   ];
   return (
     <Image
-      testID={`page-${image.request.region ? 'detail' : 'image'}-${frame.pageIndex}`}
+      testID={testID}
       source={{ uri: image.uri }}
       cachePolicy="none"
       contentFit="fill"
@@ -38,13 +53,22 @@ function ImageLayer({ frame, image, onDisplay }: ImageLayerProps): ReactElement 
   );
 }
 
-/** Keeps the previous detail image until its replacement is on screen. */
-function DetailLayers({ frame, image }: ImageLayerProps): ReactElement[] {
+function getLayerKey({ request, contentBounds }: PageImage): string {
+  return JSON.stringify([getRequestKey(request), contentBounds]);
+}
+
+/**
+ * Keeps the previous image in its own view until its replacement is on screen. A native view shows
+ * its old pixels while it decodes a new source, and would stretch them to the new bounds.
+ */
+function ImageLayers({ frame, image }: PageImageProps): ReactElement[] {
   const [displayedImage, setDisplayedImage] = useState(image);
-  const isReplacing = getRequestKey(displayedImage.request) !== getRequestKey(image.request);
+  const isReplacing = getLayerKey(displayedImage) !== getLayerKey(image);
+  const testID = `page-${image.request.region ? 'detail' : 'image'}-${frame.pageIndex}`;
   return (isReplacing ? [displayedImage, image] : [image]).map((layerImage) => (
     <ImageLayer
-      key={getRequestKey(layerImage.request)}
+      key={getLayerKey(layerImage)}
+      testID={layerImage === image ? testID : undefined}
       frame={frame}
       image={layerImage}
       onDisplay={() => setDisplayedImage(layerImage)}
@@ -78,8 +102,8 @@ export const PageSurface = memo(function PageSurface({
       accessibilityIgnoresInvertColors
       style={[styles.layer, styles.paper, size, animatedStyle]}
     >
-      {baseImage && <ImageLayer frame={frame} image={baseImage} />}
-      {detailImage && <DetailLayers frame={frame} image={detailImage} />}
+      {baseImage && <ImageLayers frame={frame} image={baseImage} />}
+      {detailImage && <ImageLayers frame={frame} image={detailImage} />}
     </Animated.View>
   );
 });

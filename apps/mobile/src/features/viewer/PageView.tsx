@@ -1,4 +1,4 @@
-import { Fragment, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,6 +13,8 @@ import { usePageGestures, type PageGestureOptions } from './usePageGestures';
 import { useCurrentPageIndex, type PageViewController } from './usePageView';
 
 const MIN_SCROLL_THUMB_PAGE_COUNT = 6;
+/** In a lower view, as above a keyboard, the controls would cover what is being typed. */
+const MIN_CONTROLS_HEIGHT = 130;
 const SCREENS_PER_SCROLL_ACTION = 0.9;
 const SCROLL_ACTIONS = [
   { name: 'increment', label: 'Scroll down' },
@@ -52,10 +54,13 @@ export function PageView({
   const pages = useSyncExternalStore(scheduler.addListener, scheduler.getMountedPages);
   const pageNumber = useCurrentPageIndex(controller) + 1;
   const frames = pages.map(({ pageIndex }) => getPageFrame(layout, pageIndex));
+  const [hasControls, setHasControls] = useState(true);
 
   function updateSize({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    if (width > 0 && height > 0) controller.setSize({ width, height });
+    if (width === 0 || height === 0) return;
+    controller.setSize({ width, height });
+    setHasControls(height >= MIN_CONTROLS_HEIGHT);
   }
 
   return (
@@ -112,10 +117,10 @@ export function PageView({
               {renderPageViews?.(page.pageIndex)}
             </Fragment>
           ))}
-          {layout.frames.length >= MIN_SCROLL_THUMB_PAGE_COUNT && (
+          {hasControls && layout.frames.length >= MIN_SCROLL_THUMB_PAGE_COUNT && (
             <ScrollThumb controller={controller} />
           )}
-          <PageIndicator controller={controller} />
+          {hasControls && <PageIndicator controller={controller} />}
           {children}
         </View>
       </GestureDetector>

@@ -15,14 +15,6 @@ import { useVersionMenuItems } from '../versions/useVersionMenuItems';
 import type { DocumentSource } from './useDocumentSource';
 import type { PageViewController } from './usePageView';
 
-const MENU_TOOL_IDS = [
-  'split',
-  'reduceSize',
-  'makeSearchable',
-  'redact',
-  'removePassword',
-] as const;
-
 interface ViewerMenuProps {
   source: DocumentSource;
   controller: PageViewController;
@@ -31,12 +23,12 @@ interface ViewerMenuProps {
 
 /** The header menu, which holds every action that is not one of the toolbar's. */
 export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps): ReactElement {
-  const { document, inputFile } = source;
+  const { document } = source;
   const { library } = useServices();
   const { showSheet } = useOverlays();
   const { showMenu } = useDialogs();
   const { saveToDevice } = useExportActions();
-  const showOutline = useShowOutline(inputFile, controller);
+  const showOutline = useShowOutline(source, controller);
   const getToolMenuItems = useToolMenuItems();
   const getVersionMenuItems = useVersionMenuItems();
   const navigation = useStackNavigation();
@@ -66,6 +58,8 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
     { label: 'Contents', icon: 'format-list-bulleted', onPress: showOutline },
     { label: 'Select text', icon: 'cursor-text', onPress: selectCurrentPage },
     { label: 'Add text, date or check mark', icon: 'stamper', onPress: openStamps },
+    ...getToolMenuItems(document, ['redact', 'reduceSize', 'makeSearchable', 'removePassword']),
+    ...getVersionMenuItems(document.id),
     { label: 'Print', icon: 'printer-outline', onPress: showPrintDialog },
     { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
     { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
@@ -74,8 +68,7 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
       icon: 'call-merge',
       onPress: () => navigation.navigate('Merge', { documentIds: [document.id] }),
     },
-    ...getToolMenuItems(document, MENU_TOOL_IDS),
-    ...getVersionMenuItems(document.id),
+    ...getToolMenuItems(document, ['split']),
   ];
   return (
     <IconButton

@@ -42,6 +42,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
     if (selection) {
       return (
         <SelectionToolbar
+          source={source}
           selection={selection}
           onSelectPage={selectPage}
           onClose={clearSelection}
@@ -49,7 +50,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
       );
     }
     if (form.fieldBar) return form.fieldBar;
-    if (find.isOpen) return <FindBar documentId={document.id} find={find} />;
+    if (find.isOpen) return <FindBar source={source} find={find} />;
     return (
       <>
         {form.notice}
@@ -58,11 +59,26 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
     );
   }
 
-  function toggleFind(): void {
-    selector.clearSelection();
+  function openFind(): void {
     form.closeFieldBar();
-    if (find.isOpen) find.closeFind();
-    else find.findText('');
+    find.findText('');
+  }
+
+  /** Opens Find, or closes the bar that has replaced the toolbar. */
+  function renderModeButton(): ReactElement {
+    if (selector.selection) {
+      return (
+        <IconButton
+          icon="close"
+          accessibilityLabel="Clear selection"
+          onPress={selector.clearSelection}
+        />
+      );
+    }
+    if (find.isOpen && form.fieldBar === undefined) {
+      return <IconButton icon="close" accessibilityLabel="Close Find" onPress={find.closeFind} />;
+    }
+    return <IconButton icon="magnify" accessibilityLabel="Find" onPress={openFind} />;
   }
 
   return (
@@ -70,11 +86,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
       title={document.name}
       headerActions={
         <>
-          <IconButton
-            icon={find.isOpen ? 'close' : 'magnify'}
-            accessibilityLabel={find.isOpen ? 'Close Find' : 'Find'}
-            onPress={toggleFind}
-          />
+          {renderModeButton()}
           <ViewerMenu source={source} controller={pageView} onSelectPage={selector.selectPage} />
         </>
       }

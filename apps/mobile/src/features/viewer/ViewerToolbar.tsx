@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useStackNavigation } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
+import { MAX_FORM_WIDTH } from '../../ui/theme';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { useExportActions } from '../documents/useExportActions';
 import { documentTools } from '../tools/documentTools';
@@ -10,6 +11,8 @@ import { useCurrentPageIndex, type PageViewController } from './usePageView';
 
 /** The width, at the default font size, that six actions with their full labels need. */
 const MIN_FULL_LABEL_WIDTH = 360;
+/** Below this width, at the default font size, the toolbar scrolls. */
+const MIN_SHORT_LABEL_WIDTH = 300;
 
 interface ViewerToolbarProps {
   documentId: string;
@@ -21,7 +24,17 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
   const { shareDocuments } = useExportActions();
   const hasSignature = useRows('signatures').length > 0;
   const { width, fontScale } = useWindowDimensions();
+  const hasFullLabels = Math.min(width, MAX_FORM_WIDTH) / fontScale >= MIN_FULL_LABEL_WIDTH;
+  const overflows = width / fontScale < MIN_SHORT_LABEL_WIDTH;
   const pageParams = { documentId, pageIndex: useCurrentPageIndex(controller) };
+  // Most tasks end with Share, so it moves into the part that is visible without scrolling.
+  const shareButton = (
+    <ToolbarButton
+      label="Share"
+      icon="share-variant-outline"
+      onPress={() => shareDocuments([documentId])}
+    />
+  );
 
   return (
     <Toolbar>
@@ -35,13 +48,14 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
         icon="signature-freehand"
         onPress={() => navigation.navigate(hasSignature ? 'Sign' : 'SignaturePad', pageParams)}
       />
+      {overflows && shareButton}
       <ToolbarButton
         label="Pages"
         icon="view-grid-outline"
         onPress={() => navigation.navigate('Pages', pageParams)}
       />
       <ToolbarButton
-        label={width / fontScale < MIN_FULL_LABEL_WIDTH ? 'Export' : 'Export images'}
+        label={hasFullLabels ? 'Export images' : 'Export'}
         accessibilityLabel="Export images"
         icon={documentTools.exportImages.icon}
         onPress={() => navigation.navigate('ExportImages', { documentId })}
@@ -51,11 +65,7 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
         icon={documentTools.protect.icon}
         onPress={() => navigation.navigate('Protect', { documentId })}
       />
-      <ToolbarButton
-        label="Share"
-        icon="share-variant-outline"
-        onPress={() => shareDocuments([documentId])}
-      />
+      {!overflows && shareButton}
     </Toolbar>
   );
 }

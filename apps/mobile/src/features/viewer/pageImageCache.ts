@@ -1,3 +1,5 @@
+import type { Rect } from '@paperdesk/contracts';
+
 import type { ImageRequest } from './pageWindow';
 
 export const MAX_CACHE_BYTES = 24_000_000;
@@ -6,9 +8,11 @@ export interface PageImage {
   request: ImageRequest;
   /** A data URI: a page image is never written to disk. */
   uri: string;
-  /** In pixels. */
+  /** The size of the requested area, in pixels. */
   width: number;
   height: number;
+  /** The pixels that `uri` has, if not all. The others are white. */
+  contentBounds?: Rect;
 }
 
 /** Encoded page images in memory, evicted in least recently used order. */

@@ -16,13 +16,15 @@ export function createPageImageLoader(
     const cachedImage = cache.getImage(inputFile.path, request);
     if (cachedImage) return cachedImage;
 
-    const { imageBase64, width, height } = await engine.call(
+    const isBaseImage = request.region === undefined;
+    const { imageBase64, ...geometry } = await engine.call(
       'renderPage',
-      { inputFile, imageFormat: 'jpg', ...request },
+      // A detail image keeps its margins, which cover the blur of the enlarged base image.
+      { inputFile, imageFormat: 'jpg', trimsMargins: isBaseImage, ...request },
       options,
     );
-    const image = { request, uri: `data:image/jpeg;base64,${imageBase64}`, width, height };
-    if (request.region === undefined) cache.addImage(inputFile.path, image);
+    const image = { request, uri: `data:image/jpeg;base64,${imageBase64}`, ...geometry };
+    if (isBaseImage) cache.addImage(inputFile.path, image);
     return image;
   };
 }

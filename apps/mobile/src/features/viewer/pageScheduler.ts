@@ -1,3 +1,4 @@
+import { createListenerSet } from '../../platform/listenerSet';
 import { getRequestKey, type PageImage } from './pageImageCache';
 import type { LoadPageImage } from './pageImageLoader';
 import type { PageLayout } from './pageLayout';
@@ -49,7 +50,7 @@ interface PageSchedulerOptions {
 
 export function createPageScheduler(options: PageSchedulerOptions): PageScheduler {
   const { loadImage, pixelRatio, onError } = options;
-  const listeners = new Set<() => void>();
+  const { addListener, notifyListeners } = createListenerSet();
   const pendingRequests = new Map<string, AbortController>();
   let view: { layout: PageLayout; viewport: Viewport; isStationary: boolean } | null = null;
   let direction: ScrollDirection = 'forward';
@@ -65,7 +66,7 @@ export function createPageScheduler(options: PageSchedulerOptions): PageSchedule
   function updatePage(pageIndex: number, changes: Partial<MountedPage>): void {
     pages = pages.map((page) => (page.pageIndex === pageIndex ? { ...page, ...changes } : page));
     updateRequests();
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function needsLoading(request: ImageRequest): boolean {
@@ -169,14 +170,11 @@ export function createPageScheduler(options: PageSchedulerOptions): PageSchedule
       updateWindow(layout, viewport);
       placeholderImages = [];
       updateRequests();
-      listeners.forEach((listener) => listener());
+      notifyListeners();
     },
     getMountedPages: () => pages,
     getCurrentPageIndex: () => currentPageIndex,
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addListener,
     retryPage: (pageIndex) => updatePage(pageIndex, { hasFailed: false }),
     stopLoading() {
       clearTimeout(detailTimer);

@@ -4,7 +4,6 @@ import {
   clampValue,
   clipRect,
   getRectCenter,
-  inflateRect,
   invertMatrix,
   transformPoint,
   transformRect,
@@ -113,20 +112,22 @@ export function getPagePoint(
 
 /** Returns the visible part of a page in display points. It has no area if the page is hidden. */
 export function getVisibleRect(frame: PageFrame, viewport: Viewport): Rect {
+  'worklet';
   const viewportRect = { x: 0, y: 0, width: viewport.width, height: viewport.height };
   const matrix = invertMatrix(getFrameMatrix(frame, viewport));
   return clipRect(transformRect(viewportRect, matrix), frame.pageSize);
 }
 
-/** If the interval does not fit, its start is shown. */
+/** The margin shrinks to the free space. If the interval still does not fit, its start is shown. */
 function getRevealDistance(start: number, length: number, viewportLength: number): number {
-  return Math.min(start, Math.max(0, start + length - viewportLength));
+  const margin = clampValue((viewportLength - length) / 2, 0, REVEAL_MARGIN);
+  return Math.min(start - margin, Math.max(0, start + length + margin - viewportLength));
 }
 
 /** Scrolls by the least distance that shows `target`. */
 export function revealRect(layout: PageLayout, viewport: Viewport, target: PageRect): Viewport {
   const matrix = getFrameMatrix(getPageFrame(layout, target.pageIndex), viewport);
-  const { x, y, width, height } = inflateRect(transformRect(target.rect, matrix), REVEAL_MARGIN);
+  const { x, y, width, height } = transformRect(target.rect, matrix);
   return scrollViewport(layout, viewport, [
     getRevealDistance(x, width, viewport.width),
     getRevealDistance(y, height, viewport.height),

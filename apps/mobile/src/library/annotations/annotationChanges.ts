@@ -33,3 +33,9 @@ export function applyChanges(
 export function hasChanges({ changedRows, deletedIds }: AnnotationChanges): boolean {
   return changedRows.length > 0 || deletedIds.length > 0;
 }
+
+/** Returns true if the thumbnail, which shows the first page, is stale after `changes`. */
+export function changesFirstPage(saved: Annotations, changes: AnnotationChanges): boolean {
+  const deletedRows = saved.filter(({ id }) => changes.deletedIds.includes(id));
+  return [...changes.changedRows, ...deletedRows].some(({ pageIndex }) => pageIndex === 0);
+}

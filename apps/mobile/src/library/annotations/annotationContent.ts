@@ -32,7 +32,8 @@ function getPageScale({ width, height }: PageGeometry): number {
   return Math.max(1, Math.round(Math.min(width, height) / LETTER_WIDTH_POINTS));
 }
 
-export function getDisplayRect({ rect }: AnnotationContent, page: PageGeometry): Rect {
+/** Converts `rect` from PDF user space to display points. */
+export function getDisplayRect({ rect }: { rect: Rect }, page: PageGeometry): Rect {
   return transformRect(rect, getPdfToDisplayMatrix(page));
 }
 

@@ -1,5 +1,6 @@
-import { deleteDraft, readDraft, saveDraft, type DraftKey } from '../drafts';
+import { deleteDraft, getDraftId, readDraft, saveDraft, type DraftKey } from '../drafts';
 import type { Library } from '../library';
+import { putRow, type RowChange } from '../rowChanges';
 import { annotationChangesSchema, hasChanges, type AnnotationChanges } from './annotationChanges';
 
 interface DraftWriter {
@@ -26,6 +27,23 @@ export function readAnnotationDraft(
     deletedIds: draft.deletedIds.filter((id) => library.store.getRow('annotations', id)),
   };
   return hasChanges(changes) ? changes : undefined;
+}
+
+/** Returns the update that removes the draft's edits of the rows that `newerChanges` affect. */
+export function getDraftPruning(
+  library: Library,
+  documentId: string,
+  newerChanges: AnnotationChanges,
+): RowChange[] {
+  const row = library.store.getRow('drafts', getDraftId(getAnnotationDraftKey(documentId)));
+  const draft = readAnnotationDraft(library, documentId);
+  if (row === undefined || draft === undefined) return [];
+  const newerIds = [...newerChanges.changedRows.map(({ id }) => id), ...newerChanges.deletedIds];
+  const content = {
+    changedRows: draft.changedRows.filter(({ id }) => !newerIds.includes(id)),
+    deletedIds: draft.deletedIds.filter((id) => !newerIds.includes(id)),
+  };
+  return [putRow('drafts', { ...row, content })];
 }
 
 /** Writes without a delay, because the system can terminate the process without notice. */

@@ -1,10 +1,12 @@
 import type { CallOptions } from '../../engine/engineClient';
+import { createListenerSet } from '../../platform/listenerSet';
 import type { Library } from '../library';
 import type { AnnotationRow } from '../schema';
 import { refreshThumbnail } from '../thumbnails';
 import { createHistory, pushState, redoStep, undoStep, type History } from '../undoHistory';
 import {
   applyChanges,
+  changesFirstPage,
   diffAnnotations,
   hasChanges,
   type AnnotationChanges,
@@ -44,10 +46,6 @@ function isBlank({ text }: AnnotationRow): boolean {
   return text?.trim() === '';
 }
 
-function isOnFirstPage({ pageIndex }: AnnotationRow): boolean {
-  return pageIndex === 0;
-}
-
 /**
  * Starts from the saved annotations, with the document's draft applied as one undo step.
  * `onBackgroundError` receives the failures of draft and thumbnail writes.
@@ -60,7 +58,7 @@ export function createAnnotationSession(
   const saved = library.store.getDocumentRows('annotations', documentId);
   const draft = readAnnotationDraft(library, documentId);
   const draftWriter = createDraftWriter(library, documentId, onBackgroundError);
-  const listeners = new Set<() => void>();
+  const { addListener, notifyListeners } = createListenerSet();
 
   let history = createHistory(saved);
   if (draft) history = pushState(history, applyChanges(saved, draft));
@@ -87,7 +85,7 @@ export function createAnnotationSession(
     history = nextHistory;
     state = computeState(preview);
     draftWriter.scheduleWrite(state.unsavedChanges);
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function pushChanges(changes: Partial<AnnotationChanges>): void {
@@ -98,10 +96,7 @@ export function createAnnotationSession(
 
   return {
     getState: () => state,
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addListener,
     putAnnotation: (annotation) =>
       pushChanges(
         isBlank(annotation) ? { deletedIds: [annotation.id] } : { changedRows: [annotation] },
@@ -113,14 +108,12 @@ export function createAnnotationSession(
     redo: () => updateState(redoStep(history)),
     async save() {
       await draftWriter.waitUntilIdle();
-      if (!hasChanges(state.unsavedChanges)) return;
-      await saveAnnotations(library, documentId, state.unsavedChanges);
-      const firstPageChanges = diffAnnotations(
-        saved.filter(isOnFirstPage),
-        state.annotations.filter(isOnFirstPage),
-      );
-      if (hasChanges(firstPageChanges))
+      const changes = state.unsavedChanges;
+      if (!hasChanges(changes)) return;
+      await saveAnnotations(library, documentId, changes);
+      if (changesFirstPage(saved, changes)) {
         refreshThumbnail(library, documentId).catch(onBackgroundError);
+      }
     },
     async flatten(options) {
       // A draft written after the transaction would offer the flattened annotations again.

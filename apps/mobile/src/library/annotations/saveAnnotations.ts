@@ -6,27 +6,30 @@ import type { Library } from '../library';
 import { replaceDocumentFile, type DocumentEdit } from '../replaceDocumentFile';
 import { deleteRow, putRow, type RowChange } from '../rowChanges';
 import type { AnnotationChanges, Annotations } from './annotationChanges';
-import { getAnnotationDraftKey } from './annotationDraft';
+import { getAnnotationDraftKey, getDraftPruning } from './annotationDraft';
 
 function getDraftDeletion(documentId: string): RowChange {
   return deleteRow('drafts', getDraftId(getAnnotationDraftKey(documentId)));
 }
 
-/** Writes only the changed rows, and deletes the draft in the same transaction. */
+/** Writes only the changed rows, and unless `keepsDraft` deletes the draft in that transaction. */
 export function saveAnnotations(
   library: Library,
   documentId: string,
-  { changedRows, deletedIds }: AnnotationChanges,
+  changes: AnnotationChanges,
+  { keepsDraft = false } = {},
 ): Promise<void> {
   return library.queue.runExclusive([documentId], () =>
     commitChanges(library, () => [
-      ...changedRows.map((row) => putRow('annotations', row)),
-      ...deletedIds.map((id) => deleteRow('annotations', id)),
+      ...changes.changedRows.map((row) => putRow('annotations', row)),
+      ...changes.deletedIds.map((id) => deleteRow('annotations', id)),
       putRow('documents', {
         ...getDocument(library, documentId),
         updatedAt: new Date().toISOString(),
       }),
-      getDraftDeletion(documentId),
+      ...(keepsDraft
+        ? getDraftPruning(library, documentId, changes)
+        : [getDraftDeletion(documentId)]),
     ]),
   );
 }

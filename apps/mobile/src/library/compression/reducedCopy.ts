@@ -6,7 +6,7 @@ import { getDocument, getInputFile } from '../documents';
 import { awaitWrite, discardFiles, requireFileSize } from '../files';
 import { withFlattenedCopy } from '../flattenedCopy';
 import type { Library } from '../library';
-import { appendWithinLimit } from '../names';
+import { appendWithinLimit, getExportFileName } from '../names';
 import { generateFilePath } from '../paths';
 import type { DocumentRow } from '../schema';
 
@@ -63,4 +63,16 @@ export async function saveReducedCopy(
   );
   if (password !== undefined) library.passwords.setPassword(document.id, password);
   return document;
+}
+
+/** Opens the share sheet with `copy` under its document's name. The library does not change. */
+export function shareReducedCopy(
+  library: Library,
+  documentId: string,
+  copy: ReducedCopy,
+): Promise<void> {
+  const fileName = getExportFileName(getDocument(library, documentId).name, '.pdf');
+  return library.platform.fileExporter.shareFiles([
+    { path: copy.inputFile.path, fileName, mimeType: 'application/pdf' },
+  ]);
 }

@@ -1,12 +1,13 @@
-import type {
-  FieldValue,
-  FieldValues,
-  Form,
-  FormField,
-  FormWidget,
-  PageGeometry,
-  Point,
-  Rect,
+import {
+  listSelectedValues,
+  type FieldValue,
+  type FieldValues,
+  type Form,
+  type FormField,
+  type FormWidget,
+  type PageGeometry,
+  type Point,
+  type Rect,
 } from '@paperdesk/contracts';
 import {
   getDistanceToRect,
@@ -80,6 +81,16 @@ function areExclusive(first: FormField, second: FormField): boolean {
 
 export function getUnsavedValue(values: FieldValues, { name }: FormField): FieldValue | undefined {
   return Object.hasOwn(values, name) ? values[name] : undefined;
+}
+
+/** Returns `value` after a tap on an option. A second tap clears a choice made by mistake. */
+export function toggleOption(field: FormField, value: FieldValue, optionValue: string): FieldValue {
+  if (field.type === 'checkbox') return !value;
+  if (!field.isMultiSelect) return value === optionValue ? '' : optionValue;
+  const selectedValues = listSelectedValues(value);
+  return field.options
+    .map((option) => option.value)
+    .filter((other) => selectedValues.includes(other) !== (other === optionValue));
 }
 
 /** Returns the unsaved values after an edit. A value that equals the stored one is omitted. */

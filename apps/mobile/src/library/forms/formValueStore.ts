@@ -1,5 +1,6 @@
 import { fieldValuesSchema, type FieldValues } from '@paperdesk/contracts';
 
+import { createListenerSet } from '../../platform/listenerSet';
 import type { DraftRow } from '../schema';
 
 const NO_VALUES: FieldValues = {};
@@ -12,7 +13,8 @@ export class FormValueStore {
   /** The running save of each `FieldValues` object. */
   readonly pendingSaves = new Map<FieldValues, Promise<void>>();
   private readonly values = new Map<string, FieldValues>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListenerSet();
+  readonly addListener = this.listeners.addListener;
 
   constructor(drafts: readonly DraftRow[]) {
     for (const { kind, documentId, content } of drafts) {
@@ -33,12 +35,6 @@ export class FormValueStore {
   setValues(documentId: string, values: FieldValues): void {
     if (Object.keys(values).length > 0) this.values.set(documentId, values);
     else this.values.delete(documentId);
-    for (const listener of this.listeners) listener();
+    this.listeners.notifyListeners();
   }
-
-  /** Returns the function that removes `listener`. */
-  addListener = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
 }

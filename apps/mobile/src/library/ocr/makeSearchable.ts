@@ -1,10 +1,21 @@
 import { AppError, type EngineResult, type OcrLanguage } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
+import { getInputFile } from '../documents';
 import type { Library } from '../library';
 import { type DocumentEdit, replaceDocumentFile } from '../replaceDocumentFile';
 
 export type RecognitionCounts = Omit<EngineResult<'recognizeText'>, 'sizeBytes'>;
+
+export async function hasScannedPage(
+  library: Library,
+  documentId: string,
+  options?: CallOptions,
+): Promise<boolean> {
+  const inputFile = getInputFile(library, documentId);
+  const { pageIndex } = await library.engine.call('findScannedPage', { inputFile }, options);
+  return pageIndex !== null;
+}
 
 /** Adds a text layer to the scanned pages. If no page gets one, the document stays unchanged. */
 export async function makeSearchable(

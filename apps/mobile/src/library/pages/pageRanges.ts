@@ -89,3 +89,12 @@ export function formatPageRanges(ranges: readonly PageRange[]): string {
 export function countRangePages(ranges: readonly PageRange[]): number {
   return ranges.reduce((sum, { startIndex, endIndex }) => sum + endIndex - startIndex, 0);
 }
+
+/** Returns ranges that cover every page. One starts at index 0 and at each of `startIndexes`. */
+export function divideIntoRanges(startIndexes: Iterable<number>, pageCount: number): PageRange[] {
+  const sortedIndexes = [...new Set([0, ...startIndexes])].sort((first, second) => first - second);
+  return sortedIndexes.map((startIndex, index) => ({
+    startIndex,
+    endIndex: sortedIndexes[index + 1] ?? pageCount,
+  }));
+}

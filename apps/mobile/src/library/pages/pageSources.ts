@@ -2,15 +2,15 @@ import { AppError } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
 import { getDocument } from '../documents';
-import { discardFiles, withNewFiles } from '../files';
-import { getFlattenedFile } from '../flattenedCopy';
-import { prepareImages, type RejectedFile } from '../images/prepareImages';
+import { discardFiles } from '../files';
+import { getFlattenedFile } from '../flattenedFile';
+import { type RejectedFile } from '../images/prepareImages';
 import type { DetectedFile } from '../images/stagedFiles';
 import type { Library } from '../library';
 import { generateFilePath } from '../paths';
 import type { DocumentRow } from '../schema';
-import { getSettings } from '../settings';
 import { listPages, type PagePlan, type PageSource } from './pagePlan';
+import { withPhotoPages, type PhotoOptions } from './photoPages';
 
 /** Throws `protected_input` for a protected document, because a copy must not lose protection. */
 export function getUnprotectedDocument(library: Library, documentId: string): DocumentRow {
@@ -44,26 +44,21 @@ export class PageImporter {
   }
 
   /** Returns one page, of the default page size, for each readable image among `files`. */
-  importImages(
+  async importImages(
     files: readonly DetectedFile[],
-    options: CallOptions = {},
+    options: PhotoOptions = {},
   ): Promise<{ pages: PagePlan; rejectedFiles: RejectedFile[] }> {
-    const { library } = this;
-    return withNewFiles(library, async (allocatePath) => {
-      const { images, rejectedFiles } = await prepareImages(
-        library,
-        files,
-        (_directoryName, extension) => allocatePath('temporary', extension),
-        options,
-      );
-      if (images.length === 0) return { pages: [], rejectedFiles };
-      const { defaultPageSize: pageSize, jpgQuality } = getSettings(library);
-      const outputPath = this.allocatePath();
-      const params = { images, pageSize, marginPoints: 0, jpgQuality, outputPath };
-      await library.engine.call('createFromImages', params, options);
-      const pages = await this.readPages({ inputFile: { path: outputPath } }, options);
-      return { pages, rejectedFiles };
-    });
+    const { result, rejectedFiles } = await withPhotoPages(
+      this.library,
+      files,
+      options,
+      async (writePdf) => {
+        const path = this.allocatePath();
+        await writePdf(path);
+        return this.readPages({ inputFile: { path } }, options);
+      },
+    );
+    return { pages: result ?? [], rejectedFiles };
   }
 
   /** Deletes the files behind the imported pages. Never rejects. */

@@ -5,7 +5,7 @@ import type { CallOptions } from '../../engine/engineClient';
 import { createDocument } from '../createDocuments';
 import { getDocument, getInputFile } from '../documents';
 import { awaitWrite, withNewFiles } from '../files';
-import { getFlattenedFile } from '../flattenedCopy';
+import { getFlattenedFile } from '../flattenedFile';
 import type { Library } from '../library';
 import { appendWithinLimit, getNameFromFileName } from '../names';
 import { getDefaultOcrLanguage } from '../ocr/ocrLanguage';

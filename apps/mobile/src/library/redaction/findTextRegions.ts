@@ -1,4 +1,4 @@
-import type { RedactionRegion } from '@paperdesk/contracts';
+import type { RedactionRegion, TextMatch } from '@paperdesk/contracts';
 import { inflateRect } from '@paperdesk/geometry';
 
 import type { CallOptions } from '../../engine/engineClient';
@@ -13,6 +13,10 @@ interface TextRegions {
   regions: RedactionRegion[];
   /** The pages that have text of their own. An annotation does not make a scan searchable. */
   textPageCount: number;
+}
+
+export function getCoveringRegions({ pageIndex, rects }: TextMatch): RedactionRegion[] {
+  return rects.map((rect) => ({ pageIndex, rect: inflateRect(rect, MATCH_MARGIN_POINTS) }));
 }
 
 /** Returns the regions that cover `query` in the document's pages and annotations. */
@@ -32,9 +36,7 @@ export function findTextRegions(
         flattenedFile.path === inputFile.path
           ? storedResult
           : await library.engine.call('searchText', { inputFile: flattenedFile, query }, options);
-      const regions = matches.flatMap(({ pageIndex, rects }) =>
-        rects.map((rect) => ({ pageIndex, rect: inflateRect(rect, MATCH_MARGIN_POINTS) })),
-      );
+      const regions = matches.flatMap(getCoveringRegions);
       return { regions, textPageCount: storedResult.textPageCount };
     },
     options,

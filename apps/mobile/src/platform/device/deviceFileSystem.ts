@@ -6,12 +6,20 @@ import { copyRange, withHandle } from './fileHandles';
 import { convertImportError } from './nativeErrors';
 import { listEntries, transferFile } from './temporaryCopies';
 
+/** Android's MimeTypeMap finds no extension in a name that has one of these marks unescaped. */
+function encodeSegment(segment: string): string {
+  return encodeURIComponent(segment).replace(
+    /[!'*~]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}
+
 /**
  * Returns the URI of `path` under `directory`. expo-file-system's own join leaves `[`, `]` and `^`
  * unescaped, and Android's URI parser rejects them.
  */
 export function joinUri(directory: Directory, path: string): string {
-  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  const encodedPath = path.split('/').map(encodeSegment).join('/');
   return `${directory.uri.replace(/\/$/, '')}/${encodedPath}`;
 }
 

@@ -8,6 +8,7 @@ import {
 import { Linking, Platform } from 'react-native';
 
 import type { Inbox, IncomingFile } from '../inbox';
+import { createListenerSet } from '../listenerSet';
 import { createParentDirectory } from './deviceFileSystem';
 import { convertImportError } from './nativeErrors';
 import { listEntries, transferFile } from './temporaryCopies';
@@ -84,12 +85,12 @@ const androidSource: FileSource = {
 /** Call it once per process. */
 export function createDeviceInbox(): Inbox {
   const openedUrls: string[] = [];
-  const listeners = new Set<() => void>();
+  const { addListener, notifyListeners } = createListenerSet();
   const source = Platform.OS === 'ios' ? createIosSource(openedUrls) : androidSource;
 
   function receiveUrl(url: string | null): void {
     if (url?.startsWith('file:')) openedUrls.push(url);
-    if (source.hasFiles()) listeners.forEach((listener) => listener());
+    if (source.hasFiles()) notifyListeners();
   }
 
   if (copyDirectory.exists) copyDirectory.delete();
@@ -98,9 +99,8 @@ export function createDeviceInbox(): Inbox {
 
   return {
     addArrivalListener(listener) {
-      listeners.add(listener);
       if (source.hasFiles()) listener();
-      return () => void listeners.delete(listener);
+      return addListener(listener);
     },
     takeFiles: () =>
       source.takeFiles().catch((error) => {

@@ -37,5 +37,9 @@ function isInAppContainer({ uri }: File): boolean {
 
 /** Moves a temporary copy. Any other file is the user's original, which a move would delete. */
 export async function transferFile(source: File, destination: File): Promise<void> {
-  await (isInAppContainer(source) ? source.move(destination) : source.copy(destination));
+  if (isInAppContainer(source)) return source.move(destination);
+  await source.copy(destination);
+  // On Android, `copy` transfers as many bytes as the descriptor's size, which is 0 if the content
+  // provider serves a pipe. `bytes` reads to the end of the stream.
+  if (destination.size === 0) destination.write(await source.bytes());
 }

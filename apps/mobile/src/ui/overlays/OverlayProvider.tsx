@@ -14,6 +14,7 @@ import {
   type Overlays,
   type RenderSheet,
   type TaskProgress,
+  type ToastAction,
 } from './overlayContext';
 import { ProgressOverlay } from './ProgressOverlay';
 import { Toast } from './Toast';
@@ -30,9 +31,11 @@ interface OverlayProviderProps {
 export function OverlayProvider({ onError, children }: OverlayProviderProps): ReactElement {
   const [sheetQueue, setSheetQueue] = useState<{ id: number; content: ReactNode }[]>([]);
   const [tasks, setTasks] = useState<{ taskId: symbol; progress: TaskProgress }[]>([]);
-  const [toast, setToast] = useState<{ id: number; message: string } | null>(null);
+  const [toast, setToast] = useState<{ id: number; message: string; action?: ToastAction } | null>(
+    null,
+  );
   const nextId = useRef(0);
-  const hideToast = useCallback(() => setToast(null), []);
+  const clearToast = useCallback(() => setToast(null), []);
 
   const overlays = useMemo((): Overlays => {
     function showSheet<Result>(renderSheet: RenderSheet<Result>): Promise<Result | null> {
@@ -47,8 +50,12 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
       });
     }
 
-    function showToast(message: string): void {
-      setToast({ id: nextId.current++, message });
+    function showToast(message: string, action?: ToastAction): void {
+      setToast({ id: nextId.current++, message, action });
+    }
+
+    function hideToast(action: ToastAction): void {
+      setToast((currentToast) => (currentToast?.action === action ? null : currentToast));
     }
 
     function setProgress(taskId: symbol, progress: TaskProgress | null): void {
@@ -58,7 +65,7 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
       });
     }
 
-    return { showSheet, showToast, setProgress, reportError: onError };
+    return { showSheet, showToast, hideToast, setProgress, reportError: onError };
   }, [onError]);
 
   const [sheet] = sheetQueue;
@@ -72,7 +79,9 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
       >
         {children}
       </View>
-      {toast && <Toast key={toast.id} message={toast.message} onTimeout={hideToast} />}
+      {toast && (
+        <Toast key={toast.id} message={toast.message} action={toast.action} onHide={clearToast} />
+      )}
       {progress && !sheet && <ProgressOverlay {...progress} />}
       {sheet && <Fragment key={sheet.id}>{sheet.content}</Fragment>}
     </OverlayContext>

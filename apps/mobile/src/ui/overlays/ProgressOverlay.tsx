@@ -1,6 +1,6 @@
 import type { Progress } from '@paperdesk/contracts';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
@@ -9,6 +9,9 @@ import { CORNER_RADIUS, SCRIM_COLOR, spacing, useColors } from '../theme';
 import { useProgressDelay } from '../useProgressDelay';
 import type { TaskProgress } from './overlayContext';
 import { useBackButton } from './useBackButton';
+
+/** At the default font size. */
+const MAX_CARD_WIDTH = 360;
 
 function formatProgress({ completedCount, totalCount }: Progress, isPercentage = false): string {
   if (isPercentage) return `${Math.round((completedCount / totalCount) * 100)}%`;
@@ -23,13 +26,23 @@ export function ProgressOverlay({
   onCancel,
 }: TaskProgress): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const isVisible = useProgressDelay();
   useBackButton(onCancel);
 
   if (!isVisible) return <View collapsable={false} style={StyleSheet.absoluteFill} />;
   return (
     <View aria-modal style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <View
+        style={[
+          styles.card,
+          {
+            maxWidth: MAX_CARD_WIDTH * fontScale,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+          },
+        ]}
+      >
         <View style={styles.heading}>
           <ActivityIndicator color={colors.accent} />
           <Text variant="label" aria-live="polite" style={styles.label}>
@@ -55,12 +68,12 @@ const styles = StyleSheet.create({
   scrim: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    padding: spacing.lg,
     backgroundColor: SCRIM_COLOR,
   },
   card: {
     width: '100%',
-    maxWidth: 360,
+    borderWidth: 1,
     gap: spacing.md,
     padding: spacing.xl,
     borderRadius: CORNER_RADIUS,

@@ -9,8 +9,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Heading } from '../Heading';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 import { CORNER_RADIUS, MAX_FORM_WIDTH, SCRIM_COLOR, spacing, useColors } from '../theme';
 import { useBackButton } from './useBackButton';
 
@@ -21,11 +21,24 @@ interface SheetProps {
   onDismiss: () => void;
   /** Ignores taps on the backdrop, so that a stray tap does not discard typed text. */
   hasTextInput?: boolean;
+  /** Takes the full height and does not scroll, so that a list among `children` can. */
+  hasList?: boolean;
+  /** Buttons that stay in view while `children` scroll. */
+  footer?: ReactNode;
+  maxTitleLineCount?: number;
   children: ReactNode;
 }
 
 /** The frame of a bottom sheet. Render it from the function passed to `showSheet`. */
-export function Sheet({ title, onDismiss, hasTextInput, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onDismiss,
+  hasTextInput,
+  hasList,
+  footer,
+  maxTitleLineCount,
+  children,
+}: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(spacing.xxl));
@@ -40,6 +53,18 @@ export function Sheet({ title, onDismiss, hasTextInput, children }: SheetProps):
     return () => animation.stop();
   }, [translateY]);
 
+  const body = (
+    <>
+      <View style={styles.header}>
+        <Heading numberOfLines={maxTitleLineCount} style={styles.title}>
+          {title}
+        </Heading>
+        <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
+      </View>
+      <View style={[styles.content, hasList && styles.fill]}>{children}</View>
+    </>
+  );
+
   return (
     <View
       role="dialog"
@@ -52,27 +77,28 @@ export function Sheet({ title, onDismiss, hasTextInput, children }: SheetProps):
           aria-hidden
           disabled={hasTextInput}
           onPress={onDismiss}
-          style={[styles.fill, { minHeight: insets.top + spacing.lg }]}
+          style={[!hasList && styles.fill, { minHeight: insets.top + spacing.lg }]}
         />
         <Animated.View
           style={[
             styles.sheet,
+            hasList && styles.fill,
             {
               backgroundColor: colors.surface,
+              borderColor: colors.border,
               paddingBottom: insets.bottom,
               transform: [{ translateY }],
             },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
-            </View>
-            <View style={styles.content}>{children}</View>
-          </ScrollView>
+          {hasList ? (
+            body
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              {body}
+            </ScrollView>
+          )}
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -87,6 +113,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_FORM_WIDTH,
     alignSelf: 'center',
+    // In the dark theme the scrim alone does not separate the sheet from the screen.
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: 2 * CORNER_RADIUS,
     borderTopRightRadius: 2 * CORNER_RADIUS,
   },
@@ -96,6 +125,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
+  title: { flex: 1, minWidth: 0, marginVertical: spacing.md },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
+  footer: { padding: spacing.lg, paddingTop: spacing.xs },
 });

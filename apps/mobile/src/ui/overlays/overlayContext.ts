@@ -9,6 +9,12 @@ export interface TaskProgress {
   onCancel?: () => void;
 }
 
+/** A shortcut in a toast. A toast expires, so the screen must offer an equivalent. */
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 /** Renders a sheet's content. Calling `close` dismisses the sheet with a result. */
 export type RenderSheet<Result> = (close: (result: Result | null) => void) => ReactNode;
 
@@ -16,7 +22,9 @@ export type RenderSheet<Result> = (close: (result: Result | null) => void) => Re
 export interface Overlays {
   /** Resolves with the sheet's result, or with null if the user dismisses it. */
   showSheet<Result>(renderSheet: RenderSheet<Result>): Promise<Result | null>;
-  showToast(message: string): void;
+  showToast(message: string, action?: ToastAction): void;
+  /** Hides the current toast if it has `action`. */
+  hideToast(action: ToastAction): void;
   /** Blocks input and shows `progress`, until it is called with null for the same `taskId`. */
   setProgress(taskId: symbol, progress: TaskProgress | null): void;
   /** Passes a failure to the log. */

@@ -4,17 +4,12 @@ import { View } from 'react-native';
 
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { errorMessages } from '../errorMessages';
+import { errorMessages, type Message } from '../errorMessages';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { useOverlays, type Overlays } from './overlayContext';
 import { Sheet } from './Sheet';
-
-interface Message {
-  title: string;
-  message: string;
-}
 
 interface Confirmation extends Message {
   confirmLabel: string;
@@ -41,9 +36,12 @@ export interface Dialogs {
 function createDialogs({ showSheet, reportError }: Overlays): Dialogs {
   async function showMessage({ title, message }: Message): Promise<void> {
     await showSheet((close) => (
-      <Sheet title={title} onDismiss={() => close(null)}>
+      <Sheet
+        title={title}
+        onDismiss={() => close(null)}
+        footer={<Button label="OK" onPress={() => close(null)} />}
+      >
         <Text>{message}</Text>
-        <Button label="OK" onPress={() => close(null)} />
       </Sheet>
     ));
   }
@@ -58,16 +56,21 @@ function createDialogs({ showSheet, reportError }: Overlays): Dialogs {
   async function confirmAction(confirmation: Confirmation): Promise<boolean> {
     const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
     const isConfirmed = await showSheet<boolean>((close) => (
-      <Sheet title={title} onDismiss={() => close(false)}>
+      <Sheet
+        title={title}
+        onDismiss={() => close(false)}
+        footer={
+          <ButtonRow isInBar>
+            <Button label={cancelLabel} variant="secondary" onPress={() => close(false)} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => close(true)}
+            />
+          </ButtonRow>
+        }
+      >
         <Text>{message}</Text>
-        <ButtonRow>
-          <Button label={cancelLabel} variant="secondary" onPress={() => close(false)} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => close(true)}
-          />
-        </ButtonRow>
       </Sheet>
     ));
     return isConfirmed === true;
@@ -75,7 +78,7 @@ function createDialogs({ showSheet, reportError }: Overlays): Dialogs {
 
   function showMenu(title: string, items: readonly MenuItem[]): void {
     void showSheet<MenuItem>((close) => (
-      <Sheet title={title} onDismiss={() => close(null)}>
+      <Sheet title={title} maxTitleLineCount={2} onDismiss={() => close(null)}>
         <View>
           {items.map((item) => (
             <ListRow key={item.label} {...item} onPress={() => close(item)} />

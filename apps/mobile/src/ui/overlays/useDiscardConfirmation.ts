@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
+import type { Message } from '../errorMessages';
 import { useDialogs } from './useDialogs';
 import { useTask } from './useTask';
 
@@ -10,7 +11,7 @@ import { useTask } from './useTask';
  */
 export function useDiscardConfirmation(
   hasChanges: boolean,
-  question: { title: string; message: string },
+  question: Message,
   onDiscard?: () => Promise<void>,
 ): () => void {
   const navigation = useNavigation();

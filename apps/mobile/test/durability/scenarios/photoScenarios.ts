@@ -11,7 +11,8 @@ import {
   readImageDraft,
 } from '../../../src/library/images/imageDraft';
 import { scanDraftImages } from '../../../src/library/images/scanDraftImages';
-import { addDraftPhoto, PHOTO_BYTES, throwIfRejected } from '../libraryActions';
+import { createDocumentFromPhotos } from '../../../src/library/pages/photoPages';
+import { addDraftPhoto, PHOTO_BYTES, throwIfRejected, withPickedPhoto } from '../libraryActions';
 import type { Scenario } from '../scenario';
 
 function addCameraShots(library, shots) {
@@ -39,4 +40,8 @@ export const photoScenarios: Scenario[] = [
   { name: 'remove a photo', run: ({ library }) => editImageDraft(library, () => ({ images: [] })) },
   { name: 'discard the photos', run: ({ library }) => discardImageDraft(library) },
   { name: 'create from photos', run: ({ library }) => createDocumentFromDraft(library) },
+  {
+    name: 'import photos',
+    run: (app) => withPickedPhoto(app, (files) => createDocumentFromPhotos(app.library, files)),
+  },
 ];

@@ -22,6 +22,13 @@ Error.stackTraceLimit = 10;
 // It also reads the clock for every component, and the preset's mock would record each call.
 performance.now = Date.now;
 
+// Each of React Native's exports is a getter that calls `require`, which is slow in Jest.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value: unknown;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 configure({ asyncUtilTimeout: 60_000 });
 setUpTests();
 installLayoutSimulation();

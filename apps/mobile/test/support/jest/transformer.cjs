@@ -1,38 +1,22 @@
-const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
-const path = require('node:path');
+const { createBabelTransformer } = require('./babelTransformer.cjs');
+const swcTransformer = require('./swcTransformer.cjs');
 
-const babelJest = require('babel-jest');
+/** The syntax that a Babel plugin of Worklets, React Native, Expo or Jest has to compile. */
+const BABEL_PLUGIN_SYNTAX =
+  /["'](worklet|react-native-reanimated)["']|codegenNative|EXPO_OS|jest\.mock/;
 
-/** Babel's output is the same for iOS and Android unless it can inline one of these. */
-const PLATFORM_REFERENCE = /\bPlatform\b|\bEXPO_OS\b/;
-
-/**
- * Wraps babel-jest in a cache that all projects share. Jest keeps one cache for each project, and
- * filling one takes over a minute.
- */
+/** Compiles the app with the release's Babel preset, and most library code with the faster SWC. */
 exports.createTransformer = (babelOptions) => {
-  const platformTransformer = babelJest.createTransformer(babelOptions);
-  const sharedTransformer = babelJest.createTransformer({
-    ...babelOptions,
-    caller: { ...babelOptions.caller, platform: 'ios' },
-  });
+  const babelTransformer = createBabelTransformer(babelOptions);
+
+  function selectTransformer(source, filePath) {
+    const needsBabel = !filePath.includes('node_modules') || BABEL_PLUGIN_SYNTAX.test(source);
+    return needsBabel ? babelTransformer : swcTransformer;
+  }
 
   return {
     canInstrument: true,
-    getCacheKey: platformTransformer.getCacheKey,
-    process(source, filePath, options) {
-      const transformer = PLATFORM_REFERENCE.test(source) ? platformTransformer : sharedTransformer;
-      const cacheKey = transformer.getCacheKey(source, filePath, { ...options, configString: '' });
-      const cachePath = path.join(options.config.cacheDirectory, 'shared-transforms', cacheKey);
-      if (existsSync(cachePath)) return JSON.parse(readFileSync(cachePath, 'utf8'));
-
-      const result = transformer.process(source, filePath, options);
-      // Another worker must not read a partial file.
-      const temporaryPath = `${cachePath}.${process.pid}`;
-      mkdirSync(path.dirname(cachePath), { recursive: true });
-      writeFileSync(temporaryPath, JSON.stringify(result));
-      renameSync(temporaryPath, cachePath);
-      return result;
-    },
+    getCacheKey: (...args) => selectTransformer(...args).getCacheKey(...args),
+    process: (...args) => selectTransformer(...args).process(...args),
   };
 };

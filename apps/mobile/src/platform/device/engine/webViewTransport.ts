@@ -2,6 +2,7 @@ import { createRef, type RefObject } from 'react';
 import type { WebView } from 'react-native-webview';
 
 import type { EngineListener, EngineTransport } from '../../engineTransport';
+import { createListenerSet } from '../../listenerSet';
 import { installEnginePage } from './installEnginePage';
 
 interface EnginePage {
@@ -20,7 +21,7 @@ export interface WebViewTransport extends EngineTransport {
 
 export function createWebViewTransport(): WebViewTransport {
   const webViewRef = createRef<WebView>();
-  const pageListeners = new Set<() => void>();
+  const { addListener, notifyListeners } = createListenerSet();
   let installation: Promise<string> | undefined;
   let page: EnginePage | null = null;
 
@@ -28,7 +29,7 @@ export function createWebViewTransport(): WebViewTransport {
     try {
       const uri = await (installation ??= installEnginePage());
       page = { key: (page?.key ?? 0) + 1, uri, listener };
-      pageListeners.forEach((pageListener) => pageListener());
+      notifyListeners();
     } catch (error) {
       installation = undefined;
       listener.onTerminated(error);
@@ -40,9 +41,6 @@ export function createWebViewTransport(): WebViewTransport {
     sendMessage: (message) => webViewRef.current?.postMessage(message),
     webViewRef,
     getPage: () => page,
-    addPageListener(listener) {
-      pageListeners.add(listener);
-      return () => pageListeners.delete(listener);
-    },
+    addPageListener: addListener,
   };
 }

@@ -1,0 +1,2 @@
+declare module 'plist';
+declare module 'spdx-satisfies';

@@ -1,0 +1,126 @@
+import { getFixturePath } from '@paperdesk/test-support/fixtures';
+import { act, render, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, ScrollView, StyleSheet } from 'react-native';
+
+import { BarSections } from '../../src/ui/BarSections';
+import { Heading } from '../../src/ui/Heading';
+import { Toast } from '../../src/ui/overlays/Toast';
+import { textStyles } from '../../src/ui/theme';
+import { openReport } from '../reading/reportFixture';
+import { pressButton } from '../support/actions';
+import { renderApp } from '../support/renderApp';
+import { CONFIRMATION, renderOverlays } from './renderOverlays';
+
+const PORTRAIT = Dimensions.get('window');
+const LANDSCAPE = { ...PORTRAIT, width: PORTRAIT.height, height: PORTRAIT.width };
+
+function setWindow(window) {
+  act(() => Dimensions.set({ window, screen: window }));
+}
+
+function emitKeyboardEvent(eventName: string) {
+  const endCoordinates = { screenX: 0, screenY: 200, width: 390, height: 190 };
+  act(() => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+}
+
+async function arrangePhoto() {
+  const { device } = await renderApp();
+  device.queuePhotos(getFixturePath('orientation-zero.jpg'));
+  await pressButton('Photo to PDF');
+  await screen.findByRole('button', { name: 'Take photo' });
+}
+
+afterEach(() => {
+  emitKeyboardEvent('keyboardDidHide');
+  setWindow(PORTRAIT);
+});
+
+test.each([
+  ['portrait', 1, PORTRAIT],
+  ['landscape', 0, LANDSCAPE],
+])('above the keyboard, a screen in %s has %i headers', async (_name, expectedCount, window) => {
+  await arrangePhoto();
+  setWindow(window);
+
+  emitKeyboardEvent('keyboardDidShow');
+
+  expect(screen.queryAllByRole('heading')).toHaveLength(expectedCount);
+});
+
+test('the keyboard hides the photo buttons', async () => {
+  await arrangePhoto();
+
+  emitKeyboardEvent('keyboardDidShow');
+
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+});
+
+test('the Scan controls keep their state when they move beside the photo', async () => {
+  await arrangePhoto();
+  await pressButton('Scan page 1');
+  await pressButton('Grayscale');
+
+  setWindow(LANDSCAPE);
+
+  expect(screen.getByRole('button', { name: 'Grayscale' })).toBeSelected();
+});
+
+test.each([
+  [1, ['Sign', 'Pages', 'Share']],
+  [2, ['Sign', 'Share', 'Pages']],
+])("at font scale %d the Viewer's toolbar has the order %j", async (fontScale, expectedLabels) => {
+  await openReport();
+
+  setWindow({ ...PORTRAIT, fontScale });
+
+  const buttons = screen.getAllByRole('button', { name: /^(Sign|Share|Pages)$/ });
+  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
+});
+
+test.each([
+  ['portrait', '100%', PORTRAIT],
+  ['landscape', 280, LANDSCAPE],
+])('with large text in %s, a bar section starts at width %s', (_name, flexBasis, window) => {
+  setWindow({ ...window, fontScale: 2 });
+
+  render(
+    <BarSections>
+      <Heading>Tools</Heading>
+    </BarSections>,
+  );
+
+  expect(StyleSheet.flatten(screen.toJSON().children[0].props.style)).toMatchObject({ flexBasis });
+});
+
+test('a toast rises with the bars at large text', () => {
+  const getBottom = () => StyleSheet.flatten(screen.toJSON().props.style).bottom;
+  setWindow({ ...PORTRAIT, fontScale: 1 });
+  render(<Toast message="Copied" onHide={() => {}} />);
+  const defaultBottom = getBottom();
+
+  setWindow({ ...PORTRAIT, fontScale: 2 });
+
+  expect(getBottom()).toBeGreaterThan(defaultBottom);
+});
+
+test("a confirmation's buttons do not scroll with its message", async () => {
+  renderOverlays((_task, dialogs) => dialogs.confirmAction(CONFIRMATION));
+
+  await pressButton('Start');
+
+  const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+  expect(scrollView.getByText(CONFIRMATION.message)).toBeVisible();
+  expect(scrollView.queryByRole('button', { name: CONFIRMATION.confirmLabel })).toBeNull();
+});
+
+test.each([
+  [1.5, 31.5],
+  [3, 48],
+])('at font scale %d a heading grows to %d points', (fontScale, expectedSize) => {
+  setWindow({ ...PORTRAIT, fontScale });
+
+  render(<Heading>Delete?</Heading>);
+
+  const { maxFontSizeMultiplier } = screen.getByRole('heading').props;
+  expect(textStyles.title.fontSize * maxFontSizeMultiplier).toBeCloseTo(expectedSize);
+});

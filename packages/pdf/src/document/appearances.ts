@@ -1,0 +1,56 @@
+/** The appearance streams of annotations (ISO 32000-2, 12.5.5). */
+import { PDFDict, PDFName, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
+import type { Rect } from '@paperdesk/contracts';
+import { type Matrix, transformRect } from '@paperdesk/geometry';
+
+import { lookupDict, lookupValue } from './lookup';
+import { lookupNumbers, lookupRect } from './lookupGeometry';
+
+/** /AP holds streams, or dictionaries with one stream per state. */
+const APPEARANCE_DICTIONARY_DEPTH = 2;
+
+/** Returns the stream that readers display for the annotation's current state. */
+export function getNormalAppearance(annotation: PDFDict): PDFStream | undefined {
+  const entry = lookupValue(lookupDict(annotation, 'AP'), 'N');
+  const state = lookupValue(annotation, 'AS');
+  const stream = entry instanceof PDFDict && state instanceof PDFName ? entry.lookup(state) : entry;
+  return stream instanceof PDFStream ? stream : undefined;
+}
+
+/** Returns the transform that fits `appearance` to `rect`, or undefined if its /BBox is empty. */
+export function getAppearanceMatrix({ dict }: PDFStream, rect: Rect): Matrix | undefined {
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = lookupNumbers(dict, 'Matrix');
+  const box = transformRect(lookupRect(dict, 'BBox'), [a, b, c, d, e, f]);
+  const [scaleX, scaleY] = [rect.width / box.width, rect.height / box.height];
+  const matrix: Matrix = [scaleX, 0, 0, scaleY, rect.x - box.x * scaleX, rect.y - box.y * scaleY];
+  return matrix.every(Number.isFinite) ? matrix : undefined;
+}
+
+/** Readers accept an appearance without /Subtype, but the Do operator requires it. */
+export function copyAsFormXObject(appearance: PDFStream): PDFStream {
+  const form = appearance.clone();
+  form.dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
+  return form;
+}
+
+/** Replaces each appearance stream for which `createReplacement` returns one. */
+export function replaceAppearances(
+  annotation: PDFDict,
+  createReplacement: (appearance: PDFStream) => PDFStream | undefined,
+): void {
+  const { context } = annotation;
+
+  // The dictionaries are copied, because other annotations may share them.
+  function mapEntry(entry: PDFObject, depth: number): PDFObject {
+    const value = context.lookup(entry);
+    const replacement = value instanceof PDFStream && createReplacement(value);
+    if (replacement) return context.register(replacement);
+    if (!(value instanceof PDFDict) || depth === APPEARANCE_DICTIONARY_DEPTH) return entry;
+    const copy = value.clone();
+    for (const [key, child] of copy.entries()) copy.set(key, mapEntry(child, depth + 1));
+    return copy;
+  }
+
+  const appearances = annotation.get(PDFName.of('AP'));
+  if (appearances) annotation.set(PDFName.of('AP'), mapEntry(appearances, 0));
+}

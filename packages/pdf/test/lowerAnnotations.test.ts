@@ -1,0 +1,277 @@
+import { readFileSync } from 'node:fs';
+
+import { findChangedRect, getPixel } from '@paperdesk/test-support/bitmap';
+import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { dumpObjects } from '@paperdesk/test-support/qpdf';
+import { expect, test } from 'vitest';
+
+import { readPage } from '../src/reading/readPage';
+import { flattenPdf } from './annotations/flattenPdf';
+import { fillPdf } from './forms/fillPdf';
+import { searchFirstPage, withPdfFile } from './reading/readPdf';
+import { redactPdf } from './redaction/redactPdf';
+import { buildPdf, formatPage, formatPageTree, formatStream, writeRawPdf } from './support/rawPdf';
+
+const TEXT_FIELD = '/Subtype/Widget/T(a)/FT/Tx';
+const CHECK_BOX = '/Subtype/Widget/T(a)/FT/Btn';
+const APPEARANCE = '/AP<</N 8 0 R>>';
+const [LIGHT_BACKGROUND, DARK_BACKGROUND] = ['/MK<</BG[0.8 0.8 1]>>', '/MK<</BG[0 0 0.4]>>'];
+const [LIGHT_FILL, DARK_FILL] = ['0.8 0.8 1 rg 0 0 40 100 re f', '0 0 .4 rg 0 0 40 100 re f'];
+const WHITE_TEXT = ' 1 g BT /F1 9 Tf 2 70 Td (Paid) Tj ET';
+/** Covers the pixel at (70, 40). */
+const LARGE_WHITE_TEXT = ' 1 g BT /F1 90 Tf 8 10 Td (I) Tj ET';
+/** PDFium itself drops the repetition of a shorter text. */
+const LONG_TEXT = ' 0 g BT /F1 6 Tf 2 70 Td (Paid in full) Tj ET';
+const RED = [255, 0, 0];
+
+/** The annotation covers the page's text. */
+function createPdf(entries, content = LIGHT_FILL, objects = {}) {
+  const streamEntries = '/Subtype/Form/BBox[0 0 40 100]/Matrix[0 1 -1 0 0 0]/Resources 5 0 R';
+  const fields = entries.includes('/Widget') ? '7 0 R' : '';
+  return writeRawPdf(
+    buildPdf({
+      1: `<</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[${fields}]/DR 5 0 R/DA(/F1 9 Tf)>>>>`,
+      3: formatPage('/Contents 4 0 R/Annots[7 0 R]'),
+      7: `<</F 4/Rect[10 240 110 280]${entries}>>`,
+      8: formatStream(content, `/Length ${content.length}${streamEntries}`),
+      ...objects,
+    }),
+  );
+}
+
+function drawRedDot(inputPath, x = 90) {
+  const rect = { x: x - 4, y: 256, width: 8, height: 8 };
+  return flattenPdf(inputPath, [
+    { type: 'ink', rect, points: [[x, 260]], strokeWidth: 7, color: '#ff0000' },
+  ]);
+}
+
+/** The mark's `rect` includes the pixel at (70, 40), and its ink does not. */
+function drawCornerDot(inputPath) {
+  const rect = { x: 60, y: 245, width: 20, height: 30 };
+  return flattenPdf(inputPath, [{ type: 'ink', rect, points: [[62, 247]], strokeWidth: 2 }]);
+}
+
+test.each([
+  ['a light field with an appearance', TEXT_FIELD + LIGHT_BACKGROUND + APPEARANCE, LIGHT_FILL],
+  ['a light field without an appearance', TEXT_FIELD + LIGHT_BACKGROUND, ''],
+  [
+    'a light check box',
+    `${CHECK_BOX}${LIGHT_BACKGROUND}/AS/Off/AP<</N<</Off 8 0 R/Yes 8 0 R>>>>`,
+    LIGHT_FILL,
+  ],
+  [
+    'a dark field with an appearance',
+    TEXT_FIELD + DARK_BACKGROUND + APPEARANCE,
+    DARK_FILL + WHITE_TEXT,
+  ],
+  ['a dark field without an appearance', TEXT_FIELD + DARK_BACKGROUND, ''],
+  ['a field that only its appearance makes light', TEXT_FIELD + APPEARANCE, LIGHT_FILL],
+  ['a field that only its appearance makes dark', TEXT_FIELD + APPEARANCE, DARK_FILL + WHITE_TEXT],
+  [
+    'a dark field whose appearance has no background',
+    TEXT_FIELD + DARK_BACKGROUND + APPEARANCE,
+    '',
+  ],
+  ['a field with a dark bar', TEXT_FIELD + APPEARANCE, '0 40 40 60 re f'],
+  ['a field with a scaled dark bar', TEXT_FIELD + APPEARANCE, '.1 0 0 .1 0 0 cm 0 0 40 1000 re f'],
+  ['a stamp', `/Subtype/Stamp${APPEARANCE}`, DARK_FILL + WHITE_TEXT],
+  [
+    'an image stamp',
+    `/Subtype/Stamp${APPEARANCE}`,
+    '40 0 0 100 0 0 cm BI/W 1/H 1/BPC 8/CS/G ID A EI',
+  ],
+  ['a text box', `/Subtype/FreeText/DA(/F1 9 Tf)${APPEARANCE}`, DARK_FILL + WHITE_TEXT],
+  ['a filled square', `/Subtype/Square/IC[0 0 0.4]${APPEARANCE}`, DARK_FILL],
+])('a mark shows on %s, and nothing else changes', async (_description, entries, content) => {
+  const inputPath = await createPdf(entries, content);
+
+  const outputPath = await drawRedDot(inputPath);
+
+  expect(findChangedRect(renderWithPoppler(inputPath), renderWithPoppler(outputPath))).toEqual({
+    x: 86,
+    y: 36,
+    width: 8,
+    height: 8,
+  });
+});
+
+test.each([
+  ['a dark field', TEXT_FIELD + DARK_BACKGROUND + APPEARANCE],
+  ['a stamp', `/Subtype/Stamp${APPEARANCE}`],
+])('a second mark on %s leaves the first one visible', async (_description, entries) => {
+  const markedPath = await drawRedDot(await createPdf(entries, DARK_FILL));
+
+  const outputPath = await drawRedDot(markedPath, 70);
+
+  expect(getPixel(renderWithPoppler(outputPath), 90, 40)).toEqual(RED);
+});
+
+test('filling a dark field leaves its mark visible', async () => {
+  const markedPath = await drawRedDot(await createPdf(TEXT_FIELD + DARK_BACKGROUND));
+
+  const outputPath = await fillPdf(markedPath, { a: 'Ann' });
+
+  expect(getPixel(renderWithPoppler(outputPath), 90, 40)).toEqual(RED);
+});
+
+test('a mark does not paint a light background that the appearance lacks', async () => {
+  const inputPath = await createPdf(TEXT_FIELD + LIGHT_BACKGROUND + APPEARANCE, '/Tx BMC EMC');
+
+  const outputPath = await drawCornerDot(inputPath);
+
+  expect(getPixel(renderWithPoppler(outputPath), 70, 40)).toEqual([255, 255, 255]);
+});
+
+test('a mark keeps the white text of a light field', async () => {
+  const inputPath = await createPdf(TEXT_FIELD + APPEARANCE, LIGHT_FILL + LARGE_WHITE_TEXT);
+
+  const outputPath = await drawCornerDot(inputPath);
+
+  expect(getPixel(renderWithPoppler(outputPath), 70, 40)).toEqual([255, 255, 255]);
+});
+
+test('a pale highlight shows on a gray field with dark text', async () => {
+  const inputPath = await createPdf(TEXT_FIELD + APPEARANCE, `.75 g 0 0 40 100 re f${LONG_TEXT}`);
+  const rect = { x: 60, y: 245, width: 20, height: 30 };
+
+  const outputPath = await flattenPdf(inputPath, [{ type: 'highlight', rect, color: '#ff99cc' }]);
+
+  const [red, green] = getPixel(renderWithPoppler(outputPath), 70, 40);
+  expect(red - green).toBeGreaterThan(20);
+});
+
+test('search finds the text of a marked light field once', async () => {
+  const inputPath = await createPdf(TEXT_FIELD + APPEARANCE, LIGHT_FILL + LONG_TEXT);
+
+  const outputPath = await drawRedDot(inputPath);
+
+  expect(withPdfFile(outputPath, (document) => searchFirstPage(document, 'Paid'))).toHaveLength(1);
+});
+
+test('a second mark on a light field does not repeat its text', async () => {
+  const inputPath = await createPdf(TEXT_FIELD + APPEARANCE, LIGHT_FILL + LONG_TEXT);
+  const markedPath = await drawRedDot(inputPath);
+  const readText = (document) => readPage(document, 0).text;
+
+  const outputPath = await drawRedDot(markedPath, 70);
+
+  expect(withPdfFile(outputPath, readText)).toBe(withPdfFile(markedPath, readText));
+});
+
+test.each([86, 89, 92])('overlapping marks on a light field both show, at x = %d', async (x) => {
+  const markedPath = await drawRedDot(await createPdf(TEXT_FIELD + APPEARANCE), 91);
+
+  const outputPath = await drawRedDot(markedPath, 87);
+
+  expect(getPixel(renderWithPoppler(outputPath), x, 40)).toEqual([204, 0, 0]);
+});
+
+/** A gray field with white text, whose right end an earlier release darkened for a mark. */
+function createLegacyPdf() {
+  const wrapper =
+    'q 0 230 120 60 re 86 256 8 8 re W* n 1 0 0 1 110 240 cm /Original Do Q ' +
+    '86 256 8 8 re W n /Darken gs 1 0 0 1 110 240 cm /Original Do';
+  const resources = '/Resources<</ExtGState<</Darken<</BM/Darken>>>>/XObject<</Original 8 0 R>>>>';
+  return createPdf(
+    `${TEXT_FIELD}/MK<</XXLoweredBG[0.6]>>/AP<</N 9 0 R>>`,
+    `0.6 g 0 0 40 100 re f${LARGE_WHITE_TEXT}`,
+    { 9: formatStream(wrapper, `/Length ${wrapper.length}/BBox[10 240 110 280]${resources}`) },
+  );
+}
+
+test('filling a field that an earlier release marked keeps its background', async () => {
+  const outputPath = await fillPdf(await createLegacyPdf(), { a: 'Ann' });
+
+  expect(getPixel(renderWithPoppler(outputPath), 75, 25)).toEqual([153, 153, 153]);
+});
+
+test('a mark shows on a field that an earlier release marked', async () => {
+  const outputPath = await drawRedDot(await createLegacyPdf(), 16);
+
+  expect(getPixel(renderWithPoppler(outputPath), 16, 40)).toEqual([153, 0, 0]);
+});
+
+test('a mark keeps the white text of a field that an earlier release marked', async () => {
+  const outputPath = await drawCornerDot(await createLegacyPdf());
+
+  expect(getPixel(renderWithPoppler(outputPath), 70, 40)).toEqual([255, 255, 255]);
+});
+
+test('a marked check box whose check mark is a filled square can be cleared', async () => {
+  const inputPath = await createPdf(`${CHECK_BOX}/AS/Yes/AP<</N<</Yes 8 0 R>>>>`, DARK_FILL);
+
+  const outputPath = await fillPdf(await drawRedDot(inputPath), { a: false });
+
+  expect(getPixel(renderWithPoppler(outputPath), 75, 25)).toEqual([255, 255, 255]);
+});
+
+test.each(['/BM/Multiply', '/ca 0.5'])(
+  'a mark does not change a square drawn with %s',
+  async (state) => {
+    const content = `/State gs ${LIGHT_FILL}`;
+    const resources = `/Resources<</ExtGState<</State<<${state}>>>>>>`;
+    const text = buildPdf({
+      3: formatPage('/Annots[7 0 R]'),
+      7: `<</Subtype/Square/F 4/Rect[10 240 110 280]/IC[0.8 0.8 1]${APPEARANCE}>>`,
+      8: formatStream(content, `/Length ${content.length}/BBox[0 0 40 100]${resources}`),
+    });
+
+    const outputPath = await drawRedDot(await writeRawPdf(text));
+
+    expect(readFileSync(outputPath, 'latin1').match(/^7 0 obj/gm)).toHaveLength(1);
+  },
+);
+
+test('the text of a marked stamp is extracted once', async () => {
+  const inputPath = await createPdf(`/Subtype/Stamp${APPEARANCE}`, DARK_FILL + WHITE_TEXT);
+
+  const outputPath = await drawRedDot(inputPath);
+
+  expect(extractText(outputPath).match(/Paid/g)).toHaveLength(1);
+});
+
+test('a mark does not reveal an annotation that a stamp covers', async () => {
+  const square = '<</Subtype/Square/F 4/IC[0 1 0]/Rect[20 250 40 270]>>';
+  const inputPath = await createPdf(`/Subtype/Stamp${APPEARANCE}`, DARK_FILL, {
+    3: formatPage(`/Annots[${square} 7 0 R]`),
+  });
+
+  const outputPath = await drawRedDot(inputPath);
+
+  expect(getPixel(renderWithPoppler(outputPath), 30, 40)).toEqual([0, 0, 102]);
+});
+
+test.each([
+  ['a dark field', TEXT_FIELD + DARK_BACKGROUND + APPEARANCE],
+  ['a stamp', `/Subtype/Stamp${APPEARANCE}`],
+])('a mark on %s does not change another page that shares it', async (_description, entries) => {
+  const inputPath = await createPdf(entries, DARK_FILL, {
+    2: formatPageTree('3 0 R 9 0 R', 2),
+    9: formatPage('/Contents 4 0 R/Annots[7 0 R]'),
+  });
+
+  const outputPath = await drawRedDot(inputPath);
+
+  expect(getPixel(renderWithPoppler(outputPath, { pageIndex: 1 }), 30, 30)).toEqual([0, 0, 102]);
+});
+
+test.each([
+  ['a stamp without a fill', '/Subtype/Stamp', '1 1 38 98 re S BT /F1 9 Tf (Plan B ) Tj ET'],
+  ['a signed signature field', '/Subtype/Widget/T(a)/FT/Sig/V<</Type/Sig>>', LIGHT_FILL],
+])('a mark does not redefine %s', async (_description, entries, content) => {
+  const outputPath = await drawRedDot(await createPdf(entries + APPEARANCE, content));
+
+  expect(readFileSync(outputPath, 'latin1').match(/^7 0 obj/gm)).toHaveLength(1);
+});
+
+test('redacting a marked text box leaves none of its text', async () => {
+  const entries = `/Subtype/FreeText/Contents(Paid)${APPEARANCE}`;
+  const markedPath = await drawRedDot(await createPdf(entries, DARK_FILL + WHITE_TEXT));
+  const rect = { x: 10, y: 240, width: 60, height: 40 };
+
+  const { outputPath } = await redactPdf(markedPath, [{ pageIndex: 0, rect }]);
+
+  expect(dumpObjects(markedPath)).toContain('Paid');
+  expect(dumpObjects(outputPath)).not.toContain('Paid');
+});
