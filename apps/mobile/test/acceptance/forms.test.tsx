@@ -8,6 +8,7 @@ import { AccessibilityInfo } from 'react-native';
 import { findInkRect, openForm, protectedFormPath, tapField, typeName } from '../forms/formFixture';
 import { pressButton, pressControl } from '../support/actions';
 import { enterPassword, shareDocument } from '../support/documentActions';
+import { getTodayPattern } from '../support/getTodayPattern';
 import { renderApp } from '../support/renderApp';
 import { getDocumentPath } from '../support/storedDocuments';
 import { typeText } from '../support/typeText';
@@ -56,7 +57,7 @@ describe('filling', () => {
       Plan: '/1',
       Country: 'DE',
       Extras: ['u:Parking', 'u:Garden'],
-      Date: new Date().toLocaleDateString('en-GB'),
+      Date: expect.stringMatching(getTodayPattern()),
     });
   });
 

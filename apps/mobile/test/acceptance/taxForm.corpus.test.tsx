@@ -10,6 +10,7 @@ import { tapRect } from '../forms/formActions';
 import { applySignatures, drawSignature, fitPlacement } from '../sign/signActions';
 import { pressButton } from '../support/actions';
 import { shareDocument } from '../support/documentActions';
+import { getTodayPattern } from '../support/getTodayPattern';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 import { goToPage } from '../viewer/viewerActions';
@@ -59,9 +60,8 @@ test('a tax form from another app goes back filled, dated and signed', async () 
   ]);
   const firstPageText = extractText(sharedPath, { pageIndex: 0 }).replace(/\s/g, '');
   for (const text of ['Zoë', 'Lovelace', '123456789']) expect(firstPageText).toContain(text);
-  expect(extractText(sharedPath, { pageIndex: 1 })).toContain(
-    new Date().toLocaleDateString('en-GB'),
-  );
+  const secondPageWords = extractText(sharedPath, { pageIndex: 1 }).split(/\s/);
+  expect(secondPageWords).toContainEqual(expect.stringMatching(getTodayPattern()));
   const inkRect = findChangedRect(
     ...[TAX_FORM_PATH, sharedPath].map((pdfPath) => renderWithPoppler(pdfPath, { pageIndex: 1 })),
   );

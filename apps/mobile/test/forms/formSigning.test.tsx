@@ -8,6 +8,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { applySignatures, drawSignature } from '../sign/signActions';
 import { pressButton, pressControl } from '../support/actions';
 import { shareDocument } from '../support/documentActions';
+import { getTodayPattern } from '../support/getTodayPattern';
 import { typeText } from '../support/typeText';
 import { dragBy } from '../viewer/pageViewDriver';
 import { goToPage, openDocument } from '../viewer/viewerActions';
@@ -78,9 +79,8 @@ test('a date goes where the page is tapped and scales with its handle', async ()
   await dragBy(screen.getByTestId('resize-handle'), [36, 10]);
   await applyStamps();
 
-  const expectedText = new Date().toLocaleDateString('en-GB');
-  const { rect } = extractWordBoxes(await shareDocument(app)).find(
-    ({ text }) => text === expectedText,
+  const { rect } = extractWordBoxes(await shareDocument(app)).find(({ text }) =>
+    getTodayPattern().test(text),
   );
   expect(rect).toMatchObject({
     x: expect.closeTo(471, -1),
