@@ -1,23 +1,33 @@
 import {
   colorString,
-  popGraphicsState,
-  pushGraphicsState,
+  concatTransformationMatrix,
+  fill,
   setFillingColor,
   type PDFDocument,
-  type PDFOperator,
 } from '@cantoo/pdf-lib';
 import type { AnnotationContent } from '@paperdesk/contracts';
-import { getTextBlock, getUprightFrame, type UprightFrame } from '@paperdesk/geometry';
+import {
+  DEFAULT_STROKE_WIDTH,
+  getBoundingRect,
+  getTextBlock,
+  getUprightFrame,
+  inflateRect,
+  transformRect,
+  type UprightFrame,
+} from '@paperdesk/geometry';
 
-import { appendPageContent } from '../document/appendPageContent';
-import { lowerAnnotations } from '../document/lowerAnnotations';
+import { convertSvgPathToOperators } from '../document/drawing';
 import { getPage, readPageGeometry } from '../document/pages';
 import { appendToGroup } from '../pages/assemblyInput';
 import type { LoadFont } from '../text/fonts';
-import { layoutText } from '../text/layoutText';
+import { convertLayoutToSvgPath, layoutText } from '../text/layoutText';
 import { createTextWriter, type TextWriter } from '../text/textWriter';
 import { addNoteAnnotation } from './addNoteAnnotation';
+import { appendMarks, type Mark } from './appendMarks';
 import { drawHighlight, drawInk, drawNotePin, HIGHLIGHT_GRAPHICS_STATES } from './drawShapes';
+
+/** Stacked accents and the tails of some scripts extend beyond their line. */
+const GLYPH_OVERHANG_EM = 0.25;
 
 export interface DrawOptions {
   loadFont: LoadFont;
@@ -36,27 +46,42 @@ function groupByPage(annotations: readonly AnnotationContent[]): Map<number, Ann
   return groups;
 }
 
-async function drawAnnotation(
+async function createMark(
   annotation: AnnotationContent,
   frame: UprightFrame,
   loadFont: LoadFont,
   textWriter: TextWriter,
-): Promise<PDFOperator[]> {
+): Promise<Mark> {
+  const { rect, color, points, strokeWidth } = annotation;
   switch (annotation.type) {
     case 'highlight':
-      return drawHighlight(annotation);
+      return { bounds: rect, operators: drawHighlight(annotation), isHighlight: true };
     case 'ink':
-      return drawInk(annotation);
-    case 'note':
-      return drawNotePin(annotation, frame);
-    case 'text':
-      return [
-        setFillingColor(colorString(annotation.color).rgb),
-        ...textWriter.drawText(
-          await layoutText(loadFont, getTextBlock(annotation, frame)),
-          frame.matrix,
+      return {
+        bounds: inflateRect(
+          points?.length ? getBoundingRect(points) : rect,
+          strokeWidth ?? DEFAULT_STROKE_WIDTH,
         ),
-      ];
+        operators: drawInk(annotation),
+      };
+    case 'note':
+      return { bounds: rect, operators: drawNotePin(annotation, frame) };
+    case 'text': {
+      const layout = await layoutText(loadFont, getTextBlock(annotation, frame));
+      const { width, height, fontSize } = layout;
+      const box = inflateRect({ x: 0, y: 0, width, height }, GLYPH_OVERHANG_EM * fontSize);
+      const colorOperator = setFillingColor(colorString(color).rgb);
+      return {
+        bounds: transformRect(box, frame.matrix),
+        operators: [colorOperator, ...textWriter.drawText(layout, frame.matrix)],
+        drawOutlines: () => [
+          colorOperator,
+          concatTransformationMatrix(...frame.matrix),
+          ...convertSvgPathToOperators(convertLayoutToSvgPath(layout)),
+          fill(),
+        ],
+      };
+    }
   }
 }
 
@@ -76,18 +101,16 @@ export async function drawAnnotations(
     await reportProgress(groupIndex, groups.length);
     const page = getPage(document, pageIndex);
     const { rotationDegrees } = readPageGeometry(page);
-    const drawnRects = pageAnnotations.map(({ rect }) => rect);
-    const drawings = [lowerAnnotations(page, drawnRects)];
+    const marks: Mark[] = [];
     for (const annotation of pageAnnotations) {
       const frame = getUprightFrame(annotation, rotationDegrees);
-      const operators = await drawAnnotation(annotation, frame, loadFont, textWriter);
-      drawings.push([pushGraphicsState(), ...operators, popGraphicsState()]);
+      marks.push(await createMark(annotation, frame, loadFont, textWriter));
       if (annotation.type === 'note') addNoteAnnotation(page, annotation);
     }
     // A blend mode in the resources makes some readers and printers rasterize the page.
     const hasHighlight = pageAnnotations.some(({ type }) => type === 'highlight');
     const resources = { Font: fontsRef, ExtGState: hasHighlight ? HIGHLIGHT_GRAPHICS_STATES : {} };
-    appendPageContent(page, drawings.flat(), context.obj(resources));
+    appendMarks(page, marks, context.obj(resources));
   }
   context.assign(fontsRef, textWriter.embedFonts(context));
 }

@@ -1,4 +1,4 @@
-/** Each function returns operators in PDF user space that change the graphics state. */
+/** Each draw function returns operators in PDF user space that change the graphics state. */
 import {
   colorString,
   concatTransformationMatrix,
@@ -6,6 +6,8 @@ import {
   fillAndStroke,
   LineCapStyle,
   LineJoinStyle,
+  popGraphicsState,
+  pushGraphicsState,
   rectangle,
   setFillingColor,
   setGraphicsState,
@@ -16,7 +18,7 @@ import {
   stroke,
   type PDFOperator,
 } from '@cantoo/pdf-lib';
-import type { AnnotationContent } from '@paperdesk/contracts';
+import type { AnnotationContent, Rect } from '@paperdesk/contracts';
 import {
   DEFAULT_STROKE_WIDTH,
   getNotePinMatrix,
@@ -35,6 +37,14 @@ const INK_UNITS_PER_POINT = 100;
 /** The /ExtGState resources that `drawHighlight` refers to. */
 export const HIGHLIGHT_GRAPHICS_STATES = { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } };
 
+export function traceRect({ x, y, width, height }: Rect): PDFOperator {
+  return rectangle(x, y, width, height);
+}
+
+export function isolateGraphicsState(operators: readonly PDFOperator[]): PDFOperator[] {
+  return operators.length > 0 ? [pushGraphicsState(), ...operators, popGraphicsState()] : [];
+}
+
 export function setRoundStroke(color: string, strokeWidth: number): PDFOperator[] {
   return [
     setStrokingColor(colorString(color).rgb),
@@ -48,7 +58,7 @@ export function drawHighlight({ rect, color }: AnnotationContent): PDFOperator[]
   return [
     setGraphicsState('Highlight'),
     setFillingColor(colorString(color).rgb),
-    rectangle(rect.x, rect.y, rect.width, rect.height),
+    traceRect(rect),
     fill(),
   ];
 }

@@ -15,6 +15,7 @@ import {
   type PDFRef,
   PDFStream,
 } from '@cantoo/pdf-lib';
+import type { Rect } from '@paperdesk/contracts';
 
 import { analyzeNesting } from './contentNesting';
 import { decodeContentStream } from './decodeStream';
@@ -85,6 +86,19 @@ function addXObject(page: PDFPage, xObjectRef: PDFRef): PDFName {
   return name;
 }
 
+/** Returns a form XObject that draws `operators`, clipped to `box`, and has `entries`. */
+export function registerForm(
+  context: PDFContext,
+  operators: PDFOperator[],
+  box: Rect,
+  entries: Parameters<PDFContext['formXObject']>[1],
+): PDFRef {
+  const BBox = [box.x, box.y, box.x + box.width, box.y + box.height];
+  const form = context.formXObject(operators, { BBox, ...entries });
+  // Compressing now releases the operators, which take far more memory.
+  return context.register(PDFRawStream.of(form.dict, deflateQuickly(form.getUnencodedContents())));
+}
+
 /**
  * Draws `operators` over the page, in default user space. They become a form XObject, so the
  * names in `resources` cannot collide with the page's.
@@ -95,15 +109,8 @@ export function appendPageContent(
   resources?: PDFDict,
 ): void {
   const { context } = page.doc;
-  const { x, y, width, height } = readPageGeometry(page).cropBox;
-  const form = context.formXObject(operators, {
-    BBox: [x, y, x + width, y + height],
-    Resources: resources ?? {},
-  });
-  // Compressing now releases the operators, which take far more memory.
-  const formRef = context.register(
-    PDFRawStream.of(form.dict, deflateQuickly(form.getUnencodedContents())),
-  );
+  const { cropBox } = readPageGeometry(page);
+  const formRef = registerForm(context, operators, cropBox, { Resources: resources ?? {} });
   const formName = addXObject(page, formRef);
   const invocationRef = context.register(context.stream(`${formName.asString()} Do\n`));
   page.node.set(PDFName.Contents, context.obj([...isolateContents(page), invocationRef]));

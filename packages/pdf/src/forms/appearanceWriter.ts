@@ -30,7 +30,8 @@ import {
   type Matrix,
 } from '@paperdesk/geometry';
 
-import { traceRect } from '../document/darkenAppearances';
+import { traceRect } from '../annotations/drawShapes';
+import { drawRepeatedMarks } from '../annotations/repeatedMarks';
 import { convertSvgPathToOperators } from '../document/drawing';
 import { lookupDict } from '../document/lookup';
 import type { LoadFont } from '../text/fonts';
@@ -71,6 +72,7 @@ export class AppearanceWriter {
       } else {
         await this.writeStates(field, stored);
       }
+      drawRepeatedMarks(stored.dict);
     }
   }
 

@@ -4,8 +4,6 @@ import {
   fill,
   lineTo,
   moveTo,
-  popGraphicsState,
-  pushGraphicsState,
   rectangle,
   setDashPattern,
   setFillingColor,
@@ -18,10 +16,11 @@ import {
 import type { FormField } from '@paperdesk/contracts';
 import { getRotatedSize, type Size } from '@paperdesk/geometry';
 
+import { isolateGraphicsState } from '../annotations/drawShapes';
 import { lookupDict, lookupValue } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
-import { isBackgroundInPageContent, readFieldBackground } from '../document/lowerFieldBackground';
 import { decodeText } from '../document/objectText';
+import { readFieldBackground } from './fieldBackground';
 import type { StoredWidget } from './pageWidgets';
 import { readBorderColor } from './widgetStyle';
 
@@ -33,10 +32,11 @@ export function getFrameGraphicsStates({ dict }: StoredWidget): Record<string, {
 }
 
 function drawBackground({ dict, widget }: StoredWidget, { width, height }: Size): PDFOperator[] {
-  if (widget.backgroundColor === undefined || isBackgroundInPageContent(dict)) return [];
+  const { isLowered, isDark } = readFieldBackground(dict);
+  if (widget.backgroundColor === undefined || (isLowered && isDark)) return [];
   return [
     // A signature or mark in the page content is under a lowered background.
-    ...(readFieldBackground(dict).isLowered ? [setGraphicsState('Darken')] : []),
+    ...(isLowered ? [setGraphicsState('Darken')] : []),
     setFillingColor(colorString(widget.backgroundColor).rgb),
     rectangle(0, 0, width, height),
     fill(),
@@ -76,7 +76,7 @@ function drawBorder(field: FormField, { dict, widget }: StoredWidget, size: Size
 
 export function drawWidgetFrame(field: FormField, stored: StoredWidget): PDFOperator[] {
   const size = getRotatedSize(stored.widget.rect, stored.widget.rotationDegrees);
-  return [drawBackground(stored, size), drawBorder(field, stored, size)]
-    .filter((operators) => operators.length > 0)
-    .flatMap((operators) => [pushGraphicsState(), ...operators, popGraphicsState()]);
+  return [drawBackground(stored, size), drawBorder(field, stored, size)].flatMap(
+    isolateGraphicsState,
+  );
 }

@@ -2,11 +2,10 @@ import type { PDFDict } from '@cantoo/pdf-lib';
 import type { FormWidget } from '@paperdesk/contracts';
 import { clampValue, normalizeRotation } from '@paperdesk/geometry';
 
-import { COLOR_OPERAND_COUNTS } from '../document/backgroundFill';
 import { lookupDict } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
-import { readFieldBackground } from '../document/lowerFieldBackground';
 import { decodeText } from '../document/objectText';
+import { readFieldBackground } from './fieldBackground';
 import { findEntry, findNumber, type Ancestry } from './fieldEntries';
 
 type WidgetStyle = Omit<FormWidget, 'id' | 'fieldName' | 'pageIndex' | 'rect' | 'optionValue'>;
@@ -21,6 +20,8 @@ const MARK_SHAPES = new Map<string, FormWidget['markShape']>([
   ['l', 'circle'],
   ['n', 'square'],
 ]);
+/** The operators that set a device fill color (ISO 32000-2, 8.6.8). */
+const COLOR_OPERAND_COUNTS = new Map(Object.entries({ g: 1, rg: 3, k: 4 }));
 const DEFAULT_BORDER_WIDTH = 1;
 
 /** Converts gray, RGB or CMYK components. Any other count means transparent. */

@@ -2,9 +2,8 @@ import { type PDFDocument, type PDFOperator, stroke } from '@cantoo/pdf-lib';
 import type { SignaturePlacement } from '@paperdesk/contracts';
 import { inflateRect } from '@paperdesk/geometry';
 
+import { appendMarks } from '../annotations/appendMarks';
 import { setRoundStroke } from '../annotations/drawShapes';
-import { appendPageContent } from '../document/appendPageContent';
-import { lowerAnnotations } from '../document/lowerAnnotations';
 import { getPage, readPageGeometry } from '../document/pages';
 import { traceSignaturePath } from './signaturePath';
 
@@ -24,13 +23,12 @@ export function drawSignatures(
   for (const pageIndex of new Set(signatures.map((signature) => signature.pageIndex))) {
     const page = getPage(document, pageIndex);
     const { rotationDegrees } = readPageGeometry(page);
-    const pageSignatures = signatures.filter((signature) => signature.pageIndex === pageIndex);
-    const inkRects = pageSignatures.map(({ rect, strokeWidth }) =>
-      inflateRect(rect, strokeWidth / 2),
-    );
-    appendPageContent(page, [
-      ...lowerAnnotations(page, inkRects),
-      ...pageSignatures.flatMap((signature) => strokeSignature(signature, rotationDegrees)),
-    ]);
+    const marks = signatures
+      .filter((signature) => signature.pageIndex === pageIndex)
+      .map((signature) => ({
+        bounds: inflateRect(signature.rect, signature.strokeWidth),
+        operators: strokeSignature(signature, rotationDegrees),
+      }));
+    appendMarks(page, marks);
   }
 }

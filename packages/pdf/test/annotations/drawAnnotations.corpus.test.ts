@@ -17,6 +17,7 @@ import { describe, expect, test } from 'vitest';
 import { withDocument } from '../../src/pdfium/openDocument';
 import { getPageGeometry } from '../../src/pdfium/pageGeometry';
 import { pdfium } from '../support/pdfFiles';
+import { buildPdf, formatPage, formatStream, writeRawPdf } from '../support/rawPdf';
 import { flattenPdf, flattenText } from './flattenPdf';
 import { BIDIRECTIONAL_TEXTS, cleanText, removeWhitespace, SAMPLE_TEXTS } from './sampleTexts';
 
@@ -87,6 +88,24 @@ describe('MuPDF', () => {
   function extractWithMupdf(pdfPath) {
     return runCommand('mutool', ['draw', '-q', '-F', 'txt', pdfPath]).stdout.toString();
   }
+
+  test('displays a highlight on an opaque stamp at its usual opacity', async () => {
+    const content = '1 g 0 0 1 1 re f';
+    const text = buildPdf({
+      3: formatPage('/Annots[<</Subtype/Stamp/Rect[0 0 300 300]/AP<</N 7 0 R>>>>]'),
+      7: formatStream(content, `/Length ${content.length}/BBox[0 0 1 1]`),
+    });
+    const rect = { x: 0, y: 0, width: 300, height: 300 };
+
+    const outputPath = await flattenPdf(await writeRawPdf(text), [
+      { type: 'highlight', rect, color: '#ffff00' },
+    ]);
+
+    const { stdout } = runCommand('mutool', ['draw', '-q', '-F', 'ppm', '-o', '-', outputPath]);
+    expect([...stdout.subarray(-3)]).toEqual(
+      [255, 255, 128].map((value) => expect.closeTo(value, -1)),
+    );
+  });
 
   test.each(SAMPLE_TEXTS)('returns the typed text: %s', async (_script, text) => {
     expect(cleanText(extractWithMupdf(await flattenText(text)))).toBe(cleanText(text));

@@ -1,20 +1,28 @@
 /** The appearance streams of annotations (ISO 32000-2, 12.5.5). */
-import { PDFDict, PDFName, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFObject, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 import type { Rect } from '@paperdesk/contracts';
 import { type Matrix, transformRect } from '@paperdesk/geometry';
 
-import { lookupDict, lookupValue } from './lookup';
-import { lookupNumbers, lookupRect } from './lookupGeometry';
+import { lookupDict, lookupValue } from '../document/lookup';
+import { lookupNumbers, lookupRect } from '../document/lookupGeometry';
+import { decodeName, decodeText } from '../document/objectText';
 
 /** /AP holds streams, or dictionaries with one stream per state. */
 const APPEARANCE_DICTIONARY_DEPTH = 2;
+const TRANSLUCENT_BLEND_MODES = ['Multiply', 'Darken'];
 
-/** Returns the stream that readers display for the annotation's current state. */
-export function getNormalAppearance(annotation: PDFDict): PDFStream | undefined {
+/** Returns the streams that readers display, one for each state of the annotation. */
+export function listNormalAppearances(annotation: PDFDict): PDFStream[] {
   const entry = lookupValue(lookupDict(annotation, 'AP'), 'N');
-  const state = lookupValue(annotation, 'AS');
-  const stream = entry instanceof PDFDict && state instanceof PDFName ? entry.lookup(state) : entry;
-  return stream instanceof PDFStream ? stream : undefined;
+  const values = entry instanceof PDFDict ? entry.keys().map((key) => entry.lookup(key)) : [entry];
+  return values.filter((value) => value instanceof PDFStream);
+}
+
+export function hasTranslucentBlendMode({ dict }: PDFStream): boolean {
+  const states = lookupDict(lookupDict(dict, 'Resources'), 'ExtGState');
+  return (states?.keys() ?? [])
+    .map((key) => decodeText(lookupValue(lookupDict(states, decodeName(key)), 'BM')))
+    .some((blendMode) => TRANSLUCENT_BLEND_MODES.includes(blendMode));
 }
 
 /** Returns the transform that fits `appearance` to `rect`, or undefined if its /BBox is empty. */
@@ -36,7 +44,7 @@ export function copyAsFormXObject(appearance: PDFStream): PDFStream {
 /** Replaces each appearance stream for which `createReplacement` returns one. */
 export function replaceAppearances(
   annotation: PDFDict,
-  createReplacement: (appearance: PDFStream) => PDFStream | undefined,
+  createReplacement: (appearance: PDFStream) => PDFRef | undefined,
 ): void {
   const { context } = annotation;
 
@@ -44,7 +52,7 @@ export function replaceAppearances(
   function mapEntry(entry: PDFObject, depth: number): PDFObject {
     const value = context.lookup(entry);
     const replacement = value instanceof PDFStream && createReplacement(value);
-    if (replacement) return context.register(replacement);
+    if (replacement) return replacement;
     if (!(value instanceof PDFDict) || depth === APPEARANCE_DICTIONARY_DEPTH) return entry;
     const copy = value.clone();
     for (const [key, child] of copy.entries()) copy.set(key, mapEntry(child, depth + 1));
