@@ -1,4 +1,9 @@
-import type { FieldValues, FormEdit, InputFile } from '@paperdesk/contracts';
+import {
+  getErrorCode,
+  type FieldValues,
+  type FormEdit,
+  type InputFile,
+} from '@paperdesk/contracts';
 
 import type { CallOptions } from '../../engine/engineClient';
 import { getDraftId } from '../drafts';
@@ -18,7 +23,6 @@ async function omitStaleValues(
   inputFile: InputFile,
   values: FieldValues,
 ): Promise<FieldValues> {
-  if (Object.keys(values).length === 0) return values;
   const { fields } = await engine.call('readForm', { inputFile });
   const names = new Set(fields.filter(({ isReadOnly }) => !isReadOnly).map(({ name }) => name));
   return Object.fromEntries(Object.entries(values).filter(([name]) => names.has(name)));
@@ -37,9 +41,15 @@ export async function saveForm(
   const edit: DocumentEdit = {
     operation,
     async writeFile({ inputFile, outputPath }) {
-      const fieldValues = await omitStaleValues(library, inputFile, values);
-      const params = { ...additions, inputFile, fieldValues, outputPath };
-      await library.engine.call('fillForm', params, options);
+      const params = { ...additions, inputFile, outputPath };
+      try {
+        await library.engine.call('fillForm', { ...params, fieldValues: values }, options);
+      } catch (error) {
+        // Stale values are rare, and finding them takes about as long as filling the form.
+        if (getErrorCode(error) !== 'invalid_request') throw error;
+        const fieldValues = await omitStaleValues(library, inputFile, values);
+        await library.engine.call('fillForm', { ...params, fieldValues }, options);
+      }
     },
     getChanges: () => draftKeys.map((key) => deleteRow('drafts', getDraftId(key))),
   };
