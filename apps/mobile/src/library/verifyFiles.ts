@@ -2,22 +2,24 @@ import {
   AppError,
   BYTES_PER_MEGABYTE,
   MAX_PDF_BYTES,
-  type EngineResult,
+  type DocumentSummary,
 } from '@paperdesk/contracts';
 
 import type { CallOptions } from '../engine/engineClient';
-import { requireFileSize } from './files';
+import { awaitWrite, requireFileSize, withNewFiles } from './files';
 import type { AnnotatedFile } from './flattenedFile';
 import { getElement } from './getElement';
 import type { Library } from './library';
 import { sumFileSizes } from './storageUsage';
 
-/** The engine reads the files of a batch concurrently, and holds them in memory together. */
+/** These two bound the time for which concatenating a batch blocks the JavaScript thread. */
 const MAX_BATCH_FILE_COUNT = 32;
-const MAX_BATCH_BYTES = 16 * BYTES_PER_MEGABYTE;
+const MAX_BATCH_BYTES = 2 * BYTES_PER_MEGABYTE;
+/** Fewer files fit in the engine's cache, where their thumbnails need no second read. */
+const MIN_CONCATENATED_FILE_COUNT = 5;
 
 type SizedFile = AnnotatedFile & { sizeBytes: number };
-export type VerifiedFile = SizedFile & EngineResult<'verifyDocuments'>['documents'][number];
+export type VerifiedFile = SizedFile & DocumentSummary;
 
 /** Returns the size of the PDF without loading it. Throws if it is empty or past the limit. */
 export async function checkPdfSize(library: Library, path: string): Promise<number> {
@@ -65,6 +67,25 @@ function checkProtection({ inputFile, annotations, needsPassword }: VerifiedFile
   }
 }
 
+/** Starting a read in the WebView takes longer than verifying a small file, so files share one. */
+function verifyConcatenation(
+  library: Library,
+  batch: readonly SizedFile[],
+  options: CallOptions,
+): Promise<{ documents: DocumentSummary[] }> {
+  return withNewFiles(library, async (allocatePath) => {
+    const path = allocatePath('temporary', 'bin');
+    const ranges = batch.map(({ inputFile, sizeBytes }) => ({
+      path: inputFile.path,
+      offset: 0,
+      length: sizeBytes,
+    }));
+    await awaitWrite(library.platform.fileSystem.appendRanges(path, ranges));
+    const parts = batch.map(({ inputFile: { password }, sizeBytes }) => ({ sizeBytes, password }));
+    return library.engine.call('verifyConcatenation', { path, parts }, options);
+  });
+}
+
 /** Reads each file of `batch` from storage and opens it in PDFium. Throws if one lacks a page. */
 export async function verifyBatch<File extends SizedFile>(
   library: Library,
@@ -72,7 +93,10 @@ export async function verifyBatch<File extends SizedFile>(
   options: CallOptions,
 ): Promise<(File & VerifiedFile)[]> {
   const inputFiles = batch.map(({ inputFile }) => inputFile);
-  const { documents } = await library.engine.call('verifyDocuments', { inputFiles }, options);
+  const { documents } =
+    batch.length >= MIN_CONCATENATED_FILE_COUNT
+      ? await verifyConcatenation(library, batch, options)
+      : await library.engine.call('verifyDocuments', { inputFiles }, options);
   const verifiedFiles = batch.map((file, index) => ({ ...file, ...getElement(documents, index) }));
   verifiedFiles.forEach(checkProtection);
   return verifiedFiles;

@@ -19,6 +19,7 @@ const INTERNAL_MODULES = [
   'images/prepareImages',
   'recovery/retainedDatabases',
   'replaceDocumentFile',
+  'verifyFiles',
 ];
 
 function readModules(directory: string) {

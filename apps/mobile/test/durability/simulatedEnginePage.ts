@@ -22,10 +22,10 @@ const PERMISSIONS = { canModify: true, canAnnotate: true, canFillForms: true, ca
 const serializeRevision = (pdf: SimulatedPdf) => `\n${JSON.stringify(pdf)}`;
 export const serializePdf = (pdf: SimulatedPdf) => `%PDF-simulated${serializeRevision(pdf)}`;
 
-/** Returns the last revision of the file. */
-export function readPdf(absolutePath: string): SimulatedPdf {
+/** Returns the last revision of the file, or of its first `endOffset` bytes. */
+export function readPdf(absolutePath: string, endOffset?: number): SimulatedPdf {
   try {
-    return JSON.parse(readFileSync(absolutePath, 'utf8').split('\n').at(-1));
+    return JSON.parse(readFileSync(absolutePath).toString('utf8', 0, endOffset).split('\n').at(-1));
   } catch (cause) {
     throw new AppError('corrupt_file', String(cause));
   }
@@ -34,10 +34,19 @@ export function readPdf(absolutePath: string): SimulatedPdf {
 function createHandlers(rootDirectory: string, appendOutput) {
   const readBytes = (relativePath) => readFileSync(path.join(rootDirectory, relativePath));
 
-  function openPdf(inputFile) {
-    const pdf = readPdf(path.join(rootDirectory, inputFile.path));
+  function openPdf({ endOffset, ...inputFile }) {
+    const pdf = readPdf(path.join(rootDirectory, inputFile.path), endOffset);
     if (pdf.password === undefined || pdf.password === inputFile.password) return pdf;
     throw new AppError(inputFile.password ? 'incorrect_password' : 'password_required', 'locked');
+  }
+
+  function verifyPdf(inputFile) {
+    const { pages, password } = openPdf(inputFile);
+    return {
+      pageCount: pages.length,
+      needsPassword: password !== undefined,
+      firstPage: PAGE_GEOMETRY,
+    };
   }
 
   async function writeText(outputPath, text, copiedRanges = []) {
@@ -74,13 +83,15 @@ function createHandlers(rootDirectory: string, appendOutput) {
         supportsIncrementalUpdate: true,
       };
     },
-    verifyDocuments: ({ inputFiles }) => ({
-      documents: inputFiles.map(openPdf).map(({ pages, password }) => ({
-        pageCount: pages.length,
-        needsPassword: password !== undefined,
-        firstPage: PAGE_GEOMETRY,
-      })),
-    }),
+    verifyDocuments: ({ inputFiles }) => ({ documents: inputFiles.map(verifyPdf) }),
+    verifyConcatenation({ parts, ...file }) {
+      let endOffset = 0;
+      const documents = parts.map(({ sizeBytes, password }) => {
+        endOffset += sizeBytes;
+        return verifyPdf({ ...file, password, endOffset });
+      });
+      return { documents };
+    },
     renderPage: ({ inputFile }) => ({
       imageBase64: btoa(openPdf(inputFile).pages[0]),
       width: 1,

@@ -155,6 +155,46 @@ describe('createDocuments', () => {
     expect(context.getState()).toMatchObject(EMPTY_STATE);
   });
 
+  test('gives each of many files its own page count, and leaves no other file', async () => {
+    const pageCounts = [3, 1, 6, 2, 5, 4];
+    const parts = pageCounts.map((pageCount) => ({ ...PART, pageCount }));
+
+    const documents = await createDocuments(context.library, parts, async (outputs) => {
+      for (const { outputPath, pageCount } of outputs) {
+        const document = await PDFDocument.create();
+        while (document.getPageCount() < pageCount) document.addPage();
+        const content = await document.saveAsBase64();
+        await context.platform.fileSystem.writeFile(outputPath, content, 'base64');
+      }
+    });
+
+    expect(documents.map(({ pageCount }) => pageCount)).toEqual(pageCounts);
+    expect(context.listFiles()).toEqual(
+      documents.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath]).sort(),
+    );
+  });
+
+  test('opens each of many protected files with its password', async () => {
+    const sourcePath = context.createProtectedPdf();
+    const parts = Array(5).fill({ ...PART, password: PASSWORD });
+
+    const documents = await createDocuments(context.library, parts, (outputs) =>
+      Promise.all(outputs.map(({ outputPath }) => cp(sourcePath, context.resolvePath(outputPath)))),
+    );
+
+    expect(documents).toMatchObject(Array(5).fill({ isProtected: true, pageCount: 3 }));
+  });
+
+  test('adds none if a file between complete ones is truncated', async () => {
+    const result = createDocuments(context.library, Array(5).fill(PART), async (outputs) => {
+      await writePdfs(outputs);
+      truncateSync(context.resolvePath(outputs[2].outputPath), 60);
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
+    expect(context.getState()).toMatchObject(EMPTY_STATE);
+  });
+
   test('adds none if it is cancelled after the files are written', async () => {
     const controller = new AbortController();
     const writeAndCancel = (outputPath) => writePdf(outputPath).then(() => controller.abort());

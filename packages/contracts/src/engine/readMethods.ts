@@ -32,6 +32,15 @@ const documentInfoSchema = z.object({
 });
 export type DocumentInfo = z.infer<typeof documentInfoSchema>;
 
+const verificationSchema = z.object({
+  documents: z.array(
+    documentInfoSchema
+      .pick({ pageCount: true, needsPassword: true })
+      .extend({ firstPage: pageGeometrySchema }),
+  ),
+});
+export type DocumentSummary = z.infer<typeof verificationSchema>['documents'][number];
+
 export const readMethods = {
   inspectDocument: {
     params: z.object({ inputFile: inputFileSchema }),
@@ -40,13 +49,15 @@ export const readMethods = {
   /** Makes the checks of `inspectDocument` on each file. The files are in memory together. */
   verifyDocuments: {
     params: z.object({ inputFiles: z.array(inputFileSchema) }),
-    result: z.object({
-      documents: z.array(
-        documentInfoSchema
-          .pick({ pageCount: true, needsPassword: true })
-          .extend({ firstPage: pageGeometrySchema }),
-      ),
+    result: verificationSchema,
+  },
+  /** Like `verifyDocuments`, for consecutive PDFs in the one file at `path`. */
+  verifyConcatenation: {
+    params: z.object({
+      path: relativePathSchema,
+      parts: z.array(z.object({ sizeBytes: z.int().positive(), password: z.string().optional() })),
     }),
+    result: verificationSchema,
   },
   renderPage: {
     params: z.object({

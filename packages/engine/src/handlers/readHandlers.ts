@@ -1,6 +1,6 @@
 import type { readMethods } from '@paperdesk/contracts';
-import { getPageGeometry } from '@paperdesk/geometry';
-import { inspectDocument } from '@paperdesk/pdf/pdfium/inspectDocument';
+import { inspectDocument, verifyDocument } from '@paperdesk/pdf/pdfium/inspectDocument';
+import { withDocument } from '@paperdesk/pdf/pdfium/openDocument';
 import { clearShapedRuns } from '@paperdesk/pdf/text/shapeText';
 
 import { encodeDrawing } from '../images/canvas';
@@ -14,13 +14,21 @@ export const readHandlers: Handlers<keyof typeof readMethods> = {
   },
 
   async verifyDocuments({ inputFiles }, context) {
-    const summaries = inputFiles.map(async (inputFile) => {
-      const { pageCount, needsPassword, pages } = inspectDocument(
-        await context.openDocument(inputFile),
-      );
-      return { pageCount, needsPassword, firstPage: getPageGeometry(pages, 0) };
-    });
+    const summaries = inputFiles.map(async (inputFile) =>
+      verifyDocument(await context.openDocument(inputFile)),
+    );
     return { documents: await Promise.all(summaries) };
+  },
+
+  async verifyConcatenation({ path, parts }, context) {
+    const bytes = await context.readFile(path);
+    let offset = 0;
+    const documents = parts.map(({ sizeBytes, password }) => {
+      const partBytes = bytes.subarray(offset, offset + sizeBytes);
+      offset += sizeBytes;
+      return withDocument(context.pdfium, partBytes, password, verifyDocument);
+    });
+    return { documents };
   },
 
   async renderPage({ inputFile, imageFormat, jpgQuality, trimsMargins, ...options }, context) {

@@ -1,5 +1,5 @@
 import { PDFContext } from '@cantoo/pdf-lib';
-import type { DocumentInfo } from '@paperdesk/contracts';
+import type { DocumentInfo, DocumentSummary, PageGeometry } from '@paperdesk/contracts';
 
 import { openOriginal } from '../document/indexedFile';
 import { inspectSignatures } from '../signatures/certificateSignatures';
@@ -10,7 +10,8 @@ import { getPageGeometry, hasPageDictionary } from './pageGeometry';
 /** 1-based bit positions in /P (ISO 32000-2, table 22). */
 const PERMISSION_BITS = { modify: 4, annotate: 6, fillForms: 9, assemble: 11 };
 
-/** The app inspects a file when it validates it, and again for each screen and edit. */
+/** The app verifies a file when it stores it, and inspects it for each screen and edit. */
+const pageCache = new WeakMap<PdfiumDocument, PageGeometry[]>();
 const infoCache = new WeakMap<PdfiumDocument, DocumentInfo>();
 
 function readPermissions({ pdfium, handle }: PdfiumDocument): DocumentInfo['permissions'] {
@@ -35,15 +36,21 @@ function countPages(document: PdfiumDocument): number {
   return pageCount;
 }
 
+function readPages(document: PdfiumDocument): PageGeometry[] {
+  const pages =
+    pageCache.get(document) ??
+    Array.from({ length: countPages(document) }, (_, index) => getPageGeometry(document, index));
+  pageCache.set(document, pages);
+  return pages;
+}
+
 function readDocumentInfo(document: PdfiumDocument): DocumentInfo {
   const { pdfium, handle, needsPassword } = document;
-  const pageCount = countPages(document);
+  const pages = readPages(document);
   const original = openOriginal(document, PDFContext.create());
   return {
-    pageCount,
-    pages: Array.from({ length: pageCount }, (_, pageIndex) =>
-      getPageGeometry(document, pageIndex),
-    ),
+    pageCount: pages.length,
+    pages,
     isEncrypted: pdfium.EPDF_IsEncrypted(handle),
     needsPassword,
     permissions: readPermissions(document),
@@ -57,4 +64,13 @@ export function inspectDocument(document: PdfiumDocument): DocumentInfo {
   const info = infoCache.get(document) ?? readDocumentInfo(document);
   infoCache.set(document, info);
   return info;
+}
+
+/** Makes the checks of `inspectDocument`, without a second parse in pdf-lib. */
+export function verifyDocument(document: PdfiumDocument): DocumentSummary {
+  return {
+    pageCount: readPages(document).length,
+    needsPassword: document.needsPassword,
+    firstPage: getPageGeometry(document, 0),
+  };
 }

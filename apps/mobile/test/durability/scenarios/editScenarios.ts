@@ -10,6 +10,7 @@ import {
   splitDocument,
 } from '../../../src/library/pages/derivedDocuments';
 import { listPages } from '../../../src/library/pages/pagePlan';
+import { listSinglePageRanges } from '../../../src/library/pages/pageRanges';
 import { getUnprotectedSource, PageImporter } from '../../../src/library/pages/pageSources';
 import { savePages } from '../../../src/library/pages/savePages';
 import {
@@ -17,7 +18,7 @@ import {
   removePassword,
 } from '../../../src/library/protection/documentProtection';
 import { createRedactedCopy } from '../../../src/library/redaction/createRedactedCopy';
-import { PASSWORD, RECT, signFirstPage, withPickedPhoto } from '../libraryActions';
+import { importDocument, PASSWORD, RECT, signFirstPage, withPickedPhoto } from '../libraryActions';
 import type { Scenario } from '../scenario';
 import { PAGE_GEOMETRY } from '../simulatedEnginePage';
 
@@ -93,6 +94,11 @@ export const editScenarios: Scenario[] = [
       { startIndex: 0, endIndex: 1 },
       { startIndex: 1, endIndex: 3 },
     ]),
+  },
+  {
+    name: 'split with a concatenated verification',
+    prepare: (app) => importDocument(app, 'Report', { pages: ['r1', 'r2', 'r3', 'r4', 'r5'] }),
+    run: applyToDocument('Report', splitDocument, listSinglePageRanges(5)),
   },
   {
     name: 'merge',
