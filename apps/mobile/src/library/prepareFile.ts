@@ -16,15 +16,19 @@ export function getFileFields(file: VerifiedFile, thumbnailPath: string | null):
   return { filePath: inputFile.path, pageCount, sizeBytes, isProtected, thumbnailPath };
 }
 
-/** Verifies a newly written PDF in PDFium, writes its thumbnail and returns its row fields. */
+/**
+ * Verifies a newly written PDF in PDFium and returns its row fields. It writes a thumbnail, unless
+ * `file` has one.
+ */
 export async function prepareFile(
   library: Library,
-  file: AnnotatedFile,
+  file: AnnotatedFile & { thumbnailPath?: string | null },
   allocatePath: AllocatePath,
   signal?: AbortSignal,
 ): Promise<FileFields> {
   const verifiedFile = await verifyFile(library, file, { signal });
-  const thumbnailPath = await writeThumbnail(library, verifiedFile, allocatePath, { signal });
+  const thumbnailPath =
+    file.thumbnailPath ?? (await writeThumbnail(library, verifiedFile, allocatePath, { signal }));
   throwIfAborted(signal);
   return getFileFields(verifiedFile, thumbnailPath);
 }

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { extractText } from '@paperdesk/test-support/poppler';
 import { expect, test, vi } from 'vitest';
 
@@ -5,13 +7,17 @@ import { getDocument } from '../../src/library/documents';
 import { duplicateDocument } from '../../src/library/duplicateDocument';
 import { saveDocumentToDevice, shareDocuments } from '../../src/library/exportDocuments';
 import { withFlattenedCopy } from '../../src/library/flattenedCopy';
-import { saveFormValues } from '../../src/library/forms/saveForm';
+import { saveForm, saveFormValues } from '../../src/library/forms/saveForm';
 import { setUnsavedValues } from '../../src/library/forms/unsavedValues';
 import { printDocument } from '../../src/library/printDocument';
 import { savePlacedMarks } from '../../src/library/signatures/placedMarks';
 import { setUpTestLibrary } from '../library/testLibrary';
 
 const context = setUpTestLibrary();
+
+const MARK = { pageIndex: 1, rect: { x: 50, y: 50, width: 200, height: 40 }, color: '#000000' };
+const SIGNATURE = { ...MARK, svgPath: 'M0 0 L100 20' };
+const TEXT_STAMP = { ...MARK, text: 'Lovelace', fontSize: 20 };
 
 async function addFilledDocument(values = { name: 'Lovelace' }) {
   const { id } = await context.addDocument();
@@ -76,6 +82,30 @@ test('a value whose field no longer exists does not prevent the save', async () 
   await saveFormValues(context.library, id);
 
   expect(extractStoredText(id)).toContain('Lovelace');
+});
+
+test('signing only a later page keeps the thumbnail', async () => {
+  const { id, thumbnailPath } = await context.addDocument();
+
+  await saveForm(context.library, id, { operation: 'sign', signatures: [SIGNATURE] });
+
+  expect(getDocument(context.library, id).thumbnailPath).toBe(thumbnailPath);
+  expect(context.listFiles()).toContain(thumbnailPath);
+});
+
+test.each([
+  ['a signature', {}, { signatures: [SIGNATURE, { ...SIGNATURE, pageIndex: 0 }] }],
+  ['a text stamp', {}, { textStamps: [{ ...TEXT_STAMP, pageIndex: 0 }] }],
+  ['a field value', { name: 'Lovelace' }, { signatures: [SIGNATURE] }],
+])('%s on page 1 changes the thumbnail', async (_, values, additions) => {
+  const id = await addFilledDocument(values);
+  const readThumbnail = () =>
+    readFileSync(context.resolvePath(getDocument(context.library, id).thumbnailPath));
+  const originalThumbnail = readThumbnail();
+
+  await saveForm(context.library, id, { operation: 'sign', ...additions });
+
+  expect(readThumbnail()).not.toEqual(originalThumbnail);
 });
 
 test('a failed save shares nothing and keeps the values', async () => {

@@ -38,8 +38,11 @@ export async function saveForm(
   const values = library.formValues.getValues(documentId);
   const draftKeys = [getValuesDraftKey(documentId)];
   if (operation === 'sign') draftKeys.push(getMarksDraftKey(documentId));
+  const marks = [...(additions.signatures ?? []), ...(additions.textStamps ?? [])];
   const edit: DocumentEdit = {
     operation,
+    keepsFirstPage:
+      Object.keys(values).length === 0 && marks.every(({ pageIndex }) => pageIndex > 0),
     async writeFile({ inputFile, outputPath }) {
       const params = { ...additions, inputFile, outputPath };
       try {
