@@ -26,6 +26,14 @@ async function moveToField(buttonName, fieldNumber) {
   await screen.findByText(`Field ${fieldNumber} of 9`);
 }
 
+async function typeNameAndOverlongCode() {
+  await typeName();
+  await moveToField('Next field', 2);
+  await typeText('Code', '1234');
+  await typeText('Code', '12345');
+  await screen.findByText(/takes up to 4 characters/);
+}
+
 describe('filling', () => {
   test('Next passes every field type, and Share includes the unsaved values', async () => {
     const app = await openForm();
@@ -99,6 +107,14 @@ describe('filling', () => {
     expect(screen.getByLabelText('Code')).toHaveDisplayValue(text);
   });
 
+  test('invalid text disables the menu, whose actions would omit it', async () => {
+    await openForm();
+
+    await typeNameAndOverlongCode();
+
+    expect(screen.getByRole('button', { name: 'More actions' })).toBeDisabled();
+  });
+
   test('the focused field stays visible when the keyboard shrinks the view', async () => {
     await openForm();
     await tapField('date');
@@ -161,14 +177,21 @@ describe('unsaved values', () => {
 
   test('omit the prefix of an overlong text that is discarded on Back', async () => {
     const app = await openForm();
-    await typeName();
-    await moveToField('Next field', 2);
-    await typeText('Code', '1234');
-    await typeText('Code', '12345');
-    await screen.findByText(/takes up to 4 characters/);
+    await typeNameAndOverlongCode();
 
     await pressButton('Back');
     await pressButton('Discard');
+
+    await screen.findByText('Form saved');
+    expect(extractText(getDocumentPath(app))).toMatch(/^Lovelace\D*$/);
+  });
+
+  test('omit the prefix of an overlong text after a restart', async () => {
+    const app = await openForm();
+    await typeNameAndOverlongCode();
+    await app.waitUntilIdle();
+
+    await app.restart();
 
     await screen.findByText('Form saved');
     expect(extractText(getDocumentPath(app))).toMatch(/^Lovelace\D*$/);

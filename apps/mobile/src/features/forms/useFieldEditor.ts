@@ -21,7 +21,7 @@ export interface FieldEditor {
   /** Returns the value to display. Text is as typed, so it may be invalid. */
   getValue: (field: FormField) => FieldValue;
   setValue: (field: FormField, value: FieldValue) => void;
-  /** Stores `text` if it is valid. Otherwise the field keeps its last valid value. */
+  /** Stores `text` if it is valid. Otherwise the field reverts to its value in the file. */
   typeText: (entry: EditableField, text: string) => void;
   /** Why the typed text is invalid. */
   problem: string | undefined;
@@ -37,10 +37,7 @@ export function useFieldEditor(documentId: string, form: FormState): FieldEditor
   // A keystroke can arrive while the engine checks the text before it.
   const latestCheck = useRef<Promise<string | undefined>>(undefined);
 
-  function setValue(field: FormField, value: FieldValue): void {
-    latestCheck.current = undefined;
-    setUncheckedText(undefined);
-    setProblem(undefined);
+  function storeValue(field: FormField, value: FieldValue): void {
     const values = applyFieldEdit(
       library.formValues.getValues(documentId),
       form.fields,
@@ -48,6 +45,19 @@ export function useFieldEditor(documentId: string, form: FormState): FieldEditor
       value,
     );
     setUnsavedValues(library, documentId, values).catch(reportError);
+  }
+
+  function setValue(field: FormField, value: FieldValue): void {
+    latestCheck.current = undefined;
+    setUncheckedText(undefined);
+    setProblem(undefined);
+    storeValue(field, value);
+  }
+
+  /** The last valid value is only a prefix of the typed text, such as a truncated number. */
+  function rejectText(field: FormField, reason: string): void {
+    setProblem(reason);
+    storeValue(field, field.value);
   }
 
   async function findProblem(
@@ -73,7 +83,7 @@ export function useFieldEditor(documentId: string, form: FormState): FieldEditor
     const check: Promise<string | undefined> = findProblem(entry, text).then((foundProblem) => {
       if (latestCheck.current !== check) return latestCheck.current;
       if (foundProblem === undefined) setValue(field, text);
-      else setProblem(foundProblem);
+      else rejectText(field, foundProblem);
       return foundProblem;
     });
     latestCheck.current = check;

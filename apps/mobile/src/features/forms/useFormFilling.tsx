@@ -30,6 +30,8 @@ interface FormFilling {
   fieldBar: ReactElement | undefined;
   /** Goes above the toolbar. */
   notice: ReactElement;
+  /** While true, printing, exporting or another tool would omit the typed text. */
+  hasInvalidText: boolean;
   closeFieldBar: () => void;
 }
 
@@ -49,16 +51,11 @@ export function useFormFilling(
   const editor = useFieldEditor(documentId, form);
   const focus = useFieldFocus(documentId, form, editor, controller);
   const { focusedField, focusField, tabStops } = focus;
-  useDiscardConfirmation(
-    editor.problem !== undefined,
-    { title: 'Leave without this text?', message: editor.problem ?? '' },
-    discardTypedText,
-  );
-
-  /** The last valid value is only a prefix of the typed text, such as a truncated number. */
-  async function discardTypedText(): Promise<void> {
-    if (focusedField) editor.setValue(focusedField.field, focusedField.field.value);
-  }
+  const hasInvalidText = editor.problem !== undefined;
+  useDiscardConfirmation(hasInvalidText, {
+    title: 'Leave without this text?',
+    message: editor.problem ?? '',
+  });
 
   function signField({ pageIndex, widget }: EditableField): void {
     const params = { documentId, pageIndex, widgetId: widget.id };
@@ -119,6 +116,7 @@ export function useFormFilling(
     },
     // Under another screen, the bar would keep the keyboard and the back button.
     fieldBar: isScreenFocused && focusedField ? renderFieldBar(focusedField) : undefined,
+    hasInvalidText,
     closeFieldBar: () => focusedField && focusField(undefined),
     notice: (
       <FormNotice

@@ -18,11 +18,17 @@ import type { PageViewController } from './usePageView';
 interface ViewerMenuProps {
   source: DocumentSource;
   controller: PageViewController;
+  disabled: boolean;
   onSelectPage: (pageIndex: number) => void;
 }
 
 /** The header menu, which holds every action that is not one of the toolbar's. */
-export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps): ReactElement {
+export function ViewerMenu({
+  source,
+  controller,
+  disabled,
+  onSelectPage,
+}: ViewerMenuProps): ReactElement {
   const { document } = source;
   const { library } = useServices();
   const { showSheet } = useOverlays();
@@ -74,6 +80,7 @@ export function ViewerMenu({ source, controller, onSelectPage }: ViewerMenuProps
     <IconButton
       icon="dots-vertical"
       accessibilityLabel="More actions"
+      disabled={disabled}
       onPress={() => showMenu(document.name, items)}
     />
   );

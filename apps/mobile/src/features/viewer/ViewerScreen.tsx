@@ -87,14 +87,19 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
       headerActions={
         <>
           {renderModeButton()}
-          <ViewerMenu source={source} controller={pageView} onSelectPage={selector.selectPage} />
+          <ViewerMenu
+            source={source}
+            controller={pageView}
+            disabled={form.hasInvalidText}
+            onSelectPage={selector.selectPage}
+          />
         </>
       }
       footer={renderFooter()}
     >
       <PageView
         controller={pageView}
-        onLongPress={selector.selectWord}
+        onLongPress={form.hasInvalidText ? undefined : selector.selectWord}
         isDoubleTapEnabled={form.fieldBar === undefined}
         {...combineLayers([readingLayer, form.layer, annotationLayer, find.layer, selector.layer])}
       />
