@@ -5,14 +5,17 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
 import { IconButton } from './IconButton';
+import { useToastAnchor } from './overlays/useToastAnchor';
 import { Text } from './Text';
-import { MAX_TITLE_FONT_SCALE, spacing, useColors } from './theme';
+import { MAX_TITLE_FONT_SCALE, spacing, TOUCH_TARGET_SIZE, useColors } from './theme';
 
 interface StackScreenProps {
   title: string;
   headerActions?: ReactNode;
   /** A Footer or Toolbar. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Keeps toasts above the page indicator at the bottom of the content. */
+  hasPageIndicator?: boolean;
   children: ReactNode;
 }
 
@@ -21,10 +24,12 @@ export function StackScreen({
   title,
   headerActions,
   footer,
+  hasPageIndicator,
   children,
 }: StackScreenProps): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
+  const anchorToasts = useToastAnchor(hasPageIndicator ? TOUCH_TARGET_SIZE : 0);
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.chrome }]}>
       {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
@@ -48,7 +53,9 @@ export function StackScreen({
           </Text>
           {headerActions}
         </Header>
-        <View style={[styles.fill, { backgroundColor: colors.surface }]}>{children}</View>
+        <View onLayout={anchorToasts} style={[styles.fill, { backgroundColor: colors.surface }]}>
+          {children}
+        </View>
         {footer}
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -1,10 +1,10 @@
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
-import { act, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, ScrollView, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { BarSections } from '../../src/ui/BarSections';
 import { Heading } from '../../src/ui/Heading';
-import { Toast } from '../../src/ui/overlays/Toast';
 import { textStyles } from '../../src/ui/theme';
 import { openReport } from '../reading/reportFixture';
 import { pressButton } from '../support/actions';
@@ -28,6 +28,7 @@ async function arrangePhoto() {
   device.queuePhotos(getFixturePath('orientation-zero.jpg'));
   await pressButton('Photo to PDF');
   await screen.findByRole('button', { name: 'Take photo' });
+  return device;
 }
 
 afterEach(() => {
@@ -92,15 +93,16 @@ test.each([
   expect(StyleSheet.flatten(screen.toJSON().children[0].props.style)).toMatchObject({ flexBasis });
 });
 
-test('a toast rises with the bars at large text', () => {
-  const getBottom = () => StyleSheet.flatten(screen.toJSON().props.style).bottom;
-  setWindow({ ...PORTRAIT, fontScale: 1 });
-  render(<Toast message="Copied" onHide={() => {}} />);
-  const defaultBottom = getBottom();
+test('a toast follows the bottom of the content, as when the keyboard opens', async () => {
+  const device = await arrangePhoto();
+  device.queuePhotos(getFixturePath('orientation-zero.jpg'));
+  await pressButton('Add photos');
+  await screen.findByText('1 photo added after page 1');
+  const content = screen.UNSAFE_getByType(Animated.ScrollView).parent;
 
-  setWindow({ ...PORTRAIT, fontScale: 2 });
+  fireEvent(content, 'layout', { nativeEvent: { layout: { y: 56, height: 300 } } });
 
-  expect(getBottom()).toBeGreaterThan(defaultBottom);
+  expect(screen.getByTestId('toast-area')).toHaveStyle({ height: 356 });
 });
 
 test("a confirmation's buttons do not scroll with its message", async () => {

@@ -66,6 +66,7 @@ function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): Rea
   return (
     <StackScreen
       title="Annotate"
+      hasPageIndicator
       headerActions={
         <View style={styles.headerActions}>
           <UndoRedoButtons

@@ -56,6 +56,7 @@ export function ReductionPreview({
   return (
     <StackScreen
       title={title}
+      hasPageIndicator
       headerActions={
         <IconButton icon="tune-variant" accessibilityLabel="Size options" onPress={onChangeSize} />
       }

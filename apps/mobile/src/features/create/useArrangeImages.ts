@@ -27,7 +27,7 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
       const { addedCount, hasProposedCrop, rejectedFiles, excessCount } = result;
       if (addedCount > 0 || excessCount > 0) navigation.navigate('ImageArrange');
       if (hasProposedCrop) {
-        showToast(`Page ${previousCount + addedCount} was cropped. Tap Scan to adjust.`);
+        showToast(`Page ${previousCount + addedCount} cropped. Tap Scan to adjust.`);
       } else if (addedCount > 0 && previousCount > 0) {
         showToast(`${formatCount(addedCount, 'photo')} added after page ${previousCount}`);
       }

@@ -1,5 +1,4 @@
 import { useCallback, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import type { DocumentRow } from '../../library/schema';
 import { useStackNavigation } from '../../navigation/routes';
@@ -24,11 +23,7 @@ export function FilesScreen(): ReactElement {
       </TabScreen>
     );
   }
-  return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <DocumentBrowser documents={documents} />
-    </KeyboardAvoidingView>
-  );
+  return <DocumentBrowser documents={documents} />;
 }
 
 function SettingsButton(): ReactElement {
@@ -63,6 +58,16 @@ function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): 
           {!selectedIds && <SettingsButton />}
         </>
       }
+      footer={
+        selectedIds && (
+          <SelectionBar
+            documents={[...selectedIds].flatMap(
+              (id) => library.store.getRow('documents', id) ?? [],
+            )}
+            onClose={selection.endSelection}
+          />
+        )
+      }
     >
       <SearchableDocumentList
         search={search}
@@ -70,14 +75,6 @@ function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): 
         onPress={selectedIds ? selection.toggleDocument : openDocument}
         onShowMenu={selectedIds ? undefined : showDocumentMenu}
       />
-      {selectedIds && (
-        <SelectionBar
-          documents={[...selectedIds].flatMap((id) => library.store.getRow('documents', id) ?? [])}
-          onClose={selection.endSelection}
-        />
-      )}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

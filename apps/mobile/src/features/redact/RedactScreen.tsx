@@ -91,6 +91,7 @@ function RedactEditor({ source, initialMarks }: RedactEditorProps): ReactElement
   return (
     <StackScreen
       title={TITLE}
+      hasPageIndicator
       headerActions={
         <UndoRedoButtons
           onUndo={canUndo ? actions.undo : undefined}

@@ -83,6 +83,7 @@ function SignEditor({ source, route, navigation }: SignEditorProps): ReactElemen
   return (
     <StackScreen
       title="Sign"
+      hasPageIndicator
       headerActions={
         <>
           {selected?.mark.text !== undefined && (

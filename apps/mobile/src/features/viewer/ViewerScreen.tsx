@@ -84,6 +84,7 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
   return (
     <StackScreen
       title={document.name}
+      hasPageIndicator
       headerActions={
         <>
           {renderModeButton()}

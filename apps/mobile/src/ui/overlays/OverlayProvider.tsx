@@ -34,6 +34,7 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
   const [toast, setToast] = useState<{ id: number; message: string; action?: ToastAction } | null>(
     null,
   );
+  const [toastAnchorY, setToastAnchorY] = useState<number>();
   const nextId = useRef(0);
   const clearToast = useCallback(() => setToast(null), []);
 
@@ -65,7 +66,7 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
       });
     }
 
-    return { showSheet, showToast, hideToast, setProgress, reportError: onError };
+    return { showSheet, showToast, hideToast, setToastAnchorY, setProgress, reportError: onError };
   }, [onError]);
 
   const [sheet] = sheetQueue;
@@ -80,7 +81,13 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
         {children}
       </View>
       {toast && (
-        <Toast key={toast.id} message={toast.message} action={toast.action} onHide={clearToast} />
+        <Toast
+          key={toast.id}
+          message={toast.message}
+          action={toast.action}
+          anchorY={toastAnchorY}
+          onHide={clearToast}
+        />
       )}
       {progress && !sheet && <ProgressOverlay {...progress} />}
       {sheet && <Fragment key={sheet.id}>{sheet.content}</Fragment>}

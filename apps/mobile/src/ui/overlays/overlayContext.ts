@@ -25,6 +25,8 @@ export interface Overlays {
   showToast(message: string, action?: ToastAction): void;
   /** Hides the current toast if it has `action`. */
   hideToast(action: ToastAction): void;
+  /** Puts toasts above `anchorY`, which is in dp below the top safe area inset. */
+  setToastAnchorY(anchorY: number): void;
   /** Blocks input and shows `progress`, until it is called with null for the same `taskId`. */
   setProgress(taskId: symbol, progress: TaskProgress | null): void;
   /** Passes a failure to the log. */
