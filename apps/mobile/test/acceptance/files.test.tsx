@@ -11,7 +11,7 @@ import { DATABASE_PATH } from '../../src/library/paths';
 import { putRow } from '../../src/library/rowChanges';
 import { formatDate } from '../../src/ui/format';
 import { addTestAnnotation } from '../library/addTestAnnotation';
-import { pressButton } from '../support/actions';
+import { pressButton, pressTab } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
 
@@ -120,6 +120,20 @@ describe('the list', () => {
     await pressButton('Show all documents');
 
     await expectListedNames(['Lease']);
+  });
+
+  test('clears a search that would hide a new document', async () => {
+    const app = await renderWithDocuments('Lease');
+    await typeText('Search documents', 'lease');
+    app.device.queueFiles(sourcePath);
+    await pressTab('Create');
+
+    await pressButton('Import PDF');
+
+    await screen.findByRole('button', { name: 'Share' });
+    await pressButton('Back');
+    await pressTab('Files');
+    await expectListedNames(['linked-form-a', 'Lease']);
   });
 
   test.each([

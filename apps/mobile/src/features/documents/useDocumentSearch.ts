@@ -21,6 +21,13 @@ export function useDocumentSearch(documents: readonly DocumentRow[]): DocumentSe
     [documents, sortOrder],
   );
   const matches = useMemo(() => searchDocuments(sortedDocuments, query), [sortedDocuments, query]);
+  // A query from before a scan or an import must not hide its result.
+  const [previousCount, setPreviousCount] = useState(documents.length);
+  if (previousCount !== documents.length) {
+    setPreviousCount(documents.length);
+    const addedDocuments = documents.slice(previousCount);
+    if (searchDocuments(addedDocuments, query).length < addedDocuments.length) setQuery('');
+  }
   // In date order a new document appears at the top, which may be scrolled out of view.
   const lastAddedId = sortOrder === 'date' ? documents.at(-1)?.id : undefined;
   const scrollResetKey = `${sortOrder}/${lastAddedId}/${query}`;
