@@ -13,6 +13,8 @@ export type TabParams = {
 
 export type DocumentToolId =
   | 'split'
+  | 'sign'
+  | 'organizePages'
   | 'exportImages'
   | 'reduceSize'
   | 'protect'
@@ -27,9 +29,9 @@ export type StackParams = {
   Conversion: { kind: 'word' | 'excel'; inputPath: string; inputName: string };
   Viewer: { documentId: string };
   Annotate: { documentId: string; pageIndex: number };
-  Sign: { documentId: string; pageIndex: number; widgetId?: string; newSignatureId?: string };
+  Sign: { documentId: string; pageIndex?: number; widgetId?: string; newSignatureId?: string };
   SignaturePad: { documentId: string; pageIndex: number; widgetId?: string } | undefined;
-  Pages: { documentId: string; pageIndex: number };
+  Pages: { documentId: string; pageIndex?: number };
   Split: { documentId: string };
   Merge: { documentIds: string[] };
   ExportImages: { documentId: string };
@@ -45,7 +47,14 @@ export type StackParams = {
 };
 
 export type DocumentRouteName =
-  'Split' | 'ExportImages' | 'ReduceSize' | 'Protect' | 'MakeSearchable' | 'Redact';
+  | 'Split'
+  | 'Sign'
+  | 'Pages'
+  | 'ExportImages'
+  | 'ReduceSize'
+  | 'Protect'
+  | 'MakeSearchable'
+  | 'Redact';
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 

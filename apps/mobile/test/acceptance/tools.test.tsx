@@ -4,6 +4,7 @@ import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { applySignatures, drawSignature } from '../sign/signActions';
 import { pressButton, pressControl } from '../support/actions';
 import { enterPassword, shareDocument } from '../support/documentActions';
 import { renderApp } from '../support/renderApp';
@@ -76,6 +77,30 @@ describe('PDF to images', () => {
 
     await waitFor(() => expect(app.device.hasShareCopies).toBe(false));
   });
+});
+
+test('Sign from Tools ends in the Viewer, where the result can be shared', async () => {
+  await renderWithLease();
+  await openToolWithLease('Sign');
+  await pressButton('New signature');
+  await drawSignature();
+  await pressButton('Save');
+
+  await applySignatures();
+
+  expect(await screen.findByRole('button', { name: 'Share' })).toBeEnabled();
+});
+
+test('Pages from Tools ends in the Viewer, with a protected document still unlocked', async () => {
+  await renderWithProtectedLease();
+  await openToolWithLease('Pages');
+  await enterPassword(PASSWORD);
+  await pressControl('checkbox', 'Page 2');
+  await pressButton('Delete');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Page 1 of 2' })).toBeEnabled();
 });
 
 test('a selection in Files is merged in the order of selection', async () => {

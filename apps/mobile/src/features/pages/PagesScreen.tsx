@@ -115,9 +115,10 @@ function PagesEditor({
 }
 
 export function PagesScreen({ route }: ScreenProps<'Pages'>): ReactElement {
+  const { documentId, pageIndex = 0 } = route.params;
   return (
-    <DocumentLoader documentId={route.params.documentId} title={TITLE}>
-      {(source) => <PagesEditor source={source} pageIndex={route.params.pageIndex} />}
+    <DocumentLoader documentId={documentId} title={TITLE}>
+      {(source) => <PagesEditor source={source} pageIndex={pageIndex} />}
     </DocumentLoader>
   );
 }

@@ -31,7 +31,7 @@ interface SignEditorProps extends ScreenProps<'Sign'> {
 }
 
 function SignEditor({ source, route, navigation }: SignEditorProps): ReactElement {
-  const { documentId, pageIndex, newSignatureId, widgetId } = route.params;
+  const { documentId, pageIndex = 0, newSignatureId, widgetId } = route.params;
   const { library } = useServices();
   const { showSheet } = useOverlays();
   const runTask = useTask();
@@ -53,7 +53,7 @@ function SignEditor({ source, route, navigation }: SignEditorProps): ReactElemen
   );
   const applyMarks = useApplyMarks(source, form, () => {
     allowLeaving();
-    navigation.goBack();
+    navigation.popTo('Viewer', { documentId });
   });
 
   const placeRequestedSignature = useEffectEvent(() => {

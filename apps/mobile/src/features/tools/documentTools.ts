@@ -20,6 +20,20 @@ export const documentTools: Record<DocumentToolId, DocumentTool> = {
     icon: 'content-cut',
     routeName: 'Split',
   },
+  sign: {
+    label: 'Sign',
+    description: 'Add a signature, date or text',
+    chooserTitle: 'File to sign',
+    icon: 'signature-freehand',
+    routeName: 'Sign',
+  },
+  organizePages: {
+    label: 'Pages',
+    description: 'Reorder, rotate, delete or extract',
+    chooserTitle: 'File to organize',
+    icon: 'view-grid-outline',
+    routeName: 'Pages',
+  },
   exportImages: {
     label: 'PDF to images',
     description: 'Save pages as PNG or JPG',

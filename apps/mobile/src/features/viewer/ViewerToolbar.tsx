@@ -45,13 +45,13 @@ export function ViewerToolbar({ documentId, controller }: ViewerToolbarProps): R
       />
       <ToolbarButton
         label="Sign"
-        icon="signature-freehand"
+        icon={documentTools.sign.icon}
         onPress={() => navigation.navigate(hasSignature ? 'Sign' : 'SignaturePad', pageParams)}
       />
       {overflows && shareButton}
       <ToolbarButton
         label="Pages"
-        icon="view-grid-outline"
+        icon={documentTools.organizePages.icon}
         onPress={() => navigation.navigate('Pages', pageParams)}
       />
       <ToolbarButton
