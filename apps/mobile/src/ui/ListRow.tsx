@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { spacing } from './theme';
+import { spacing, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Partial<TouchableProps> {
   label: string;
   description?: string;
   icon?: IconName;
+  iconColor?: ColorName;
   isDestructive?: boolean;
   trailing?: ReactNode;
 }
@@ -18,6 +19,7 @@ export function ListRow({
   label,
   description,
   icon,
+  iconColor = 'textMuted',
   isDestructive,
   trailing,
   ...props
@@ -29,7 +31,7 @@ export function ListRow({
       style={styles.row}
       {...props}
     >
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : iconColor} />}
       <View style={styles.text}>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {description !== undefined && (

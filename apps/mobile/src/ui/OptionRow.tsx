@@ -18,5 +18,13 @@ interface OptionRowProps {
 /** A check box or radio button with its label. */
 export function OptionRow({ role, isChecked, ...props }: OptionRowProps): ReactElement {
   const icon = ICONS[role][isChecked ? 'on' : 'off'];
-  return <ListRow role={role} aria-checked={isChecked} icon={icon} {...props} />;
+  return (
+    <ListRow
+      role={role}
+      aria-checked={isChecked}
+      icon={icon}
+      iconColor={isChecked ? 'accent' : 'outline'}
+      {...props}
+    />
+  );
 }

@@ -16,6 +16,12 @@ export function formatCount(count: number, noun: string): string {
   return `${numberFormat.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Returns, for example, "1, 2 and 4". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly (string | number)[]): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
 /** Rounds up, so that a file over a limit such as 2 MB never appears to be within it. */
 export function formatFileSize(sizeBytes: number): string {
   const formatTenths = (unitBytes: number): string =>

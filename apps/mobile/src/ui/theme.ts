@@ -56,10 +56,13 @@ export const MAX_TITLE_FONT_SCALE = 1.3;
 
 export const TITLE_FONT_FAMILY = 'ZillaSlab_600SemiBold';
 
+/** The font's default old-style zero reads as the letter o. */
+const titleFont: TextStyle = { fontFamily: TITLE_FONT_FAMILY, fontVariant: ['lining-nums'] };
+
 export const textStyles = {
-  display: { fontFamily: TITLE_FONT_FAMILY, fontSize: 28, lineHeight: 34 },
-  title: { fontFamily: TITLE_FONT_FAMILY, fontSize: 21, lineHeight: 26 },
-  label: { fontFamily: TITLE_FONT_FAMILY, fontSize: 18, lineHeight: 22 },
+  display: { ...titleFont, fontSize: 28, lineHeight: 34 },
+  title: { ...titleFont, fontSize: 21, lineHeight: 26 },
+  label: { ...titleFont, fontSize: 18, lineHeight: 22 },
   body: { fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   caption: { fontSize: 14, lineHeight: 19 },

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatCount, formatFileSize } from '../../src/ui/format';
+import { formatCount, formatFileSize, formatList } from '../../src/ui/format';
 
 test.each([
   [0, '0 pages'],
@@ -8,6 +8,14 @@ test.each([
   [2, '2 pages'],
 ])('formatCount(%i) is "%s"', (count, expected) => {
   expect(formatCount(count, 'page')).toBe(expected);
+});
+
+test.each([
+  [[2], '2'],
+  [[2, 4], '2 and 4'],
+  [[1, 2, 4], '1, 2 and 4'],
+])('formatList(%j) is "%s"', (items, expected) => {
+  expect(formatList(items)).toBe(expected);
 });
 
 test.each([

@@ -9,6 +9,7 @@ import { textStyles } from '../../src/ui/theme';
 import { openReport } from '../reading/reportFixture';
 import { pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
+import { renderWithLease } from '../tools/toolActions';
 import { CONFIRMATION, renderOverlays } from './renderOverlays';
 
 const PORTRAIT = Dimensions.get('window');
@@ -91,6 +92,16 @@ test.each([
   );
 
   expect(StyleSheet.flatten(screen.toJSON().children[0].props.style)).toMatchObject({ flexBasis });
+});
+
+test('at large text the title of a selection is short enough for a small phone', async () => {
+  await renderWithLease();
+  await pressButton('Select documents');
+  await pressButton('Select all');
+
+  setWindow({ ...PORTRAIT, fontScale: 2 });
+
+  expect(screen.getByRole('heading')).toHaveTextContent('1 file');
 });
 
 test('a toast follows the bottom of the content, as when the keyboard opens', async () => {

@@ -2,7 +2,7 @@ import { MAX_SIGNATURE_COUNT } from '@paperdesk/contracts';
 
 import type { BackupResult } from '../../library/backup/exportBackup';
 import type { RestoreResult } from '../../library/backup/restoreBackup';
-import { formatCount } from '../../ui/format';
+import { formatCount, formatList } from '../../ui/format';
 
 function joinParagraphs(paragraphs: (string | false)[]): string {
   return paragraphs.filter(Boolean).join('\n\n');
@@ -12,7 +12,7 @@ export function describeBackup({ documentCount, omittedNames }: BackupResult): s
   return joinParagraphs([
     `It holds ${formatCount(documentCount, 'document')}. Keep a copy somewhere other than this device.`,
     omittedNames.length > 0 &&
-      `Left out because the file is missing or damaged: ${omittedNames.join(', ')}.`,
+      `Left out because the file is missing or damaged: ${formatList(omittedNames)}.`,
   ]);
 }
 

@@ -15,7 +15,7 @@ import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation
 import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
-import { MAX_FORM_WIDTH, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { DraftOptions } from './DraftOptions';
@@ -92,9 +92,7 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
         <View onLayout={handleGridLayout}>
           <ImageGrid draft={draft} scrollableRef={scrollViewRef} />
         </View>
-        <View style={styles.form}>
-          <DraftOptions draft={draft} nameFieldRef={nameFieldRef} />
-        </View>
+        <DraftOptions draft={draft} nameFieldRef={nameFieldRef} />
       </Animated.ScrollView>
     </StackScreen>
   );
@@ -102,5 +100,4 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg },
-  form: { gap: spacing.lg, width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
 });

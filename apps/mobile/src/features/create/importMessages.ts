@@ -2,7 +2,7 @@ import { getErrorCode, MAX_IMAGE_COUNT } from '@paperdesk/contracts';
 
 import type { RejectedFile } from '../../library/images/prepareImages';
 import { errorMessages, type Message } from '../../ui/errorMessages';
-import { formatCount } from '../../ui/format';
+import { formatCount, formatList } from '../../ui/format';
 
 const IMAGE_LIMIT_TITLE = `A PDF can have up to ${MAX_IMAGE_COUNT} photos`;
 
@@ -29,7 +29,7 @@ export function getRejectionMessage(rejectedFiles: readonly RejectedFile[]): Mes
     const { title, message } = errorMessages[errorCode];
     // The cause of a single rejection is the heading.
     const explanation = rejectedFiles.length === 1 ? message : `${title}. ${message}`;
-    return `${names.join(', ')} ${verb} not added. ${explanation}`;
+    return `${formatList(names)} ${verb} not added. ${explanation}`;
   });
   const [firstCode] = errorCodes;
   return {

@@ -4,8 +4,10 @@ import type { DocumentRow } from '../../library/schema';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
 import { useServices } from '../../services/services';
+import { formatCount } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/TabScreen';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { SearchableDocumentList } from '../documents/SearchableDocumentList';
 import { useDocumentSearch } from '../documents/useDocumentSearch';
 import { EmptyLibrary } from './EmptyLibrary';
@@ -41,6 +43,7 @@ function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): 
   const navigation = useStackNavigation();
   const { library } = useServices();
   const { showDocumentMenu } = useDocumentActions();
+  const isLargeText = useIsLargeText();
   const search = useDocumentSearch(documents);
   const selection = useSelection();
   const { selectedIds } = selection;
@@ -49,9 +52,14 @@ function DocumentBrowser({ documents }: { documents: readonly DocumentRow[] }): 
     [navigation],
   );
 
+  function getTitle(): string {
+    if (!selectedIds) return 'Files';
+    return isLargeText ? formatCount(selectedIds.size, 'file') : `${selectedIds.size} selected`;
+  }
+
   return (
     <TabScreen
-      title={selectedIds ? `${selectedIds.size} selected` : 'Files'}
+      title={getTitle()}
       headerActions={
         <>
           <SelectionButtons selection={selection} listedDocuments={search.matches} />

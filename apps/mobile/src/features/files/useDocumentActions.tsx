@@ -7,7 +7,7 @@ import { useServices } from '../../services/services';
 import type { Message } from '../../ui/errorMessages';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
-import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useDialogs, type MenuItem } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useExportActions } from '../documents/useExportActions';
 import { useToolMenuItems } from '../tools/useToolMenuItems';
@@ -72,7 +72,7 @@ export function useDocumentActions(): DocumentActions {
     }
 
     function showDocumentMenu(document: DocumentRow): void {
-      dialogs.showMenu(document.name, [
+      const fileItems: MenuItem[] = [
         { label: 'Rename', icon: 'pencil-outline', onPress: () => requestRename(document) },
         { label: 'Duplicate', icon: 'content-copy', onPress: () => createDuplicate(document) },
         {
@@ -85,15 +85,18 @@ export function useDocumentActions(): DocumentActions {
           icon: 'tray-arrow-down',
           onPress: () => exportActions.saveToDevice(document.id),
         },
+      ];
+      const toolItems = [
         ...getToolMenuItems(document, ['reduceSize', 'protect', 'removePassword']),
         ...getVersionMenuItems(document.id),
-        {
-          label: 'Delete',
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          onPress: () => requestDeletion([document]),
-        },
-      ]);
+      ];
+      const deleteItem: MenuItem = {
+        label: 'Delete',
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: () => requestDeletion([document]),
+      };
+      dialogs.showMenu(document.name, fileItems, toolItems, [deleteItem]);
     }
 
     return { showDocumentMenu, requestDeletion };

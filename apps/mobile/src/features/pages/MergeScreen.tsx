@@ -44,7 +44,7 @@ function describeFiles(documents: readonly DocumentRow[]): string {
   if (documents.length < MIN_MERGE_FILE_COUNT) return 'Add at least one more file.';
   const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
   const totals = `${formatCount(documents.length, 'file')}, ${formatCount(pageCount, 'page')}`;
-  return `${totals}. Tap or drag to reorder.`;
+  return `${totals}. Tap one to move or remove it.`;
 }
 
 export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactElement {

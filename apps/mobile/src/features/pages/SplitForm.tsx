@@ -21,7 +21,7 @@ import { useTask, type Task } from '../../ui/overlays/useTask';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
-import { MAX_FORM_WIDTH, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { toggleMember } from '../../ui/toggleMember';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { PageGrid } from './PageGrid';
@@ -135,4 +135,4 @@ export function SplitForm({
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.md, maxWidth: MAX_FORM_WIDTH } });
+const styles = StyleSheet.create({ form: { gap: spacing.md } });

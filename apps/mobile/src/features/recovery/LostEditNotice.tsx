@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { acknowledgeLostEdits, getRevertedDocuments } from '../../library/recovery/lostEdits';
 import { useServices } from '../../services/services';
+import { formatList } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 
@@ -15,7 +16,7 @@ export function LostEditNotice(): null {
     async function showNotice(): Promise<void> {
       const documents = getRevertedDocuments(library);
       if (documents.length === 0) return;
-      const names = documents.map(({ name }) => `“${name}”`).join(', ');
+      const names = formatList(documents.map(({ name }) => `“${name}”`));
       await showMessage({
         title: "Your last change wasn't saved",
         message: `Your device may have turned off while saving. Paperdesk went back to the previous version of ${names}. Please make the change again.`,

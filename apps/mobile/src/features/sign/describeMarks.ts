@@ -1,5 +1,5 @@
 import type { PlacedMark } from '../../library/signatures/placedMarks';
-import { formatCount } from '../../ui/format';
+import { formatCount, formatList } from '../../ui/format';
 
 type Marks = readonly Pick<PlacedMark, 'mark'>[];
 
@@ -19,5 +19,5 @@ export function describeMarks(marks: Marks): string {
 export function describePages(marks: readonly PlacedMark[]): string {
   const pageNumbers = [...new Set(marks.map(({ pageIndex }) => pageIndex + 1))];
   pageNumbers.sort((first, second) => first - second);
-  return `${pageNumbers.length === 1 ? 'page' : 'pages'} ${pageNumbers.join(', ')}`;
+  return `${pageNumbers.length === 1 ? 'page' : 'pages'} ${formatList(pageNumbers)}`;
 }

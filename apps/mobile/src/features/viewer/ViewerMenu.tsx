@@ -60,28 +60,32 @@ export function ViewerMenu({
     });
   }
 
-  const items: MenuItem[] = [
+  const pageItems: MenuItem[] = [
     { label: 'Contents', icon: 'format-list-bulleted', onPress: showOutline },
     { label: 'Select text', icon: 'cursor-text', onPress: selectCurrentPage },
     { label: 'Add text, date or check mark', icon: 'stamper', onPress: openStamps },
-    ...getToolMenuItems(document, ['redact', 'reduceSize', 'makeSearchable', 'removePassword']),
-    ...getVersionMenuItems(document.id),
-    { label: 'Print', icon: 'printer-outline', onPress: showPrintDialog },
-    { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
-    { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
+  ];
+  const toolItems: MenuItem[] = [
+    ...getToolMenuItems(document, ['redact', 'reduceSize', 'makeSearchable']),
     {
       label: 'Merge',
       icon: 'call-merge',
       onPress: () => navigation.navigate('Merge', { documentIds: [document.id] }),
     },
-    ...getToolMenuItems(document, ['split']),
+    ...getToolMenuItems(document, ['split', 'removePassword']),
+  ];
+  const fileItems: MenuItem[] = [
+    { label: 'Rename', icon: 'pencil-outline', onPress: showRenameSheet },
+    { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveToDevice(document.id) },
+    { label: 'Print', icon: 'printer-outline', onPress: showPrintDialog },
+    ...getVersionMenuItems(document.id),
   ];
   return (
     <IconButton
       icon="dots-vertical"
       accessibilityLabel="More actions"
       disabled={disabled}
-      onPress={() => showMenu(document.name, items)}
+      onPress={() => showMenu(document.name, pageItems, toolItems, fileItems)}
     />
   );
 }

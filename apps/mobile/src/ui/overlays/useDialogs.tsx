@@ -1,9 +1,10 @@
 import { getErrorCode } from '@paperdesk/contracts';
-import { useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { Divider } from '../Divider';
 import { errorMessages, type Message } from '../errorMessages';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -30,7 +31,8 @@ export interface Dialogs {
   /** Logs `error` and shows the message for its code. Ignores a cancellation. */
   showError(error: unknown): Promise<void>;
   confirmAction(confirmation: Confirmation): Promise<boolean>;
-  showMenu(title: string, items: readonly MenuItem[]): void;
+  /** Draws a divider between adjacent `sections`. */
+  showMenu(title: string, ...sections: MenuItem[][]): void;
 }
 
 function createDialogs({ showSheet, reportError }: Overlays): Dialogs {
@@ -76,12 +78,17 @@ function createDialogs({ showSheet, reportError }: Overlays): Dialogs {
     return isConfirmed === true;
   }
 
-  function showMenu(title: string, items: readonly MenuItem[]): void {
+  function showMenu(title: string, ...sections: MenuItem[][]): void {
     void showSheet<MenuItem>((close) => (
       <Sheet title={title} maxTitleLineCount={2} onDismiss={() => close(null)}>
         <View>
-          {items.map((item) => (
-            <ListRow key={item.label} {...item} onPress={() => close(item)} />
+          {sections.map((items, sectionIndex) => (
+            <Fragment key={sectionIndex}>
+              {sectionIndex > 0 && <Divider />}
+              {items.map((item) => (
+                <ListRow key={item.label} {...item} onPress={() => close(item)} />
+              ))}
+            </Fragment>
           ))}
         </View>
       </Sheet>
