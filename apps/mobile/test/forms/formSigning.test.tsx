@@ -46,6 +46,32 @@ test.each([
   },
 );
 
+describe('the text stamp sheet', () => {
+  async function typeStampText(text) {
+    await openForm();
+    await pressButton('Sign');
+    await pressButton('Add text');
+    await typeText('Your text', text);
+  }
+
+  test('places the typed text when it is dismissed', async () => {
+    await typeStampText('Read and approved');
+    await screen.findByRole('button', { name: 'Place text', disabled: false });
+
+    await pressButton('Close');
+
+    expect(await screen.findByText(/^Tap where the text goes/)).toBeOnTheScreen();
+  });
+
+  test('offers to discard text that cannot be written', async () => {
+    await typeStampText('Approved 😀');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Apply' })).toBeDisabled();
+  });
+});
+
 test('values, a signature and a stamp on another page become one read-only version', async () => {
   const app = await openForm();
   await typeName();

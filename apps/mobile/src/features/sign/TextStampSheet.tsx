@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useEngineQuery } from '../../services/useEngineQuery';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { errorMessages } from '../../ui/errorMessages';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { TextField } from '../../ui/TextField';
@@ -15,7 +16,10 @@ interface TextStampSheetProps {
   onClose: (text: string | null) => void;
 }
 
-/** Asks for the text of a stamp, and accepts only text that the engine can write. */
+/**
+ * Asks for the text of a stamp, and accepts only text that the engine can write. Dismissing the
+ * sheet places changed text, so that the back button does not discard it.
+ */
 export function TextStampSheet({ initialText, onClose }: TextStampSheetProps): ReactElement {
   const [typedText, setTypedText] = useState(initialText);
   const text = typedText.trim();
@@ -28,13 +32,16 @@ export function TextStampSheet({ initialText, onClose }: TextStampSheetProps): R
     return describeUnsupportedCharacters(outline?.unsupportedCharacters ?? []);
   }
   const problem = findProblem();
+  const hasChanged = text !== initialText && text !== '';
+  const canPlace = !isPending && problem === undefined && Boolean(outline?.width);
+
+  function dismissSheet(): void {
+    if (!hasChanged) onClose(null);
+    else if (canPlace) onClose(text);
+  }
 
   return (
-    <Sheet
-      title={initialText ? 'Edit text' : 'Add text'}
-      hasTextInput
-      onDismiss={() => onClose(null)}
-    >
+    <Sheet title={initialText ? 'Edit text' : 'Add text'} hasTextInput onDismiss={dismissSheet}>
       <TextField
         autoFocus
         multiline
@@ -43,11 +50,10 @@ export function TextStampSheet({ initialText, onClose }: TextStampSheetProps): R
         error={problem}
         onChangeText={setTypedText}
       />
-      <Button
-        label="Place text"
-        disabled={isPending || problem !== undefined || !outline?.width}
-        onPress={() => onClose(text)}
-      />
+      <ButtonRow>
+        {hasChanged && <Button label="Discard" variant="secondary" onPress={() => onClose(null)} />}
+        <Button label="Place text" disabled={!canPlace} onPress={() => onClose(text)} />
+      </ButtonRow>
     </Sheet>
   );
 }
