@@ -99,6 +99,13 @@ test('a second conversion needs no notice', async () => {
   await waitFor(() => expect(screen.getByRole('heading', { name: 'letter (2)' })).toBeVisible());
 });
 
+test('the wait for the server is explained, and has no full progress bar', async () => {
+  await startUnansweredConversion();
+
+  expect(screen.getByText('A long document can take a minute.')).toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar', { name: 'Upload' })).toBeNull();
+});
+
 test('Cancel closes the request and leaves no file', async () => {
   const app = await startUnansweredConversion();
 

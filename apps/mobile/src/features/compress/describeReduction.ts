@@ -31,8 +31,10 @@ export function describeReduction({
   }
   const percentage = Math.floor(100 * (1 - sizeBytes / originalSizeBytes));
   const saving = percentage === 0 ? 'Slightly' : `${percentage}%`;
+  const roundsUpToLimit =
+    'maxBytes' in goal && sizeBytes < goal.maxBytes && size === formatFileSize(goal.maxBytes);
   return {
-    title: `Reduced to ${size}`,
+    title: roundsUpToLimit ? `Reduced to under ${size}` : `Reduced to ${size}`,
     message: `${saving} smaller than the original's ${formatFileSize(originalSizeBytes)}. Zoom in to check the small print.`,
     missesTarget: false,
   };

@@ -36,7 +36,13 @@ export function ConversionProgress({
             <ActivityIndicator color={colors.accent} />
           )}
         </View>
-        <ProgressBar accessibilityLabel="Upload" fraction={uploadFraction} />
+        {isUploading ? (
+          <ProgressBar accessibilityLabel="Upload" fraction={uploadFraction} />
+        ) : (
+          <Text variant="caption" color="textMuted">
+            A long document can take a minute.
+          </Text>
+        )}
       </View>
     </EmptyState>
   );
