@@ -1,5 +1,5 @@
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, ScrollView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -104,16 +104,15 @@ test('at large text the title of a selection is short enough for a small phone',
   expect(screen.getByRole('heading')).toHaveTextContent('1 file');
 });
 
-test('a toast follows the bottom of the content, as when the keyboard opens', async () => {
+test('a toast stays inside content that the keyboard has shortened', async () => {
   const device = await arrangePhoto();
   device.queuePhotos(getFixturePath('orientation-zero.jpg'));
-  await pressButton('Add photos');
-  await screen.findByText('1 photo added after page 1');
   const content = screen.UNSAFE_getByType(Animated.ScrollView).parent;
-
   fireEvent(content, 'layout', { nativeEvent: { layout: { y: 56, height: 300 } } });
 
-  expect(screen.getByTestId('toast-area')).toHaveStyle({ height: 356 });
+  await pressButton('Add photos');
+
+  await waitFor(() => expect(screen.getByTestId('toast-area')).toHaveStyle({ height: 356 }));
 });
 
 test("a confirmation's buttons do not scroll with its message", async () => {

@@ -37,7 +37,7 @@ export function Toast({ message, action, anchorY, onHide }: ToastProps): ReactEl
         style={[
           styles.toast,
           action === undefined && styles.passive,
-          { backgroundColor: colors.text },
+          { backgroundColor: colors.text, borderColor: colors.outline },
         ]}
       >
         <Text color="surface" style={styles.message}>
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     maxWidth: '100%',
+    // In the dark theme a toast is almost as light as the page behind it.
+    borderWidth: 1,
     borderRadius: CORNER_RADIUS,
   },
   passive: { pointerEvents: 'none' },
