@@ -67,5 +67,8 @@ test.each([
     addRunProperties(VML_PICTURE.replace('style="', '$&position:absolute;')),
   ],
 ])('a picture is printed if %s', async (_, bodyXml) => {
-  expect(listEmbeddedImages(await convertDocx(bodyXml))).toHaveLength(1);
+  const images = listEmbeddedImages(await convertDocx(bodyXml));
+
+  // The soft mask of a round picture is gray.
+  expect(images.filter(({ colorSpace }) => colorSpace === 'rgb')).toHaveLength(1);
 });

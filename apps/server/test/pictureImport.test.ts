@@ -1,5 +1,13 @@
+import { readFileSync } from 'node:fs';
+
+import { runCommand } from '@paperdesk/test-support/command';
+import { decodeImage } from '@paperdesk/test-support/decodeImage';
 import { extractText } from '@paperdesk/test-support/poppler';
-import { createQuadrantImage, listEmbeddedImages } from '@paperdesk/test-support/testImages';
+import {
+  createQuadrantImage,
+  getColorName,
+  listEmbeddedImages,
+} from '@paperdesk/test-support/testImages';
 import { expect, test } from 'vitest';
 
 import { BORDER_CROP, jpeg, png, svg, tiff, wmf } from './support/borderedImages';
@@ -10,7 +18,7 @@ import {
   createPictureDocx,
   createPictureXlsx,
   createVmlPictureXlsx,
-  editDocumentXml,
+  editPart,
   formatPictureParagraph,
 } from './support/pictureFiles';
 
@@ -38,7 +46,14 @@ async function convertFile(file: File) {
   return savePdf(await postDocument(server, file));
 }
 
+function extractFirstImage(pdfPath: string) {
+  runCommand('pdfimages', ['-png', pdfPath, pdfPath]);
+  return decodeImage(readFileSync(`${pdfPath}-000.png`));
+}
+
 test.each([
+  ['a fill', createDocument(png, { ...round, isShapeFill: true })],
+  ['a WMF', createDocument(wmf, round)],
   ['inline', createDocument(jpeg, round)],
   ['floating', createDocument(png, { ...round, isFloating: true })],
   ['in a group', createDocument(jpeg, { ...round, isGrouped: true })],
@@ -48,7 +63,11 @@ test.each([
   const pdfPath = await convertFile(file);
 
   expect(readColoredArea(pdfPath)).toEqual({ ...CROPPED_PICTURE, cornerColor: 'white' });
-  expect(listEmbeddedImages(pdfPath)).toMatchObject([{ width: 240, height: 160 }]);
+  const image = await extractFirstImage(pdfPath);
+  expect([0.05, 0.2].map((fraction) => getColorName(image, fraction, fraction))).toEqual([
+    'white',
+    'red',
+  ]);
 });
 
 test.each([
@@ -131,7 +150,7 @@ test.each([
   ],
   ['has white space in its closing tags', (xml: string) => xml.replace(/<\/[\w:]+/g, '$& ')],
 ])('a round picture is cropped in a part that %s', async (_, editXml) => {
-  const file = await editDocumentXml(createDocument(png, round), editXml);
+  const file = await editPart(createDocument(png, round), 'word/document.xml', editXml);
 
   expect(readColoredArea(await convertFile(file))).toMatchObject(CROPPED_PICTURE);
 });
@@ -141,7 +160,7 @@ test('a picture name in the format of a crop is not applied', async () => {
   const paragraph = formatPictureParagraph().replace('name="Drawing"', `name="${name}"`);
 
   const pdfPath = await convertFile(
-    createPictureDocx(png, paragraph + formatPictureParagraph(round)),
+    createPictureDocx(png, paragraph + formatPictureParagraph(fill)),
   );
 
   expect(listEmbeddedImages(pdfPath)).toMatchObject([{ width: 400 }, { width: 240 }]);

@@ -125,6 +125,11 @@ test.each([
     [['b']],
   ],
   [
+    'a hidden column',
+    '<table><col span=2><col style="display:none"><tr><td>a<td>b<td>c<td>d</table>',
+    [['a', 'b', '', 'd']],
+  ],
+  [
     'unclosed cells',
     '<table><tr><th>a<td><font>b<td>c<tr><td>d<th>e<td>f</table>',
     [

@@ -3,7 +3,7 @@ import { DomUtils } from 'htmlparser2';
 import { parse } from 'parse5';
 import { adapter } from 'parse5-htmlparser2-tree-adapter';
 
-import { assertTableSize, getColumnCount, type Row } from './table';
+import { assertTableSize, getColumnCount, MAX_COLUMN_COUNT, type Row } from './table';
 
 const INVISIBLE_TAG_PATTERN = /^(title|style|script|xml|template)$/;
 const BLOCK_TAG_PATTERN = /^(br|p|div|li|h[1-6]|caption|td|th)$/;
@@ -45,8 +45,28 @@ function listBlocks(node: AnyNode): (Element | string)[] {
   return hasNestedRow ? node.children.flatMap(listBlocks) : [node];
 }
 
-/** Appends a row. `spanEnds` holds, for each column, the row index at which its rowspan ends. */
-function appendTableRow(rows: Row[], rowElement: Element, spanEnds: number[]): void {
+/** Returns the indexes of the columns that the `col` elements of a section's table hide. */
+function findHiddenColumns(section: AnyNode | null): Set<number> {
+  const groups = DomUtils.getElementsByTagName('colgroup', section?.parent?.children ?? [], false);
+  const hiddenIndexes = new Set<number>();
+  let columnIndex = 0;
+  for (const column of DomUtils.getElementsByTagName('col', groups)) {
+    const endIndex = Math.min(columnIndex + parseSpan(column.attribs.span), MAX_COLUMN_COUNT);
+    for (; columnIndex < endIndex; columnIndex += 1) {
+      if (!isVisible(column)) hiddenIndexes.add(columnIndex);
+    }
+  }
+  return hiddenIndexes;
+}
+
+interface TableSection {
+  /** For each column, the row index at which its rowspan ends. */
+  spanEnds: number[];
+  hiddenColumns: Set<number>;
+}
+
+function appendTableRow(rows: Row[], rowElement: Element, section: TableSection): void {
+  const { spanEnds, hiddenColumns } = section;
   const row: Row = [];
   for (const element of DomUtils.findAll(({ name }) => /^t[dh]$/.test(name), rowElement.children)) {
     if (!isVisible(element)) continue;
@@ -57,7 +77,8 @@ function appendTableRow(rows: Row[], rowElement: Element, spanEnds: number[]): v
     for (let offset = 0; offset < columnSpan; offset += 1) {
       spanEnds[columnIndex + offset] = rows.length + parseSpan(element.attribs.rowspan);
     }
-    const text = splitLines(getText(element)).join('\n');
+    const isHidden = columnSpan === 1 && hiddenColumns.has(columnIndex);
+    const text = isHidden ? '' : splitLines(getText(element)).join('\n');
     row.push({ text, columnIndex, columnSpan, isBold: containsTag(element, BOLD_TAG_PATTERN) });
   }
   rows.push(row);
@@ -73,7 +94,7 @@ function appendTextRows(rows: Row[], text: string): void {
 /** Returns the rows of every table in `html`. Each line of text outside a table is also a row. */
 export function parseHtmlRows(html: string): Row[] {
   const rows: Row[] = [];
-  const spanEndsBySection = new Map<AnyNode | null, number[]>();
+  const sections = new Map<AnyNode | null, TableSection>();
   let pendingText = '';
   // parse5 repairs unclosed and missing tags as a browser does.
   for (const block of parse(html, { treeAdapter: adapter }).children.flatMap(listBlocks)) {
@@ -83,9 +104,13 @@ export function parseHtmlRows(html: string): Row[] {
     }
     appendTextRows(rows, pendingText);
     pendingText = '';
-    const spanEnds = spanEndsBySection.get(block.parent) ?? [];
-    spanEndsBySection.set(block.parent, spanEnds);
-    appendTableRow(rows, block, spanEnds);
+    const { parent } = block;
+    const section = sections.get(parent) ?? {
+      spanEnds: [],
+      hiddenColumns: findHiddenColumns(parent),
+    };
+    sections.set(parent, section);
+    appendTableRow(rows, block, section);
   }
   appendTextRows(rows, pendingText);
   return rows;

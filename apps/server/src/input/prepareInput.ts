@@ -6,6 +6,7 @@ import { zipSync } from 'fflate';
 import { decrypt } from 'officecrypto-tool';
 
 import { inspectArchive, ZIP_SIGNATURE } from './archive';
+import { hideCollapsedCells } from './collapsedCells';
 import { decodeText } from './decodeText';
 import { findHiddenSheets } from './hiddenSheets';
 import { CROP_NAME_PREFIX } from './pictures/crop';
@@ -43,7 +44,7 @@ export interface PreparedInput {
 
 async function prepareArchive(filePath: string, bytes: Buffer): Promise<PreparedInput> {
   const { input, parts } = await inspectArchive(bytes);
-  const changedParts = rewritePictureParts(parts);
+  const changedParts = new Map([...rewritePictureParts(parts), ...hideCollapsedCells(parts)]);
   if (changedParts.size === 0) return input;
   const entries = Object.fromEntries([...parts, ...changedParts]);
   await writeFile(filePath, zipSync(entries, { level: 0 }));

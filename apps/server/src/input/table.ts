@@ -1,7 +1,7 @@
 import { AppError } from '@paperdesk/contracts';
 
 const MAX_CELL_COUNT = 1_000_000;
-const MAX_COLUMN_COUNT = 1_024;
+export const MAX_COLUMN_COUNT = 1_024;
 export const MAX_ROW_COUNT = 100_000;
 
 export interface Cell {

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import type { InputFormat, PreparedInput } from '../input/prepareInput';
 import { clearDirectory } from '../temporaryFiles';
+import { eraseDocumentProperties } from './documentProperties';
 import type { OfficeWorker } from './officeWorker';
 import { layOutSheets } from './sheetLayout';
 
@@ -86,7 +87,9 @@ export async function exportPdf(worker: OfficeWorker, input: OfficeInput): Promi
       await worker.runCommand('keepShapeAnchorsOnPage');
       await worker.runCommand('exportText', outputUrl, await shouldReduceImages(worker, input));
     }
-    return await readOutput(path.join(worker.documentDirectory, outputName));
+    const pdf = await readOutput(path.join(worker.documentDirectory, outputName));
+    eraseDocumentProperties(pdf);
+    return pdf;
   } finally {
     await resetWorker(worker);
   }

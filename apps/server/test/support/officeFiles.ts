@@ -4,7 +4,7 @@ import { encrypt } from 'officecrypto-tool';
 const OOXML = 'http://schemas.openxmlformats.org';
 const RELATIONSHIPS = `${OOXML}/officeDocument/2006/relationships`;
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
-const SHEET_NAMESPACES = `xmlns="${OOXML}/spreadsheetml/2006/main" xmlns:r="${RELATIONSHIPS}"`;
+export const SHEET_NAMESPACES = `xmlns="${OOXML}/spreadsheetml/2006/main" xmlns:r="${RELATIONSHIPS}"`;
 export const WORD_NAMESPACES = `xmlns:w="${OOXML}/wordprocessingml/2006/main" xmlns:r="${RELATIONSHIPS}" xmlns:v="urn:schemas-microsoft-com:vml"`;
 
 /** Built-in number formats, in the order of their style indexes. */

@@ -70,10 +70,14 @@ export function addParts(archive: Buffer, parts: Record<string, string | Uint8Ar
   return zipSync({ ...unzipSync(archive), ...Object.fromEntries(entries) });
 }
 
-export async function editDocumentXml(docx: File, editXml: (xml: string) => string | Buffer) {
-  const archive = Buffer.from(await docx.arrayBuffer());
-  const xml = strFromU8(unzipSync(archive)['word/document.xml']);
-  return new File([addParts(archive, { 'word/document.xml': editXml(xml) })], docx.name);
+export async function editPart(
+  file: File,
+  partName: string,
+  editXml: (xml: string) => string | Buffer,
+) {
+  const archive = Buffer.from(await file.arrayBuffer());
+  const xml = strFromU8(unzipSync(archive)[partName]);
+  return new File([addParts(archive, { [partName]: editXml(xml) })], file.name);
 }
 
 function getImagePart(image: Image): [name: string, content: Buffer] {

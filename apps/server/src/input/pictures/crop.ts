@@ -52,6 +52,7 @@ export function hasInsets(crop: Crop): boolean {
 }
 
 /** Returns a shape name for NamedCrops.bas. Writer would replace a name that is not unique. */
-export function formatCropName(crop: Crop, rotatesWithShape = true): string {
-  return [CROP_NAME_PREFIX, ...crop.map(Math.round), rotatesWithShape, randomUUID()].join(' ');
+export function formatCropName(crop: Crop, rotatesWithShape = true, isEllipse = false): string {
+  const fields = [...crop.map(Math.round), rotatesWithShape, isEllipse];
+  return [CROP_NAME_PREFIX, ...fields, randomUUID()].join(' ');
 }

@@ -1,14 +1,15 @@
 import { Element } from 'domhandler';
 import { DomUtils } from 'htmlparser2';
 
+import { removeHiddenContent } from '../hiddenContent';
 import { formatCropName, hasInsets, readBlipCrop, readInsets, readVmlCrop } from './crop';
-import { removeHiddenDrawings } from './hiddenDrawings';
-import { findElement, getLocalName, hasAncestor, hasAttribute } from './xmlElements';
+import { findAncestor, findElement, getAttribute, getLocalName } from './xmlElements';
 
 const DRAWING_NAMESPACE = 'http://schemas.openxmlformats.org/drawingml/2006/main';
 const WORD_SHAPE_NAMESPACE = 'http://schemas.microsoft.com/office/word/2010/wordprocessingShape';
 const OFFICE_NAMESPACE = 'urn:schemas-microsoft-com:office:office';
 const DRAWING_PROPERTIES_PATH = '../../../docPr';
+const ELLIPSE_PRESETS = ['ellipse', 'flowChartConnector'];
 /** Declaring a usual prefix, such as `a`, could shadow another binding of it in the document. */
 const PREFIX = 'paperdesk';
 
@@ -16,6 +17,7 @@ export interface PartContext {
   isWordPart: boolean;
   /** True if LibreOffice would discard the crop of some image in the document. */
   hasUnsizedImages: boolean;
+  hiddenStyleIds: readonly string[];
 }
 
 function setShapeName(shape: Element, name: string): void {
@@ -28,10 +30,23 @@ function setShapeName(shape: Element, name: string): void {
   }
 }
 
+function getGeometry(shape: Element): string {
+  if (findElement(shape, 'spPr/custGeom')) return 'custom';
+  return findElement(shape, 'spPr/prstGeom')?.attribs.prst ?? 'rect';
+}
+
+function isStretchedOverEllipse(shape: Element, blipFill: Element): boolean {
+  return ELLIPSE_PRESETS.includes(getGeometry(shape)) && !findElement(blipFill, 'tile');
+}
+
 function moveFillCropToName(shape: Element, blipFill: Element): void {
+  const crop = readBlipCrop(blipFill);
   const { rotWithShape = '1' } = blipFill.attribs;
   const rotatesWithShape = ['1', 'true'].includes(rotWithShape) && !findElement(blipFill, 'tile');
-  setShapeName(shape, formatCropName(readBlipCrop(blipFill), rotatesWithShape));
+  setShapeName(
+    shape,
+    formatCropName(crop, rotatesWithShape, isStretchedOverEllipse(shape, blipFill)),
+  );
   for (const path of ['srcRect', 'stretch/fillRect']) {
     const rect = findElement(blipFill, path);
     if (rect) rect.attribs = {};
@@ -44,16 +59,12 @@ function rewriteShape(shape: Element, { hasUnsizedImages }: PartContext): boolea
   if (!blipFill) return false;
   const crop = readBlipCrop(blipFill);
   const isCropIgnored =
+    isStretchedOverEllipse(shape, blipFill) ||
     hasInsets(readInsets(blipFill, 'srcRect')) ||
     crop.some((inset) => inset < 0) ||
     (hasUnsizedImages && hasInsets(crop));
   if (isCropIgnored) moveFillCropToName(shape, blipFill);
   return isCropIgnored;
-}
-
-function isRectangle(shapeProperties: Element): boolean {
-  const preset = findElement(shapeProperties, 'prstGeom')?.attribs.prst ?? 'rect';
-  return preset === 'rect' && !findElement(shapeProperties, 'custGeom');
 }
 
 function convertToShapeFill(blipFill: Element, shapeProperties: Element): void {
@@ -69,9 +80,9 @@ function rewritePicture(picture: Element, { isWordPart, hasUnsizedImages }: Part
   const blipFill = findElement(picture, 'blipFill');
   const shapeProperties = findElement(picture, 'spPr');
   if (!blipFill || !shapeProperties) return false;
-  if (!isRectangle(shapeProperties)) {
+  if (getGeometry(picture) !== 'rect') {
     // LibreOffice loses the image of such a picture, but keeps that of a filled shape.
-    const isWordShape = isWordPart && !hasAncestor(picture, 'lockedCanvas');
+    const isWordShape = isWordPart && !findAncestor(picture, 'lockedCanvas');
     picture.name = isWordShape ? `${PREFIX}:wsp` : picture.name.replace(/pic$/, 'sp');
     picture.attribs[`xmlns:${PREFIX}`] = WORD_SHAPE_NAMESPACE;
     convertToShapeFill(blipFill, shapeProperties);
@@ -97,7 +108,8 @@ function rewriteVmlImage(imageData: Element, { hasUnsizedImages }: PartContext):
   if (oleObject) DomUtils.removeElement(oleObject);
   // `id` is imported as the name only if `o:spid` is present.
   shape.attribs[`xmlns:${PREFIX}`] = OFFICE_NAMESPACE;
-  if (!hasAttribute(shape, 'spid')) shape.attribs[`${PREFIX}:spid`] = shape.attribs.id ?? '';
+  if (getAttribute(shape, 'spid') === undefined)
+    shape.attribs[`${PREFIX}:spid`] = shape.attribs.id ?? '';
   shape.attribs.id = formatCropName(crop);
   return true;
 }
@@ -105,7 +117,7 @@ function rewriteVmlImage(imageData: Element, { hasUnsizedImages }: PartContext):
 /** LibreOffice reads only the PNG fallback of an SVG, which is optional. */
 function rewriteSvgBlip(svgBlip: Element): boolean {
   const blip = findElement(svgBlip, '../../..');
-  if (!blip || hasAttribute(blip, 'embed')) return false;
+  if (!blip || getAttribute(blip, 'embed') !== undefined) return false;
   Object.assign(blip.attribs, svgBlip.attribs);
   return true;
 }
@@ -122,9 +134,7 @@ export function rewriteElement(element: Element, context: PartContext): boolean 
       return rewriteVmlImage(element, context);
     case 'svgBlip':
       return rewriteSvgBlip(element);
-    case 'vanish':
-      return removeHiddenDrawings(element);
     default:
-      return false;
+      return removeHiddenContent(element, context.hiddenStyleIds);
   }
 }

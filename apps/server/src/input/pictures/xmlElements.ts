@@ -8,14 +8,13 @@ export function getLocalName({ name }: Pick<Element, 'name'>): string {
   return name.slice(name.indexOf(':') + 1);
 }
 
-export function hasAttribute({ attributes }: Element, localName: string): boolean {
-  return attributes.some((attribute) => getLocalName(attribute) === localName);
+export function getAttribute(element: Element | undefined, localName: string): string | undefined {
+  return element?.attributes.find((attribute) => getLocalName(attribute) === localName)?.value;
 }
 
-export function hasAncestor(element: Element, localName: string): boolean {
+export function findAncestor(element: Element, localName: string): Element | undefined {
   const parent = findElement(element, '..');
-  if (!parent) return false;
-  return getLocalName(parent) === localName || hasAncestor(parent, localName);
+  return !parent || getLocalName(parent) === localName ? parent : findAncestor(parent, localName);
 }
 
 /** Resolves `path`, which consists of local names and `..` separated by slashes, from `origin`. */

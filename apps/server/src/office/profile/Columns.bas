@@ -10,6 +10,7 @@ Const COLUMN_WIDTH_TOLERANCE = 1.05
 Const DIGIT_WIDTH_PER_POINT = 20
 Const LENGTH_PER_POINT = 35.28
 Const MEASUREMENT_FONT_PIXELS = 200
+' A column no wider than this displays nothing, so its author has hidden it.
 Const CELL_PADDING = 100
 
 Sub WidenColumns(cellType As String)
@@ -90,9 +91,9 @@ Sub WidenColumnsToFit(sheet As Object, originalWidths, cells As Object)
   DispatchCommand(".uno:SetOptimalColumnWidth", Array(CreateProperty("aExtraWidth", 0)))
   For columnIndex = 0 To UBound(originalWidths)
     column = sheet.getColumns().getByIndex(columnIndex)
-    If column.Width > originalWidths(columnIndex) Then
+    If column.Width > originalWidths(columnIndex) And originalWidths(columnIndex) > CELL_PADDING Then
       column.Width = column.Width * COLUMN_WIDTH_TOLERANCE
-    ElseIf column.Width < originalWidths(columnIndex) Then
+    ElseIf column.Width <> originalWidths(columnIndex) Then
       column.Width = originalWidths(columnIndex)
     End If
   Next
@@ -115,7 +116,7 @@ Sub WidenLockedColumn(device As Object, numbers As Object)
   Dim column As Object, text, requiredWidth As Double
   Dim descriptor As New com.sun.star.awt.FontDescriptor
   column = numbers.getColumns().getByIndex(0)
-  If numbers.getIsMerged() Or Not column.IsVisible Then Exit Sub
+  If numbers.getIsMerged() Or Not column.IsVisible Or column.Width <= CELL_PADDING Then Exit Sub
   descriptor.Name = numbers.CharFontName
   descriptor.Weight = numbers.CharWeight
   descriptor.Height = MEASUREMENT_FONT_PIXELS

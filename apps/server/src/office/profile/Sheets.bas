@@ -1,6 +1,9 @@
 ' Commands for the page setup of sheets. Lengths are in hundredths of a millimeter.
 Option Explicit
 
+' The drawing layer of the notes that are displayed beside their cells.
+Const NOTE_LAYER_ID = 2
+
 Function GetSheet(sheetIndex) As Object
   GetSheet = document.getSheets().getByIndex(CLng(sheetIndex))
 End Function
@@ -73,12 +76,26 @@ Sub FitSheet(sheet As Object, pageWidth As Long, pageHeight As Long, horizontalP
   style.ScaleToPagesY = 0
 End Sub
 
+Sub HideUnprintedContent(sheet As Object)
+  Dim shape
+  If GetPageStyle(sheet).PrintAnnotations Then GetPageStyle(sheet).PrintAnnotations = False
+  For Each shape In sheet.getDrawPage()
+    If shape.LayerID = NOTE_LAYER_ID Then
+      shape.Visible = False
+    ElseIf shape.Size.Height <= 1 And shape.supportsService("com.sun.star.drawing.CustomShape") Then
+      ' A shape that is resized with hidden rows has no height, but Calc would still print its text.
+      If shape.ResizeWithCell Then shape.setString("")
+    End If
+  Next
+End Sub
+
 ' Exports a selection, because the whole workbook would include hidden sheets with a print area.
 Sub ExportSheets(url As String, sheetIndexes)
   Dim controller As Object, index As Long, filterData
   Dim tables(UBound(sheetIndexes)) As Long
   For index = 0 To UBound(tables)
     tables(index) = CLng(sheetIndexes(index))
+    HideUnprintedContent(GetSheet(tables(index)))
   Next
   controller = document.getCurrentController()
   controller.setActiveSheet(GetSheet(tables(0)))
@@ -87,6 +104,7 @@ Sub ExportSheets(url As String, sheetIndexes)
   ' Any filter data replaces the defaults, so those that differ from the fallback are repeated.
   filterData = Array( _
     CreateProperty("Selection", controller.getSelection()), _
+    CreateProperty("ExportNotes", False), _
     CreateProperty("Quality", 90), _
     CreateProperty("ReduceImageResolution", True), _
     CreateProperty("MaxImageResolution", 300))
