@@ -1,8 +1,9 @@
-import { PDFDict, PDFName, type PDFObject } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 import { AppError } from '@paperdesk/contracts';
 
 import { lookupDict } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
+import { appendToGroup, memoizeByInput } from './assemblyInput';
 import type { OutputPart } from './outputParts';
 import { getUsedPageResources, getUsedResources } from './usedResources';
 
@@ -15,15 +16,10 @@ function listGraphics(resources: PDFObject | undefined): PDFObject[] {
   ).flatMap((value) => resources.context.lookup(value) ?? []);
 }
 
-function collectRemovedGraphics({ input, pages }: OutputPart): Set<PDFObject> {
-  const retainedPageIndexes = new Set(pages.map(({ pageIndex }) => pageIndex));
-  const graphics = new Set(
-    input.document
-      .getPages()
-      .filter((_page, pageIndex) => !retainedPageIndexes.has(pageIndex))
-      .map((page) => getUsedPageResources(page) ?? lookupInherited(page, PDFName.Resources))
-      .flatMap(listGraphics),
-  );
+/** Returns the XObjects, patterns and shadings that `page` draws, nested ones included. */
+export function collectGraphics(page: PDFPage): Set<PDFObject> {
+  const resources = getUsedPageResources(page) ?? lookupInherited(page, PDFName.Resources);
+  const graphics = new Set(listGraphics(resources));
   // Iteration also visits the added elements.
   for (const graphic of graphics) {
     for (const nested of listGraphics(getUsedResources(graphic))) graphics.add(nested);
@@ -31,16 +27,26 @@ function collectRemovedGraphics({ input, pages }: OutputPart): Set<PDFObject> {
   return graphics;
 }
 
+const getPagesByGraphic = memoizeByInput(({ document }) => {
+  const pagesByGraphic = new Map<PDFObject, PDFPage[]>();
+  for (const page of document.getPages()) {
+    for (const graphic of collectGraphics(page)) appendToGroup(pagesByGraphic, graphic, page);
+  }
+  return pagesByGraphic;
+});
+
 /**
  * The `resources` of content that cannot be decoded are copied whole. Throws `corrupt_file` if a
  * removed page draws one of them: keeping it could leak that page, and omitting it could lose
  * content.
  */
-export function checkUnprunedResources(part: OutputPart, resources: PDFObject | undefined): void {
-  const graphics = listGraphics(part.input.document.context.lookup(resources));
-  if (graphics.length === 0) return;
-  const removedGraphics = collectRemovedGraphics(part);
-  if (graphics.some((graphic) => removedGraphics.has(graphic))) {
+export function checkUnprunedResources(
+  { input, copier }: OutputPart,
+  resources: PDFObject | undefined,
+): void {
+  const isOnRemovedPage = (graphic: PDFObject): boolean =>
+    (getPagesByGraphic(input).get(graphic) ?? []).some(({ node }) => !copier.getOutputRef(node));
+  if (listGraphics(input.document.context.lookup(resources)).some(isOnRemovedPage)) {
     throw new AppError('corrupt_file', 'undecodable content shares resources with a removed page');
   }
 }
