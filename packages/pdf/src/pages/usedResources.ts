@@ -99,15 +99,19 @@ function listAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
   return appearance.keys().map((state) => appearance.lookup(state));
 }
 
+/** Returns the names that the appearance streams of `page` use without defining them. */
+export function listAppearanceNames({ node }: PDFPage): ResourceName[] {
+  return lookupDicts(node, 'Annots')
+    .flatMap(listAppearances)
+    .flatMap((appearance) => getUsage(appearance).inheritedNames);
+}
+
 /** Like `getUsedResources`, for the own or inherited resources of `page`. */
 export function getUsedPageResources(page: PDFPage): PDFDict | undefined {
   const { node } = page;
   const resources = lookupInherited(page, PDFName.Resources);
   if (!(resources instanceof PDFDict)) return undefined;
-  return getUsage(node, () => {
-    const appearanceNames = lookupDicts(node, 'Annots')
-      .flatMap(listAppearances)
-      .flatMap((appearance) => getUsage(appearance).inheritedNames);
-    return computeUsage(node, lookupElements(node, 'Contents'), resources, appearanceNames);
-  }).resources;
+  return getUsage(node, () =>
+    computeUsage(node, lookupElements(node, 'Contents'), resources, listAppearanceNames(page)),
+  ).resources;
 }

@@ -4,7 +4,14 @@ import { expect, test } from 'vitest';
 
 import { reserveNames } from '../../src/pages/reserveNames';
 import { formatStream } from '../support/rawPdf';
-import { assemblePdf, mergePdfs, readTrailer, selectPages, writeTwoPagePdf } from './assemblePdf';
+import {
+  assemblePdf,
+  formatForm,
+  mergePdfs,
+  readTrailer,
+  selectPages,
+  writeTwoPagePdf,
+} from './assemblePdf';
 
 const WIDGET = '/Subtype/Widget/Rect[0 0 99 20]';
 
@@ -64,6 +71,27 @@ test('a field keeps its value as long as one of its widgets remains', async () =
     { name: 'person.city', value: 'Oslo', pageNumber: 1 },
   ]);
   expect(readTrailer(outputPath).Root.AcroForm.Fields[0].Kids[0].Kids).toHaveLength(1);
+});
+
+test('an extract keeps only the default fonts that it uses, and the standard ones', async () => {
+  const fonts = ['Form', 'Field', 'Note', 'Appearance', 'Removed']
+    .map((name) => `/${name}<</Subtype/TrueType>>`)
+    .join('');
+  const inputPath = await writeTwoPagePdf({
+    catalog: `/AcroForm<</Fields[10 0 R 12 0 R]/DA(/Form 9 Tf)/DR<</Font<<${fonts}/ZaDb<</Subtype/Type1>>>>>>>>`,
+    firstPage: '/Annots[11 0 R<</Subtype/FreeText/Rect[0 0 9 9]/DA(/Note 9 Tf)>>]',
+    secondPage: '/Annots[12 0 R]',
+    objects: {
+      10: '<</T(a)/FT/Tx/DA(0 g/Field 9 Tf)/Kids[11 0 R]>>',
+      11: `<<${WIDGET}/Parent 10 0 R/AP<</N 13 0 R>>>>`,
+      12: `<<${WIDGET}/T(b)/FT/Tx/DA(/Removed 9 Tf)>>`,
+      13: formatForm('BT/Appearance 9 Tf ET'),
+    },
+  });
+
+  const { DR } = readTrailer(await selectPages(inputPath, [0])).Root.AcroForm;
+
+  expect(Object.keys(DR.Font).sort()).toEqual(['Appearance', 'Field', 'Form', 'Note', 'ZaDb']);
 });
 
 test.each([
