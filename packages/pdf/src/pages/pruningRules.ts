@@ -4,7 +4,7 @@ import { findPageIndex, getAnnotationPageIndexes } from './assemblyInput';
 import { getFieldIndex } from './fieldIndex';
 import { getDefaultResources } from './formResources';
 import type { OutputPart } from './outputParts';
-import { getStructureIndex } from './structureIndex';
+import { isInStructureTree } from './structureIndex';
 import { checkUnprunedResources } from './unprunedResources';
 import { getUsedResources } from './usedResources';
 
@@ -34,14 +34,13 @@ export function addPruningRules(part: OutputPart): void {
 
   const annotations = getAnnotationPageIndexes(input);
   const { isField } = getFieldIndex(input);
-  const { elements } = getStructureIndex(input);
   copier.addExclusionRule(
     (dict) =>
       dict === input.document.catalog ||
       findPageIndex(input, dict) !== undefined ||
       annotations.has(dict) ||
       isField(dict) ||
-      elements.has(dict),
+      isInStructureTree(input, dict),
   );
   copier.setEntryRule('Resources', (value, owner) => {
     const usedResources = getUsedResources(owner);

@@ -4,7 +4,9 @@ import { lookupDict, lookupValue } from '../document/lookup';
 import { createNameTree, createNumberTree, decodeByteString } from './keyedTrees';
 import type { Entries } from './objectCopier';
 import type { OutputPart } from './outputParts';
-import { getStructureIndex, type StructureItem } from './structureIndex';
+import { getParentTree, getStructureRoot } from './parentTree';
+import type { StructureItem } from './structureIndex';
+import { selectStructureNodes } from './structureSelection';
 import type { SelectedNode } from './treeIndex';
 
 /** These entries describe all of an element's content, so they can quote a removed page. */
@@ -21,7 +23,7 @@ function isFullySelected({ value, children, childCount }: SelectedNode<Structure
 
 function copyParentTree({ input, copier }: OutputPart, keys: ReadonlySet<number>): PDFRef {
   const { context } = input.document;
-  const { parentTree } = getStructureIndex(input);
+  const parentTree = getParentTree(input);
   const getElementRef = (entry?: PDFObject): PDFRef | undefined =>
     copier.getOutputRef(context.lookup(entry));
   const entries = new Map<number, PDFObject>();
@@ -59,7 +61,7 @@ function copyPrunedTree(part: OutputPart, root: PDFDict): PDFRef | undefined {
     return ref;
   }
 
-  const nodes = getStructureIndex(part.input).tree.selectNodes(part);
+  const nodes = selectStructureNodes(part);
   if (nodes.length === 0) return undefined;
   const kids = nodes.map((node) => copyNode(node, root));
   return copier.addDict(root, () => ({
@@ -74,7 +76,7 @@ function copyPrunedTree(part: OutputPart, root: PDFDict): PDFRef | undefined {
 export function copyStructureTree(part: OutputPart): Entries {
   const { copier, isComplete } = part;
   const { catalog } = part.input.document;
-  const root = lookupDict(catalog, 'StructTreeRoot');
+  const root = getStructureRoot(part.input);
   const rootRef = root && (isComplete ? copier.copyAsIndirect(root) : copyPrunedTree(part, root));
   const markInfo = rootRef || isComplete ? lookupDict(catalog, 'MarkInfo') : undefined;
   return { StructTreeRoot: rootRef, MarkInfo: copier.copyObject(markInfo) };

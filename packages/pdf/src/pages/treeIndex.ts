@@ -35,12 +35,16 @@ export class TreeIndex<Value> {
     appendToGroup(this.nodesByOwner, owner, node);
   }
 
+  getNodes(owner: NodeOwner): readonly TreeNode<Value>[] {
+    return this.nodesByOwner.get(owner) ?? [];
+  }
+
   /** Returns the roots of the tree of the nodes of `part` and `otherOwners`, with their ancestors. */
   selectNodes(part: OutputPart, otherOwners: readonly NodeOwner[] = []): SelectedNode<Value>[] {
     const owners = [...part.pages.map(({ pageIndex }) => pageIndex), ...otherOwners];
     if (part.isRevision) owners.push('document');
     const selectedNodes = new Set(
-      part.isComplete ? this.nodes : owners.flatMap((owner) => this.nodesByOwner.get(owner) ?? []),
+      part.isComplete ? this.nodes : owners.flatMap((owner) => this.getNodes(owner)),
     );
 
     const nodesByParent = new Map<TreeNode<Value> | undefined, TreeNode<Value>[]>();
