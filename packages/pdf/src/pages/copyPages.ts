@@ -13,7 +13,7 @@ import { LETTER_BOX, lookupInherited, readPageGeometry } from '../document/pages
 import { copyDestination, findTargetPageIndex, isPageRemoved } from './destinations';
 import type { Entries } from './objectCopier';
 import type { OutputPage, OutputPart } from './outputParts';
-import { checkUnprunedResources } from './unprunedResources';
+import { checkUnprunedResources, hasAllResources } from './unprunedResources';
 import { getUsedPageResources } from './usedResources';
 
 /** A link to a removed page keeps its border, but loses its target and the description of it. */
@@ -28,8 +28,9 @@ function getLinkOverrides(part: OutputPart, annotation: PDFDict): Entries {
 function copyResources(part: OutputPart, page: PDFPage): PDFObject | undefined {
   const { copier, isComplete } = part;
   const inheritedResources = lookupInherited(page, PDFName.Resources);
-  const usedResources = isComplete ? undefined : getUsedPageResources(page);
-  if (!isComplete && !usedResources) checkUnprunedResources(part, inheritedResources);
+  const needsPruning = !isComplete && !hasAllResources(part, inheritedResources);
+  const usedResources = needsPruning ? getUsedPageResources(page) : undefined;
+  if (needsPruning && !usedResources) checkUnprunedResources(part, inheritedResources);
   const ownResources = copier.copyObject(usedResources ?? page.node.get(PDFName.Resources));
   if (ownResources) return ownResources;
   return inheritedResources instanceof PDFDict

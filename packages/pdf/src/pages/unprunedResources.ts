@@ -1,11 +1,11 @@
-import { PDFDict, PDFName, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFObject, type PDFPage, PDFRef } from '@cantoo/pdf-lib';
 import { AppError } from '@paperdesk/contracts';
 
 import { lookupDict } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
 import { appendToGroup, memoizeByInput } from './assemblyInput';
 import type { OutputPart } from './outputParts';
-import { getUsedPageResources, getUsedResources } from './usedResources';
+import { getUsedPageResources, getUsedResources, UNPRUNED_CATEGORIES } from './usedResources';
 
 const GRAPHICS_CATEGORIES = ['XObject', 'Pattern', 'Shading'];
 
@@ -49,4 +49,20 @@ export function checkUnprunedResources(
   if (listGraphics(input.document.context.lookup(resources)).some(isOnRemovedPage)) {
     throw new AppError('corrupt_file', 'undecodable content shares resources with a removed page');
   }
+}
+
+/**
+ * Returns true if the output already has every object that pruning could remove from `resources`.
+ * That holds for most pages of a long text, whose content then need not be decoded.
+ */
+export function hasAllResources({ copier }: OutputPart, resources: PDFObject | undefined): boolean {
+  if (!(resources instanceof PDFDict)) return false;
+  const isInOutput = (value: PDFObject): boolean =>
+    value instanceof PDFRef && copier.getOutputRef(resources.context.lookup(value)) !== undefined;
+  return resources.keys().every((category) => {
+    if (UNPRUNED_CATEGORIES.includes(category)) return true;
+    const entries = resources.lookup(category);
+    // In a dictionary that all pages share, the entries that are still missing are the last ones.
+    return entries instanceof PDFDict && entries.values().reverse().every(isInOutput);
+  });
 }

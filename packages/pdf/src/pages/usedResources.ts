@@ -10,7 +10,7 @@ import { lookupInherited } from '../document/pages';
 import { findResourceNames } from './resourceNames';
 
 /** These hold no page content, and default color spaces apply without being named. */
-const UNPRUNED_CATEGORIES = ['ColorSpace', 'ProcSet'];
+export const UNPRUNED_CATEGORIES = ['ColorSpace', 'ProcSet'].map(getName);
 
 type ResourceName = [category: string, name: PDFName];
 
@@ -50,7 +50,7 @@ function computeUsage(
   additionalNames.forEach(addResource);
 
   const usedResources = context.obj(usedEntries);
-  for (const key of UNPRUNED_CATEGORIES.map(getName)) {
+  for (const key of UNPRUNED_CATEGORIES) {
     const value = resources?.get(key);
     if (value) usedResources.set(key, value);
   }

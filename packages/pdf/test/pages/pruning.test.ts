@@ -2,11 +2,12 @@ import { constants, deflateSync } from 'node:zlib';
 
 import { findChangedRect } from '@paperdesk/test-support/bitmap';
 import { runCommand } from '@paperdesk/test-support/command';
+import { hashPages } from '@paperdesk/test-support/pageHashes';
 import { renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { dumpObjects } from '@paperdesk/test-support/qpdf';
 import { describe, expect, test } from 'vitest';
 
-import { formatStream, formatText } from '../support/rawPdf';
+import { formatPage, formatPageTree, formatStream, formatText } from '../support/rawPdf';
 import { FONTS, formatForm, readTrailer, selectPages, writeTwoPagePdf } from './assemblePdf';
 
 const RECT = '/Rect[10 10 90 30]';
@@ -180,6 +181,33 @@ test.each(Object.entries(REFERENCES_TO_SECOND_PAGE))(
 
     expect(dumpObjects(outputPath)).not.toContain('SECRET');
     expect(findChangedRect(renderWithPoppler(inputPath), renderWithPoppler(outputPath))).toBeNull();
+  },
+);
+
+test.each([
+  ['the shared resources', ''],
+  ['only resources of the first page', '/Resources<</XObject<</Shape 11 0 R>>>>'],
+  ['a direct resource', '/Resources<</XObject<</Shape 11 0 R>>/Properties<</A<</Alt(SECRET)>>>>>>'],
+])(
+  'a deleted page is absent, and a later one unchanged, if that has %s',
+  async (_name, entries) => {
+    const inputPath = await writeTwoPagePdf(
+      withHiddenForm({
+        resources: '/Shape 11 0 R>>',
+        firstContent: '/Shape Do',
+        objects: {
+          2: formatPageTree('3 0 R 7 0 R 12 0 R', 3),
+          11: formatForm(SQUARE),
+          12: formatPage(`/Contents 13 0 R${entries}`),
+          13: formatStream('/Shape Do'),
+        },
+      }),
+    );
+
+    const outputPath = await selectPages(inputPath, [0, 2]);
+
+    expect(dumpObjects(outputPath)).not.toContain('SECRET');
+    expect(hashPages(outputPath)).toEqual(hashPages(inputPath).toSpliced(1, 1));
   },
 );
 
