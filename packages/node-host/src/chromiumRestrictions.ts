@@ -2,6 +2,11 @@ import { MAX_CANVAS_PIXELS } from '@paperdesk/contracts';
 
 /** The DevTools binding through which the page sends its messages. */
 export const BINDING_NAME = 'sendToHost';
+/**
+ * A message crosses the binding in chunks of this length, and a shorter one ends it. DevTools copies
+ * a string several times, which takes more than twice as long per character for a large one.
+ */
+export const CHUNK_LENGTH = 2 ** 16;
 
 /**
  * Returns the script that provides react-native-webview's bridge and makes Chromium as strict as
@@ -13,7 +18,9 @@ export function getRestrictionScript(readableDirectoryUrls: string[]): string {
     window.ReactNativeWebView = {
       postMessage(message) {
         if (typeof message !== 'string') throw new TypeError('message must be a string');
-        ${BINDING_NAME}(message);
+        for (let offset = 0; offset <= message.length; offset += ${CHUNK_LENGTH}) {
+          ${BINDING_NAME}(message.slice(offset, offset + ${CHUNK_LENGTH}));
+        }
       },
     };
 

@@ -6,7 +6,7 @@ import type { Browser, CDPSession, Page } from 'puppeteer-core';
 
 import { launchEngineBrowser } from './chromiumLauncher';
 import { findRendererPid } from './chromiumProcess';
-import { BINDING_NAME, getRestrictionScript } from './chromiumRestrictions';
+import { BINDING_NAME, CHUNK_LENGTH, getRestrictionScript } from './chromiumRestrictions';
 import { getEnginePageDirectory } from './enginePage';
 
 export interface ChromiumOptions {
@@ -62,8 +62,11 @@ export function createChromiumTransport(
     browser.on('disconnected', onTerminated);
     // The driver's own bindings serialize large strings several times as slowly.
     const session = await page.createCDPSession();
+    const chunks: string[] = [];
     session.on('Runtime.bindingCalled', ({ payload }) => {
-      if (listener === currentListener) listener.onMessage(payload);
+      if (listener !== currentListener) return;
+      chunks.push(payload);
+      if (payload.length < CHUNK_LENGTH) listener.onMessage(chunks.splice(0).join(''));
     });
     await session.send('Runtime.enable');
     await session.send('Runtime.addBinding', { name: BINDING_NAME });

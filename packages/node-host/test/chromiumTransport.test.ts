@@ -7,6 +7,7 @@ import { pathToFileURL } from 'node:url';
 import { createTemporaryDirectory } from '@paperdesk/test-support/temporaryDirectory';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import { CHUNK_LENGTH } from '../src/chromiumRestrictions';
 import { createChromiumTransport } from '../src/chromiumTransport';
 import { getEnginePageDirectory } from '../src/enginePage';
 
@@ -83,6 +84,19 @@ test.each([
   ['animation frames', 'requestFrame', 200],
 ])('the host refuses %s', async (_description, name, argument) => {
   expect(await runProbe(name, argument)).toBe('rejected');
+});
+
+test.each([
+  ['no characters', ''],
+  ['exactly two chunks', 'ab'.repeat(CHUNK_LENGTH)],
+  ['a surrogate pair across two chunks', `${'a'.repeat(CHUNK_LENGTH - 1)}😀`],
+])('the host delivers a message with %s unchanged', async (_description, message) => {
+  const receivedMessages = [];
+  resolveMessage = (text) => receivedMessages.push(text);
+
+  transport.sendMessage(JSON.stringify(['postValue', message]));
+
+  await expect.poll(() => receivedMessages).toEqual([message, 'fulfilled']);
 });
 
 test("the engine's page cannot send a network request", async () => {
