@@ -35,23 +35,24 @@ export function getAppearanceMatrix({ dict }: PDFStream, rect: Rect): Matrix | u
 }
 
 /** Readers accept an appearance without /Subtype, but the Do operator requires it. */
-export function copyAsFormXObject(appearance: PDFStream): PDFStream {
+export function getFormXObjectRef(appearance: PDFStream, ref: PDFObject): PDFObject {
+  if (lookupValue(appearance.dict, 'Subtype') === PDFName.of('Form')) return ref;
   const form = appearance.clone();
   form.dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
-  return form;
+  return form.dict.context.register(form);
 }
 
 /** Replaces each appearance stream for which `createReplacement` returns one. */
 export function replaceAppearances(
   annotation: PDFDict,
-  createReplacement: (appearance: PDFStream) => PDFRef | undefined,
+  createReplacement: (appearance: PDFStream, ref: PDFObject) => PDFRef | undefined,
 ): void {
   const { context } = annotation;
 
   // The dictionaries are copied, because other annotations may share them.
   function mapEntry(entry: PDFObject, depth: number): PDFObject {
     const value = context.lookup(entry);
-    const replacement = value instanceof PDFStream && createReplacement(value);
+    const replacement = value instanceof PDFStream && createReplacement(value, entry);
     if (replacement) return replacement;
     if (!(value instanceof PDFDict) || depth === APPEARANCE_DICTIONARY_DEPTH) return entry;
     const copy = value.clone();

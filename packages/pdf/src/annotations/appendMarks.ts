@@ -21,13 +21,13 @@ import {
 } from '../document/appendPageContent';
 import { lookupDicts, lookupValue } from '../document/lookup';
 import { hasAnyFlag, lookupRect } from '../document/lookupGeometry';
-import { isSharedAnnotation } from '../document/pages';
 import { lowerFieldBackground } from '../forms/fieldBackground';
 import { findEntry, listAncestry } from '../forms/fieldEntries';
 import { listNormalAppearances } from './appearances';
 import { HIGHLIGHT_GRAPHICS_STATES, isolateGraphicsState } from './drawShapes';
 import { mayHideContent } from './mayHideContent';
 import { addRepeatedMarks } from './repeatedMarks';
+import { isSharedAnnotation } from './sharedAnnotations';
 
 const { Hidden, Locked, NoRotate, NoZoom, Print, ReadOnly } = AnnotationFlags;
 
@@ -59,7 +59,8 @@ function canRepeatMarks(page: PDFPage, annotation: PDFDict): boolean {
   const isWidget = lookupValue(annotation, 'Subtype') === PDFName.of('Widget');
   const hasPageAlignedAppearance =
     listNormalAppearances(annotation).length > 0 && !hasAnyFlag(annotation, 'F', NoZoom | NoRotate);
-  return (isWidget ? !isSigned : hasPageAlignedAppearance) && !isSharedAnnotation(page, annotation);
+  const isEditable = isWidget ? !isSigned : hasPageAlignedAppearance;
+  return isEditable && !isSharedAnnotation(page.doc, annotation);
 }
 
 /** Repeats `marks` in a locked stamp, above the other annotations. */
@@ -96,8 +97,8 @@ export function appendMarks(page: PDFPage, marks: readonly Mark[], resources?: P
     const highlights = coveredMarks.filter((mark) => mark.isHighlight);
     const opaqueMarks = coveredMarks.filter((mark) => !mark.isHighlight);
     if (canRepeatMarks(page, annotation)) {
-      addRepeatedMarks(annotation, highlights.map(getCopyRef), opaqueMarks.map(getCopyRef));
       backgrounds.push(lowerFieldBackground(page, annotation));
+      addRepeatedMarks(annotation, highlights.map(getCopyRef), opaqueMarks.map(getCopyRef));
     } else {
       // In the stamp, a highlight would be doubled wherever the annotation is transparent.
       for (const mark of opaqueMarks) stampedMarks.add(mark);

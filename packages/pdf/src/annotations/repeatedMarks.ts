@@ -1,22 +1,24 @@
 /** The copies of marks that an annotation draws at the end of its appearances. */
 import {
+  beginMarkedContent,
   concatTransformationMatrix,
   drawObject,
+  endMarkedContent,
   type PDFDict,
   PDFName,
   type PDFObject,
   type PDFRef,
   PDFStream,
   setGraphicsState,
+  translate,
 } from '@cantoo/pdf-lib';
-import type { Rect } from '@paperdesk/contracts';
 
 import { registerForm } from '../document/appendPageContent';
-import { lookupDict, lookupElements, lookupValue } from '../document/lookup';
+import { lookupDict, lookupElements } from '../document/lookup';
 import { lookupRect } from '../document/lookupGeometry';
 import {
-  copyAsFormXObject,
   getAppearanceMatrix,
+  getFormXObjectRef,
   hasTranslucentBlendMode,
   replaceAppearances,
 } from './appearances';
@@ -29,10 +31,9 @@ const MARKS_KEY = 'XXMarks';
 /** The resource name of the appearance over which the marks are drawn. */
 const UNMARKED_NAME = 'XXUnmarked';
 
-function getUnmarkedAppearance(appearance: PDFStream): PDFStream {
+function getUnmarkedRef(appearance: PDFStream): PDFObject | undefined {
   const xObjects = lookupDict(lookupDict(appearance.dict, 'Resources'), 'XObject');
-  const unmarked = lookupValue(xObjects, UNMARKED_NAME);
-  return unmarked instanceof PDFStream ? unmarked : appearance;
+  return xObjects?.get(PDFName.of(UNMARKED_NAME));
 }
 
 /** Returns the forms that `annotation` lists under `key`, by resource name. */
@@ -42,17 +43,28 @@ function readForms(annotation: PDFDict, key: string): Record<string, PDFObject> 
   );
 }
 
-function registerMarkedAppearance(annotation: PDFDict, unmarked: PDFStream): PDFRef | undefined {
+function registerMarkedAppearance(annotation: PDFDict, unmarkedRef: PDFObject): PDFRef | undefined {
   const { context } = annotation;
+  const unmarked = context.lookup(unmarkedRef);
+  if (!(unmarked instanceof PDFStream)) return undefined;
   const rect = lookupRect(annotation, 'Rect');
   const matrix = getAppearanceMatrix(unmarked, rect);
   if (matrix === undefined || !mayPaintArea(unmarked)) return undefined;
 
-  const unmarkedForms = { [UNMARKED_NAME]: context.register(copyAsFormXObject(unmarked)) };
+  const unmarkedForms = { [UNMARKED_NAME]: getFormXObjectRef(unmarked, unmarkedRef) };
   const unmarkedOperators = [concatTransformationMatrix(...matrix), drawObject(UNMARKED_NAME)];
   const highlights = readForms(annotation, HIGHLIGHTS_KEY);
   const marks = readForms(annotation, MARKS_KEY);
-  const operators = isolateGraphicsState(unmarkedOperators);
+  // A reader that updates a field replaces the /Tx content (ISO 32000-2, 12.7.4.3), and may assume
+  // that /BBox begins at the origin.
+  const box = { ...rect, x: 0, y: 0 };
+  const translation = translate(-rect.x, -rect.y);
+  const operators = [
+    beginMarkedContent('Tx'),
+    ...isolateGraphicsState([translation, ...unmarkedOperators]),
+    endMarkedContent(),
+    translation,
+  ];
   let graphicsStates = {};
 
   // The mask omits the areas where the page shows through, which are highlighted already.
@@ -65,7 +77,7 @@ function registerMarkedAppearance(annotation: PDFDict, unmarked: PDFStream): PDF
     const highlightOperators = Object.keys(highlights).map(drawObject);
     operators.push(...isolateGraphicsState([setGraphicsState('Mask'), ...highlightOperators]));
   }
-  return registerForm(context, [...operators, ...Object.keys(marks).map(drawObject)], rect, {
+  return registerForm(context, [...operators, ...Object.keys(marks).map(drawObject)], box, {
     Resources: {
       XObject: { ...unmarkedForms, ...highlights, ...marks },
       ExtGState: graphicsStates,
@@ -76,8 +88,8 @@ function registerMarkedAppearance(annotation: PDFDict, unmarked: PDFStream): PDF
 /** Draws the annotation's marks over its appearances. Call it again after replacing one of those. */
 export function drawRepeatedMarks(annotation: PDFDict): void {
   if (!annotation.has(PDFName.of(MARKS_KEY))) return;
-  replaceAppearances(annotation, (appearance) =>
-    registerMarkedAppearance(annotation, getUnmarkedAppearance(appearance)),
+  replaceAppearances(annotation, (appearance, ref) =>
+    registerMarkedAppearance(annotation, getUnmarkedRef(appearance) ?? ref),
   );
 }
 
@@ -95,10 +107,26 @@ export function addRepeatedMarks(
   drawRepeatedMarks(annotation);
 }
 
-/** An annotation stores the whole of each mark, also the part outside its /Rect. */
-export function listRepeatedMarkBounds(annotation: PDFDict): Rect[] {
+/** Returns the form XObjects of the annotation's marks, except highlights. */
+export function listRepeatedMarks(annotation: PDFDict): PDFStream[] {
   return lookupElements(annotation, MARKS_KEY)
     .map((formRef) => annotation.context.lookup(formRef))
-    .filter((form) => form instanceof PDFStream)
-    .map(({ dict }) => lookupRect(dict, 'BBox'));
+    .filter((form) => form instanceof PDFStream);
+}
+
+/** Replaces each form of `listRepeatedMarks` for which `createReplacement` returns one. */
+export function replaceRepeatedMarks(
+  annotation: PDFDict,
+  createReplacement: (form: PDFStream) => PDFStream | undefined,
+): void {
+  const { context } = annotation;
+  const originalRefs = lookupElements(annotation, MARKS_KEY);
+  const refs = originalRefs.map((ref) => {
+    const form = context.lookup(ref);
+    const replacement = form instanceof PDFStream && createReplacement(form);
+    return replacement ? context.register(replacement) : ref;
+  });
+  if (refs.every((ref, index) => ref === originalRefs[index])) return;
+  annotation.set(PDFName.of(MARKS_KEY), context.obj(refs));
+  drawRepeatedMarks(annotation);
 }

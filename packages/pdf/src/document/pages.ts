@@ -11,7 +11,6 @@ import { AppError, type PageGeometry, type Rect } from '@paperdesk/contracts';
 import { getBoundingRect } from '@paperdesk/geometry';
 
 import { findPageLazily } from './lazyPageTree';
-import { lookupDicts } from './lookup';
 import { computePageGeometry } from './pageBoxes';
 
 /** What PDFium assumes for a missing or empty /MediaBox. */
@@ -25,13 +24,6 @@ export function getPage(document: PDFDocument, pageIndex: number): PDFPage {
     throw new AppError('invalid_request', message);
   }
   return page;
-}
-
-/** Returns true if another page also lists `annotation`, which ISO 32000-2, 12.5.2 forbids. */
-export function isSharedAnnotation(page: PDFPage, annotation: PDFDict): boolean {
-  return page.doc
-    .getPages()
-    .some(({ node }) => node !== page.node && lookupDicts(node, 'Annots').includes(annotation));
 }
 
 /** Resolves an inheritable entry (ISO 32000-2, 7.7.3.4). Unlike pdf-lib, allows a bad /Parent. */

@@ -7,15 +7,22 @@ import { lookupElements, lookupValue } from '../document/lookup';
 /** In points. Gives a horizontal or vertical line an area. */
 const PATH_OUTSET = 0.01;
 
-function readPoints(path: PDFArray): Point[] {
-  function readCoordinate(index: number): number {
-    const value = path.lookup(index);
-    return value instanceof PDFNumber ? value.asNumber() : 0;
-  }
-  return Array.from({ length: path.size() / 2 }, (_, index) => [
-    readCoordinate(2 * index),
-    readCoordinate(2 * index + 1),
+export function pairCoordinates(coordinates: readonly number[]): Point[] {
+  return Array.from({ length: coordinates.length / 2 }, (_, index) => [
+    coordinates[2 * index] ?? 0,
+    coordinates[2 * index + 1] ?? 0,
   ]);
+}
+
+export function getPathBounds(points: readonly Point[]): Rect {
+  return inflateRect(getBoundingRect(points), PATH_OUTSET);
+}
+
+function readPoints(path: PDFArray): Point[] {
+  const values = path.asArray().map((_, index) => path.lookup(index));
+  return pairCoordinates(
+    values.map((value) => (value instanceof PDFNumber ? value.asNumber() : 0)),
+  );
 }
 
 /** Returns the bounds of each path of `annotation`. Some writers give it a /Rect elsewhere. */
@@ -27,5 +34,5 @@ export function listPathBounds(annotation: PDFDict): Rect[] {
     .filter((path) => path instanceof PDFArray)
     .map(readPoints)
     .filter((points) => points.length > 0)
-    .map((points) => inflateRect(getBoundingRect(points), PATH_OUTSET));
+    .map(getPathBounds);
 }

@@ -10,6 +10,7 @@ import { assembleRedacted } from './assembleRedacted';
 import { CoveredTerms } from './coveredTerms';
 import { cropsMarkedContent, hidesImagePart } from './hiddenCopies';
 import { readUnmarkedText } from './hiddenText';
+import { redactMarkCopies } from './markCopies';
 import type { MarkedPage } from './markedPage';
 import { type CoveredContent, readCoveredContent } from './readCoveredContent';
 import type { RedactionServices } from './redactionServices';
@@ -109,6 +110,7 @@ export async function redactDocument(
     await replacePage(markedPage);
   }
   textWriter.embedFont();
+  for (const { page, rects } of markedPages.values()) redactMarkCopies(page, rects);
 
   const plan = { replacements, removedAnnotations: removed, matcher };
   const bytes = await assembleRedacted(input, plan, services);

@@ -2,7 +2,6 @@ import { AnnotationFlags, PDFDict, PDFName, type PDFPage } from '@cantoo/pdf-lib
 import type { Rect } from '@paperdesk/contracts';
 import { getCoveredFraction, intersectRects } from '@paperdesk/geometry';
 
-import { listRepeatedMarkBounds } from '../annotations/repeatedMarks';
 import { lookupDict, lookupDicts, lookupElements } from '../document/lookup';
 import { lookupNumbers, lookupRect } from '../document/lookupGeometry';
 import { listPathBounds } from './annotationPaths';
@@ -34,7 +33,7 @@ export function findCoveredAnnotations(page: PDFPage, rects: readonly Rect[]): C
     const annotation = page.doc.context.lookup(entry);
     if (!(annotation instanceof PDFDict)) return [];
     const bounds = lookupRect(annotation, 'Rect');
-    const areas = [bounds, ...listPathBounds(annotation), ...listRepeatedMarkBounds(annotation)];
+    const areas = [bounds, ...listPathBounds(annotation)];
     const isCovered = areas.some((area) =>
       rects.some((rect) => getCoveredFraction(area, rect) > 0),
     );

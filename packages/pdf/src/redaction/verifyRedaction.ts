@@ -10,6 +10,7 @@ import { getPageGeometry } from '../pdfium/pageGeometry';
 import type { PageRenderer } from '../pdfium/pageRenderer';
 import { withTextPage } from '../pdfium/textPage';
 import { visitPages } from '../pdfium/visitPages';
+import { hasCoveredMarkCopy } from './markCopies';
 import type { MarkedPage } from './markedPage';
 import { isRegionBlack } from './regionPixels';
 import { findCoveredAnnotations } from './removeAnnotations';
@@ -41,8 +42,10 @@ function verifyObjects(document: PDFDocument, { markedPages, matcher }: Expectat
     assertAbsent(matcher.hasMatch(text), 'a string with covered text');
   }
   for (const { pageIndex, rects } of markedPages) {
-    const annotations = findCoveredAnnotations(getPage(document, pageIndex), rects);
+    const page = getPage(document, pageIndex);
+    const annotations = findCoveredAnnotations(page, rects);
     assertAbsent(annotations.length > 0, `an annotation in a region of pageIndex ${pageIndex}`);
+    assertAbsent(hasCoveredMarkCopy(page, rects), `a mark in a region of pageIndex ${pageIndex}`);
   }
 }
 

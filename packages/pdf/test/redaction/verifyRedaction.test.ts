@@ -12,6 +12,11 @@ test.each([
   ['text in a region', {}, `${formatText(`Tenant ${SECRET}`)} ${BLACK_BOX}`],
   ['bright pixels', {}, ''],
   ['an annotation', { firstPage: '/Annots[<</Subtype/Link/Rect[60 250 70 260]>>]' }, BLACK_BOX],
+  [
+    'a mark',
+    { firstPage: '/Annots[<</Rect[0 0 9 9]/XXMarks[4 0 R]>>]' },
+    `5 5 m 70 250 l S ${BLACK_BOX}`,
+  ],
   ['a string', { catalog: `/Note(${SECRET})` }, BLACK_BOX],
   ['/Thumb', { firstPage: '/Thumb 8 0 R' }, BLACK_BOX],
 ])('verifyRedaction rejects a file with %s', async (description, entries, content) => {
