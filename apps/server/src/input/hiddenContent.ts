@@ -1,5 +1,5 @@
 /** Removes the content of Office Open XML that Office does not print and LibreOffice would. */
-import { type Element, isTag, Text } from 'domhandler';
+import { Element, isTag, Text } from 'domhandler';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 import {
@@ -16,16 +16,20 @@ export const HIDDEN_CONTENT_PATTERN =
 
 const FALSE_VALUES = ['0', 'false', 'off'];
 const DELETION_NAMES = ['del', 'moveFrom'];
+const WORD_JOINER = '&#x2060;';
 
 function isVanishEnabled(vanish: Element): boolean {
   return !FALSE_VALUES.includes(getAttribute(vanish, 'val') ?? 'true');
 }
 
-/** Returns the ids of the styles in `word/styles.xml` that have or inherit `w:vanish`. */
+/** Returns the ids of the character styles in `word/styles.xml` that have or inherit `w:vanish`. */
 export function findHiddenStyles(stylesXml: Buffer | undefined): string[] {
   if (!stylesXml?.includes('vanish')) return [];
   const { children } = parseDocument(stylesXml.toString('latin1'), XML_OPTIONS);
-  const styles = DomUtils.findAll((element) => getLocalName(element) === 'style', children);
+  const styles = DomUtils.findAll(
+    (element) => getAttribute(element, 'type') === 'character',
+    children,
+  );
   const hiddenIds = new Set<string>();
   const inheritingIds = new Map<string | undefined, string[]>();
   for (const style of styles) {
@@ -49,7 +53,6 @@ function isHiddenRun(run: Element, hiddenStyleIds: readonly string[]): boolean {
 }
 
 function isInlineObject(element: Element): boolean {
-  if (getLocalName(element).endsWith('noteReference')) return true;
   if (['pict', 'object'].includes(getLocalName(element))) {
     const shapes = element.children.filter(isTag);
     return !shapes.some(({ attribs }) => /position\s*:/i.test(attribs.style ?? ''));
@@ -58,23 +61,43 @@ function isInlineObject(element: Element): boolean {
 }
 
 /**
+ * LibreOffice hides a note only after text that direct formatting hides. The reference must stay,
+ * because LibreOffice matches notes to their references by order, not by id.
+ */
+function hideNote(reference: Element): void {
+  const prefix = reference.name.slice(0, -getLocalName(reference).length);
+  const properties = findElement(reference, '../rPr');
+  if (properties) DomUtils.appendChild(properties, new Element(`${prefix}vanish`, {}));
+  DomUtils.prepend(reference, new Element(`${prefix}t`, {}, [new Text(WORD_JOINER)]));
+}
+
+/**
  * LibreOffice prints the objects of a hidden run, and its text in a content control or the outline.
- * A hidden space remains, without which LibreOffice would display the emptied paragraph.
+ * A zero-width character remains, without which LibreOffice would display the emptied paragraph.
  */
 function clearRun(run: Element): boolean {
   const children = run.children.filter(isTag);
   const texts = children.filter((child) => getLocalName(child) === 't');
   const objects = children.filter(isInlineObject);
-  for (const text of texts) text.children = [new Text('&#160;')];
+  const noteReferences = children.filter((child) => getLocalName(child).endsWith('noteReference'));
+  for (const text of texts) text.children = [new Text(WORD_JOINER)];
   for (const object of objects) DomUtils.removeElement(object);
-  return texts.length + objects.length > 0;
+  for (const reference of noteReferences) hideNote(reference);
+  return texts.length + objects.length + noteReferences.length > 0;
+}
+
+/** A picture wraps its `properties` in `nvPicPr`, and a shape or group has them as a child. */
+function findGroupMember(properties: Element): Element | undefined {
+  return findAncestor(properties, 'pic') ?? findElement(properties, '..');
 }
 
 /** Returns the drawing that `element` hides, deletes or excludes from printing. */
 function findUnprintedDrawing(element: Element): Element | undefined {
   const { hidden = 'false', fPrintsWithSheet = 'true', style = '' } = element.attribs;
   const name = getLocalName(element);
-  if (name === 'docPr' && !FALSE_VALUES.includes(hidden)) return findAncestor(element, 'drawing');
+  const isHidden = !FALSE_VALUES.includes(hidden);
+  if (name === 'docPr' && isHidden) return findAncestor(element, 'drawing');
+  if (name === 'cNvPr' && isHidden && findAncestor(element, 'wgp')) return findGroupMember(element);
   if (FALSE_VALUES.includes(fPrintsWithSheet)) return findElement(element, '..');
   if (name === 'pict' && DELETION_NAMES.some((tag) => findAncestor(element, tag))) return element;
   // Outside `w:pict`, such a VML shape is the note of a cell.
@@ -83,8 +106,9 @@ function findUnprintedDrawing(element: Element): Element | undefined {
 
 /** Removes what `element` keeps Office from printing. Returns true if there was anything. */
 export function removeHiddenContent(element: Element, hiddenStyleIds: readonly string[]): boolean {
-  if (getLocalName(element) === 'r')
+  if (getLocalName(element) === 'r') {
     return isHiddenRun(element, hiddenStyleIds) && clearRun(element);
+  }
   const drawing = findUnprintedDrawing(element);
   if (drawing) DomUtils.removeElement(drawing);
   return drawing !== undefined;

@@ -12,6 +12,7 @@ import { findHiddenSheets } from './hiddenSheets';
 import { CROP_NAME_PREFIX } from './pictures/crop';
 import { rewritePictureParts } from './pictures/rewritePictureParts';
 import { rewriteRtfPictures } from './pictures/rewriteRtfPictures';
+import { freezeReferenceFields } from './referenceFields';
 import { normalizeTextExport, type TextFormat } from './textExport';
 import { readWebArchive } from './webArchive';
 
@@ -44,10 +45,15 @@ export interface PreparedInput {
 
 async function prepareArchive(filePath: string, bytes: Buffer): Promise<PreparedInput> {
   const { input, parts } = await inspectArchive(bytes);
-  const changedParts = new Map([...rewritePictureParts(parts), ...hideCollapsedCells(parts)]);
-  if (changedParts.size === 0) return input;
-  const entries = Object.fromEntries([...parts, ...changedParts]);
-  await writeFile(filePath, zipSync(entries, { level: 0 }));
+  let isChanged = false;
+  for (const rewriteParts of [rewritePictureParts, freezeReferenceFields, hideCollapsedCells]) {
+    for (const [partName, content] of rewriteParts(parts)) {
+      parts.set(partName, content);
+      isChanged = true;
+    }
+  }
+  if (!isChanged) return input;
+  await writeFile(filePath, zipSync(Object.fromEntries(parts), { level: 0 }));
   return { ...input, cropNamePrefix: CROP_NAME_PREFIX };
 }
 

@@ -77,11 +77,13 @@ Sub FitSheet(sheet As Object, pageWidth As Long, pageHeight As Long, horizontalP
 End Sub
 
 Sub HideUnprintedContent(sheet As Object)
-  Dim shape
-  If GetPageStyle(sheet).PrintAnnotations Then GetPageStyle(sheet).PrintAnnotations = False
+  Dim shape, printsNotes As Boolean
+  ' This is Excel's "As displayed on sheet", but Calc would also list the notes that are closed.
+  printsNotes = GetPageStyle(sheet).PrintAnnotations
+  If printsNotes Then GetPageStyle(sheet).PrintAnnotations = False
   For Each shape In sheet.getDrawPage()
     If shape.LayerID = NOTE_LAYER_ID Then
-      shape.Visible = False
+      If Not printsNotes Then shape.Visible = False
     ElseIf shape.Size.Height <= 1 And shape.supportsService("com.sun.star.drawing.CustomShape") Then
       ' A shape that is resized with hidden rows has no height, but Calc would still print its text.
       If shape.ResizeWithCell Then shape.setString("")
