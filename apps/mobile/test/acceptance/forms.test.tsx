@@ -1,8 +1,9 @@
 import { getRectCenter } from '@paperdesk/geometry';
 import { readValuesWithQpdf } from '@paperdesk/test-support/fieldValues';
+import { getFixturePath } from '@paperdesk/test-support/fixtures';
 import { FIELD_RECTS, FORM_PAGE_SIZE } from '@paperdesk/test-support/formFixture';
 import { extractText } from '@paperdesk/test-support/poppler';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { findInkRect, openForm, protectedFormPath, tapField, typeName } from '../forms/formFixture';
@@ -107,6 +108,27 @@ describe('filling', () => {
     expect(screen.getByLabelText('Code')).toHaveDisplayValue(text);
   });
 
+  test('a number that fits without its spaces is filled in without them, visibly', async () => {
+    const app = await openForm();
+    await tapField('code');
+
+    await typeText('Code', '1 234');
+
+    await screen.findByText('Filled in as 1234');
+    await pressButton('Done');
+    expect(readValuesWithQpdf(await shareDocument(app))).toMatchObject({ Code: '1234' });
+  });
+
+  test('an incoming file does not replace invalid text without a question', async () => {
+    const app = await openForm();
+    await typeNameAndOverlongCode();
+
+    await app.device.deliverFiles(getFixturePath('one-page.pdf'));
+
+    await pressButton('Keep editing');
+    expect(await screen.findByLabelText('Code')).toHaveDisplayValue('12345');
+  });
+
   test('invalid text disables the menu, whose actions would omit it', async () => {
     await openForm();
 
@@ -164,6 +186,18 @@ describe('unsaved values', () => {
     expect(extractText(getDocumentPath(app))).toContain('Lovelace');
   });
 
+  test('include text that the engine is still checking on Back', async () => {
+    const app = await openForm();
+    await typeName('Jos');
+
+    // Without an await between the two events, the engine cannot answer first.
+    fireEvent.changeText(screen.getByLabelText('Full name'), 'José');
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    await screen.findByText('Form saved');
+    expect(extractText(getDocumentPath(app))).toContain('José');
+  });
+
   test('survive process termination', async () => {
     const app = await openForm();
     await typeName();
@@ -184,6 +218,21 @@ describe('unsaved values', () => {
 
     await screen.findByText('Form saved');
     expect(extractText(getDocumentPath(app))).toMatch(/^Lovelace\D*$/);
+  });
+
+  test('keep an earlier answer when an invalid edit of it is discarded', async () => {
+    const app = await openForm();
+    await typeName();
+    await moveToField('Next field', 2);
+    await moveToField('Previous field', 1);
+    await typeText('Full name', 'Lovelace 😀');
+    await screen.findByText(/😀 can't be written/);
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await screen.findByText('Form saved');
+    expect(extractText(getDocumentPath(app))).toContain('Lovelace');
   });
 
   test('omit the prefix of an overlong text after a restart', async () => {

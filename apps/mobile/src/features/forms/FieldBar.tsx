@@ -11,6 +11,7 @@ import { TextButton } from '../../ui/TextButton';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/useIsLargeText';
 import { BarError } from '../viewer/BarError';
+import { BarHint } from '../viewer/BarHint';
 import { getFieldLabel } from './fieldText';
 import { FieldTextInput } from './FieldTextInput';
 import { OptionList } from './OptionList';
@@ -35,12 +36,14 @@ export function FieldBar({ entry, editor, focus, isClipped, onSign }: FieldBarPr
   const isLargeText = useIsLargeText();
   const value = editor.getValue(field);
   const problem = editor.problem ?? (isClipped ? CLIPPED_MESSAGE : undefined);
+  const { hint } = editor;
   const closeBar = (): void => focusField(undefined);
   useBackButton(closeBar);
 
   return (
     <>
       {problem !== undefined && <BarError message={problem} />}
+      {problem === undefined && hint !== undefined && <BarHint text={hint} shortText={hint} />}
       <BarSections>
         <View style={styles.header}>
           <View accessible style={styles.title}>

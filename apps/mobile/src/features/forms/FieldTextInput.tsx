@@ -9,6 +9,7 @@ import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/useIsLargeText';
 import { getFieldLabel, suggestDate } from './fieldText';
+import { fitFieldText } from './fitFieldText';
 
 interface FieldTextInputProps {
   field: FormField;
@@ -44,7 +45,7 @@ export function FieldTextInput({
     if (maxLength === undefined || isLargeText) return null;
     return (
       <Text variant="caption" color="textMuted" style={styles.counter}>
-        {`${[...text].length}/${maxLength}`}
+        {`${[...fitFieldText(field, text).normalize()].length}/${maxLength}`}
       </Text>
     );
   }

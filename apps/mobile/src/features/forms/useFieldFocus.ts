@@ -75,7 +75,7 @@ export function useFieldFocus(
     stopIndex: tabStops.findIndex(({ field }) => field === focusedField?.field),
     focusField: (entry, { keepsZoom = false, onFocus } = {}) =>
       runTask(async () => {
-        if (!(await editor.waitForCheck())) return haptics.playFeedback('error');
+        if (!(await editor.finishEdit())) return haptics.playFeedback('error');
         // Filling removes XFA, which a certification does not allow even where it allows filling.
         const editKind = form.xfaKind === 'none' ? 'fill' : 'sign';
         if (entry) {

@@ -1,11 +1,17 @@
 import { getPageGeometry } from '@paperdesk/geometry';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { findFieldAt, toggleOption, type EditableField } from '../../library/forms/editableFields';
+import {
+  findFieldAt,
+  getUnsavedValue,
+  toggleOption,
+  type EditableField,
+} from '../../library/forms/editableFields';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRows } from '../../services/libraryHooks';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
+import { useTask } from '../../ui/overlays/useTask';
 import { spacing } from '../../ui/theme';
 import { useIsScreenReaderEnabled } from '../../ui/useIsScreenReaderEnabled';
 import type { PageLayer } from '../viewer/pageLayers';
@@ -46,6 +52,7 @@ export function useFormFilling(
   const isScreenFocused = useIsFocused();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const hasSignature = useRows('signatures').length > 0;
+  const runTask = useTask();
   const form = useForm(source);
   const outlines = useFieldOutlines(form);
   const editor = useFieldEditor(documentId, form);
@@ -56,6 +63,12 @@ export function useFormFilling(
     title: 'Leave without this text?',
     message: editor.problem ?? '',
   });
+  // Leaving during the check would save the text as it was before the last keystrokes.
+  usePreventRemove(editor.isChecking && !hasInvalidText, ({ data }) =>
+    runTask(async () => {
+      if (await editor.finishEdit()) navigation.dispatch(data.action);
+    }),
+  );
 
   function signField({ pageIndex, widget }: EditableField): void {
     const params = { documentId, pageIndex, widgetId: widget.id };
@@ -97,12 +110,13 @@ export function useFormFilling(
 
   function renderFieldBar(entry: EditableField): ReactElement {
     const outline = outlines.get(entry.widget.id);
+    const unsavedValue = getUnsavedValue(form.unsavedValues, entry.field);
     return (
       <FieldBar
         entry={entry}
         editor={editor}
         focus={focus}
-        isClipped={outline?.value === editor.getValue(entry.field) && outline.isClipped}
+        isClipped={outline !== undefined && outline.value === unsavedValue && outline.isClipped}
         onSign={() => signField(entry)}
       />
     );

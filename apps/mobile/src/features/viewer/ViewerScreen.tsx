@@ -78,7 +78,14 @@ function DocumentViewer({ source }: { source: DocumentSource }): ReactElement {
     if (find.isOpen && form.fieldBar === undefined) {
       return <IconButton icon="close" accessibilityLabel="Close Find" onPress={find.closeFind} />;
     }
-    return <IconButton icon="magnify" accessibilityLabel="Find" onPress={openFind} />;
+    return (
+      <IconButton
+        icon="magnify"
+        accessibilityLabel="Find"
+        disabled={form.hasInvalidText}
+        onPress={openFind}
+      />
+    );
   }
 
   return (
