@@ -5,8 +5,9 @@ const FALLBACK_NAME = 'Document';
 const MAX_FILE_NAME_BYTES = 245;
 
 const LINE_BREAKS_AND_TABS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
-/** Also control characters, unpaired surrogates, zero-width spaces and direction overrides. */
-const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
+export const RESERVED_CHARACTERS = /[/\\:*?"<>|]/g;
+/** Also unpaired surrogates, zero-width spaces and direction overrides. */
+const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}\u200B\uFEFF\u202A-\u202E\u2066-\u2069]/gu;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
 function getUtf8Length(text: string): number {
@@ -23,15 +24,25 @@ export function appendWithinLimit(name: string, suffix: string): string {
   return characters.join('').trimEnd() + suffix;
 }
 
-/** Applies the name rules to typed text. Returns an empty string if nothing visible remains. */
-export function normalizeName(text: string): string {
+function sanitizeName(text: string): string {
   const allowedText = text
     .replace(LINE_BREAKS_AND_TABS, ' ')
-    .replace(FORBIDDEN_CHARACTERS, '')
+    .replace(RESERVED_CHARACTERS, '')
+    .replace(CONTROL_CHARACTERS, '')
     .normalize('NFC')
     .trim();
+  return removePdfExtension(allowedText);
+}
+
+/** True if `normalizeName` would truncate `text`. */
+export function isNameTooLong(text: string): boolean {
+  return Array.from(sanitizeName(text)).length > MAX_NAME_LENGTH;
+}
+
+/** Applies the name rules to typed text. Returns an empty string if nothing visible remains. */
+export function normalizeName(text: string): string {
   // Truncation can expose another extension.
-  const name = removePdfExtension(appendWithinLimit(removePdfExtension(allowedText), ''));
+  const name = removePdfExtension(appendWithinLimit(sanitizeName(text), ''));
   return VISIBLE_CHARACTER.test(name) ? name : '';
 }
 

@@ -11,6 +11,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** Shows this icon inside the field instead of the label above it. */
   icon?: IconName;
   error?: string;
+  /** Shown below the field unless there is an `error`. */
+  hint?: string;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -19,6 +21,7 @@ export function TextField({
   label,
   icon,
   error,
+  hint,
   trailing,
   ...props
 }: TextFieldProps): ReactElement {
@@ -43,6 +46,11 @@ export function TextField({
         {trailing}
       </View>
       {error !== undefined && <ErrorText message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import Animated from 'react-native-reanimated';
 
 import { createDocumentFromDraft } from '../../library/images/createFromDraft';
 import { discardImageDraft, type ImageDraft } from '../../library/images/imageDraft';
-import { normalizeName } from '../../library/names';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { BarSections } from '../../ui/BarSections';
@@ -18,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
+import { findNameProblem } from '../documents/nameMessages';
 import { DraftOptions } from './DraftOptions';
 import { ImageGrid } from './ImageGrid';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
@@ -43,7 +43,7 @@ export function DraftEditor({ title, draft }: { title: string; draft: ImageDraft
   );
 
   function createPdf(): void {
-    if (normalizeName(draft.name) === '') {
+    if (findNameProblem(draft.name) !== undefined) {
       scrollToOptions();
       nameFieldRef.current?.focus();
       return;

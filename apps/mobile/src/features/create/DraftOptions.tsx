@@ -3,11 +3,9 @@ import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { ImageDraft } from '../../library/images/imageDraft';
-import { normalizeName } from '../../library/names';
-import { errorMessages } from '../../ui/errorMessages';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { NameField } from '../documents/NameField';
 import { FileSizeOptions } from './FileSizeOptions';
 import { useEditDraft } from './useImageDraft';
 
@@ -51,17 +49,13 @@ export function DraftOptions({ draft, nameFieldRef }: DraftOptionsProps): ReactE
         />
       )}
       <FileSizeOptions draft={draft} />
-      <TextField
+      <NameField
         ref={nameFieldRef}
-        label="Name"
         value={name}
         onChangeText={(text) => {
           setName(text);
           editDraft(() => ({ name: text }));
         }}
-        error={normalizeName(name) === '' ? errorMessages.invalid_name.message : undefined}
-        selectTextOnFocus
-        returnKeyType="done"
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { MAX_NAME_LENGTH } from '@paperdesk/contracts';
 import type { ReactElement } from 'react';
 
 import { renameDocument } from '../../library/renameDocument';
@@ -7,7 +6,8 @@ import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { TextField } from '../../ui/TextField';
+import { NameField } from '../documents/NameField';
+import { findNameProblem } from '../documents/nameMessages';
 import { useTextForm } from '../documents/useTextForm';
 
 interface RenameSheetProps {
@@ -21,20 +21,13 @@ export function RenameSheet({ document, onClose }: RenameSheetProps): ReactEleme
     await renameDocument(library, document.id, name);
     onClose();
   });
+  const isValid = findNameProblem(fieldProps.value ?? '') === undefined;
   return (
     <Sheet title="Rename" hasTextInput onDismiss={onClose}>
-      <TextField
-        label="Name"
-        autoFocus
-        selectTextOnFocus
-        autoCorrect={false}
-        returnKeyType="done"
-        maxLength={Math.max(MAX_NAME_LENGTH, document.name.length)}
-        {...fieldProps}
-      />
+      <NameField autoFocus {...fieldProps} onSubmitEditing={isValid ? submitForm : undefined} />
       <ButtonRow>
         <Button label="Cancel" variant="secondary" onPress={onClose} />
-        <Button label="Save" disabled={isSubmitting} onPress={submitForm} />
+        <Button label="Save" disabled={isSubmitting || !isValid} onPress={submitForm} />
       </ButtonRow>
     </Sheet>
   );
