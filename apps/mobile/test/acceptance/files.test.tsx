@@ -195,13 +195,19 @@ describe('the list', () => {
 });
 
 describe('the document menu', () => {
-  test('keeps an invalid name in the field, with its error', async () => {
+  test.each([
+    { kind: 'a blank', text: ' ', expected: 'Enter a name' },
+    { kind: 'an invalid', text: '???', expected: /^Use 1 to 120 characters/ },
+    { kind: 'an overlong', text: 'a'.repeat(121), expected: /^Shorten the name/ },
+  ])('keeps $kind name in the field, with its error', async ({ text, expected }) => {
     await renderWithDocuments('Lease');
+    await chooseFromMenu('Lease', 'Rename');
 
-    await renameDocument('Lease', '???');
+    await typeText('Name', text);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name');
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('???');
+    expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+    expect(screen.getByLabelText('Name').props.value).toBe(text);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   test('opens from the more button and duplicates', async () => {
@@ -278,6 +284,16 @@ describe('a selection', () => {
     await waitFor(() =>
       expect(device.sharedFiles.map(({ fileName }) => fileName)).toEqual(['Bill.pdf', 'Lease.pdf']),
     );
+  });
+
+  test('keeps its documents when all results of a search are added', async () => {
+    await renderWithDocuments('Lease', 'Bill');
+    await selectDocuments('Lease');
+    await typeText('Search documents', 'bill');
+
+    await pressButton('Select all');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('2 selected');
   });
 
   test('of all search results is deleted after a confirmation', async () => {

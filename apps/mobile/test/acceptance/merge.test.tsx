@@ -72,6 +72,15 @@ test('adds the readable files from outside the library to the selected ones', as
   expect(await screen.findByText(/^3 files, 9 pages/)).toBeOnTheScreen();
 });
 
+test('Back asks before it discards the chosen files', async () => {
+  await chooseFiles(twoPages, threePages);
+  await screen.findByText(/^2 files, 5 pages/);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard this merge?')).toBeOnTheScreen();
+});
+
 test('needs at least 2 files', async () => {
   await chooseFiles(twoPages);
 

@@ -26,6 +26,16 @@ test('acceptance check 8: an overlap is flagged and the Split button is disabled
   expect(screen.getByRole('button', { name: 'Split' })).toBeDisabled();
 });
 
+test('Back asks before it discards typed ranges', async () => {
+  await openPages(fourPages);
+  await pressButton('Split');
+  await typeText('Page ranges', '1-2, 3-4');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard these ranges?')).toBeOnTheScreen();
+});
+
 test.each([
   ['range', () => typeText('Page ranges', '1; 2–'), ['B1', 'B2 B3']],
   [

@@ -1,5 +1,5 @@
 import { extractText } from '@paperdesk/test-support/poppler';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/actions';
 import { shareDocument } from '../support/documentActions';
@@ -73,6 +73,18 @@ test.each([
     expect(screen.queryByRole('button', { name: 'Smaller text' }) !== null).toBe(hasSizeButtons);
   },
 );
+
+test('Back asks about text that the engine has not laid out yet', async () => {
+  await openAnnotateMode();
+  await selectTool('Text');
+  await tapFirstPage([100, 500]);
+
+  // Without an await between the two events, the engine cannot answer first.
+  fireEvent.changeText(await screen.findByLabelText('Your text'), 'Paid');
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
 
 test('the open text box stays visible when the keyboard shrinks the view', async () => {
   await openAnnotateMode();

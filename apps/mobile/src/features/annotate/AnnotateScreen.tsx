@@ -44,7 +44,10 @@ function AnnotateEditor({ source, route, navigation }: AnnotateEditorProps): Rea
   const entry = useTextEntry(source.info.pages, session);
   const isTyping = entry.annotation !== null;
 
-  const hasUnsavedWork = hasChanges(state.unsavedChanges) || entry.problem !== null;
+  // The session receives typed text only after the engine has accepted it.
+  const preview = state.annotations.find(({ id }) => id === entry.annotation?.id);
+  const hasUnsavedWork =
+    hasChanges(state.unsavedChanges) || entry.annotation?.text !== preview?.text;
   const allowLeaving = useDiscardConfirmation(hasUnsavedWork, DISCARD_QUESTION, session.discard);
   const { saveChanges, flattenAndSave } = useSaveActions(session, source.document, () => {
     allowLeaving();

@@ -24,13 +24,14 @@ export function SelectionButtons({
       />
     );
   }
-  const areAllSelected = listedDocuments.every(({ id }) => selectedIds.has(id));
+  const listedIds = listedDocuments.map(({ id }) => id);
+  const areAllSelected = listedIds.every((id) => selectedIds.has(id));
   return (
     <>
       <IconButton
         icon={areAllSelected ? 'checkbox-multiple-blank-outline' : 'check-all'}
         accessibilityLabel={areAllSelected ? 'Deselect all' : 'Select all'}
-        onPress={() => selectDocuments(areAllSelected ? [] : listedDocuments)}
+        onPress={() => selectDocuments(areAllSelected ? [] : [...selectedIds, ...listedIds])}
       />
       <IconButton icon="close" accessibilityLabel="Cancel selection" onPress={endSelection} />
     </>

@@ -7,8 +7,8 @@ import { toggleMember } from '../../ui/toggleMember';
 export interface Selection {
   /** Undefined outside selection mode. */
   selectedIds: ReadonlySet<string> | undefined;
-  /** Enters selection mode with exactly `documents` selected. */
-  selectDocuments: (documents: readonly DocumentRow[]) => void;
+  /** Enters selection mode with exactly `documentIds` selected. */
+  selectDocuments: (documentIds: readonly string[]) => void;
   toggleDocument: (document: DocumentRow) => void;
   endSelection: () => void;
 }
@@ -24,7 +24,7 @@ export function useSelection(): Selection {
 
   return {
     selectedIds,
-    selectDocuments: (documents) => setSelectedIds(new Set(documents.map(({ id }) => id))),
+    selectDocuments: (documentIds) => setSelectedIds(new Set(documentIds)),
     toggleDocument,
     endSelection,
   };

@@ -2,7 +2,6 @@ import { MAX_MERGE_FILE_COUNT, MIN_MERGE_FILE_COUNT } from '@paperdesk/contracts
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { normalizeName } from '../../library/names';
 import {
   checkMergeLimits,
   getDefaultMergeName,
@@ -15,18 +14,18 @@ import { useServices } from '../../services/services';
 import { BarSections } from '../../ui/BarSections';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { errorMessages } from '../../ui/errorMessages';
 import { Footer } from '../../ui/Footer';
 import { formatCount } from '../../ui/format';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
 import { Toolbar, ToolbarButton } from '../../ui/Toolbar';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { PhotoSourceButtons } from '../create/PhotoSourceButtons';
+import { NameField } from '../documents/NameField';
+import { findNameProblem } from '../documents/nameMessages';
 import { MergeList } from './MergeList';
 import { useChooseDocuments, type DocumentOrigin } from './useChooseDocuments';
 import { useConfirmCopy } from './useConfirmCopy';
@@ -56,7 +55,12 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
   const allDocuments = useRows('documents');
   const [selectedIds, setSelectedIds] = useState(route.params.documentIds);
   const [typedName, setTypedName] = useState<string>();
-  const allowLeaving = useDiscardConfirmation(typedName !== undefined, DISCARD_QUESTION);
+  const hasEditedList =
+    selectedIds !== route.params.documentIds && selectedIds.length >= MIN_MERGE_FILE_COUNT;
+  const allowLeaving = useDiscardConfirmation(
+    hasEditedList || typedName !== undefined,
+    DISCARD_QUESTION,
+  );
 
   const documents = useMemo(
     () => selectedIds.flatMap((id) => allDocuments.find((document) => document.id === id) ?? []),
@@ -66,7 +70,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
   const hasOtherDocuments = allDocuments.length > documents.length;
   const remainingCount = MAX_MERGE_FILE_COUNT - documents.length;
   const name = typedName ?? (documents[0] ? getDefaultMergeName(documents[0]) : '');
-  const hasValidName = normalizeName(name) !== '';
+  const hasValidName = findNameProblem(name) === undefined;
   const canMerge = hasValidName && documents.length >= MIN_MERGE_FILE_COUNT && remainingCount >= 0;
 
   function addFiles(origin: DocumentOrigin): void {
@@ -75,7 +79,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
         maxCount: remainingCount,
         excludedIds: documentIds,
       });
-      setSelectedIds([...documentIds, ...addedIds]);
+      if (addedIds.length > 0) setSelectedIds([...documentIds, ...addedIds]);
     });
   }
   const addInitialFiles = useEffectEvent(() => {
@@ -138,14 +142,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
         onChange={(newDocuments) => setSelectedIds(newDocuments.map(({ id }) => id))}
         header={
           <View style={styles.header}>
-            <TextField
-              label="Name"
-              returnKeyType="done"
-              selectTextOnFocus
-              value={name}
-              error={hasValidName ? undefined : errorMessages.invalid_name.title}
-              onChangeText={setTypedName}
-            />
+            <NameField value={name} onChangeText={setTypedName} />
             <Text variant="caption" color={remainingCount < 0 ? 'danger' : 'textMuted'}>
               {describeFiles(documents)}
             </Text>

@@ -17,6 +17,7 @@ import { Footer } from '../../ui/Footer';
 import { formatCount } from '../../ui/format';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
+import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StackScreen } from '../../ui/StackScreen';
@@ -35,6 +36,11 @@ const MODE_OPTIONS = [
 ] as const;
 /** A split into more files than this asks first. */
 const MAX_UNCONFIRMED_FILE_COUNT = 50;
+
+const DISCARD_QUESTION = {
+  title: 'Discard these ranges?',
+  message: "The document hasn't been split yet.",
+};
 
 function getStartIndexes(ranges: readonly PageRange[]): Set<number> {
   return new Set(ranges.map(({ startIndex }) => startIndex));
@@ -55,6 +61,7 @@ export function SplitForm({
   const runTask = useTask();
   const [mode, setMode] = useState<'ranges' | 'everyPage'>('ranges');
   const [text, setText] = useState('');
+  const allowLeaving = useDiscardConfirmation(text.trim() !== '', DISCARD_QUESTION);
   const { document, inputFile, info } = source;
   const { pageCount } = info;
   const pages = useMemo(() => listPages({ inputFile, geometries: info.pages }), [inputFile, info]);
@@ -88,6 +95,7 @@ export function SplitForm({
     await splitDocument(library, document.id, ranges, task);
     platform.haptics.playFeedback('success');
     showToast(`${fileCountText} created`);
+    allowLeaving();
     navigation.popTo('Tabs', { screen: 'Files' });
   }
 
