@@ -7,6 +7,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PasswordField } from '../../ui/PasswordField';
 import { Text } from '../../ui/Text';
+import { verifyTypedPassword } from '../protect/typedPassword';
 import { useTextForm } from './useTextForm';
 
 interface PasswordSheetProps {
@@ -24,8 +25,7 @@ export function PasswordSheet({
   const { fieldProps, isSubmitting, submitForm } = useTextForm('', async (password) => {
     // The engine takes an empty password as a missing one.
     if (password === '') throw new AppError('incorrect_password', 'password is empty');
-    await verifyPassword(password);
-    onClose(password);
+    onClose(await verifyTypedPassword(password, verifyPassword));
   });
   return (
     <Sheet title="Enter password" hasTextInput onDismiss={() => onClose(null)}>
