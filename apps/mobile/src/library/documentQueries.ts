@@ -1,4 +1,5 @@
 import { normalizeName } from './names';
+import { normalizeDigits } from './normalizeDigits';
 import type { DocumentRow, Settings } from './schema';
 
 const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
@@ -17,6 +18,9 @@ const REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
   '‘': "'",
   '’': "'",
+  // A name cannot contain a straight double quote.
+  '“': '',
+  '”': '',
   '–': '-',
   '—': '-',
 };
@@ -31,11 +35,11 @@ interface NameKeys {
 /** Rows are immutable, so their keys are computed once. */
 const nameKeyCache = new WeakMap<DocumentRow, NameKeys>();
 
-/** Removes differences of case and accents. */
+/** Removes differences of case, accents and digit script. */
 function foldText(text: string): string {
   // Hermes implements `normalize` with a call into the operating system.
   if (PRINTABLE_ASCII_TEXT.test(text)) return text.toLowerCase();
-  return text
+  return normalizeDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')

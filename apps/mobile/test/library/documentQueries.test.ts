@@ -16,6 +16,8 @@ test.each([
   ['οδοσ', 'ΟΔΌΣ'],
   ['ann’s', "Ann's lease"],
   ['  2026   lease ', 'Lease March 2026'],
+  ['٢٠٢٦', 'Lease 2026'],
+  ['“lease”', 'Lease'],
   ['lease.pdf', 'Lease'],
   ['(2)', 'Lease (2)'],
   ['契約', '賃貸契約書'],
