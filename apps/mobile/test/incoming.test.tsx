@@ -8,6 +8,7 @@ import { createErrorReply, startStandInServer } from './conversion/standInServer
 import { writeSamplePhotos } from './images/samplePhotos';
 import { pressButton } from './support/actions';
 import { renderApp } from './support/renderApp';
+import { typeText } from './support/typeText';
 
 const LEASE = { path: getFixturePath('one-page.pdf'), name: 'Lease.pdf' };
 const FORM = { path: getFixturePath('linked-form-a.pdf'), name: 'Form' };
@@ -39,6 +40,20 @@ test('a PDF that arrives during an import opens after it', async () => {
   await findViewer('Form');
   await pressButton('Back');
   expect(await screen.findByLabelText(/^Lease, /)).toBeVisible();
+});
+
+test('a PDF that arrives under a sheet opens after the sheet has closed', async () => {
+  const app = await renderApp({ incomingFiles: [LEASE] });
+  await pressButton('More actions');
+  await pressButton('Rename');
+  await typeText('Name', 'Tenancy');
+
+  await app.device.deliverFiles(FORM);
+
+  await app.waitUntilIdle();
+  expect(screen.queryAllByText('Form', { includeHiddenElements: true })).toEqual([]);
+  await pressButton('Save');
+  await findViewer('Form');
 });
 
 test('several PDFs are listed in Files', async () => {

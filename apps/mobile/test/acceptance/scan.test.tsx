@@ -55,6 +55,16 @@ test('a camera shot is cropped to its page', async () => {
   expectPageShape(image);
 });
 
+test('an incoming photo does not drop an unfinished crop without a question', async () => {
+  await takePhoto(scenePath);
+  await pressButton('Scan page 1');
+  await pressButton('Whole image');
+
+  await app.device.deliverFiles(blankPath);
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('Whole image restores the shot without re-encoding it', async () => {
   await takePhoto(scenePath);
 

@@ -25,7 +25,10 @@ export function useArrangeImages(): (files: readonly DetectedFile[], task: Task)
       task.showProgress('Adding photos…', { isCancellable: true });
       const result = await addDraftImages(library, files, task);
       const { addedCount, hasProposedCrop, rejectedFiles, excessCount } = result;
-      if (addedCount > 0 || excessCount > 0) navigation.navigate('ImageArrange');
+      if (addedCount > 0 || excessCount > 0) {
+        // Photos can arrive while Scan is open, and a second Image Arrange would ignore its crop.
+        navigation.navigate('ImageArrange', undefined, { pop: true });
+      }
       if (hasProposedCrop) {
         showToast(`Page ${previousCount + addedCount} cropped. Tap Scan to adjust.`);
       } else if (addedCount > 0 && previousCount > 0) {

@@ -24,6 +24,13 @@ export function useImportPickedFiles(): (
   const importDocuments = useImportDocuments();
   const arrangeImages = useArrangeImages();
 
+  function openViewer(documentId: string): void {
+    // `navigate` would reuse an open Viewer, and so skip its question about unsaved text.
+    const isViewerOpen = navigation.getState().routes.at(-1)?.name === 'Viewer';
+    if (isViewerOpen) navigation.replace('Viewer', { documentId });
+    else navigation.navigate('Viewer', { documentId });
+  }
+
   async function importFiles(files: readonly DetectedFile[], task: Task): Promise<void> {
     const documentFiles = files.filter(({ imageFormat }) => imageFormat === null);
     const imageFiles = files.filter(({ imageFormat }) => imageFormat !== null);
@@ -31,7 +38,7 @@ export function useImportPickedFiles(): (
     const documentIds = await importDocuments(documentFiles, task, { staysUnlocked: opensViewer });
     const [documentId] = documentIds;
     if (documentId !== undefined && opensViewer) {
-      navigation.navigate('Viewer', { documentId });
+      openViewer(documentId);
     } else if (documentId !== undefined) {
       navigation.navigate('Tabs', { screen: 'Files' }, { pop: true });
       showToast(`${formatCount(documentIds.length, 'PDF')} imported`);

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../../services/services';
+import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask, type Task } from '../../ui/overlays/useTask';
 import { getOfficeKind } from '../convert/getOfficeKind';
@@ -10,6 +11,7 @@ import { useConvertIncomingFile } from './useConvertIncomingFile';
 /** Imports the files that other apps send. They open above the current screen, which keeps its work. */
 export function useIncomingFiles(): void {
   const { inbox } = useServices().platform;
+  const { waitUntilUncovered } = useOverlays();
   const dialogs = useDialogs();
   const runTask = useTask();
   const importPickedFiles = useImportPickedFiles();
@@ -17,6 +19,9 @@ export function useIncomingFiles(): void {
   const hasWaitingFiles = useRef(false);
 
   async function importWaitingFiles(task: Task): Promise<void> {
+    task.hideProgress();
+    // Above the new document, an earlier sheet or task would seem to apply to it.
+    await waitUntilUncovered();
     task.showProgress('Importing…');
     const files = await inbox.takeFiles();
     const [file, ...otherFiles] = files;

@@ -18,6 +18,7 @@ import {
 } from './overlayContext';
 import { ProgressOverlay } from './ProgressOverlay';
 import { Toast } from './Toast';
+import { useWaitUntil } from './useWaitUntil';
 
 interface OverlayProviderProps {
   onError: (error: unknown) => void;
@@ -37,6 +38,10 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
   const [toastAnchorY, setToastAnchorY] = useState<number>();
   const nextId = useRef(0);
   const clearToast = useCallback(() => setToast(null), []);
+  const [sheet] = sheetQueue;
+  const progress = tasks.at(-1)?.progress;
+  const isCovered = sheet !== undefined || progress !== undefined;
+  const waitUntilUncovered = useWaitUntil(!isCovered);
 
   const overlays = useMemo((): Overlays => {
     function showSheet<Result>(renderSheet: RenderSheet<Result>): Promise<Result | null> {
@@ -66,18 +71,20 @@ export function OverlayProvider({ onError, children }: OverlayProviderProps): Re
       });
     }
 
-    return { showSheet, showToast, hideToast, setToastAnchorY, setProgress, reportError: onError };
-  }, [onError]);
+    return {
+      showSheet,
+      showToast,
+      hideToast,
+      setToastAnchorY,
+      setProgress,
+      waitUntilUncovered,
+      reportError: onError,
+    };
+  }, [onError, waitUntilUncovered]);
 
-  const [sheet] = sheetQueue;
-  const progress = tasks.at(-1)?.progress;
   return (
     <OverlayContext value={overlays}>
-      <View
-        collapsable={false}
-        aria-hidden={sheet !== undefined || progress !== undefined}
-        style={styles.screens}
-      >
+      <View collapsable={false} aria-hidden={isCovered} style={styles.screens}>
         {children}
       </View>
       {toast && (

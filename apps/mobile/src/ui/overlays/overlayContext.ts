@@ -29,6 +29,8 @@ export interface Overlays {
   setToastAnchorY(anchorY: number): void;
   /** Blocks input and shows `progress`, until it is called with null for the same `taskId`. */
   setProgress(taskId: symbol, progress: TaskProgress | null): void;
+  /** Resolves once no sheet or progress covers the screens. */
+  waitUntilUncovered(): Promise<void>;
   /** Passes a failure to the log. */
   reportError(error: unknown): void;
 }
