@@ -13,7 +13,8 @@ import { shareDocument } from '../support/documentActions';
 import { getTodayPattern } from '../support/getTodayPattern';
 import { renderApp } from '../support/renderApp';
 import { typeText } from '../support/typeText';
-import { goToPage } from '../viewer/viewerActions';
+import { openTool } from '../tools/toolActions';
+import { goToPage, pressDocument } from '../viewer/viewerActions';
 
 /** IRS Form 1040 for 2019, a hybrid XFA form. Rectangles are in display points. */
 const TAX_FORM_PATH = getCorpusPath('pdf/pdflib-with_xfa_fields.pdf');
@@ -75,4 +76,14 @@ test('a dynamic XFA form says that it cannot be filled', async () => {
   await app.device.deliverFiles(getCorpusPath('pdf/pdfjs-xfa_issue14315.pdf'));
 
   expect(await screen.findByText(/^This form can't be filled in here/)).toBeOnTheScreen();
+});
+
+test('Sign refuses a dynamic XFA form before anything is placed', async () => {
+  const sourcePath = getCorpusPath('pdf/pdfjs-xfa_issue14315.pdf');
+  await renderApp({ documents: [{ sourcePath, name: 'Application' }] });
+  await openTool('Sign');
+
+  await pressDocument('Application');
+
+  expect(await screen.findByText("This form can't be signed here")).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { savePlacedMarks } from '../../library/signatures/placedMarks';
 import { canSaveSignature } from '../../library/signatures/savedSignatures';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { useOverlays } from '../../ui/overlays/overlayContext';
 import { useDiscardConfirmation } from '../../ui/overlays/useDiscardConfirmation';
@@ -11,6 +12,7 @@ import { useTask } from '../../ui/overlays/useTask';
 import { StackScreen } from '../../ui/StackScreen';
 import { useSavedAnnotationLayer } from '../annotate/useSavedAnnotationLayer';
 import { createFieldLayer } from '../forms/fieldLayer';
+import { DYNAMIC_FORM_MESSAGE } from '../forms/fieldText';
 import { useFieldOutlines } from '../forms/useFieldOutlines';
 import { useForm } from '../forms/useForm';
 import { DocumentLoader } from '../viewer/DocumentLoader';
@@ -80,6 +82,17 @@ function SignEditor({ source, route, navigation }: SignEditorProps): ReactElemen
     });
   }
 
+  if (form.xfaKind === 'dynamic') {
+    return (
+      <StackScreen title="Sign">
+        <EmptyState
+          icon="file-alert-outline"
+          title="This form can't be signed here"
+          message={DYNAMIC_FORM_MESSAGE.message}
+        />
+      </StackScreen>
+    );
+  }
   return (
     <StackScreen
       title="Sign"

@@ -2,10 +2,8 @@ import { saveForm } from '../../library/forms/saveForm';
 import type { PlacedMark } from '../../library/signatures/placedMarks';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/overlays/overlayContext';
-import { useDialogs } from '../../ui/overlays/useDialogs';
 import { useTask } from '../../ui/overlays/useTask';
 import { useConfirmEdit } from '../documents/useConfirmEdit';
-import { DYNAMIC_FORM_MESSAGE } from '../forms/fieldText';
 import type { FormState } from '../forms/useForm';
 import type { DocumentSource } from '../viewer/useDocumentSource';
 import { ApplySheet } from './ApplySheet';
@@ -20,14 +18,12 @@ export function useApplyMarks(
 ): (marks: readonly PlacedMark[]) => void {
   const { library, platform } = useServices();
   const { showSheet, showToast } = useOverlays();
-  const { showMessage } = useDialogs();
   const confirmEdit = useConfirmEdit();
   const runTask = useTask();
   const hasFields = form.fields.some(({ field }) => field.type !== 'signature');
 
   return (marks) =>
     runTask(async (task) => {
-      if (form.xfaKind === 'dynamic') return showMessage(DYNAMIC_FORM_MESSAGE);
       if (!(await confirmEdit(document.id, 'sign'))) return;
       const choice = await showSheet<{ makesReadOnly: boolean }>((close) => (
         <ApplySheet marks={marks} hasFields={hasFields} onClose={close} />
