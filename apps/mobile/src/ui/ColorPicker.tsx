@@ -6,6 +6,10 @@ import { Touchable } from './Touchable';
 
 const SWATCH_SIZE = 34;
 
+export function Swatch({ color }: { color: string }): ReactElement {
+  return <View style={[styles.swatch, { backgroundColor: color }]} />;
+}
+
 interface ColorPickerProps {
   label: string;
   options: readonly { label: string; value: string }[];
@@ -27,7 +31,7 @@ export function ColorPicker({ label, options, value, onChange }: ColorPickerProp
           onPress={() => onChange(color)}
           style={[styles.ring, color === value && { borderColor: colors.accent }]}
         >
-          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <Swatch color={color} />
         </Touchable>
       ))}
     </View>

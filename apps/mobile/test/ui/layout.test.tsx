@@ -1,4 +1,5 @@
 import { getFixturePath } from '@paperdesk/test-support/fixtures';
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, ScrollView, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -7,9 +8,10 @@ import { BarSections } from '../../src/ui/BarSections';
 import { Heading } from '../../src/ui/Heading';
 import { textStyles } from '../../src/ui/theme';
 import { openReport } from '../reading/reportFixture';
-import { pressButton } from '../support/actions';
+import { pressButton, pressControl } from '../support/actions';
 import { renderApp } from '../support/renderApp';
-import { renderWithLease } from '../tools/toolActions';
+import { openTool, renderWithLease } from '../tools/toolActions';
+import { openDocument } from '../viewer/viewerActions';
 import { CONFIRMATION, renderOverlays } from './renderOverlays';
 
 const PORTRAIT = Dimensions.get('window');
@@ -112,7 +114,32 @@ test('a toast stays inside content that the keyboard has shortened', async () =>
 
   await pressButton('Add photos');
 
-  await waitFor(() => expect(screen.getByTestId('toast-area')).toHaveStyle({ height: 356 }));
+  await waitFor(() => expect(screen.getByTestId('toast-area')).toHaveStyle({ minHeight: 356 }));
+});
+
+test('on a wide tablet the file chooser has the columns that fit its sheet', async () => {
+  setWindow({ width: 1180, height: 820, fontScale: 1 });
+  await renderWithLease();
+
+  await openTool('Merge');
+
+  await screen.findByText('Choose files');
+  const lists = screen.UNSAFE_getAllByType(FlashList);
+  expect(lists.map(({ props }) => props.numColumns)).toEqual([3, 2]);
+});
+
+test("the pen's colors move into a sheet if the bar is too narrow for them", async () => {
+  await renderWithLease();
+  await openDocument('Lease');
+  await pressButton('Annotate');
+  await pressButton('Pen');
+  const layout = { width: 320, height: 48 };
+  fireEvent(screen.getByLabelText('Pen color'), 'layout', { nativeEvent: { layout } });
+
+  await pressButton('Pen color, Black');
+  await pressControl('radio', 'Purple');
+
+  expect(await screen.findByRole('button', { name: 'Pen color, Purple' })).toBeOnTheScreen();
 });
 
 test("a confirmation's buttons do not scroll with its message", async () => {

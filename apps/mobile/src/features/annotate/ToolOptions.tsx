@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ColorPicker } from '../../ui/ColorPicker';
 import { spacing, TOUCH_TARGET_SIZE } from '../../ui/theme';
 import { BarHint } from '../viewer/BarHint';
+import { PenColorButton } from './PenColorButton';
 import { StrokeWidthButton } from './StrokeWidthButton';
 import { HIGHLIGHT_COLORS, PEN_COLORS, type ToolSettings } from './toolSettings';
+
+/** The colors, the width button, the gap between them and the padding. */
+const MIN_PEN_ROW_WIDTH = (PEN_COLORS.length + 1) * TOUCH_TARGET_SIZE + 3 * spacing.xs;
 
 const TOOL_HINTS = {
   highlighter: { text: 'Drag to highlight.\nScroll with two fingers.', shortText: 'Drag on text' },
@@ -27,27 +31,29 @@ interface ToolOptionsProps {
 
 /** Has one height for every tool, so that the page does not move when the tool changes. */
 export function ToolOptions({ settings, onChange }: ToolOptionsProps): ReactElement {
-  const { toolName } = settings;
-  if (toolName === 'pen') {
-    return (
-      <View style={styles.row}>
-        <ScrollView horizontal alwaysBounceHorizontal={false} style={styles.swatches}>
-          <ColorPicker
-            label="Pen color"
-            options={PEN_COLORS}
-            value={settings.penColor}
-            onChange={(penColor) => onChange({ penColor })}
-          />
-        </ScrollView>
-        <StrokeWidthButton
-          value={settings.strokeWidth}
-          onChange={(strokeWidth) => onChange({ strokeWidth })}
+  const { toolName, penColor } = settings;
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const setPenColor = (color: string): void => onChange({ penColor: color });
+  const penOptions = (
+    <>
+      {rowWidth >= MIN_PEN_ROW_WIDTH ? (
+        <ColorPicker
+          label="Pen color"
+          options={PEN_COLORS}
+          value={penColor}
+          onChange={setPenColor}
         />
-      </View>
-    );
-  }
+      ) : (
+        <PenColorButton value={penColor} onChange={setPenColor} />
+      )}
+      <StrokeWidthButton
+        value={settings.strokeWidth}
+        onChange={(strokeWidth) => onChange({ strokeWidth })}
+      />
+    </>
+  );
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
       {toolName === 'highlighter' && (
         <ColorPicker
           label="Highlighter color"
@@ -56,7 +62,7 @@ export function ToolOptions({ settings, onChange }: ToolOptionsProps): ReactElem
           onChange={(highlightColor) => onChange({ highlightColor })}
         />
       )}
-      <BarHint {...TOOL_HINTS[toolName]} />
+      {toolName === 'pen' ? penOptions : <BarHint {...TOOL_HINTS[toolName]} />}
     </View>
   );
 }
@@ -71,5 +77,4 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  swatches: { flexGrow: 0 },
 });

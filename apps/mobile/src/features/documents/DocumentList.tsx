@@ -1,26 +1,32 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DocumentRow } from '../../library/schema';
 import { getColumnCount } from '../../ui/theme';
 import { DocumentListItem, type DocumentCallbacks } from './DocumentListItem';
 
-interface DocumentListProps extends DocumentCallbacks {
+export interface DocumentListProps extends DocumentCallbacks {
   documents: readonly DocumentRow[];
   /** If defined, the rows are check boxes. */
   selectedIds?: ReadonlySet<string>;
+  /** The width limit of the container, if it is narrower than the window. */
+  maxWidth?: number;
   ref?: Ref<FlashListRef<DocumentRow>>;
 }
 
 export function DocumentList({
   documents,
   selectedIds,
+  maxWidth = Infinity,
   ref,
   ...callbacks
 }: DocumentListProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = getColumnCount(width / Math.max(fontScale, 1), 1);
+  const insets = useSafeAreaInsets();
+  const listWidth = Math.min(width - insets.left - insets.right, maxWidth);
+  const columnCount = getColumnCount(listWidth / Math.max(fontScale, 1), 1);
   return (
     <FlashList
       // FlashList would keep the row heights of the previous layout as minimums.

@@ -4,14 +4,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import type { DocumentRow } from '../../library/schema';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { DocumentList } from './DocumentList';
-import type { DocumentCallbacks } from './DocumentListItem';
+import { DocumentList, type DocumentListProps } from './DocumentList';
 import { SearchBar } from './SearchBar';
 import type { DocumentSearch } from './useDocumentSearch';
 
-interface SearchableDocumentListProps extends DocumentCallbacks {
+interface SearchableDocumentListProps extends Omit<DocumentListProps, 'documents' | 'ref'> {
   search: DocumentSearch;
-  selectedIds?: ReadonlySet<string>;
 }
 
 export function SearchableDocumentList({

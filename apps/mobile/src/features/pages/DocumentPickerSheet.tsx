@@ -8,7 +8,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ErrorText } from '../../ui/ErrorText';
 import { formatCount } from '../../ui/format';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { spacing } from '../../ui/theme';
+import { MAX_FORM_WIDTH, spacing } from '../../ui/theme';
 import { toggleMember } from '../../ui/toggleMember';
 import { SearchableDocumentList } from '../documents/SearchableDocumentList';
 import { useDocumentSearch } from '../documents/useDocumentSearch';
@@ -50,6 +50,7 @@ export function DocumentPickerSheet({
       <View style={styles.list}>
         <SearchableDocumentList
           search={search}
+          maxWidth={MAX_FORM_WIDTH}
           selectedIds={selectedIds}
           onPress={toggleDocument}
         />

@@ -20,7 +20,9 @@ interface ToastProps {
 
 export function Toast({ message, action, anchorY, onHide }: ToastProps): ReactElement {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const { bottom, ...insets } = useSafeAreaInsets();
+  // Above a keyboard in landscape, `anchorY` can be less than the toast's height.
+  const bottomEdge = anchorY === undefined ? { bottom } : { minHeight: anchorY };
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onHide, action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
@@ -28,11 +30,7 @@ export function Toast({ message, action, anchorY, onHide }: ToastProps): ReactEl
   }, [message, action, onHide]);
 
   return (
-    <View
-      testID="toast-area"
-      pointerEvents="box-none"
-      style={[styles.area, insets, { height: anchorY }]}
-    >
+    <View testID="toast-area" pointerEvents="box-none" style={[styles.area, insets, bottomEdge]}>
       <View
         style={[
           styles.toast,
