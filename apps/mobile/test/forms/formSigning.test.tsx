@@ -63,8 +63,17 @@ describe('the text stamp sheet', () => {
     expect(await screen.findByText(/^Tap where the text goes/)).toBeOnTheScreen();
   });
 
-  test('offers to discard text that cannot be written', async () => {
+  test('stays open with text that cannot be written', async () => {
     await typeStampText('Approved 😀');
+    await screen.findByText(/😀 can't be written/);
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Your text')).toHaveDisplayValue('Approved 😀');
+  });
+
+  test('places nothing after Discard', async () => {
+    await typeStampText('Approved');
 
     await pressButton('Discard');
 

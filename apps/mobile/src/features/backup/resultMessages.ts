@@ -22,9 +22,9 @@ export function describeRestore(result: RestoreResult): string {
   const additions = [
     addedDocumentCount > 0 && formatCount(addedDocumentCount, 'document'),
     addedSignatureCount > 0 && formatCount(addedSignatureCount, 'signature'),
-  ].filter(Boolean);
+  ].filter((text) => text !== false);
   return joinParagraphs([
-    additions.length > 0 ? `Added ${additions.join(' and ')}.` : 'No documents were added.',
+    additions.length > 0 ? `Added ${formatList(additions)}.` : 'No documents were added.',
     existingDocumentCount > 0 &&
       `Skipped ${formatCount(existingDocumentCount, 'document')} that you already have.`,
     conflictCount > 0 &&

@@ -10,9 +10,11 @@ export function countSignatures(marks: Marks): number {
 /** Returns, for example, "1 signature and 2 stamps". */
 export function describeMarks(marks: Marks): string {
   const signatureCount = countSignatures(marks);
-  return Object.entries({ signature: signatureCount, stamp: marks.length - signatureCount })
-    .flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : []))
-    .join(' and ');
+  const counts = Object.entries({
+    signature: signatureCount,
+    stamp: marks.length - signatureCount,
+  }).flatMap(([noun, count]) => (count > 0 ? formatCount(count, noun) : []));
+  return formatList(counts);
 }
 
 /** Names the pages, since a placed mark may have been scrolled out of view. */
