@@ -22,5 +22,6 @@ export * from './form';
 export * from './httpApi';
 export * from './imageFormat';
 export * from './limits';
+export * from './normalizeDigits';
 export * from './password';
 export * from './renderSize';

@@ -1,5 +1,6 @@
+import { normalizeDigits } from '@paperdesk/contracts';
+
 import { normalizeName } from './names';
-import { normalizeDigits } from './normalizeDigits';
 import type { DocumentRow, Settings } from './schema';
 
 const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;

@@ -1,4 +1,5 @@
 /** Reduces text to the form in which a query and a page are compared. */
+import { normalizeDigits } from '@paperdesk/contracts';
 
 /** A hyphen at the end of a line, which may or may not belong to the word. */
 export const OPTIONAL_HYPHEN = '\u00AD';
@@ -61,7 +62,8 @@ const foldedCharacters = new Map<string, FoldedCharacter>();
 function computeFold(character: string): FoldedCharacter {
   const punctuation = PUNCTUATION_FOLDS.find(([pattern]) => pattern.test(character));
   if (punctuation) return { text: punctuation[1], isSpaced: false };
-  const letters = character.normalize('NFKD').replace(ACCENTS, '').toLowerCase().toUpperCase();
+  const decomposed = normalizeDigits(character).normalize('NFKD');
+  const letters = decomposed.replace(ACCENTS, '').toLowerCase().toUpperCase();
   const text = Array.from(letters.trim(), (letter) => LETTER_FOLDS[letter] ?? letter).join('');
   return { text, isSpaced: WORD_CHARACTER.test(text) && !UNSPACED_SCRIPT.test(text) };
 }

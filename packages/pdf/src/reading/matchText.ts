@@ -24,6 +24,16 @@ const ALPHANUMERIC = '[\\p{L}\\p{N}]';
 /** A shorter run of single characters is more likely a row of a table. */
 const MIN_LETTER_SPACED_LENGTH = 4;
 
+const GROUP_SEPARATOR = `[- ()${OPTIONAL_HYPHEN}]`;
+/** An account, phone or tax number. With fewer digits, 1-12-2027 would match 11-2-2027. */
+const LONG_NUMBER = new RegExp(`^[+(]?(?:\\d${GROUP_SEPARATOR}?){8,}$`, 'u');
+
+/** Matches the digits of `foldedQuery` in any grouping, so that a redaction finds each spelling. */
+function createNumberSource(foldedQuery: string): string {
+  const digits = Array.from(foldedQuery.replace(/\D/g, ''));
+  return `(?<!\\d)${digits.join(`${GROUP_SEPARATOR}{0,2}`)}(?!\\d)`;
+}
+
 function createPatternSource(foldedQuery: string): string {
   const patterns = Array.from(foldedQuery, (character, index) => {
     const literal = `\\u{${character.codePointAt(0)?.toString(16)}}`;
@@ -44,7 +54,8 @@ export function createQueryPattern(query: string): RegExp {
   // A comb field and a tracked heading are extracted with a space after each character.
   const spacedText = foldText(characters.flatMap((character) => [character, ' '])).text;
   const spacedSource = `(?<!${ALPHANUMERIC})${createPatternSource(spacedText)}(?!${ALPHANUMERIC})`;
-  return new RegExp(`${source}|${spacedSource}`, 'gu');
+  const numberSources = LONG_NUMBER.test(text) ? [createNumberSource(text)] : [];
+  return new RegExp([source, spacedSource, ...numberSources].join('|'), 'gu');
 }
 
 export function findMatchRanges(

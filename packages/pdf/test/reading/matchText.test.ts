@@ -36,6 +36,10 @@ test.each([
   ['smart punctuation in the query', "tenant's", 'tenant’s'],
   ['an accent as an apostrophe', 'tenant´s', "tenant's"],
   ['dashes', '2020–2024', '2020-2024'],
+  ['dashes that only the query has', '123456789', '123-45-6789'],
+  ['dashes that only the text has', '123-45-6789', '123 45 6789'],
+  ['the boxes of a comb field', '1 2 3 4 5 6 7 8 9', '123-45-6789'],
+  ['the script of digits', '2027', '٢٠٢٧'],
   ['full-width forms', 'ＰＤＦ１２', 'pdf12'],
   ['a line break in Chinese', '身份\r\n证', '身份证'],
   ['a line break in Korean', '계약\n서', '계약서'],
@@ -54,6 +58,8 @@ test.each([
   ['a voiced kana', 'が', 'か'],
   ['another Devanagari vowel', 'किल', 'कुल'],
   ['a number without its separator', '1.500', '1500'],
+  ['another date with the same digits', '11-2-2027', '1-12-2027'],
+  ['regrouped digits inside a longer number', '01234567890', '123-45-6789'],
 ])('a query does not match %s', (_name, text, query) => {
   expect(findMatches(text, query)).toEqual([]);
 });

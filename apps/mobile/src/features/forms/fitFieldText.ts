@@ -1,6 +1,4 @@
-import { findExceededLength, type FormField } from '@paperdesk/contracts';
-
-import { normalizeDigits } from '../../library/normalizeDigits';
+import { findExceededLength, normalizeDigits, type FormField } from '@paperdesk/contracts';
 
 /** Also the direction marks around a number that is copied from Contacts. */
 const OUTER_WHITESPACE = /^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu;

@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../../library/normalizeDigits';
+import { normalizeDigits } from '@paperdesk/contracts';
 
 /** Returns the 0-based index for a typed page number, or null unless it is in 1..`pageCount`. */
 export function parsePageNumber(text: string, pageCount: number): number | null {

@@ -1,6 +1,4 @@
-import { BYTES_PER_MEGABYTE } from '@paperdesk/contracts';
-
-import { normalizeDigits } from '../normalizeDigits';
+import { BYTES_PER_MEGABYTE, normalizeDigits } from '@paperdesk/contracts';
 
 const UNIT_BYTES = { KB: BYTES_PER_MEGABYTE / 1000, MB: BYTES_PER_MEGABYTE };
 export type SizeUnit = keyof typeof UNIT_BYTES;

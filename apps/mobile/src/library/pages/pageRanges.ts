@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../normalizeDigits';
+import { normalizeDigits } from '@paperdesk/contracts';
 
 const DIRECTION_MARKS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 /** Hyphens, dashes, the minus sign, East Asian tildes, ".." and "to". */
