@@ -16,7 +16,10 @@ export const pageHandlers: Handlers<'assemblePages'> = {
       throw new AppError('limit_exceeded', `pageCount ${pages.length} exceeds ${MAX_PAGE_COUNT}`);
     }
     const inputs = await Promise.all(
-      inputFiles.map(async (inputFile) => loadDocument(await context.openDocument(inputFile))),
+      inputFiles.map(async (inputFile) => ({
+        ...(await loadDocument(await context.openDocument(inputFile))),
+        isShared: outputs.length > 1,
+      })),
     );
     await reconcileAppearances(
       inputs.map(({ document }) => document),

@@ -1,7 +1,8 @@
 /** The interactive form dictionary (ISO 32000-2, 12.7.3). */
 import { PDFBool, type PDFContext, type PDFDict, PDFNumber, type PDFRef } from '@cantoo/pdf-lib';
 
-import { lookupElements, lookupValue } from '../document/lookup';
+import { getName } from '../document/internedObjects';
+import { lookupDicts, lookupElements, lookupValue } from '../document/lookup';
 import { lookupNumbers } from '../document/lookupGeometry';
 import { getAcroForm } from './fieldIndex';
 import { copyFields } from './fields';
@@ -35,6 +36,13 @@ function copyTextDefaults({ input, copier }: OutputPart, field: PDFDict): Entrie
   return { DA: lookupValue(copy, 'DA'), Q: lookupValue(copy, 'Q') };
 }
 
+/** Viewers look up the font of a free text annotation in the form's /DR. */
+function hasFreeText({ pages }: OutputPart): boolean {
+  return pages
+    .flatMap(({ page }) => lookupDicts(page.node, 'Annots'))
+    .some((annotation) => lookupValue(annotation, 'Subtype') === getName('FreeText'));
+}
+
 function copyPartForms(parts: readonly OutputPart[]): PartForm[] {
   const usedNames = new Set<string>();
   const forms: PartForm[] = [];
@@ -45,7 +53,7 @@ function copyPartForms(parts: readonly OutputPart[]): PartForm[] {
       isFirst ? {} : copyTextDefaults(part, root),
     );
     const dict = getAcroForm(part.input);
-    if (dict && (part.isComplete || fields.fieldRefs.length > 0)) {
+    if (dict && (part.isComplete || fields.fieldRefs.length > 0 || hasFreeText(part))) {
       forms.push({ part, dict, ...fields });
     }
   }

@@ -7,20 +7,29 @@ import type { Protection } from '../encryption/securityHandler';
 export interface AssemblyInput {
   document: PDFDocument;
   protection?: Protection;
+  /** True if it serves several outputs, which then share its full indexes. */
+  isShared?: boolean;
+}
+
+/** Runs `createValue` once per key. */
+export function memoizeByKey<Key extends object, Value extends object>(
+  createValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    const cachedValue = values.get(key);
+    if (cachedValue) return cachedValue;
+    const value = createValue(key);
+    values.set(key, value);
+    return value;
+  };
 }
 
 /** Runs `createIndex` once per input, so that the cost of an output depends only on its pages. */
 export function memoizeByInput<Index extends object>(
   createIndex: (input: AssemblyInput) => Index,
 ): (input: AssemblyInput) => Index {
-  const indexes = new WeakMap<AssemblyInput, Index>();
-  return (input) => {
-    const cachedIndex = indexes.get(input);
-    if (cachedIndex) return cachedIndex;
-    const index = createIndex(input);
-    indexes.set(input, index);
-    return index;
-  };
+  return memoizeByKey(createIndex);
 }
 
 export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {

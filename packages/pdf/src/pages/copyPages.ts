@@ -13,8 +13,7 @@ import { LETTER_BOX, lookupInherited, readPageGeometry } from '../document/pages
 import { copyDestination, findTargetPageIndex, isPageRemoved } from './destinations';
 import type { Entries } from './objectCopier';
 import type { OutputPage, OutputPart } from './outputParts';
-import { checkUnprunedResources, hasAllResources } from './unprunedResources';
-import { getUsedPageResources } from './usedResources';
+import { pruneResources } from './pruneResources';
 
 /** A link to a removed page keeps its border, but loses its target and the description of it. */
 function getLinkOverrides(part: OutputPart, annotation: PDFDict): Entries {
@@ -26,13 +25,11 @@ function getLinkOverrides(part: OutputPart, annotation: PDFDict): Entries {
 }
 
 function copyResources(part: OutputPart, page: PDFPage): PDFObject | undefined {
-  const { copier, isComplete } = part;
-  const inheritedResources = lookupInherited(page, PDFName.Resources);
-  const needsPruning = !isComplete && !hasAllResources(part, inheritedResources);
-  const usedResources = needsPruning ? getUsedPageResources(page) : undefined;
-  if (needsPruning && !usedResources) checkUnprunedResources(part, inheritedResources);
+  const { copier } = part;
+  const usedResources = pruneResources(part, page);
   const ownResources = copier.copyObject(usedResources ?? page.node.get(PDFName.Resources));
   if (ownResources) return ownResources;
+  const inheritedResources = lookupInherited(page, PDFName.Resources);
   return inheritedResources instanceof PDFDict
     ? copier.copyAsIndirect(inheritedResources)
     : copier.outputContext.obj({});

@@ -2,7 +2,7 @@ import type { PDFContext, PDFPage, PDFRef } from '@cantoo/pdf-lib';
 import { AppError, type PageReference } from '@paperdesk/contracts';
 
 import { getPage } from '../document/pages';
-import type { AssemblyInput } from './assemblyInput';
+import { type AssemblyInput, memoizeByKey } from './assemblyInput';
 import { ObjectCopier } from './objectCopier';
 
 export interface OutputPage extends PageReference {
@@ -30,6 +30,12 @@ export interface OutputPart {
   destinationRenames: Map<string, string>;
   /** By the index of a removed page, the output page that links to it lead to instead. */
   replacementRefs: Map<number, PDFRef>;
+}
+
+export function memoizeByPart<Value extends object>(
+  createValue: (part: OutputPart) => Value,
+): (part: OutputPart) => Value {
+  return memoizeByKey(createValue);
 }
 
 /** Returns the pages by input index, then by the number of earlier uses of the same page. */

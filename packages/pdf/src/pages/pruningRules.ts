@@ -4,8 +4,8 @@ import { findPageIndex, getAnnotationPageIndexes } from './assemblyInput';
 import { getFieldIndex } from './fieldIndex';
 import { getDefaultResources } from './formResources';
 import type { OutputPart } from './outputParts';
+import { checkUnprunedResources } from './pageResources';
 import { isInStructureTree } from './structureIndex';
-import { checkUnprunedResources } from './unprunedResources';
 import { getUsedResources } from './usedResources';
 
 /** A reference to a dictionary of one of these types leads to every page of the input. */

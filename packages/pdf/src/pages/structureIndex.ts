@@ -81,9 +81,10 @@ export function createStructureIndex(
       const pageIndex = findPageIndex(input, page);
       if (!dict?.has(STRUCTURE_TYPE)) {
         if (kid) addContent(kid, parent, pageIndex);
-      } else if (!elements.has(dict)) {
+      } else {
         const node = tree.addNode({ element: dict }, parent);
-        if (!isIncluded(dict, pageIndex, previousPageIndex)) continue;
+        // A repeated element counts as a removed child, so its parent loses its descriptions.
+        if (elements.has(dict) || !isIncluded(dict, pageIndex, previousPageIndex)) continue;
         elements.add(dict);
         addKids(dict, node, page);
         // An empty element, such as a table cell, stays with the content before it.
@@ -112,5 +113,7 @@ function hasElementEntries(dict: PDFDict): boolean {
 /** Returns true if `dict` is the root or an element of the structure tree of `input`. */
 export function isInStructureTree(input: AssemblyInput, dict: PDFDict): boolean {
   if (dict === getStructureRoot(input)) return true;
+  // An editor can detach an element from its parent, but leave other references to it.
+  if (dict.has(STRUCTURE_TYPE) && dict.has(getName('Pg'))) return true;
   return hasElementEntries(dict) && getStructureIndex(input).elements.has(dict);
 }

@@ -1,7 +1,11 @@
 /** Selects the tags of a few pages without parsing those of all other pages. */
-import { lookupDict, lookupDicts } from '../document/lookup';
+import type { PDFObject, PDFPage } from '@cantoo/pdf-lib';
+
+import { getName } from '../document/internedObjects';
+import { lookupDict, lookupDicts, lookupValue } from '../document/lookup';
 import type { AssemblyInput } from './assemblyInput';
 import type { OutputPage, OutputPart } from './outputParts';
+import { collectContentResources } from './pageResources';
 import { listParentElements } from './parentTree';
 import {
   createStructureIndex,
@@ -10,13 +14,25 @@ import {
   type StructureItem,
 } from './structureIndex';
 import type { SelectedNode } from './treeIndex';
-import { collectGraphics } from './unprunedResources';
+import { getPageUsage, getUsage } from './usedResources';
 
 /** For a larger share of the pages, a partial index saves little. */
 const MAX_PARTIAL_PAGE_RATIO = 0.5;
 
-/** The inputs of earlier outputs. The other outputs of a split share the full index. */
-const usedInputs = new WeakSet<AssemblyInput>();
+/** Returns true if the parent tree has an element for all that can have one on `page`. */
+function isListedCompletely(input: AssemblyInput, page: PDFPage): boolean {
+  const countElements = (owner: PDFObject): number => listParentElements(input, owner).length;
+  const annotations = lookupDicts(page.node, 'Annots').filter(
+    (annotation) => lookupValue(annotation, 'Subtype') !== getName('Popup'),
+  );
+  return (
+    annotations.every((annotation) => countElements(annotation) > 0) &&
+    countElements(page.node) >= getPageUsage(page).mcidCount &&
+    [...collectContentResources(page)].every(
+      (resource) => countElements(resource) >= getUsage(resource).mcidCount,
+    )
+  );
+}
 
 /** Returns true if the parent tree lists elements for the page, and all have content on it. */
 function matchesParentTree(
@@ -34,13 +50,14 @@ function matchesParentTree(
 
 /**
  * Indexes only the branches that lead to the pages of `part`. Returns undefined if the parent tree
- * omits one of those pages or disagrees with the structure tree.
+ * omits content of those pages or disagrees with the structure tree.
  */
 function createPartialIndex({ input, pages }: OutputPart): StructureIndex | undefined {
+  if (!pages.every(({ page }) => isListedCompletely(input, page))) return undefined;
   const contentOwners = pages.flatMap(({ page }) => [
     page.node,
     ...lookupDicts(page.node, 'Annots'),
-    ...collectGraphics(page),
+    ...collectContentResources(page),
   ]);
   const branchElements = new Set(
     contentOwners.flatMap((owner) => listParentElements(input, owner)),
@@ -71,8 +88,6 @@ export function selectStructureNodes(part: OutputPart): SelectedNode<StructureIt
   // A revision replaces its input, so it also keeps the tags that the parent tree does not list.
   const isSmallExtract =
     !isRevision && pages.length <= MAX_PARTIAL_PAGE_RATIO * input.document.getPageCount();
-  const partialIndex =
-    isSmallExtract && !usedInputs.has(input) ? createPartialIndex(part) : undefined;
-  usedInputs.add(input);
+  const partialIndex = isSmallExtract && !input.isShared ? createPartialIndex(part) : undefined;
   return (partialIndex ?? getStructureIndex(input)).tree.selectNodes(part);
 }

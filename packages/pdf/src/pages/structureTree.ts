@@ -1,9 +1,10 @@
-import { PDFArray, type PDFDict, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, type PDFObject, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupValue } from '../document/lookup';
 import { createNameTree, createNumberTree, decodeByteString } from './keyedTrees';
 import type { Entries } from './objectCopier';
 import type { OutputPart } from './outputParts';
+import { isRemovedResource } from './pageResources';
 import { getParentTree, getStructureRoot } from './parentTree';
 import type { StructureItem } from './structureIndex';
 import { selectStructureNodes } from './structureSelection';
@@ -14,11 +15,19 @@ const OMITTED_DESCRIPTIONS: Entries = Object.fromEntries(
   ['T', 'Alt', 'ActualText', 'E', 'A', 'AF'].map((key) => [key, undefined]),
 );
 
-/** Returns true if everything under `node` is known to be on the selected pages. */
-function isFullySelected({ value, children, childCount }: SelectedNode<StructureItem>): boolean {
-  if ('content' in value) return true;
+/** The /Pg of a reference can be inherited or wrong, and so differ from the page of its XObject. */
+function refersToRemovedXObject(part: OutputPart, content: PDFObject): boolean {
+  if (!(content instanceof PDFDict)) return false;
+  const target = lookupValue(content, 'Stm') ?? lookupValue(content, 'Obj');
+  return target instanceof PDFStream && isRemovedResource(part, target);
+}
+
+/** Returns true if everything under `node` is known to be on the pages of `part`. */
+function isFullySelected(part: OutputPart, node: SelectedNode<StructureItem>): boolean {
+  const { value, children, childCount } = node;
+  if ('content' in value) return !refersToRemovedXObject(part, value.content);
   if (childCount === 0) return lookupValue(value.element, 'Pg') !== undefined;
-  return children.length === childCount && children.every(isFullySelected);
+  return children.length === childCount && children.every((child) => isFullySelected(part, child));
 }
 
 function copyParentTree({ input, copier }: OutputPart, keys: ReadonlySet<number>): PDFRef {
@@ -47,12 +56,13 @@ function copyPrunedTree(part: OutputPart, root: PDFDict): PDFRef | undefined {
   function copyNode(node: SelectedNode<StructureItem>, parent: PDFDict): PDFObject | undefined {
     const item = node.value;
     if ('content' in item) {
+      if (refersToRemovedXObject(part, item.content)) return undefined;
       if (item.parentTreeKey !== undefined) parentTreeKeys.add(item.parentTreeKey);
       return copier.copyObject(item.content);
     }
-    const kids = node.children.map((child) => copyNode(child, item.element));
+    const kids = node.children.flatMap((child) => copyNode(child, item.element) ?? []);
     const ref = copier.addDict(item.element, () => ({
-      ...(isFullySelected(node) ? {} : OMITTED_DESCRIPTIONS),
+      ...(isFullySelected(part, node) ? {} : OMITTED_DESCRIPTIONS),
       P: copier.getOutputRef(parent),
       K: context.obj(kids),
     }));

@@ -7,10 +7,11 @@ import { PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } from '@cant
 import { getName } from '../document/internedObjects';
 import { lookupDict, lookupDicts, lookupElements, lookupValue } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
-import { findResourceNames } from './resourceNames';
+import { DEFAULT_COLOR_SPACE_NAMES, listColorSpaceNames } from './colorSpaceNames';
+import { summarizeContent } from './contentSummary';
 
-/** These hold no page content, and default color spaces apply without being named. */
-export const UNPRUNED_CATEGORIES = ['ColorSpace', 'ProcSet'].map(getName);
+/** The normal, rollover and down appearances (ISO 32000-2, 12.5.5). */
+const APPEARANCE_KEYS = ['N', 'R', 'D'];
 
 type ResourceName = [category: string, name: PDFName];
 
@@ -19,10 +20,16 @@ interface ResourceUsage {
   resources?: PDFDict;
   /** The names that the content uses without defining them. Viewers look in the enclosing scope. */
   inheritedNames: ResourceName[];
+  /** The number of marked-content identifiers in the content itself. */
+  mcidCount: number;
 }
 
-const UNKNOWN_USAGE: ResourceUsage = { inheritedNames: [] };
+const UNKNOWN_USAGE: ResourceUsage = { inheritedNames: [], mcidCount: 0 };
 const usageCache = new WeakMap<PDFObject, ResourceUsage>();
+
+function listColorSpaces(object: PDFObject): ResourceName[] {
+  return listColorSpaceNames(object).map((name) => ['ColorSpace', name]);
+}
 
 function computeUsage(
   owner: PDFDict,
@@ -32,8 +39,8 @@ function computeUsage(
 ): ResourceUsage {
   const { context } = owner;
   const streams = contents.map((entry) => context.lookup(entry));
-  const usedNames = findResourceNames(streams.filter((stream) => stream instanceof PDFStream));
-  if (usedNames === undefined) return UNKNOWN_USAGE;
+  const summary = summarizeContent(streams.filter((stream) => stream instanceof PDFStream));
+  if (summary === undefined) return UNKNOWN_USAGE;
 
   const usedEntries: Record<string, PDFDict> = {};
   const inheritedNames = new Map<string, ResourceName>();
@@ -46,15 +53,20 @@ function computeUsage(
       getUsage(context.lookup(value)).inheritedNames.forEach(addResource);
     }
   }
-  for (const [category, names] of usedNames) names.forEach((name) => addResource([category, name]));
-  additionalNames.forEach(addResource);
-
-  const usedResources = context.obj(usedEntries);
-  for (const key of UNPRUNED_CATEGORIES) {
-    const value = resources?.get(key);
-    if (value) usedResources.set(key, value);
+  for (const [category, names] of summary.names) {
+    names.forEach((name) => addResource([category, name]));
   }
-  return { resources: usedResources, inheritedNames: [...inheritedNames.values()] };
+  additionalNames.forEach(addResource);
+  listColorSpaces(owner).forEach(addResource);
+  for (const name of DEFAULT_COLOR_SPACE_NAMES) addResource(['ColorSpace', name]);
+
+  const ProcSet = resources?.get(getName('ProcSet'));
+  const usedResources = context.obj({ ...usedEntries, ProcSet });
+  return {
+    resources: usedResources,
+    inheritedNames: [...inheritedNames.values()],
+    mcidCount: summary.mcidCount,
+  };
 }
 
 function analyzeObject(object: PDFObject): ResourceUsage {
@@ -64,16 +76,18 @@ function analyzeObject(object: PDFObject): ResourceUsage {
     const hasContent =
       lookupValue(dict, 'Subtype') === getName('Form') ||
       (lookupValue(dict, 'BBox') && !lookupValue(dict, 'ShadingType'));
-    return hasContent ? computeUsage(dict, [object]) : UNKNOWN_USAGE;
+    if (hasContent) return computeUsage(dict, [object]);
   }
-  if (!(object instanceof PDFDict)) return UNKNOWN_USAGE;
+  if (!(object instanceof PDFDict)) {
+    return { ...UNKNOWN_USAGE, inheritedNames: listColorSpaces(object) };
+  }
   const glyphs = lookupDict(object, 'CharProcs');
   if (glyphs) return computeUsage(object, glyphs.values());
   const { inheritedNames } = getUsage(lookupValue(lookupDict(object, 'SMask'), 'G'));
-  return { inheritedNames };
+  return { ...UNKNOWN_USAGE, inheritedNames: [...inheritedNames, ...listColorSpaces(object)] };
 }
 
-function getUsage(
+export function getUsage(
   object: PDFObject | undefined,
   analyze: (object: PDFObject) => ResourceUsage = analyzeObject,
 ): ResourceUsage {
@@ -94,9 +108,11 @@ export function getUsedResources(owner: PDFObject): PDFDict | undefined {
 }
 
 function listAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
-  const appearance = lookupValue(lookupDict(annotation, 'AP'), 'N');
-  if (!(appearance instanceof PDFDict)) return [appearance];
-  return appearance.keys().map((state) => appearance.lookup(state));
+  return APPEARANCE_KEYS.flatMap((key) => {
+    const appearance = lookupValue(lookupDict(annotation, 'AP'), key);
+    if (!(appearance instanceof PDFDict)) return [appearance];
+    return appearance.keys().map((state) => appearance.lookup(state));
+  });
 }
 
 /** Returns the names that the appearance streams of `page` use without defining them. */
@@ -106,12 +122,17 @@ export function listAppearanceNames({ node }: PDFPage): ResourceName[] {
     .flatMap((appearance) => getUsage(appearance).inheritedNames);
 }
 
-/** Like `getUsedResources`, for the own or inherited resources of `page`. */
-export function getUsedPageResources(page: PDFPage): PDFDict | undefined {
+/** Like `getUsage`, for the content of `page` and its own or inherited resources. */
+export function getPageUsage(page: PDFPage): ResourceUsage {
   const { node } = page;
   const resources = lookupInherited(page, PDFName.Resources);
-  if (!(resources instanceof PDFDict)) return undefined;
+  if (!(resources instanceof PDFDict)) return UNKNOWN_USAGE;
   return getUsage(node, () =>
     computeUsage(node, lookupElements(node, 'Contents'), resources, listAppearanceNames(page)),
-  ).resources;
+  );
+}
+
+/** Like `getUsedResources`, for `page`. */
+export function getUsedPageResources(page: PDFPage): PDFDict | undefined {
+  return getPageUsage(page).resources;
 }

@@ -73,7 +73,7 @@ test('a field keeps its value as long as one of its widgets remains', async () =
   expect(readTrailer(outputPath).Root.AcroForm.Fields[0].Kids[0].Kids).toHaveLength(1);
 });
 
-test('an extract keeps only the default fonts that it uses, and the standard ones', async () => {
+test('an extract keeps only the default fonts that it uses', async () => {
   const fonts = ['Form', 'Field', 'Note', 'Appearance', 'Removed']
     .map((name) => `/${name}<</Subtype/TrueType>>`)
     .join('');

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { loadDocument } from '../../src/document/loadDocument';
 import { assembleDocument } from '../../src/pages/assembleDocument';
-import { readSource } from '../support/pdfFiles';
+import { readSource, writePdf } from '../support/pdfFiles';
 import { formatForm, readTrailer, selectPages, writeTwoPagePdf } from './assemblePdf';
 
 const PARENT_TREE = '0[13 0 R]1[16 0 R]';
@@ -55,6 +55,24 @@ test.each(
         20: formatForm('', '/StructParents 2'),
       },
     },
+    'content that the parent tree omits': {
+      secondContent: '/P<</MCID 0>>BDC EMC/Figure<</MCID 1>>BDC EMC',
+    },
+    'an annotation that the parent tree omits': {
+      secondPage: '/Annots[20 0 R]',
+      objects: {
+        17: '<</S/Figure/P 14 0 R/K<</Type/OBJR/Obj 20 0 R>>>>',
+        20: '<</Subtype/Stamp/Rect[0 0 9 9]>>',
+      },
+    },
+    'a form XObject that the parent tree omits': {
+      resources: '/XObject<</Figure 20 0 R>>',
+      secondContent: '/Figure Do',
+      objects: {
+        17: '<</S/Figure/P 14 0 R/K<</Type/MCR/Pg 7 0 R/Stm 20 0 R/MCID 0>>>>',
+        20: formatForm('/Figure<</MCID 0>>BDC EMC'),
+      },
+    },
     'a page that the parent tree omits': { parentTree: '0[13 0 R]' },
     'a page whose parent tree entry is that of another': { parentTree: '1[13 0 R]' },
     'an element with the wrong parent': {
@@ -85,6 +103,34 @@ test('an extract omits the description of an element that also spans another pag
   const outputPath = await selectPages(await writeTaggedPdf({ objects }), [1]);
 
   expect(dumpObjects(outputPath)).not.toContain('both pages');
+});
+
+test.each(
+  Object.entries({
+    'an element that only /Ref reaches': {
+      16: '<</S/P/P 15 0 R/Pg 7 0 R/K 0/Ref[20 0 R]>>',
+      20: '<</S/Note/Pg 3 0 R/K 1/ActualText(first page)>>',
+    },
+    'the second parent of an element': {
+      15: '<</S/Sect/P 10 0 R/ActualText(first page)/K[16 0 R 13 0 R]>>',
+    },
+  }),
+)('a deletion omits the text of the removed page in %s', async (_name, objects) => {
+  const inputPath = await writeTaggedPdf({ objects });
+
+  const outputPath = await selectPages(inputPath, [1], { isRevision: true });
+
+  expect(dumpObjects(outputPath)).not.toContain('first page');
+});
+
+test('the tags of an output do not depend on earlier outputs', async () => {
+  const input = await loadDocument(readSource(await writeTaggedPdf({})));
+  const pages = [{ inputIndex: 0, pageIndex: 1, rotationDegrees: 0 }];
+  const firstPath = await writePdf(await assembleDocument([input], { pages }));
+
+  const secondPath = await writePdf(await assembleDocument([input], { pages }));
+
+  expect(listSections(secondPath)).toEqual(listSections(firstPath));
 });
 
 test('a revision keeps a tag that the parent tree does not list', async () => {

@@ -1,0 +1,163 @@
+import { hashPages } from '@paperdesk/test-support/pageHashes';
+import { dumpObjects } from '@paperdesk/test-support/qpdf';
+import { expect, test } from 'vitest';
+
+import { formatPage, formatPageTree, formatStream, formatText } from '../support/rawPdf';
+import { formatForm, readTrailer, selectPages, writeTwoPagePdf } from './assemblePdf';
+
+const SQUARE = '20 20 50 50 re f';
+const GRADIENT = '<</FunctionType 2/Domain[0 1]/N 1/C0[1 1 1]/C1[1 0 0]>>';
+const SHADING = `<</ShadingType 2/ColorSpace/Used/Coords[0 0 99 0]/Function${GRADIENT}>>`;
+const SPOT_COLOR = `[/Separation/SECRET/DeviceRGB${GRADIENT}]`;
+const UNDECODABLE_STREAM = formatStream('data', '/Filter/Unknown/Length 4');
+const SECRET_FORM = formatForm(formatText('SECRET'), '/Group<</S/Transparency>>');
+
+/** The shared resources, and the operators with which the second page uses them. */
+const SECRET_RESOURCES = [
+  ['a spot color', `/ColorSpace<</A${SPOT_COLOR}>>`, '/A cs'],
+  [
+    'a palette',
+    '/ColorSpace<</A[/Indexed/DeviceRGB 1(SECRET)]>>',
+    'BI/W 1/H 1/BPC 1/CS/A ID a EI Q',
+  ],
+  ['a property list', '/Properties<</A<</ActualText(SECRET)>>>>', '/Span/A BDC EMC'],
+  ['a soft mask', '/ExtGState<</A<</SMask<</S/Alpha/G 20 0 R>>>>>>', '/A gs'],
+  ['a shading', `/Shading<</A<</ShadingType 2/ColorSpace${SPOT_COLOR}>>>>`, '/A sh'],
+  ['a pattern', '/Pattern<</A 20 0 R>>', '/Pattern cs/A scn'],
+];
+
+test.each(SECRET_RESOURCES)(
+  '%s of a removed page is absent',
+  async (_name, resources, secondContent) => {
+    const objects = { 20: SECRET_FORM };
+    const inputPath = await writeTwoPagePdf({ resources, secondContent, objects });
+
+    expect(dumpObjects(await selectPages(inputPath, [0]))).not.toContain('SECRET');
+  },
+);
+
+test.each(SECRET_RESOURCES)(
+  'a deletion is refused if an undecodable page lists %s of the removed page',
+  async (_name, resources, secondContent) => {
+    const objects = { 4: UNDECODABLE_STREAM, 20: SECRET_FORM };
+    const inputPath = await writeTwoPagePdf({ resources, secondContent, objects });
+
+    await expect(selectPages(inputPath, [0])).rejects.toMatchObject({ code: 'corrupt_file' });
+  },
+);
+
+test.each(
+  Object.entries({
+    'a fill': { firstContent: `/Used cs 1 0 0 sc ${SQUARE}` },
+    'a stroke': { firstContent: '/Used CS 1 0 0 SC 20 20 50 50 re S' },
+    'an inline image': { firstContent: 'q BI/CS/Used/W 1/H 1/BPC 8 ID abc EI Q' },
+    'the palette of an inline image': {
+      firstContent: 'q BI/ColorSpace[/I/Used 0<ff0000>]/W 1/H 1/BPC 1 ID a EI Q',
+    },
+    'another color space': { firstContent: '/Derived cs' },
+    'a form without resources': { firstContent: '/A Do', objects: { 10: formatForm('/Used cs') } },
+    'the group of a form': {
+      firstContent: '/A Do',
+      objects: { 10: formatForm(SQUARE, '/Group<</S/Transparency/CS/Used>>') },
+    },
+    'the group of the page': { firstPage: '/Group<</S/Transparency/CS/Used>>' },
+    'an image': {
+      firstContent: '/A Do',
+      objects: {
+        10: formatStream(
+          'abc',
+          '/Subtype/Image/Width 1/Height 1/BitsPerComponent 8/ColorSpace/Used/Length 3',
+        ),
+      },
+    },
+    'a shading': { firstContent: '/A sh' },
+    'a shading pattern': { firstContent: `/Pattern cs/A scn ${SQUARE}` },
+    'an appearance without resources': {
+      firstPage: '/Annots[<</Subtype/Stamp/Rect[0 0 99 99]/AP<</N 10 0 R>>>>]',
+      objects: { 10: formatForm('/Used cs') },
+    },
+  }),
+)('an extract keeps the color space that %s names', async (_name, options) => {
+  const resources = [
+    '/ColorSpace<</Used/DeviceRGB/Derived[/Pattern/Used]>>/XObject<</A 10 0 R>>',
+    `/Shading<</A${SHADING}>>/Pattern<</A<</PatternType 2/Shading${SHADING}>>>>`,
+  ].join('');
+
+  const outputPath = await selectPages(await writeTwoPagePdf({ ...options, resources }), [0]);
+
+  expect(readTrailer(outputPath).Root.Pages.Kids[0].Resources.ColorSpace.Used).toBe('/DeviceRGB');
+});
+
+test('the pattern of a removed page is absent if a used color space has its name', async () => {
+  const inputPath = await writeTwoPagePdf({
+    resources: '/ColorSpace<</A/DeviceGray>>/Pattern<</A 20 0 R>>',
+    firstContent: '/A cs 0 scn',
+    objects: { 20: SECRET_FORM },
+  });
+
+  expect(dumpObjects(await selectPages(inputPath, [0]))).not.toContain('SECRET');
+});
+
+test('an extract keeps the default color spaces', async () => {
+  const resources =
+    '/ColorSpace<</DefaultCMYK/DeviceCMYK/DefaultGray/DeviceGray/DefaultRGB/DeviceRGB>>';
+
+  const outputPath = await selectPages(await writeTwoPagePdf({ resources }), [0]);
+
+  const { ColorSpace } = readTrailer(outputPath).Root.Pages.Kids[0].Resources;
+  expect(Object.keys(ColorSpace)).toEqual(['DefaultCMYK', 'DefaultGray', 'DefaultRGB']);
+});
+
+test('an extract keeps color spaces that form a cycle', async () => {
+  const inputPath = await writeTwoPagePdf({
+    resources: '/ColorSpace<</A/B/B 10 0 R>>',
+    firstContent: '/A cs',
+    objects: { 10: '[/Indexed 10 0 R/A]' },
+  });
+
+  const { Resources } = readTrailer(await selectPages(inputPath, [0])).Root.Pages.Kids[0];
+
+  expect(Object.keys(Resources.ColorSpace)).toEqual(['A', 'B']);
+});
+
+test.each([[[0, 2]], [[2, 0]]])(
+  'an undecodable page among %j may list a form that another retained page draws',
+  async (pageIndexes) => {
+    const inputPath = await writeTwoPagePdf({
+      resources: '/XObject<</Logo 10 0 R>>',
+      firstContent: '/Logo Do',
+      secondContent: '/Logo Do',
+      objects: {
+        2: formatPageTree('3 0 R 7 0 R 11 0 R', 3),
+        10: formatForm(SQUARE),
+        11: formatPage('/Contents 12 0 R/Resources<</XObject<</Logo 10 0 R>>>>'),
+        12: UNDECODABLE_STREAM,
+      },
+    });
+
+    const outputPath = await selectPages(inputPath, pageIndexes);
+
+    const inputHashes = hashPages(inputPath);
+    expect(hashPages(outputPath)).toEqual(pageIndexes.map((pageIndex) => inputHashes[pageIndex]));
+  },
+);
+
+test.each(['/Type/MCR/MCID 0/Stm 20 0 R', '/Type/OBJR/Obj 20 0 R'])(
+  'the form of a removed page is absent if the tag %s inherits a retained page',
+  async (reference) => {
+    const inputPath = await writeTwoPagePdf({
+      catalog: '/StructTreeRoot 10 0 R',
+      resources: '/XObject<</A 20 0 R>>',
+      secondContent: '/A Do',
+      objects: {
+        10: '<</Type/StructTreeRoot/K 11 0 R>>',
+        11: `<</S/Figure/P 10 0 R/Pg 3 0 R/Alt(SECRET)/K<<${reference}>>>>`,
+        20: SECRET_FORM,
+      },
+    });
+
+    const outputPath = await selectPages(inputPath, [0], { isRevision: true });
+
+    expect(dumpObjects(outputPath)).not.toContain('SECRET');
+  },
+);
