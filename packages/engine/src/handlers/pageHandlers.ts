@@ -21,8 +21,11 @@ export const pageHandlers: Handlers<'assemblePages'> = {
         isShared: outputs.length > 1,
       })),
     );
+    const usedInputs = new Set(
+      outputs.flatMap(({ pages }) => pages.flatMap(({ inputIndex }) => inputs[inputIndex] ?? [])),
+    );
     await reconcileAppearances(
-      inputs.map(({ document }) => document),
+      [...usedInputs].map(({ document }) => document),
       (assetName) => loadFont(assetName, context),
     );
 

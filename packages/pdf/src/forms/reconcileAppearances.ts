@@ -1,35 +1,46 @@
-import type { PDFDocument } from '@cantoo/pdf-lib';
+import { type PDFDict, type PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
-import { lookupDicts, lookupElements } from '../document/lookup';
-import { decodeText } from '../document/objectText';
+import { listNormalAppearances } from '../annotations/appearances';
+import { summarizeContent } from '../document/contentSummary';
 import type { LoadFont } from '../text/fonts';
-import { listAncestry, needsAppearances } from './fieldEntries';
+import { needsAppearances } from './fieldEntries';
 import { fillFields } from './fillFields';
 import { listFields } from './readForm';
+import { losesContentInRedraw } from './redrawLoss';
 
-const NON_LATIN1_CHARACTER = /[\u0100-\uffff]/;
+const APPEARANCES_KEY = PDFName.of('AP');
 
-function hasNonLatinValue(document: PDFDocument): boolean {
-  return document
-    .getPages()
-    .flatMap(({ node }) => lookupDicts(node, 'Annots'))
-    .flatMap(listAncestry)
-    .flatMap((field) => lookupElements(field, 'V'))
-    .some((value) => NON_LATIN1_CHARACTER.test(decodeText(document.context.lookup(value))));
+function drawsText(widget: PDFDict): boolean {
+  return summarizeContent(listNormalAppearances(widget))?.names.has('Font') ?? false;
+}
+
+/** A value that the bundled fonts cannot draw keeps its stored appearance, unless that is blank. */
+async function generateAppearances(document: PDFDocument, loadFont: LoadFont): Promise<void> {
+  const fields = listFields(document);
+  const storedAppearances = fields
+    .flatMap(({ widgets }) => widgets)
+    .filter(({ dict }) => drawsText(dict))
+    .map(({ dict }) => ({ dict, appearances: dict.get(APPEARANCES_KEY) }));
+  await fillFields(document, fields, {}, loadFont);
+  for (const { dict, appearances } of storedAppearances) {
+    if (appearances && !dict.has(APPEARANCES_KEY)) dict.set(APPEARANCES_KEY, appearances);
+  }
 }
 
 /**
- * Prepares `documents` for a merge. /NeedAppearances in one of them would make readers redraw the
- * fields of all in fonts that lack most scripts, so that document gets its appearances now.
+ * Prepares `documents` for a merge. /NeedAppearances in one of them makes readers redraw the fields
+ * of all. If that would lose content of another, the flagged ones get their appearances now.
  */
 export async function reconcileAppearances(
   documents: readonly PDFDocument[],
   loadFont: LoadFont,
 ): Promise<void> {
   const flaggedDocuments = documents.filter(needsAppearances);
+  if (flaggedDocuments.length === 0) return;
   const otherDocuments = documents.filter((document) => !needsAppearances(document));
-  if (flaggedDocuments.length === 0 || !otherDocuments.some(hasNonLatinValue)) return;
-  for (const document of flaggedDocuments) {
-    await fillFields(document, listFields(document), {}, loadFont);
-  }
+  const losses = await Promise.all(
+    otherDocuments.map((document) => losesContentInRedraw(document, loadFont)),
+  );
+  if (!losses.includes(true)) return;
+  for (const document of flaggedDocuments) await generateAppearances(document, loadFont);
 }

@@ -84,6 +84,7 @@ export function copyAcroForm(
     CO: calculationOrder.length > 0 ? context.obj(calculationOrder) : undefined,
     SigFlags: signatureFlags === 0 ? undefined : PDFNumber.of(signatureFlags),
     NeedAppearances: forms
+      .filter(({ fieldRefs }) => fieldRefs.length > 0)
       .map(({ dict }) => lookupValue(dict, 'NeedAppearances'))
       .find((value) => value === PDFBool.True),
     ...(isXfaValid(parts) ? {} : { XFA: undefined }),

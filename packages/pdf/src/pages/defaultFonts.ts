@@ -8,7 +8,7 @@ import { decodeText, parseName } from '../document/objectText';
 import { getAcroForm, getFieldIndex } from './fieldIndex';
 import { decodeByteString } from './keyedTrees';
 import { memoizeByPart, type OutputPart } from './outputParts';
-import { listNameTokens } from './contentSummary';
+import { listNameTokens } from '../document/contentSummary';
 import type { SelectedNode } from './treeIndex';
 import { listAppearanceNames } from './usedResources';
 

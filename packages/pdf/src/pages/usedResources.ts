@@ -8,7 +8,7 @@ import { getName } from '../document/internedObjects';
 import { lookupDict, lookupDicts, lookupElements, lookupValue } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
 import { DEFAULT_COLOR_SPACE_NAMES, listColorSpaceNames } from './colorSpaceNames';
-import { summarizeContent } from './contentSummary';
+import { summarizeContent } from '../document/contentSummary';
 
 /** The normal, rollover and down appearances (ISO 32000-2, 12.5.5). */
 const APPEARANCE_KEYS = ['N', 'R', 'D'];

@@ -10,10 +10,10 @@ import {
 } from '@cantoo/pdf-lib';
 import { Inflate, inflateSync } from 'fflate';
 
-import { createByteClass, skipInlineImageData, skipToken } from '../document/contentTokens';
-import { decodeStream } from '../document/decodeStream';
-import { lookupElements, lookupValue } from '../document/lookup';
-import { parseName } from '../document/objectText';
+import { createByteClass, skipInlineImageData, skipToken } from './contentTokens';
+import { decodeStream } from './decodeStream';
+import { lookupElements, lookupValue } from './lookup';
+import { parseName } from './objectText';
 
 /** The last name before each of these operators is a key of the given resource category. */
 const OPERATOR_CATEGORIES = new Map([
