@@ -2,7 +2,14 @@ import { hashPages } from '@paperdesk/test-support/pageHashes';
 import { dumpObjects } from '@paperdesk/test-support/qpdf';
 import { expect, test } from 'vitest';
 
-import { formatPage, formatPageTree, formatStream, formatText } from '../support/rawPdf';
+import { buildLease, redactPdf, SECRET } from '../redaction/redactPdf';
+import {
+  formatPage,
+  formatPageTree,
+  formatStream,
+  formatText,
+  writeRawPdf,
+} from '../support/rawPdf';
 import { formatForm, readTrailer, selectPages, writeTwoPagePdf } from './assemblePdf';
 
 const SQUARE = '20 20 50 50 re f';
@@ -161,3 +168,23 @@ test.each(['/Type/MCR/MCID 0/Stm 20 0 R', '/Type/OBJR/Obj 20 0 R'])(
     expect(dumpObjects(outputPath)).not.toContain('SECRET');
   },
 );
+
+test('a redacted form is absent if a tag refers to it and another page lists it', async () => {
+  const lease = buildLease({
+    catalog: '/StructTreeRoot 10 0 R',
+    firstPage: '/Resources 12 0 R',
+    secondPage: '/Resources 12 0 R',
+    objects: {
+      4: formatStream('/A Do'),
+      8: formatStream(SQUARE),
+      9: formatForm(formatText(`Tenant ${SECRET} pays rent`), '/Resources 5 0 R'),
+      10: '<</Type/StructTreeRoot/K 11 0 R>>',
+      11: '<</S/Div/P 10 0 R/Pg 7 0 R/K<</Type/MCR/Stm 9 0 R/MCID 0>>>>',
+      12: '<</XObject<</A 9 0 R>>>>',
+    },
+  });
+
+  const { outputPath } = await redactPdf(await writeRawPdf(lease));
+
+  expect(dumpObjects(outputPath)).not.toContain(SECRET);
+});
