@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { MAX_CANVAS_PIXELS, MAX_PDF_BYTES } from '@paperdesk/contracts';
@@ -175,3 +175,14 @@ test('a write completes after the process is killed in the middle of it', async 
   expect(await engine.getRendererPid()).not.toBe(firstPid);
   expect(listFiles(resolvePath('engine'))).toEqual([]);
 });
+
+test.each([-1, 1])(
+  'verifyConcatenation rejects a sizeBytes that differs by %i',
+  async (difference) => {
+    const parts = [{ sizeBytes: statSync(resolvePath(inputFile.path)).size + difference }];
+
+    const result = engine.call('verifyConcatenation', { path: inputFile.path, parts });
+
+    await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
+  },
+);

@@ -12,11 +12,13 @@ import { getElement } from './getElement';
 import type { Library } from './library';
 import { sumFileSizes } from './storageUsage';
 
-/** These two bound the time for which concatenating a batch blocks the JavaScript thread. */
+/** The engine reads the files of a batch concurrently, and holds them in memory together. */
 const MAX_BATCH_FILE_COUNT = 32;
-const MAX_BATCH_BYTES = 2 * BYTES_PER_MEGABYTE;
+const MAX_BATCH_BYTES = 16 * BYTES_PER_MEGABYTE;
 /** Fewer files fit in the engine's cache, where their thumbnails need no second read. */
 const MIN_CONCATENATED_FILE_COUNT = 5;
+/** Concurrent reads of larger files are faster than copying them and reading the copy. */
+const MAX_CONCATENATED_MEAN_BYTES = 2 ** 15;
 
 type SizedFile = AnnotatedFile & { sizeBytes: number };
 export type VerifiedFile = SizedFile & DocumentSummary;
@@ -67,6 +69,11 @@ function checkProtection({ inputFile, annotations, needsPassword }: VerifiedFile
   }
 }
 
+function hasManySmallFiles(batch: readonly SizedFile[]): boolean {
+  const meanBytes = sumFileSizes(batch) / batch.length;
+  return batch.length >= MIN_CONCATENATED_FILE_COUNT && meanBytes <= MAX_CONCATENATED_MEAN_BYTES;
+}
+
 /** Starting a read in the WebView takes longer than verifying a small file, so files share one. */
 function verifyConcatenation(
   library: Library,
@@ -93,10 +100,9 @@ export async function verifyBatch<File extends SizedFile>(
   options: CallOptions,
 ): Promise<(File & VerifiedFile)[]> {
   const inputFiles = batch.map(({ inputFile }) => inputFile);
-  const { documents } =
-    batch.length >= MIN_CONCATENATED_FILE_COUNT
-      ? await verifyConcatenation(library, batch, options)
-      : await library.engine.call('verifyDocuments', { inputFiles }, options);
+  const { documents } = hasManySmallFiles(batch)
+    ? await verifyConcatenation(library, batch, options)
+    : await library.engine.call('verifyDocuments', { inputFiles }, options);
   const verifiedFiles = batch.map((file, index) => ({ ...file, ...getElement(documents, index) }));
   verifiedFiles.forEach(checkProtection);
   return verifiedFiles;

@@ -1,4 +1,4 @@
-import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { appendFileSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -127,18 +127,33 @@ describe('createDocuments', () => {
     expect(documents.findIndex(({ thumbnailPath }) => thumbnailPath === null)).toBe(10);
   });
 
-  test('reads each large file once, for its verification and its thumbnail', async () => {
+  async function createPaddedDocuments(documentCount: number, paddingBytes: number) {
     const document = await PDFDocument.load(pdfBytes);
-    document.context.register(document.context.stream(new Uint8Array(20 * BYTES_PER_MEGABYTE)));
-    const largePath = path.join(context.testDirectory, 'large.pdf');
-    writeFileSync(largePath, await document.save());
+    document.context.register(document.context.stream(new Uint8Array(paddingBytes)));
+    const paddedPath = path.join(context.testDirectory, 'padded.pdf');
+    writeFileSync(paddedPath, await document.save());
+    return createDocuments(context.library, Array(documentCount).fill(PART), (outputs) =>
+      Promise.all(outputs.map(({ outputPath }) => cp(paddedPath, context.resolvePath(outputPath)))),
+    );
+  }
+
+  test('reads each large file once, for its verification and its thumbnail', async () => {
     const getUri = vi.spyOn(context.engineFileSystem, 'getUri');
 
-    const documents = await createDocuments(context.library, [PART, PART], (outputs) =>
-      Promise.all(outputs.map(({ outputPath }) => cp(largePath, context.resolvePath(outputPath)))),
-    );
+    const documents = await createPaddedDocuments(2, 20 * BYTES_PER_MEGABYTE);
 
     expect(getUri.mock.calls.flat()).toEqual(documents.map(({ filePath }) => filePath));
+  });
+
+  test.each([
+    [0, 1],
+    [100_000, 0],
+  ])('verifies files with paddingBytes %i through %i copies', async (paddingBytes, copyCount) => {
+    const appendRanges = vi.spyOn(context.platform.fileSystem, 'appendRanges');
+
+    await createPaddedDocuments(5, paddingBytes);
+
+    expect(appendRanges).toHaveBeenCalledTimes(copyCount);
   });
 
   test.each([2, 40])('adds none if the last of %i files is damaged', async (fileCount) => {
@@ -185,13 +200,22 @@ describe('createDocuments', () => {
     expect(documents).toMatchObject(Array(5).fill({ isProtected: true, pageCount: 3 }));
   });
 
-  test('adds none if a file between complete ones is truncated', async () => {
+  test.each([
+    ['missing', 'file_not_found', (filePath) => rmSync(filePath)],
+    ['empty', 'corrupt_file', (filePath) => truncateSync(filePath, 0)],
+    ['truncated', 'corrupt_file', (filePath) => truncateSync(filePath, 60)],
+    [
+      'partly updated',
+      'corrupt_file',
+      (filePath) => appendFileSync(filePath, '9 0 obj ('.padEnd(99)),
+    ],
+  ])('adds none if a file between complete ones is %s', async (_, code, damageFile) => {
     const result = createDocuments(context.library, Array(5).fill(PART), async (outputs) => {
       await writePdfs(outputs);
-      truncateSync(context.resolvePath(outputs[2].outputPath), 60);
+      damageFile(context.resolvePath(outputs[2].outputPath));
     });
 
-    await expect(result).rejects.toMatchObject({ code: 'corrupt_file' });
+    await expect(result).rejects.toMatchObject({ code });
     expect(context.getState()).toMatchObject(EMPTY_STATE);
   });
 

@@ -1,4 +1,4 @@
-import type { readMethods } from '@paperdesk/contracts';
+import { AppError, type readMethods } from '@paperdesk/contracts';
 import { inspectDocument, verifyDocument } from '@paperdesk/pdf/pdfium/inspectDocument';
 import { withDocument } from '@paperdesk/pdf/pdfium/openDocument';
 import { clearShapedRuns } from '@paperdesk/pdf/text/shapeText';
@@ -22,6 +22,11 @@ export const readHandlers: Handlers<keyof typeof readMethods> = {
 
   async verifyConcatenation({ path, parts }, context) {
     const bytes = await context.readFile(path);
+    const expectedLength = parts.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+    if (bytes.length !== expectedLength) {
+      const message = `path ${path} has ${bytes.length} bytes, but parts have ${expectedLength}`;
+      throw new AppError('corrupt_file', message);
+    }
     let offset = 0;
     const documents = parts.map(({ sizeBytes, password }) => {
       const partBytes = bytes.subarray(offset, offset + sizeBytes);
