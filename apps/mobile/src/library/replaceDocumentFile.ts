@@ -21,7 +21,7 @@ export interface DocumentEdit {
   }) => Promise<unknown>;
   /** Returns the annotation rows of the edited file. By default they are unchanged. */
   mapAnnotations?: (annotations: AnnotationRow[]) => AnnotationRow[];
-  /** True if page 1 looks the same after the edit, so that the thumbnail stays. */
+  /** True if page 1 looks the same after the edit, so that an unprotected file keeps its thumbnail. */
   keepsFirstPage?: boolean;
   /** Returns other changes for the same transaction. */
   getChanges?: () => readonly RowChange[];
@@ -48,7 +48,7 @@ async function applyEdit(
     const editedFile = {
       inputFile: { path: outputPath, password: newPassword ?? undefined },
       annotations: edit.mapAnnotations?.(annotations) ?? annotations,
-      thumbnailPath: edit.keepsFirstPage ? original.thumbnailPath : null,
+      thumbnailPath: edit.keepsFirstPage && !newPassword ? original.thumbnailPath : null,
     };
     const fileFields = await prepareFile(library, editedFile, allocatePath, signal);
     const keepsVersion = !original.isProtected && !fileFields.isProtected;

@@ -21,10 +21,14 @@ export function importDocument(app: SimulatedProcess, name: string, pdf: Simulat
   );
 }
 
-export async function signFirstPage(library: Library, documentId: string) {
-  const signatures = [{ ...INK, pageIndex: 0, rect: RECT, strokeWidth: 1.5 }];
+export async function signPage(library: Library, documentId: string, pageIndex: number) {
+  const signatures = [{ ...INK, pageIndex, rect: RECT, strokeWidth: 1.5 }];
   await saveForm(library, documentId, { operation: 'sign', signatures });
   return library.store.getRow('documents', documentId);
+}
+
+export function signFirstPage(library: Library, documentId: string) {
+  return signPage(library, documentId, 0);
 }
 
 export function saveNote(library: Library, documentId: string, text: string) {

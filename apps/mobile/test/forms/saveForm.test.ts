@@ -1,5 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
+import { PDFBool, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { extractText } from '@paperdesk/test-support/poppler';
 import { expect, test, vi } from 'vitest';
 
@@ -11,13 +13,29 @@ import { saveForm, saveFormValues } from '../../src/library/forms/saveForm';
 import { setUnsavedValues } from '../../src/library/forms/unsavedValues';
 import { printDocument } from '../../src/library/printDocument';
 import { savePlacedMarks } from '../../src/library/signatures/placedMarks';
-import { setUpTestLibrary } from '../library/testLibrary';
+import { DEFAULT_PDF_PATH, setUpTestLibrary } from '../library/testLibrary';
 
 const context = setUpTestLibrary();
 
 const MARK = { pageIndex: 1, rect: { x: 50, y: 50, width: 200, height: 40 }, color: '#000000' };
 const SIGNATURE = { ...MARK, svgPath: 'M0 0 L100 20' };
 const TEXT_STAMP = { ...MARK, text: 'Lovelace', fontSize: 20 };
+
+function readThumbnail(documentId) {
+  return readFileSync(context.resolvePath(getDocument(context.library, documentId).thumbnailPath));
+}
+
+/** Adds a form whose field on page 1 has a value that its stored appearance lacks. */
+async function addFormWithStaleAppearance() {
+  const document = await PDFDocument.load(readFileSync(DEFAULT_PDF_PATH));
+  const form = document.getForm();
+  form.updateFieldAppearances();
+  form.getTextField('name').setText('Lovelace');
+  form.acroForm.dict.set(PDFName.of('NeedAppearances'), PDFBool.True);
+  const sourcePath = path.join(context.testDirectory, 'stale.pdf');
+  writeFileSync(sourcePath, await document.save({ updateFieldAppearances: false }));
+  return context.addDocument({ sourcePath });
+}
 
 async function addFilledDocument(values = { name: 'Lovelace' }) {
   const { id } = await context.addDocument();
@@ -84,6 +102,26 @@ test('a value whose field no longer exists does not prevent the save', async () 
   expect(extractStoredText(id)).toContain('Lovelace');
 });
 
+test('a value whose field has become read-only is discarded', async () => {
+  const id = await addFilledDocument();
+  await saveForm(context.library, id, { operation: 'sign', makesReadOnly: true });
+  await setUnsavedValues(context.library, id, { name: 'Babbage' });
+
+  await saveFormValues(context.library, id);
+
+  expect(extractStoredText(id)).toContain('Lovelace');
+  expect(context.library.formValues.getValues(id)).toEqual({});
+});
+
+test('an invalid value of an editable field fails the save and stays unsaved', async () => {
+  const id = await addFilledDocument({ name: true });
+
+  const save = saveFormValues(context.library, id);
+
+  await expect(save).rejects.toMatchObject({ code: 'invalid_request' });
+  expect(context.library.formValues.getValues(id)).toEqual({ name: true });
+});
+
 test('signing only a later page keeps the thumbnail', async () => {
   const { id, thumbnailPath } = await context.addDocument();
 
@@ -99,13 +137,21 @@ test.each([
   ['a field value', { name: 'Lovelace' }, { signatures: [SIGNATURE] }],
 ])('%s on page 1 changes the thumbnail', async (_, values, additions) => {
   const id = await addFilledDocument(values);
-  const readThumbnail = () =>
-    readFileSync(context.resolvePath(getDocument(context.library, id).thumbnailPath));
-  const originalThumbnail = readThumbnail();
+  const originalThumbnail = readThumbnail(id);
 
   await saveForm(context.library, id, { operation: 'sign', ...additions });
 
-  expect(readThumbnail()).not.toEqual(originalThumbnail);
+  expect(readThumbnail(id)).not.toEqual(originalThumbnail);
+});
+
+test('an appearance that makesReadOnly regenerates on page 1 changes the thumbnail', async () => {
+  const { id } = await addFormWithStaleAppearance();
+  const originalThumbnail = readThumbnail(id);
+  const additions = { signatures: [SIGNATURE], makesReadOnly: true };
+
+  await saveForm(context.library, id, { operation: 'sign', ...additions });
+
+  expect(readThumbnail(id)).not.toEqual(originalThumbnail);
 });
 
 test('a failed save shares nothing and keeps the values', async () => {

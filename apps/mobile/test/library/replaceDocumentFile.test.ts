@@ -175,6 +175,15 @@ test('an edit of a protected document keeps only encrypted files', async () => {
   expect(context.getState()).toMatchObject({ versions: [], files });
 });
 
+test('an edit that sets a password deletes the thumbnail despite keepsFirstPage', async () => {
+  const { id } = await context.addDocument();
+  const edit = { newPassword: PASSWORD, keepsFirstPage: true };
+
+  const { filePath } = await replaceFile(id, context.createProtectedPdf(), edit);
+
+  expect(context.listFiles()).toEqual([filePath]);
+});
+
 test('an edit whose result has lost its protection is refused', async () => {
   const { id } = await context.addProtectedDocument();
   await unlockDocument(context.library, id, PASSWORD);

@@ -28,6 +28,15 @@ async function omitStaleValues(
   return Object.fromEntries(Object.entries(values).filter(([name]) => names.has(name)));
 }
 
+function mayChangeFirstPage(
+  values: FieldValues,
+  { signatures = [], textStamps = [], makesReadOnly }: Partial<FormEdit>,
+): boolean {
+  // In a form with /NeedAppearances, either one regenerates the appearance of every field.
+  if (Object.keys(values).length > 0 || makesReadOnly) return true;
+  return [...signatures, ...textStamps].some(({ pageIndex }) => pageIndex === 0);
+}
+
 /** Writes the unsaved values and `additions` as one version. After a failure they stay unsaved. */
 export async function saveForm(
   library: Library,
@@ -38,11 +47,9 @@ export async function saveForm(
   const values = library.formValues.getValues(documentId);
   const draftKeys = [getValuesDraftKey(documentId)];
   if (operation === 'sign') draftKeys.push(getMarksDraftKey(documentId));
-  const marks = [...(additions.signatures ?? []), ...(additions.textStamps ?? [])];
   const edit: DocumentEdit = {
     operation,
-    keepsFirstPage:
-      Object.keys(values).length === 0 && marks.every(({ pageIndex }) => pageIndex > 0),
+    keepsFirstPage: !mayChangeFirstPage(values, additions),
     async writeFile({ inputFile, outputPath }) {
       const params = { ...additions, inputFile, outputPath };
       try {

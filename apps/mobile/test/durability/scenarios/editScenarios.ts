@@ -18,7 +18,14 @@ import {
   removePassword,
 } from '../../../src/library/protection/documentProtection';
 import { createRedactedCopy } from '../../../src/library/redaction/createRedactedCopy';
-import { importDocument, PASSWORD, RECT, signFirstPage, withPickedPhoto } from '../libraryActions';
+import {
+  importDocument,
+  PASSWORD,
+  RECT,
+  signFirstPage,
+  signPage,
+  withPickedPhoto,
+} from '../libraryActions';
 import type { Scenario } from '../scenario';
 import { PAGE_GEOMETRY } from '../simulatedEnginePage';
 
@@ -48,6 +55,7 @@ async function insertPhotoPage(app) {
 
 export const editScenarios: Scenario[] = [
   { name: 'sign', run: applyToDocument('Lease', signFirstPage) },
+  { name: 'sign a later page', run: applyToDocument('Lease', signPage, 1) },
   { name: 'sign a protected document', run: applyToDocument('Payslip', signFirstPage) },
   {
     name: 'flatten',
