@@ -88,6 +88,7 @@ test.each([
 
 test.each([
   ['no characters', ''],
+  ['exactly one chunk', 'a'.repeat(CHUNK_LENGTH)],
   ['exactly two chunks', 'ab'.repeat(CHUNK_LENGTH)],
   ['a surrogate pair across two chunks', `${'a'.repeat(CHUNK_LENGTH - 1)}😀`],
 ])('the host delivers a message with %s unchanged', async (_description, message) => {
