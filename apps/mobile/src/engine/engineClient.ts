@@ -63,6 +63,7 @@ export function createEngineClient(dependencies: EngineDependencies): EngineClie
             onProgress,
             failureCount: 0,
             hasReportedProgress: false,
+            isPairable: method === 'createImagePreview',
             validateResult(result) {
               const parsedResult = parseResult(method, result);
               return () => resolve(parsedResult);

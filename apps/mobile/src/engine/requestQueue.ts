@@ -7,6 +7,8 @@ export interface Schedulable {
   /** Number of pages that stopped while they served this request. */
   failureCount: number;
   hasReportedProgress: boolean;
+  /** Two such requests may run together, because most of their work is on other threads. */
+  isPairable: boolean;
 }
 
 /**
@@ -18,6 +20,19 @@ function canRunBeside(request: Schedulable, running: Schedulable): boolean {
   if (request.failureCount > 0 || running.failureCount > 0) return false;
   const rankDifference = PRIORITY_RANKS[request.priority] - PRIORITY_RANKS[running.priority];
   return rankDifference > 0 || (rankDifference < 0 && running.hasReportedProgress);
+}
+
+/** A pair is the only exception to `canRunBeside`. */
+function canRunAsPair(requests: readonly Schedulable[]): boolean {
+  return (
+    requests.length === 2 &&
+    requests.every(({ isPairable, failureCount }) => isPairable && failureCount === 0)
+  );
+}
+
+function canStart(request: Schedulable, runningRequests: readonly Schedulable[]): boolean {
+  if (canRunAsPair([request, ...runningRequests])) return true;
+  return runningRequests.every((running) => canRunBeside(request, running));
 }
 
 /** Waiting requests by priority, then by arrival. */
@@ -40,7 +55,7 @@ export class RequestQueue<Request extends Schedulable> {
   /** Removes and returns the first request that may start beside `runningRequests`. */
   takeNextRequest(runningRequests: readonly Schedulable[]): Request | undefined {
     for (const request of this.requests) {
-      if (runningRequests.every((running) => canRunBeside(request, running))) {
+      if (canStart(request, runningRequests)) {
         this.removeRequest(request);
         return request;
       }

@@ -45,6 +45,30 @@ test('a request that reports progress lets a lower priority run', async () => {
   expect(page.getRequestNames()).toEqual(['edit', 'thumbnail']);
 });
 
+function startPreviews(imagePaths) {
+  const { client, page } = createClientWithFakePage();
+  for (const imagePath of imagePaths) {
+    void client.call('createImagePreview', { imagePath, outputPath: 'out' }).catch(() => undefined);
+  }
+  page.emitReady();
+  return page;
+}
+
+test('two previews run together, and a third waits', () => {
+  const page = startPreviews(['a', 'b', 'c']);
+
+  expect(page.messages.map(({ params }) => params.imagePath)).toEqual(['a', 'b']);
+});
+
+test('a preview is repeated alone after the page is terminated', () => {
+  const page = startPreviews(['a', 'b']);
+
+  page.terminate();
+  page.emitReady();
+
+  expect(page.messages.map(({ params }) => params.imagePath)).toEqual(['a']);
+});
+
 test('progress reaches the caller', async () => {
   const { page, startCall } = createClientWithFakePage();
   const reports = [];

@@ -53,6 +53,21 @@ test('an unreadable image is named, and only the others are stored', async () =>
   expect(context.listFiles()).toEqual(listImageFiles());
 });
 
+test('images keep their order if the second preview finishes first', async () => {
+  const { call } = context.engine;
+  let resolvePngPreview;
+  const pngPreview = new Promise((resolve) => (resolvePngPreview = resolve));
+  vi.spyOn(context.engine, 'call').mockImplementation((method, params) =>
+    params.imagePath.endsWith('.png')
+      ? call(method, params).finally(resolvePngPreview)
+      : pngPreview.then(() => call(method, params)),
+  );
+
+  await addPhotos(context, [red, green]);
+
+  expect(getImages().map((image) => path.extname(image.path))).toEqual(['.jpeg', '.png']);
+});
+
 test('an unavailable file is named, and the others are added', async () => {
   const error = new AppError('unavailable_file', 'the provider is offline');
   vi.spyOn(context.platform.fileSystem, 'importFile').mockRejectedValueOnce(error);

@@ -3,6 +3,7 @@ import { serializeImagePages } from '@paperdesk/pdf/images/serializeImagePages';
 
 import { estimateSize } from '../images/estimateSize';
 import { generateImagePages } from '../images/imagePages';
+import { runWithinPixelBudget } from '../images/pixelBudget';
 import { readImage } from '../images/readImage';
 import { renderPreview } from '../images/renderPreview';
 import type { Handlers } from '../requestContext';
@@ -26,7 +27,10 @@ export const imageHandlers: Handlers<keyof typeof imageMethods> = {
 
   async createImagePreview({ imagePath, scan, outputPath }, context) {
     const file = await readImage(imagePath, context);
-    await context.writeFile(outputPath, [await renderPreview(file, scan, THUMBNAIL_LENGTH_PIXELS)]);
+    const jpeg = await runWithinPixelBudget(file, () =>
+      renderPreview(file, scan, THUMBNAIL_LENGTH_PIXELS),
+    );
+    await context.writeFile(outputPath, [jpeg]);
     return getScanSize(file, scan);
   },
 };

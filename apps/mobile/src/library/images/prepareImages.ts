@@ -79,14 +79,23 @@ export async function prepareImages(
 ): Promise<{ images: PreparedImage[]; rejectedFiles: RejectedFile[] }> {
   const images: PreparedImage[] = [];
   const rejectedFiles: RejectedFile[] = [];
-  for (const [index, file] of files.entries()) {
-    try {
-      images.push(await prepareImage(library, file, allocatePath, signal));
-    } catch (error) {
-      rejectedFiles.push({ name: file.name, error });
+  // The engine bounds the memory of two concurrent images; the HEIC converter does not.
+  const batchSize = files.some(({ imageFormat }) => imageFormat === 'heic') ? 1 : 2;
+  for (let startIndex = 0; startIndex < files.length; startIndex += batchSize) {
+    const batch = files.slice(startIndex, startIndex + batchSize);
+    const preparations = batch.map((file) =>
+      prepareImage(library, file, allocatePath, signal).catch((error: unknown) => ({
+        name: file.name,
+        error,
+      })),
+    );
+    for (const result of await Promise.all(preparations)) {
+      if ('error' in result) rejectedFiles.push(result);
+      else images.push(result);
+      throwIfAborted(signal);
+      const completedCount = images.length + rejectedFiles.length;
+      onProgress?.({ completedCount, totalCount: files.length });
     }
-    throwIfAborted(signal);
-    onProgress?.({ completedCount: index + 1, totalCount: files.length });
   }
   return { images, rejectedFiles };
 }
