@@ -18,7 +18,7 @@ const MAX_BATCH_BYTES = 16 * BYTES_PER_MEGABYTE;
 /** Fewer files fit in the engine's cache, where their thumbnails need no second read. */
 const MIN_CONCATENATED_FILE_COUNT = 5;
 /** Concurrent reads of larger files are faster than copying them and reading the copy. */
-const MAX_CONCATENATED_MEAN_BYTES = 2 ** 15;
+const MAX_CONCATENATED_MEAN_BYTES = 2 ** 17;
 
 type SizedFile = AnnotatedFile & { sizeBytes: number };
 export type VerifiedFile = SizedFile & DocumentSummary;

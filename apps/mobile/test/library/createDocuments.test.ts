@@ -147,7 +147,7 @@ describe('createDocuments', () => {
 
   test.each([
     [0, 1],
-    [100_000, 0],
+    [200_000, 0],
   ])('verifies files with paddingBytes %i through %i copies', async (paddingBytes, copyCount) => {
     const appendRanges = vi.spyOn(context.platform.fileSystem, 'appendRanges');
 
