@@ -40,8 +40,9 @@ export function appendRevision(previousText, objects, trailerEntries = '') {
     table += `${objectNumber} 1\n${entry} \n`;
     if (typeof value === 'string') text += `${objectNumber} 0 obj\n${value}\nendobj\n`;
   }
-  const size =
-    Math.max(...[...text.matchAll(/^(\d+) 0 obj/gm)].map((match) => Number(match[1]))) + 1;
+  // An unbounded `\d+` can overflow V8's backtracking stack on a stream of digits.
+  const objectHeaders = [...text.matchAll(/^(\d{1,10}) 0 obj/gm)];
+  const size = Math.max(...objectHeaders.map((match) => Number(match[1]))) + 1;
   const previousOffset = /^.*startxref\n(\d+)/s.exec(previousText)?.[1];
   const previousEntry = previousOffset ? `/Prev ${previousOffset}` : '';
   const trailer = `<</Size ${size}/Root 1 0 R/Info 6 0 R${previousEntry}${trailerEntries}>>`;
