@@ -1,6 +1,8 @@
 import { PDFName, type PDFDocument } from '@cantoo/pdf-lib';
 import { AppError, getErrorCode, type FieldValue, type FieldValues } from '@paperdesk/contracts';
 
+import { listNormalAppearances } from '../annotations/appearances';
+import { readFormText } from '../redaction/contentText';
 import type { LoadFont } from '../text/fonts';
 import { AppearanceWriter } from './appearanceWriter';
 import { describeField } from './describeField';
@@ -25,7 +27,8 @@ function parseFieldValues(
 
 /**
  * Draws the widget's own stored value: in concatenated forms, fields with one name differ in value.
- * A value that cannot be drawn is left without an appearance, so readers generate one.
+ * A value that cannot be drawn keeps its stored appearance. If that has no text, it is deleted, so
+ * that readers generate one.
  */
 async function refreshAppearance(writer: AppearanceWriter, stored: StoredWidget): Promise<void> {
   const field = describeField(stored.fieldAncestry, [stored]);
@@ -34,7 +37,8 @@ async function refreshAppearance(writer: AppearanceWriter, stored: StoredWidget)
     await writer.writeAppearances({ field, widgets: [stored] }, field.value);
   } catch (error) {
     if (!['unsupported_character', 'limit_exceeded'].includes(getErrorCode(error))) throw error;
-    stored.dict.delete(PDFName.of('AP'));
+    const storedText = readFormText(listNormalAppearances(stored.dict));
+    if (storedText.trim() === '') stored.dict.delete(PDFName.of('AP'));
   }
 }
 

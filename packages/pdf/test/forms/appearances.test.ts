@@ -5,9 +5,9 @@ import { extractWordBoxes } from '@paperdesk/test-support/wordBoxes';
 import { expect, test } from 'vitest';
 
 import { removeWhitespace, SAMPLE_TEXTS } from '../annotations/sampleTexts';
-import { mergePdfs } from '../pages/assemblePdf';
+import { FONTS, formatForm, mergePdfs } from '../pages/assemblePdf';
 import { SIGNATURE, signPdf } from '../support/pdfFiles';
-import { formatStream } from '../support/rawPdf';
+import { formatStream, formatText } from '../support/rawPdf';
 import { createForm, fillPdf } from './fillPdf';
 
 /** On screen it spans 50 to 250 in x and 100 to 200 in y. */
@@ -46,6 +46,34 @@ test('a value that relied on /NeedAppearances still shows', async () => {
 
   expect(extractText(await fillPdf(inputPath, { a: 'Ada' }))).toContain('Stored');
 });
+
+/** Fills field `a` beside a field whose value ends in a character that no bundled font covers. */
+async function fillBesideUnsupportedValue(storedContent) {
+  const widgets = [
+    `${WIDGET}/FT/Tx`,
+    '/FT/Tx/T(b)/V<FEFF0042006FE000>/Rect[0 0 300 99]/AP<</N 7 0 R>>',
+  ];
+  const objects = {
+    7: formatForm(storedContent, `/Resources<<${FONTS}/XObject<</A 8 0 R>>>>`),
+    8: formatForm(formatText('Stored'), '/Resources 5 0 R'),
+  };
+  const inputPath = await createForm(widgets, { form: '/NeedAppearances true', objects });
+  return fillPdf(inputPath, { a: 'Ada' });
+}
+
+test.each([formatText('Stored'), '/A Do'])(
+  'a value that no bundled font covers keeps the appearance %s',
+  async (storedContent) => {
+    expect(extractText(await fillBesideUnsupportedValue(storedContent))).toContain('Stored');
+  },
+);
+
+test.each(['', formatText('')])(
+  'a value that no bundled font covers is drawn by the reader if its appearance is %j',
+  async (storedContent) => {
+    expect(extractText(await fillBesideUnsupportedValue(storedContent))).toContain('Bo');
+  },
+);
 
 test.each([
   { entries: '/Q 0', expected: [56, 150] },
