@@ -1,12 +1,12 @@
 /** Relates resources to the pages that draw them. */
-import { PDFDict, PDFName, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } from '@cantoo/pdf-lib';
 import { AppError } from '@paperdesk/contracts';
 
 import { lookupDict, lookupValue } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
 import { appendToGroup, memoizeByInput } from './assemblyInput';
 import { memoizeByPart, type OutputPart } from './outputParts';
-import { getUsedPageResources, getUsedResources } from './usedResources';
+import { getUsedPageResources, getUsedResources, listPageAppearances } from './usedResources';
 
 const CONTENT_CATEGORIES = ['XObject', 'Pattern', 'Shading', 'ColorSpace', 'Properties'];
 
@@ -26,15 +26,37 @@ function listContentResources(resources: PDFObject | undefined): PDFObject[] {
     .concat(softMasks);
 }
 
-/** Returns the content resources that `page` draws, or lists if it is undecodable, and nested ones. */
+/**
+ * Returns the content resources that `page` draws, or lists if it is undecodable, its appearance
+ * streams, and the resources that all of these draw.
+ */
 export function collectContentResources(page: PDFPage): Set<PDFObject> {
   const pageResources = getUsedPageResources(page) ?? lookupInherited(page, PDFName.Resources);
-  const resources = new Set(listContentResources(pageResources));
+  const resources = new Set([...listContentResources(pageResources), ...listPageAppearances(page)]);
   // The iteration also visits the resources that it adds.
   for (const resource of resources) {
     for (const nested of listContentResources(getUsedResources(resource))) resources.add(nested);
   }
   return resources;
+}
+
+function collectResourcesOfPages(pages: readonly PDFPage[]): Set<PDFObject> {
+  return new Set(pages.flatMap((page) => [...collectContentResources(page)]));
+}
+
+/** Returns true if one of `pages`, or a form that they draw, lists a stream that none of them draws. */
+export function listsUndrawnStream(pages: readonly PDFPage[]): boolean {
+  const drawnResources = collectResourcesOfPages(pages);
+  const decodableForms = [...drawnResources]
+    .filter((resource) => resource instanceof PDFStream)
+    .filter(getUsedResources);
+  const resourceDicts = new Set([
+    ...pages.map((page) => lookupInherited(page, PDFName.Resources)),
+    ...decodableForms.map(({ dict }) => lookupDict(dict, 'Resources')),
+  ]);
+  return [...resourceDicts]
+    .flatMap(listContentResources)
+    .some((resource) => resource instanceof PDFStream && !drawnResources.has(resource));
 }
 
 const getPagesByResource = memoizeByInput(({ document }) => {
@@ -49,13 +71,17 @@ const getPagesByResource = memoizeByInput(({ document }) => {
 
 const getRetainedPages = memoizeByPart(({ pages }) => new Set(pages.map(({ page }) => page)));
 
-const getDrawnResources = memoizeByPart((part) => {
-  const decodablePages = [...getRetainedPages(part)].filter(getUsedPageResources);
-  return new Set(decodablePages.flatMap((page) => [...collectContentResources(page)]));
-});
+/** Returns the union of `collectContentResources` over the pages of a part. */
+export const getRetainedResources = memoizeByPart((part) =>
+  collectResourcesOfPages([...getRetainedPages(part)]),
+);
+
+const getDrawnResources = memoizeByPart((part) =>
+  collectResourcesOfPages([...getRetainedPages(part)].filter(getUsedPageResources)),
+);
 
 /** Returns true if a removed page draws `resource`, and no page of `part` is known to. */
-export function isRemovedResource(part: OutputPart, resource: PDFObject): boolean {
+function isRemovedResource(part: OutputPart, resource: PDFObject): boolean {
   if (getDrawnResources(part).has(resource)) return false;
   const pages = getPagesByResource(part.input).get(resource) ?? [];
   return pages.some((page) => !getRetainedPages(part).has(page));

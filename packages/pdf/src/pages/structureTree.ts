@@ -4,7 +4,7 @@ import { lookupDict, lookupValue } from '../document/lookup';
 import { createNameTree, createNumberTree, decodeByteString } from './keyedTrees';
 import type { Entries } from './objectCopier';
 import type { OutputPart } from './outputParts';
-import { isRemovedResource } from './pageResources';
+import { getRetainedResources } from './pageResources';
 import { getParentTree, getStructureRoot } from './parentTree';
 import type { StructureItem } from './structureIndex';
 import { selectStructureNodes } from './structureSelection';
@@ -15,11 +15,14 @@ const OMITTED_DESCRIPTIONS: Entries = Object.fromEntries(
   ['T', 'Alt', 'ActualText', 'E', 'A', 'AF'].map((key) => [key, undefined]),
 );
 
-/** The /Pg of a reference can be inherited or wrong, and so differ from the page of its XObject. */
+/**
+ * Returns true if `content` refers to an XObject that no page of `part` draws. The /Pg of a reference
+ * does not show that, because it can be inherited or wrong.
+ */
 function refersToRemovedXObject(part: OutputPart, content: PDFObject): boolean {
-  if (!(content instanceof PDFDict)) return false;
-  const target = lookupValue(content, 'Stm') ?? lookupValue(content, 'Obj');
-  return target instanceof PDFStream && isRemovedResource(part, target);
+  const reference = content instanceof PDFDict ? content : undefined;
+  const target = lookupValue(reference, 'Stm') ?? lookupValue(reference, 'Obj') ?? content;
+  return target instanceof PDFStream && !getRetainedResources(part).has(target);
 }
 
 /** Returns true if everything under `node` is known to be on the pages of `part`. */

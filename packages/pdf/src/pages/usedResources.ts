@@ -4,11 +4,11 @@
  */
 import { PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } from '@cantoo/pdf-lib';
 
+import { summarizeContent } from '../document/contentSummary';
 import { getName } from '../document/internedObjects';
 import { lookupDict, lookupDicts, lookupElements, lookupValue } from '../document/lookup';
 import { lookupInherited } from '../document/pages';
 import { DEFAULT_COLOR_SPACE_NAMES, listColorSpaceNames } from './colorSpaceNames';
-import { summarizeContent } from '../document/contentSummary';
 
 /** The normal, rollover and down appearances (ISO 32000-2, 12.5.5). */
 const APPEARANCE_KEYS = ['N', 'R', 'D'];
@@ -83,7 +83,10 @@ function analyzeObject(object: PDFObject): ResourceUsage {
   }
   const glyphs = lookupDict(object, 'CharProcs');
   if (glyphs) return computeUsage(object, glyphs.values());
-  const { inheritedNames } = getUsage(lookupValue(lookupDict(object, 'SMask'), 'G'));
+  // A graphics state can select a soft mask and a font.
+  const softMask = lookupValue(lookupDict(object, 'SMask'), 'G');
+  const font = object.context.lookup(lookupElements(object, 'Font')[0]);
+  const inheritedNames = [softMask, font].flatMap((child) => getUsage(child).inheritedNames);
   return { ...UNKNOWN_USAGE, inheritedNames: [...inheritedNames, ...listColorSpaces(object)] };
 }
 
@@ -107,7 +110,7 @@ export function getUsedResources(owner: PDFObject): PDFDict | undefined {
   return getUsage(owner).resources;
 }
 
-function listAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
+function listAnnotationAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
   return APPEARANCE_KEYS.flatMap((key) => {
     const appearance = lookupValue(lookupDict(annotation, 'AP'), key);
     if (!(appearance instanceof PDFDict)) return [appearance];
@@ -115,11 +118,16 @@ function listAppearances(annotation: PDFDict): (PDFObject | undefined)[] {
   });
 }
 
-/** Returns the names that the appearance streams of `page` use without defining them. */
-export function listAppearanceNames({ node }: PDFPage): ResourceName[] {
+/** Returns the appearance streams of the annotations of `page`, for every mode and state. */
+export function listPageAppearances({ node }: PDFPage): PDFStream[] {
   return lookupDicts(node, 'Annots')
-    .flatMap(listAppearances)
-    .flatMap((appearance) => getUsage(appearance).inheritedNames);
+    .flatMap(listAnnotationAppearances)
+    .filter((appearance) => appearance instanceof PDFStream);
+}
+
+/** Returns the names that the appearance streams of `page` use without defining them. */
+export function listAppearanceNames(page: PDFPage): ResourceName[] {
+  return listPageAppearances(page).flatMap((appearance) => getUsage(appearance).inheritedNames);
 }
 
 /** Like `getUsage`, for the content of `page` and its own or inherited resources. */

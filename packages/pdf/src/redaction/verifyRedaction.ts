@@ -5,6 +5,7 @@ import { inflateRect } from '@paperdesk/geometry';
 import { loadDocument, type PdfSource } from '../document/loadDocument';
 import { getPage } from '../document/pages';
 import { isWhitespace, readPageCharacters } from '../ocr/pageCharacters';
+import { listsUndrawnStream } from '../pages/pageResources';
 import { type PdfiumDocument, withDocument } from '../pdfium/openDocument';
 import { getPageGeometry } from '../pdfium/pageGeometry';
 import type { PageRenderer } from '../pdfium/pageRenderer';
@@ -41,6 +42,8 @@ function verifyObjects(document: PDFDocument, { markedPages, matcher }: Expectat
   for (const { text } of listTextEntries(dictionaries)) {
     assertAbsent(matcher.hasMatch(text), 'a string with covered text');
   }
+  // Assembly removes every such stream, so one that remains can be the content of a marked page.
+  assertAbsent(listsUndrawnStream(document.getPages()), 'a resource that no page draws');
   for (const { pageIndex, rects } of markedPages) {
     const page = getPage(document, pageIndex);
     const annotations = findCoveredAnnotations(page, rects);

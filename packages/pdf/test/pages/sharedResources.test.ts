@@ -105,6 +105,22 @@ test('the pattern of a removed page is absent if a used color space has its name
   expect(dumpObjects(await selectPages(inputPath, [0]))).not.toContain('SECRET');
 });
 
+test('an extract keeps a form that the Type 3 font of a graphics state draws', async () => {
+  const inputPath = await writeTwoPagePdf({
+    resources: '/ExtGState<</A<</Font[10 0 R 9]>>>>/XObject<</Glyph 12 0 R>>',
+    firstContent: '/A gs BT (a) Tj ET',
+    objects: {
+      10: '<</Type/Font/Subtype/Type3/CharProcs<</a 11 0 R>>>>',
+      11: formatStream('/Glyph Do'),
+      12: formatForm(SQUARE),
+    },
+  });
+
+  const { Resources } = readTrailer(await selectPages(inputPath, [0])).Root.Pages.Kids[0];
+
+  expect(Object.keys(Resources.XObject)).toEqual(['Glyph']);
+});
+
 test('an extract keeps the default color spaces', async () => {
   const resources =
     '/ColorSpace<</DefaultCMYK/DeviceCMYK/DefaultGray/DeviceGray/DefaultRGB/DeviceRGB>>';
@@ -168,6 +184,40 @@ test.each(['/Type/MCR/MCID 0/Stm 20 0 R', '/Type/OBJR/Obj 20 0 R'])(
     expect(dumpObjects(outputPath)).not.toContain('SECRET');
   },
 );
+
+/** The second page has a stamp. Its tag has `kid`, and names the first page. */
+function writeTaggedStamp(kid) {
+  return writeTwoPagePdf({
+    catalog: '/StructTreeRoot 10 0 R',
+    secondPage: '/Annots[12 0 R]',
+    objects: {
+      2: formatPageTree('3 0 R 7 0 R 13 0 R', 3),
+      10: '<</Type/StructTreeRoot/K 11 0 R>>',
+      11: `<</S/Figure/P 10 0 R/Pg 3 0 R/Alt(SECRET)/K ${kid}>>`,
+      12: '<</Subtype/Stamp/Rect[0 0 99 99]/AP<</N 20 0 R>>>>',
+      13: formatPage(),
+      20: SECRET_FORM,
+    },
+  });
+}
+
+const APPEARANCE_REFERENCE = '<</Type/MCR/MCID 0/Stm 20 0 R/StmOwn 12 0 R>>';
+
+test.each([APPEARANCE_REFERENCE, '20 0 R'])(
+  'the appearance of a removed annotation is absent if a tag has the kid %s',
+  async (kid) => {
+    const outputPath = await selectPages(await writeTaggedStamp(kid), [0]);
+
+    expect(dumpObjects(outputPath)).not.toContain('SECRET');
+  },
+);
+
+test('the tag of a retained appearance is kept', async () => {
+  const outputPath = await selectPages(await writeTaggedStamp(APPEARANCE_REFERENCE), [0, 1]);
+
+  const { StructTreeRoot, Pages } = readTrailer(outputPath).Root;
+  expect(StructTreeRoot.K[0].K[0].Stm).toBe(Pages.Kids[1].Annots[0].AP.N);
+});
 
 test('a redacted form is absent if a tag refers to it and another page lists it', async () => {
   const lease = buildLease({
