@@ -6,6 +6,7 @@ import { getPage } from '../document/pages';
 import { getEmbeddedSize } from '../images/sizeBudget';
 import { createTextLayerWriter } from '../ocr/textLayer';
 import { assertPdfSize, type PdfiumDocument } from '../pdfium/openDocument';
+import { copyResourcesToAppearances } from './appearanceResources';
 import { assembleRedacted } from './assembleRedacted';
 import { CoveredTerms } from './coveredTerms';
 import { cropsMarkedContent, hidesImagePart } from './hiddenCopies';
@@ -52,6 +53,9 @@ export async function redactDocument(
   const pages = input.document.getPages();
   const pageCount = pages.length;
   const markedPages = groupRegions(input.document, regions);
+  for (const { page, rects } of markedPages.values()) redactMarkCopies(page, rects);
+  // This follows `redactMarkCopies`, which rebuilds appearances.
+  pages.forEach(copyResourcesToAppearances);
 
   const contents: CoveredContent[] = [];
   await services.withRecognizer(async (recognizeRegion) => {
@@ -110,7 +114,6 @@ export async function redactDocument(
     await replacePage(markedPage);
   }
   textWriter.embedFont();
-  for (const { page, rects } of markedPages.values()) redactMarkCopies(page, rects);
 
   const plan = { replacements, removedAnnotations: removed, matcher };
   const bytes = await assembleRedacted(input, plan, services);

@@ -1,11 +1,4 @@
-import {
-  type PDFDict,
-  type PDFDocument,
-  PDFHexString,
-  PDFName,
-  PDFStream,
-  PDFString,
-} from '@cantoo/pdf-lib';
+import { type PDFDict, type PDFDocument, PDFHexString, PDFName, PDFString } from '@cantoo/pdf-lib';
 
 import { lookupDict, lookupDicts, lookupValue } from '../document/lookup';
 import { createNameTree, readNameTree } from '../pages/keyedTrees';
@@ -18,8 +11,6 @@ const IDENTIFIER_KEYS = new Set(['Dest', 'D', 'Names', 'T', 'Fields', 'ID', 'Hea
 const ACTION_KEYS = new Set(['JS', 'URI']);
 /** These repeat a plain text entry. */
 const RICH_TEXT_KEYS = new Set(['RC', 'RV']);
-/** With these, a tag refers to the XObject that has its content (ISO 32000-2, 14.7.5). */
-const TAG_CONTENT_KEYS = ['Stm', 'Obj'].map(PDFName.of);
 
 /**
  * Returns the keys of `dict` whose data cannot be searched for covered content: XMP, private data of
@@ -61,22 +52,6 @@ function replaceTerms(dictionaries: readonly PDFDict[], matcher: TermMatcher): v
   }
 }
 
-/** Removes the XObjects to which only tags refer, since no remaining page draws them. */
-function removeUndrawnContent(dictionaries: readonly PDFDict[]): void {
-  const references = dictionaries.flatMap((dict) =>
-    dict.keys().flatMap((key) => {
-      const stream = dict.lookup(key);
-      return stream instanceof PDFStream ? { dict, key, stream } : [];
-    }),
-  );
-  const usedStreams = new Set(
-    references.filter(({ key }) => !TAG_CONTENT_KEYS.includes(key)).map(({ stream }) => stream),
-  );
-  for (const { dict, key, stream } of references) {
-    if (!usedStreams.has(stream)) dict.delete(key);
-  }
-}
-
 function sortNameTree(owner: PDFDict | undefined, key: string): void {
   const treeRef = owner && createNameTree(owner.context, readNameTree(lookupDict(owner, key)));
   if (treeRef) owner.set(PDFName.of(key), treeRef);
@@ -90,7 +65,6 @@ export function scrubDocument(document: PDFDocument, matcher: TermMatcher): void
   for (const dict of dictionaries) {
     for (const key of listOpaqueKeys(dict)) dict.delete(PDFName.of(key));
   }
-  removeUndrawnContent(dictionaries);
   replaceTerms(dictionaries, matcher);
   sortNameTree(lookupDict(catalog, 'Names'), 'Dests');
   sortNameTree(lookupDict(catalog, 'Names'), 'JavaScript');

@@ -33,6 +33,7 @@ const secretImage = {
   ),
 };
 const sharedResources = { 5: `<<${FONTS}/XObject<</X 9 0 R>>>>` };
+const inheritingForm = { 10: formatStreamWith('/Subtype/Form/BBox[0 0 300 300]', '/X Do') };
 
 function addAnnotation(entries, objects = {}) {
   return {
@@ -190,6 +191,15 @@ test.each(
     ),
     'a link': addAnnotation(`/Subtype/Link/A<</S/URI/URI(mailto:m.${SECRET}@example.com)>>`),
     'the appearance of a stamp': addAnnotation('/Subtype/Stamp/AP<</N 9 0 R>>', secretForm),
+    'a page resource that a stamp draws': addAnnotation('/Subtype/Stamp/AP<</N 10 0 R>>', {
+      ...secretForm,
+      ...sharedResources,
+      ...inheritingForm,
+    }),
+    'a page resource that only a removed field draws': addField(
+      `/FT/Tx/T(a)/V(${SECRET})/AP<</N 10 0 R>>`,
+      { ...secretImage, ...sharedResources, ...inheritingForm },
+    ),
     'a field value': addField(`/FT/Tx/T(a)/V${UTF16_SECRET}`),
     'a field name, default and option': addField(
       `/FT/Ch/T(${SECRET})/DV(${SECRET})/Opt[[(1)(${SECRET})]]`,
@@ -243,6 +253,18 @@ test.each(
   expect(dumpSearchableObjects(outputPath).includes(SECRET.toLowerCase())).toBe(false);
   expect(extractText(outputPath)).not.toContain(SECRET);
   expect(getQpdfWarnings(outputPath)).toEqual([]);
+});
+
+test('an XObject with the name of a tag entry stays on an unmarked page', async () => {
+  const objects = {
+    5: `<<${FONTS}/XObject<</Obj 9 0 R>>>>`,
+    8: formatStream('/Obj Do'),
+    9: formatStreamWith('/Subtype/Form/BBox[0 0 300 300]', formatText('House rules')),
+  };
+
+  const { outputPath } = await redactPdf(await writeRawPdf(buildLease({ objects })));
+
+  expect(extractText(outputPath)).toContain('House rules');
 });
 
 test('an earlier revision is removed', async () => {

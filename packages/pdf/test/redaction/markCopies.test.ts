@@ -1,6 +1,6 @@
 import { drawObject, PDFDict, PDFName } from '@cantoo/pdf-lib';
 import { findChangedRect, getPixel } from '@paperdesk/test-support/bitmap';
-import { renderWithPoppler } from '@paperdesk/test-support/poppler';
+import { extractText, renderWithPoppler } from '@paperdesk/test-support/poppler';
 import { dumpObjects } from '@paperdesk/test-support/qpdf';
 import { expect, test } from 'vitest';
 
@@ -17,6 +17,7 @@ import {
   WHITE_TEXT,
 } from '../annotations/annotatedPdf';
 import { flattenPdf } from '../annotations/flattenPdf';
+import { formatForm } from '../pages/assemblePdf';
 import { readSource, writePdf } from '../support/pdfFiles';
 import { buildPdf, formatPage, writeRawPdf } from '../support/rawPdf';
 import { redactPdf } from './redactPdf';
@@ -69,6 +70,15 @@ test.each([
   const { outputPath } = await redactPdf(markedPath, [OUTSIDE_REGION]);
 
   expect(dumpObjects(outputPath)).toContain('(Adaeze)');
+});
+
+test('redacting a mark beside an annotation keeps the page font that it uses', async () => {
+  const objects = { 8: formatForm(DARK_FILL + WHITE_TEXT) };
+  const markedPath = await drawRedLine(await createPdf(`/Subtype/Stamp${APPEARANCE}`, '', objects));
+
+  const { outputPath } = await redactPdf(markedPath, [OUTSIDE_REGION]);
+
+  expect(extractText(outputPath)).toContain('Paid');
 });
 
 test.each([
