@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import { Header } from './Header';
 import { IconButton } from './IconButton';
-import { useToastAnchor } from './overlays/useToastAnchor';
+import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
-import { MAX_TITLE_FONT_SCALE, spacing, TOUCH_TARGET_SIZE, useColors } from './theme';
+import { MAX_TITLE_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from './theme';
 
 interface StackScreenProps {
   title: string;
@@ -27,42 +26,36 @@ export function StackScreen({
   hasPageIndicator,
   children,
 }: StackScreenProps): ReactElement {
-  const colors = useColors();
   const navigation = useNavigation();
-  const anchorToasts = useToastAnchor(hasPageIndicator ? TOUCH_TARGET_SIZE : 0);
+  const header = (
+    <Header style={styles.header}>
+      <IconButton icon="arrow-left" accessibilityLabel="Back" onPress={() => navigation.goBack()} />
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        // Keeps the suffix that tells a copy from its original, such as "(redacted)".
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {headerActions}
+    </Header>
+  );
   return (
-    <SafeAreaView style={[styles.fill, { backgroundColor: colors.chrome }]}>
-      {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Header style={styles.header}>
-          <IconButton
-            icon="arrow-left"
-            accessibilityLabel="Back"
-            onPress={() => navigation.goBack()}
-          />
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            // Keeps the suffix that tells a copy from its original, such as "(redacted)".
-            ellipsizeMode="middle"
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            style={styles.fill}
-          >
-            {title}
-          </Text>
-          {headerActions}
-        </Header>
-        <View onLayout={anchorToasts} style={[styles.fill, { backgroundColor: colors.surface }]}>
-          {children}
-        </View>
-        {footer}
-      </KeyboardAvoidingView>
-    </SafeAreaView>
+    <ScreenFrame
+      header={header}
+      footer={footer}
+      toastClearance={hasPageIndicator ? TOUCH_TARGET_SIZE : 0}
+    >
+      {children}
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  title: { flex: 1 },
   header: { alignItems: 'center', padding: spacing.xs },
 });

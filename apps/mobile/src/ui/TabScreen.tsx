@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { FileTab } from './FileTab';
 import { Header } from './Header';
-import { useToastAnchor } from './overlays/useToastAnchor';
+import { ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
 import { MAX_TITLE_FONT_SCALE, spacing, useColors } from './theme';
 
@@ -26,37 +25,29 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactElement {
   const colors = useColors();
-  const anchorToasts = useToastAnchor();
+  const header = (
+    <Header style={styles.header}>
+      <FileTab color={colors.surface} height={TITLE_TAB_HEIGHT}>
+        <Text
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      </FileTab>
+      <View style={styles.actions}>{headerActions}</View>
+    </Header>
+  );
   return (
-    <SafeAreaView
-      edges={['top', 'left', 'right']}
-      style={[styles.fill, { backgroundColor: colors.chrome }]}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Header style={styles.header}>
-          <FileTab color={colors.surface} height={TITLE_TAB_HEIGHT}>
-            <Text
-              role="heading"
-              variant="display"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            >
-              {title}
-            </Text>
-          </FileTab>
-          <View style={styles.actions}>{headerActions}</View>
-        </Header>
-        <View onLayout={anchorToasts} style={[styles.fill, { backgroundColor: colors.surface }]}>
-          {children}
-        </View>
-        {footer}
-      </KeyboardAvoidingView>
-    </SafeAreaView>
+    <ScreenFrame header={header} footer={footer} safeAreaEdges={['top', 'left', 'right']}>
+      {children}
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   header: {
     justifyContent: 'space-between',
     paddingTop: spacing.md,
